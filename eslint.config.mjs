@@ -1,0 +1,84 @@
+import js from '@eslint/js';
+import boundaries from 'eslint-plugin-boundaries';
+import importX from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const allow = (from, ...to) => ({
+  from: { element: { type: from } },
+  allow: { to: to.map((element) => ({ element })) },
+});
+const netinfo = {
+  name: '@react-native-community/netinfo',
+  message: 'Use services/connectivity: any other use turns the reachability ping back on.',
+};
+const lucide = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import icons one by one: the package root adds 1.9 MB to a phone bundle.',
+};
+
+export default defineConfig(
+  globalIgnores(['dist', 'build', 'android', 'ios', 'test-results']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-undef': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['*.js', '**/*.test.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended, importX.flatConfigs.typescript],
+    plugins: { boundaries },
+    settings: {
+      'import/resolver': { typescript: true },
+      'boundaries/elements': [
+        { type: 'feature', pattern: 'src/features/*' },
+        { type: 'services', pattern: 'src/services' },
+        { type: 'shared', pattern: 'src/shared' },
+      ],
+    },
+    rules: {
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'disallow',
+          policies: [
+            allow('services', { type: 'shared' }),
+            allow(
+              'feature',
+              { type: 'shared' },
+              { type: 'services' },
+              { type: 'feature', fileInternalPath: 'index.ts' },
+            ),
+          ],
+        },
+      ],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-imports': ['error', netinfo, lucide],
+    },
+  },
+  {
+    files: ['src/services/connectivity.ts', 'src/**/*.test.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', lucide] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', '**/*.test.{ts,tsx}'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['window', 'document', 'navigator', 'localStorage', 'process', 'fetch', 'Intl'],
+      ],
+    },
+  },
+);

@@ -1,0 +1,38 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { HOST, PORT } from './bin/address.mjs';
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig({
+  root: 'web',
+  base: './',
+  plugins: [
+    react(),
+    VitePWA({
+      registerType: 'autoUpdate',
+      injectRegister: 'script-defer',
+      workbox: {
+        globPatterns: ['**/*.{html,js,css,ttf,svg}'],
+        skipWaiting: true,
+        clientsClaim: true,
+      },
+      manifest: {
+        name: 'Checkup Guide · Guide de dépistage',
+        short_name: 'Checkup Guide',
+        theme_color: '#0B5C5C',
+        background_color: '#FAF6EE',
+        icons: [192, 512].map((size) => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+        })),
+      },
+    }),
+  ],
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  server: { host: HOST, port: PORT, strictPort: true },
+  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 1200 },
+});

@@ -1,0 +1,28 @@
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-Regular;
+  src: url('../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf');
+}
+@font-face {
+  font-family: AtkinsonHyperlegibleNext-Bold;
+  src: url('../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf');
+}
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  background: light-dark(#faf6ee, #111a1a);
+}
+#root {
+  display: flex;
+}
+:focus-visible {
+  outline: 3px solid light-dark(#1b2a2a, #f4c56a) !important;
+  outline-offset: 2px;
+}
+/* Headings take focus for screen readers; they are not controls. */
+[role='heading']:focus-visible {
+  outline: none !important;
+}
