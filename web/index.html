@@ -8,12 +8,25 @@
     <title>Checkup Guide</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="preload" as="font" crossorigin href="../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf" />
-    <link rel="preload" as="font" crossorigin href="../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf"
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
-    <noscript>This app needs JavaScript. <span lang="fr">Cette application a besoin de JavaScript.</span></noscript>
+    <noscript
+      >This app needs JavaScript.
+      <span lang="fr">Cette application a besoin de JavaScript.</span></noscript
+    >
     <div id="root"></div>
     <script type="module" src="./main.ts"></script>
   </body>
