@@ -5,6 +5,13 @@ import { HOST, PORT } from './bin/address.mjs';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+// Tests and the benchmark build variants of the app without touching the checkout's own files.
+const { GENERATED_DIR } = process.env;
+const alias = [
+  { find: /^react-native$/, replacement: 'react-native-web' },
+  ...(GENERATED_DIR ? [{ find: /^.*\/generated(?=\/.*\.json$)/, replacement: GENERATED_DIR }] : []),
+];
+
 export default defineConfig({
   root: 'web',
   base: './',
@@ -31,7 +38,7 @@ export default defineConfig({
       },
     }),
   ],
-  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  resolve: { alias, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: { host: HOST, port: PORT, strictPort: true },
   build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 1200 },

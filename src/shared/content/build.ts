@@ -1,0 +1,4 @@
+import buildFile from './generated/build.json';
+import type { BuildInfo } from './schemas/generated';
+
+export const build: BuildInfo = buildFile;
