@@ -1,0 +1,156 @@
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, View } from 'react-native';
+import type { Language } from '../vocabulary';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { MIN_TARGET, radius, space, themedStyles } from './theme';
+
+export type Option<T> = { value: T; label: string; hint?: string; language?: Language };
+
+type BoxProps = Omit<Option<never>, 'value'> & {
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+};
+
+function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      style={({ pressed }) => [styles.box, checked && styles.checked, pressed && styles.pressed]}
+    >
+      <View style={[styles.mark, role === 'radio' && styles.round, checked && styles.filled]}>
+        {checked && <Icon glyph={Check} tone="onAccent" size={16} />}
+      </View>
+      <View style={styles.words}>
+        <Text preset="strong" language={language}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text preset="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}
+
+type GroupProps<T> = {
+  label: string;
+  options: readonly Option<T>[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+};
+
+export const Radios = <T,>({ label, options, value, onChange }: GroupProps<T>) => (
+  <Stack role="radiogroup" aria-label={label}>
+    {options.map((option) => (
+      <Box
+        key={option.label}
+        {...option}
+        role="radio"
+        checked={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </Stack>
+);
+
+type CheckboxProps = Pick<BoxProps, 'label' | 'hint' | 'checked'> & {
+  onChange: (checked: boolean) => void;
+};
+
+export const Checkbox = ({ onChange, ...box }: CheckboxProps) => (
+  <Box {...box} role="checkbox" onPress={() => onChange(!box.checked)} />
+);
+
+/** Two or three short choices on one line. */
+export function Segments<T>({ label, options, value, onChange }: GroupProps<T>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [
+              styles.segment,
+              checked && styles.checked,
+              pressed && styles.pressed,
+            ]}
+          >
+            <Text
+              preset={checked ? 'smallStrong' : 'small'}
+              tone={checked ? 'accent' : 'text'}
+              language={option.language}
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Each language under its own name, so that it can be found from the other. */
+export const LANGUAGE_OPTIONS: Option<Language>[] = [
+  { value: 'fr', label: 'Français', language: 'fr' },
+  { value: 'en', label: 'English', language: 'en' },
+];
+
+const useStyles = themedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 60,
+    padding: space.m,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  pressed: { opacity: 0.6 },
+  words: { flex: 1 },
+  mark: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: 5,
+    borderColor: colors.outline,
+  },
+  round: { borderRadius: radius.round },
+  filled: { backgroundColor: colors.accent, borderColor: colors.accent },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: radius.control,
+    backgroundColor: colors.neutralSoft,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: MIN_TARGET,
+    minWidth: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+}));

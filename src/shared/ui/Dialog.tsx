@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../i18n';
+import { Button } from './Button';
+import { Heading } from './Heading';
+import { Text } from './Text';
+import { COLUMN_WIDTH, radius, space, themedStyles } from './theme';
+
+type Props = { title: string; onClose: () => void; tall?: boolean; children: ReactNode };
+
+/** Drawn by the app, because `Alert.alert` does nothing in a browser. Mount it to show it. */
+export function Dialog({ title, onClose, tall, children }: Props) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent visible aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.scrim, { paddingTop: top + space.m, paddingBottom: bottom + space.m }]}>
+        <View style={[styles.panel, tall && styles.tall]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {tall && <Button kind="link" icon={X} label={t('common.close')} onPress={onClose} />}
+            <Heading level={2} focusOn>
+              {title}
+            </Heading>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+type ConfirmProps = Pick<Props, 'title' | 'onClose'> & {
+  text: string;
+  action: string;
+  onConfirm: () => void;
+};
+
+export function Confirm({ title, text, action, onConfirm, onClose }: ConfirmProps) {
+  const { t } = useWords();
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text>{text}</Text>
+      <Button label={t('common.cancel')} onPress={onClose} />
+      <Button kind="primary" label={action} onPress={confirm} />
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+  tall: { flex: 1 },
+  content: { padding: space.l, gap: space.m },
+}));
