@@ -1,0 +1,3 @@
+export { CopyButton } from './CopyButton';
+export { CallButton, LinkButton, MapButton } from './HandOff';
+export { PlaceCard } from './PlaceCard';

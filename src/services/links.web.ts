@@ -1,0 +1,11 @@
+/** Resolves to true only when the link is known to have opened. */
+export async function openLink(url: string): Promise<boolean> {
+  if (url.startsWith('tel:')) {
+    // A browser never says whether a dialler took the number.
+    location.href = url;
+    return false;
+  }
+  const tab = window.open(url, '_blank');
+  if (tab) tab.opener = null;
+  return tab !== null;
+}

@@ -1,0 +1,17 @@
+import { build } from '../../shared/content/build';
+import { today } from '../clock';
+import { storage } from '../storage';
+import { createUsageCounts, NO_COUNTS } from './createUsageCounts';
+import { postCounts } from './postCounts';
+
+const { countsEndpoint, appVersion } = build;
+
+/** With no endpoint in the build, nothing is collected or sent. */
+export const usageCounts = countsEndpoint
+  ? createUsageCounts({
+      storage,
+      today,
+      appVersion,
+      post: (counts) => postCounts(countsEndpoint, counts),
+    })
+  : NO_COUNTS;
