@@ -1,0 +1,100 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { Form, useForm } from 'react-final-form';
+import { now, today } from '../../services/clock';
+import { deviceLocale } from '../../services/locale';
+import { save } from '../../services/storage';
+import { usageCounts } from '../../services/usage-counts';
+import { useWords } from '../../shared/i18n';
+import { guessFromLocale } from '../../shared/i18n/locale';
+import type { OnboardingParams } from '../../shared/navigation';
+import { Text, useScreenOptions } from '../../shared/ui';
+import { QUESTIONS, type Question } from '../../shared/vocabulary';
+import { ageAnswer, regionOf, validate, type Answers } from './answers';
+import { QuestionPage } from './QuestionPage';
+import { RegionPage } from './RegionPage';
+import { Welcome } from './Welcome';
+
+const Steps = createNativeStackNavigator<OnboardingParams>();
+type StepProps<Name extends keyof OnboardingParams> = NativeStackScreenProps<
+  OnboardingParams,
+  Name
+>;
+
+async function finish(answers: Answers) {
+  const profile = {
+    ...answers,
+    ...regionOf(answers),
+    ...ageAnswer(answers.age, today()),
+    updatedAt: now(),
+  };
+  if (await save(() => ({ profile }))) void usageCounts.count('onboarding_done');
+}
+
+/** One form across several screens, so that the system's Back steps through the questions. */
+export function Onboarding() {
+  const screenOptions = useScreenOptions();
+  const [initialValues] = useState<Partial<Answers>>(() => {
+    const { region, countryCode } = guessFromLocale(deviceLocale());
+    return { region, countryCode, healthRegion: null };
+  });
+  return (
+    <Form<Answers>
+      initialValues={initialValues}
+      validate={validate}
+      onSubmit={finish}
+      subscription={{}}
+    >
+      {() => (
+        <Steps.Navigator screenOptions={screenOptions}>
+          <Steps.Screen name="Welcome" component={WelcomeStep} />
+          <Steps.Screen name="Region" component={RegionStep} />
+          {QUESTIONS.map((question) => (
+            <Steps.Screen key={question} name={question} component={QuestionStep} />
+          ))}
+        </Steps.Navigator>
+      )}
+    </Form>
+  );
+}
+
+const WelcomeStep = ({ navigation }: StepProps<'Welcome'>) => (
+  <Welcome onDone={() => navigation.navigate('Region')} />
+);
+
+function RegionStep({ navigation }: StepProps<'Region'>) {
+  const { t } = useWords();
+  return <RegionPage action={t('common.next')} onDone={() => navigation.navigate(QUESTIONS[0])} />;
+}
+
+function QuestionStep({ navigation, route }: StepProps<Question>) {
+  const { t } = useWords();
+  const form = useForm<Answers>();
+  const number = QUESTIONS.indexOf(route.name) + 1;
+  const next = QUESTIONS[number];
+
+  // A browser's Forward button can carry the person past a step that they left invalid.
+  function submit() {
+    const problems = validate(form.getState().values);
+    const skipped = QUESTIONS.find((question) => problems[question]);
+    if (problems.region ?? problems.countryCode) navigation.popTo('Region');
+    else if (skipped) navigation.popTo(skipped);
+    else void form.submit();
+  }
+
+  return (
+    <QuestionPage
+      question={route.name}
+      corner={
+        <Text preset="small" tone="muted">
+          {t('questions.progress', { number, total: QUESTIONS.length })}
+        </Text>
+      }
+      action={t(next ? 'common.next' : 'questions.finish')}
+      onDone={() => (next ? navigation.navigate(next) : submit())}
+    />
+  );
+}

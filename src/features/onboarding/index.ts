@@ -1,0 +1,6 @@
+export { choiceKey } from './answers';
+export { Disclaimers } from './Disclaimers';
+export { EditAnswer, EditRegion } from './EditScreens';
+export { HealthRegionPicker } from './HealthRegionPicker';
+export { LanguageSwitch } from './LanguageSwitch';
+export { Onboarding } from './Onboarding';
