@@ -1,0 +1,3 @@
+export { CheckScreen } from './CheckScreen';
+export { MyChecksScreen } from './MyChecksScreen';
+export { RecordScreen } from './RecordScreen';
