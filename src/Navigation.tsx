@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Settings from 'lucide-react-native/icons/settings';
+import { CheckScreen, MyChecksScreen, RecordScreen } from './features/checks';
+import { NearbyScreen } from './features/nearby';
+import { EditAnswer, EditRegion, Onboarding } from './features/onboarding';
+import { AboutScreen, SettingsScreen } from './features/settings';
+import { SourcesScreen } from './features/sources';
+import { BookingScreen, CentresScreen, ReadAloudScreen } from './features/where-to-go';
+import { linking } from './services/history';
+import { useStored } from './services/storage';
+import { useWords } from './shared/i18n';
+import type { StackParams, TabParams } from './shared/navigation';
+import { TabBar, useScreenOptions } from './shared/ui';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
+
+export function Navigation() {
+  const { t } = useWords();
+  const screenOptions = useScreenOptions();
+  const answered = useStored(({ profile }) => profile !== null);
+  return (
+    // One title for every screen: a browser's history keeps titles, and a check's name is private.
+    <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('app.name') }}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        {answered ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Check" component={CheckScreen} />
+            <Stack.Screen name="Record" component={RecordScreen} />
+            <Stack.Screen name="ReadAloud" component={ReadAloudScreen} />
+            <Stack.Screen name="Centres" component={CentresScreen} />
+            <Stack.Screen name="Booking" component={BookingScreen} />
+            <Stack.Screen name="Nearby" component={NearbyScreen} />
+            <Stack.Screen name="EditAnswer" component={EditAnswer} />
+            <Stack.Screen name="EditRegion" component={EditRegion} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={Onboarding} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function Tabs() {
+  const { t } = useWords();
+  const screenOptions = useScreenOptions();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
+      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+    >
+      <Tab.Screen name="MyChecks" component={MyChecksScreen} />
+      <Tab.Screen name="Sources" component={SourcesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback, useState } from 'react';
+import { useIsOffline } from '../../services/connectivity';
+import { loadPlacesProvider } from '../../services/places';
+import { useProfile } from '../../services/plan';
+import { checks } from '../../shared/content/guidelines';
+import { useWords } from '../../shared/i18n';
+import type { ScreenProps } from '../../shared/navigation';
+import { Loaded, Notice, Screen, Section, Text } from '../../shared/ui';
+import { MapButton } from '../hand-off';
+import { PlaceSearch } from './PlaceSearch';
+
+export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
+  const { t, say } = useWords();
+  const { placeKinds, nearbyNote } = checks[route.params.checkId];
+  const inQuebec = useProfile().region === 'quebec';
+  const offline = useIsOffline();
+  const [near, setNear] = useState('');
+  const load = useCallback(() => loadPlacesProvider(placeKinds), [placeKinds]);
+
+  return (
+    <Screen title={t('nearby.title')}>
+      {offline && (
+        <Notice
+          announced
+          tone="attention"
+          icon={WifiOff}
+          text={t(inQuebec ? 'nearby.offlineSaved' : 'nearby.offline')}
+        />
+      )}
+      <Text>{inQuebec ? say(nearbyNote) : t('nearby.elsewhere')}</Text>
+      {inQuebec && (
+        <Loaded load={load}>
+          {(provider) => <PlaceSearch provider={provider} onSearch={setNear} />}
+        </Loaded>
+      )}
+      <Section title={t('nearby.maps')}>
+        {(['clinics', 'pharmacies'] as const).map((kind) => (
+          <MapButton
+            key={kind}
+            label={t(`nearby.${kind}`)}
+            place={`${t(`nearby.${kind}Query`)} ${near}`.trim()}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

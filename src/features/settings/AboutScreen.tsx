@@ -1,0 +1,18 @@
+import { build } from '../../shared/content/build';
+import { useWords } from '../../shared/i18n';
+import { Screen, Text } from '../../shared/ui';
+import { Disclaimers } from '../onboarding';
+
+export function AboutScreen() {
+  const { t } = useWords();
+  return (
+    <Screen title={t('about.title')}>
+      <Text>{t('app.pitch')}</Text>
+      <Disclaimers />
+      <Text>{t('about.limits')}</Text>
+      <Text preset="small" tone="muted">
+        {t('about.version', { name: t('app.name'), version: build.appVersion })}
+      </Text>
+    </Screen>
+  );
+}
