@@ -1,0 +1,96 @@
+import type { LocatedPlace } from '../../src/shared/content/schemas/places';
+import { isDay } from '../../src/shared/dates';
+import { fold } from '../../src/shared/text/fold';
+import type { MinistryList } from '../generated';
+import { readTable, type Row } from './table';
+
+const COLUMNS = [
+  'INSTAL_NOM',
+  'RSS_CODE',
+  'ADRESSE',
+  'CODE_POSTA',
+  'MUN_NOM',
+  'LONGITUDE',
+  'LATITUDE',
+  'CLSC',
+  'DATE_MAJ',
+] as const;
+type Column = (typeof COLUMNS)[number];
+type Facility = Row<Column>;
+
+const NORTHERN_REGIONS = ['17', '18'];
+
+function refuse(row: Facility, column: Column, wanted: string): never {
+  throw new Error(`line ${row.line} has "${row[column]}" for ${column}, where ${wanted} is needed`);
+}
+
+function regionOf(row: Facility): string {
+  const code = Number(row.RSS_CODE);
+  if (!Number.isInteger(code) || code < 1 || code > 18) refuse(row, 'RSS_CODE', '01 to 18');
+  return String(code).padStart(2, '0');
+}
+
+/** The CLSC flag alone also takes in birth centres and youth sites, so the name must agree. */
+function isClinic(row: Facility): boolean {
+  const flag = fold(row.CLSC);
+  if (flag !== 'oui' && flag !== 'non') refuse(row, 'CLSC', 'Oui or Non');
+  const name = fold(row.INSTAL_NOM);
+  return (
+    flag === 'oui' &&
+    (/clsc|centremultiservices/.test(name) ||
+      (NORTHERN_REGIONS.includes(regionOf(row)) && /^(dispensaire|cmc|centredesante)/.test(name)))
+  );
+}
+
+function degrees(row: Facility, column: Column, min: number, max: number): number {
+  const value = Number(row[column].replace(',', '.').replace('−', '-'));
+  if (!(value >= min && value <= max))
+    refuse(row, column, `a position in Quebec, ${min} to ${max},`);
+  return Number(value.toFixed(4));
+}
+
+function postalCodeOf(row: Facility): string | null {
+  const code = fold(row.CODE_POSTA).toUpperCase();
+  if (!code) return null;
+  if (!/^[A-Z]\d[A-Z]\d[A-Z]\d$/.test(code)) refuse(row, 'CODE_POSTA', 'a postal code');
+  return `${code.slice(0, 3)} ${code.slice(3)}`;
+}
+
+function dayOf(row: Facility): string {
+  const [, year, month = '', date = ''] = /^(\d{4})\D?(\d\d?)\D?(\d\d?)/.exec(row.DATE_MAJ) ?? [];
+  const day = `${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  return isDay(day) ? day : refuse(row, 'DATE_MAJ', 'a date with the year first, as 2026-03-23,');
+}
+
+const ACRONYM = /^(clsc|chsld|cmc|gmf|gmfu)$/;
+const SMALL_WORD = /^(à|au|aux|d|de|des|du|en|et|l|la|le|les|pour|sur)$/;
+
+/** The list is in capitals, which are slow to read and which screen readers spell out. */
+const readable = (name: string): string =>
+  name.toLowerCase().replace(/\p{L}+/gu, (word, at: number) => {
+    if (ACRONYM.test(word)) return word.toUpperCase();
+    return at > 0 && SMALL_WORD.test(word) ? word : word.charAt(0).toUpperCase() + word.slice(1);
+  });
+
+const toPlace = (row: Facility): LocatedPlace => ({
+  name: readable(row.INSTAL_NOM),
+  kind: 'clsc',
+  address: row.ADRESSE || refuse(row, 'ADRESSE', 'an address'),
+  city: row.MUN_NOM || refuse(row, 'MUN_NOM', 'a town'),
+  postalCode: postalCodeOf(row),
+  phone: null,
+  afterDialling: null,
+  healthRegion: regionOf(row),
+  source: 'ministry',
+  lat: degrees(row, 'LATITUDE', 44, 63),
+  lon: degrees(row, 'LONGITUDE', -80, -57),
+});
+
+/** The CLSCs in the health ministry's list of facilities ("Fichiers cartographiques M02"). */
+export function parseFacilities(text: string): MinistryList {
+  const clinics = readTable(text, COLUMNS).filter(isClinic);
+  const updatedOn = clinics.map(dayOf).sort().at(-1);
+  if (!updatedOn) throw new Error('it lists no CLSC');
+  const places = new Map(clinics.map(toPlace).map((place) => [JSON.stringify(place), place]));
+  return { updatedOn, places: [...places.values()] };
+}

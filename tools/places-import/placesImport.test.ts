@@ -1,0 +1,77 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { onLoopback } from '../testing/loopback';
+import { parseFacilities } from './parseFacilities';
+
+const csv = readFileSync(path.join(__dirname, 'testing/facilities.csv'), 'utf8');
+
+test('CLSCs and northern clinics are kept, and other sites are not', () => {
+  const { places, updatedOn } = parseFacilities(csv);
+  expect(updatedOn).toBe('2026-03-23');
+  expect(places).toMatchObject([
+    { name: "CLSC de l'Exemple-des-Îles", postalCode: 'H2X 1A1', lat: 45.51, lon: -73.57 },
+    { name: "Centre Multiservices d'Essai", healthRegion: '11', phone: null },
+    { name: "Dispensaire d'Essai", postalCode: null },
+  ]);
+});
+
+test.each([
+  ['CRLF', csv.replace(/\n/g, '\r\n')],
+  ['a title and blank rows', `Installations\n\n${csv}\n,,,,,,,,,\n`],
+  ['semicolons and decimal commas', csv.replace(/,(?! )/g, ';').replace(/(\d)\.(\d)/g, '$1,$2')],
+  ['lower-case headings', csv.replace(/.*/, (header) => header.toLowerCase())],
+  ['no leading zeros', csv.replace(/"06"/g, '6')],
+  ['decomposed accents', csv.normalize('NFD')],
+  ['a repeated row', csv + csv.split('\n')[1]],
+])('a file saved with %s gives the same places', (_, text) => {
+  expect(parseFacilities(text)).toEqual(parseFacilities(csv));
+});
+
+test.each([
+  ['', /not the ministry's list/],
+  ['<html>Moved</html>', /not the ministry's list/],
+  [csv.replace('LATITUDE', 'Y'), /no column LATITUDE/],
+  [csv.split('\n')[0], /lists no CLSC/],
+  [csv.replace('-73.57,45.51', '45.51,-73.57'), /line 2 has "-73.57" for LATITUDE/],
+  [csv.replace(/2026-03-23/g, '03/04/2026'), /line 2 .* DATE_MAJ.*year first/],
+  [csv.slice(0, -30), /line 6/],
+])('a wrong file is refused with its cause (%#)', (text, cause) => {
+  expect(() => parseFacilities(text)).toThrow(cause);
+});
+
+describe('the command', () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'places-'));
+  afterAll(() => rmSync(folder, { recursive: true }));
+  const address = onLoopback(
+    createServer(({ url }, response) =>
+      url === '/list.csv' ? response.end(`\ufeff${csv}`) : response.writeHead(404).end(),
+    ),
+  );
+  const run = (source) =>
+    new Promise((resolve) =>
+      execFile(
+        process.execPath,
+        ['--import', 'tsx', path.join(__dirname, 'index.ts'), source],
+        { env: { ...process.env, GENERATED_DIR: folder } },
+        (error, stdout, stderr) => resolve([error?.code ?? 0, stdout + stderr]),
+      ),
+    );
+  const saved = () => JSON.parse(readFileSync(path.join(folder, 'ministry-list.json'), 'utf8'));
+
+  test('imports from a URL, and keeps that import through later failures', async () => {
+    expect(await run(address('/list.csv'))).toEqual([0, expect.stringContaining('3 CLSCs')]);
+    const latin1 = path.join(folder, 'latin1.csv');
+    writeFileSync(latin1, csv, 'latin1');
+    for (const [source, cause] of [
+      [address('/gone.csv'), /answered 404/],
+      [path.join(folder, 'missing.csv'), /no such file/],
+      [latin1, /utf-8/],
+    ]) {
+      expect(await run(source)).toEqual([1, expect.stringMatching(cause)]);
+    }
+    expect(saved()).toEqual(parseFacilities(csv));
+  });
+});
