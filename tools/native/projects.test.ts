@@ -1,0 +1,93 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { version } from '../../package.json';
+import en from '../../src/shared/i18n/en.json';
+import fr from '../../src/shared/i18n/fr.json';
+
+const read = (file) => readFileSync(file, 'utf8');
+const all = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
+const FONTS = ['AtkinsonHyperlegibleNext-Regular.ttf', 'AtkinsonHyperlegibleNext-Bold.ttf'];
+
+describe('Android', () => {
+  const main = 'android/app/src/main';
+  const manifest = read(`${main}/AndroidManifest.xml`);
+  const gradle = read('android/app/build.gradle');
+
+  test('asks only for the network and a coarse location', () => {
+    expect(all(manifest, /android\.permission\.(\w+)/g)).toEqual([
+      'INTERNET',
+      'ACCESS_COARSE_LOCATION',
+    ]);
+  });
+
+  test('keeps everything out of backups and phone-to-phone transfer', () => {
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const rules = read(`${main}/res/xml/data_extraction_rules.xml`);
+    expect(rules).not.toContain('<include');
+    for (const section of ['cloud-backup', 'device-transfer']) {
+      expect(all(rules.split(`${section}>`)[1], /<exclude domain="(\w+)" path="\."/g)).toEqual(
+        expect.arrayContaining(['root', 'file', 'database', 'sharedpref', 'external']),
+      );
+    }
+  });
+
+  test('signs a release from the environment, and never with the debug key', () => {
+    expect(gradle).toContain('System.getenv("ANDROID_KEYSTORE_FILE")');
+    expect(gradle).not.toMatch(/signingConfigs\.debug|debug\.keystore/);
+  });
+
+  test('has its name in both languages, its identifier, version and fonts', () => {
+    expect(read(`${main}/res/values/strings.xml`)).toContain(`>${en.app.name}<`);
+    expect(read(`${main}/res/values-fr/strings.xml`)).toContain(`>${fr.app.name}<`);
+    expect(gradle).toContain('applicationId "org.checkupguide.app"');
+    expect(gradle).toContain(`versionName "${version}"`);
+    const [assets] = all(gradle, /assets\.srcDirs \+= \["(.+)"\]/g);
+    expect(FONTS.filter((font) => existsSync(`android/app/${assets}/fonts/${font}`))).toEqual(
+      FONTS,
+    );
+  });
+});
+
+describe('iOS', () => {
+  const plist = read('ios/CheckupGuide/Info.plist');
+  const project = read('ios/CheckupGuide.xcodeproj/project.pbxproj');
+
+  test('asks only for an approximate location, while in use', () => {
+    expect(all(plist, /<key>(\w+)UsageDescription/g)).toEqual(['NSLocationWhenInUse']);
+    expect(plist).toMatch(/NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
+  });
+
+  test('keeps storage out of iCloud', () => {
+    expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+    expect(read('src/services/storage/index.ts')).toMatch(/^import AsyncStorage from/);
+  });
+
+  test('declares usage counts, and no tracking', () => {
+    const privacy = read('ios/CheckupGuide/PrivacyInfo.xcprivacy');
+    expect(all(privacy, /<string>NSPrivacyCollectedDataType(\w+)/g)).toEqual([
+      'ProductInteraction',
+      'PurposeAnalytics',
+    ]);
+    expect(privacy).not.toContain('<true/>');
+  });
+
+  test.each([
+    ['en', en],
+    ['fr', fr],
+  ])('has its name and permission text in %s', (language, { app }) => {
+    const strings = read(`ios/CheckupGuide/${language}.lproj/InfoPlist.strings`);
+    expect(strings).toContain(`"CFBundleDisplayName" = "${app.name}";`);
+    expect(strings).toMatch(/"NSLocationWhenInUseUsageDescription" = ".{40,}";/);
+    expect(project).toContain(`${language}.lproj/InfoPlist.strings`);
+  });
+
+  test('has its identifier, version and fonts', () => {
+    expect(new Set(all(project, /(?:BUNDLE_IDENTIFIER|MARKETING_VERSION) = (.+);/g))).toEqual(
+      new Set(['org.checkupguide.app', version]),
+    );
+    for (const font of FONTS) {
+      expect(plist).toContain(font);
+      expect(project).toContain(`${font} in Resources */,`);
+    }
+  });
+});
