@@ -4,9 +4,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
+import { useReducer } from 'react';
 import { CheckScreen, MyChecksScreen, RecordScreen } from './features/checks';
 import { NearbyScreen } from './features/nearby';
-import { EditAnswer, EditRegion, Onboarding } from './features/onboarding';
+import {
+  EditAnswer,
+  EditRegion,
+  OnboardingForm,
+  QuestionStep,
+  RegionStep,
+  WelcomeStep,
+} from './features/onboarding';
 import { AboutScreen, SettingsScreen } from './features/settings';
 import { SourcesScreen } from './features/sources';
 import { BookingScreen, CentresScreen, ReadAloudScreen } from './features/where-to-go';
@@ -15,6 +23,7 @@ import { useStored } from './services/storage';
 import { useWords } from './shared/i18n';
 import type { StackParams, TabParams } from './shared/navigation';
 import { TabBar, useScreenOptions } from './shared/ui';
+import { QUESTIONS } from './shared/vocabulary';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -25,10 +34,23 @@ export function Navigation() {
   const { t } = useWords();
   const screenOptions = useScreenOptions();
   const answered = useStored(({ profile }) => profile !== null);
+  // A browser's history outlives the screens that finishing the questions or deleting everything
+  // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
+  const [restarts, restart] = useReducer((count: number) => count + 1, 0);
   return (
     // One title for every screen: a browser's history keeps titles, and a check's name is private.
-    <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('app.name') }}>
-      <Stack.Navigator screenOptions={screenOptions}>
+    <NavigationContainer
+      key={restarts}
+      onUnhandledAction={({ type }) => type === 'RESET' && restart()}
+      linking={linking}
+      documentTitle={{ formatter: () => t('app.name') }}
+    >
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        layout={({ children }) =>
+          answered ? <>{children}</> : <OnboardingForm>{children}</OnboardingForm>
+        }
+      >
         {answered ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -43,7 +65,13 @@ export function Navigation() {
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeStep} />
+            <Stack.Screen name="Region" component={RegionStep} />
+            {QUESTIONS.map((question) => (
+              <Stack.Screen key={question} name={question} component={QuestionStep} />
+            ))}
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,10 +6,7 @@ export type Centre = { name: string; phone: string | null; afterDialling: string
 
 export type TabParams = { MyChecks: undefined; Sources: undefined; Settings: undefined };
 
-export type OnboardingParams = Record<'Welcome' | 'Region' | Question, undefined>;
-
-export type StackParams = {
-  Onboarding: undefined;
+export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> & {
   Tabs: undefined;
   Check: { checkId: CheckId };
   Record: { checkId: CheckId; recordId?: string; doneOn?: Day };

@@ -1,8 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackScreenProps,
-} from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { now, today } from '../../services/clock';
 import { deviceLocale } from '../../services/locale';
@@ -10,19 +6,13 @@ import { save } from '../../services/storage';
 import { usageCounts } from '../../services/usage-counts';
 import { useWords } from '../../shared/i18n';
 import { guessFromLocale } from '../../shared/i18n/locale';
-import type { OnboardingParams } from '../../shared/navigation';
-import { Text, useScreenOptions } from '../../shared/ui';
+import type { ScreenProps } from '../../shared/navigation';
+import { Text } from '../../shared/ui';
 import { QUESTIONS, type Question } from '../../shared/vocabulary';
 import { ageAnswer, regionOf, validate, type Answers } from './answers';
 import { QuestionPage } from './QuestionPage';
 import { RegionPage } from './RegionPage';
 import { Welcome } from './Welcome';
-
-const Steps = createNativeStackNavigator<OnboardingParams>();
-type StepProps<Name extends keyof OnboardingParams> = NativeStackScreenProps<
-  OnboardingParams,
-  Name
->;
 
 async function finish(answers: Answers) {
   const profile = {
@@ -35,8 +25,7 @@ async function finish(answers: Answers) {
 }
 
 /** One form across several screens, so that the system's Back steps through the questions. */
-export function Onboarding() {
-  const screenOptions = useScreenOptions();
+export function OnboardingForm({ children }: { children: ReactNode }) {
   const [initialValues] = useState<Partial<Answers>>(() => {
     const { region, countryCode } = guessFromLocale(deviceLocale());
     return { region, countryCode, healthRegion: null };
@@ -48,29 +37,21 @@ export function Onboarding() {
       onSubmit={finish}
       subscription={{}}
     >
-      {() => (
-        <Steps.Navigator screenOptions={screenOptions}>
-          <Steps.Screen name="Welcome" component={WelcomeStep} />
-          <Steps.Screen name="Region" component={RegionStep} />
-          {QUESTIONS.map((question) => (
-            <Steps.Screen key={question} name={question} component={QuestionStep} />
-          ))}
-        </Steps.Navigator>
-      )}
+      {() => children}
     </Form>
   );
 }
 
-const WelcomeStep = ({ navigation }: StepProps<'Welcome'>) => (
+export const WelcomeStep = ({ navigation }: ScreenProps<'Welcome'>) => (
   <Welcome onDone={() => navigation.navigate('Region')} />
 );
 
-function RegionStep({ navigation }: StepProps<'Region'>) {
+export function RegionStep({ navigation }: ScreenProps<'Region'>) {
   const { t } = useWords();
   return <RegionPage action={t('common.next')} onDone={() => navigation.navigate(QUESTIONS[0])} />;
 }
 
-function QuestionStep({ navigation, route }: StepProps<Question>) {
+export function QuestionStep({ navigation, route }: ScreenProps<Question>) {
   const { t } = useWords();
   const form = useForm<Answers>();
   const number = QUESTIONS.indexOf(route.name) + 1;

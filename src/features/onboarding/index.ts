@@ -3,4 +3,4 @@ export { Disclaimers } from './Disclaimers';
 export { EditAnswer, EditRegion } from './EditScreens';
 export { HealthRegionPicker } from './HealthRegionPicker';
 export { LanguageSwitch } from './LanguageSwitch';
-export { Onboarding } from './Onboarding';
+export { OnboardingForm, QuestionStep, RegionStep, WelcomeStep } from './Onboarding';
