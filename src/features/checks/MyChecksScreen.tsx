@@ -3,7 +3,18 @@ import { useToday } from '../../services/clock';
 import { useProfile, useStatuses } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import { ADULT_AGE, ageOn } from '../../shared/screening';
-import { Button, Card, Heading, Notice, Screen, space, Stack, Text, Wrap } from '../../shared/ui';
+import {
+  AfterFirstPaint,
+  Button,
+  Card,
+  Heading,
+  Notice,
+  Screen,
+  space,
+  Stack,
+  Text,
+  Wrap,
+} from '../../shared/ui';
 import { CheckCard } from './CheckCard';
 import { FamilyNote } from './FamilyNote';
 import { emptyState, grouped } from './groups';
@@ -14,6 +25,14 @@ export function MyChecksScreen() {
   const statuses = useStatuses();
   const age = ageOn(useProfile(), useToday());
   const empty = emptyState(statuses);
+  const [first, ...others] = grouped(statuses).map(({ group, statuses: inGroup }) => (
+    <Stack key={group}>
+      <Heading level={2}>{t(`groups.${group}`)}</Heading>
+      {inGroup.map((status) => (
+        <CheckCard key={status.checkId} status={status} />
+      ))}
+    </Stack>
+  ));
   return (
     <Screen root title={t('tabs.MyChecks')}>
       <Wrap gap="none" style={{ marginVertical: -space.m, columnGap: space.s }}>
@@ -40,15 +59,11 @@ export function MyChecksScreen() {
           <FamilyNote />
         </>
       )}
-      {grouped(statuses).map(({ group, statuses: inGroup }) => (
-        <Stack key={group}>
-          <Heading level={2}>{t(`groups.${group}`)}</Heading>
-          {inGroup.map((status) => (
-            <CheckCard key={status.checkId} status={status} />
-          ))}
-        </Stack>
-      ))}
-      {!empty && <FamilyNote />}
+      {first}
+      <AfterFirstPaint>
+        {others}
+        {!empty && <FamilyNote />}
+      </AfterFirstPaint>
     </Screen>
   );
 }

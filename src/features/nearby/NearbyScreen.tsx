@@ -1,12 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useIsOffline } from '../../services/connectivity';
-import { loadPlacesProvider } from '../../services/places';
 import { useProfile } from '../../services/plan';
 import { checks } from '../../shared/content/guidelines';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
-import { Loaded, Notice, Screen, Section, Text } from '../../shared/ui';
+import { Notice, Screen, Section, Text } from '../../shared/ui';
 import { MapButton } from '../hand-off';
 import { PlaceSearch } from './PlaceSearch';
 
@@ -16,7 +15,6 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
   const inQuebec = useProfile().region === 'quebec';
   const offline = useIsOffline();
   const [near, setNear] = useState('');
-  const load = useCallback(() => loadPlacesProvider(placeKinds), [placeKinds]);
 
   return (
     <Screen title={t('nearby.title')}>
@@ -29,11 +27,7 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
         />
       )}
       <Text>{inQuebec ? say(nearbyNote) : t('nearby.elsewhere')}</Text>
-      {inQuebec && (
-        <Loaded load={load}>
-          {(provider) => <PlaceSearch provider={provider} onSearch={setNear} />}
-        </Loaded>
-      )}
+      {inQuebec && <PlaceSearch kinds={placeKinds} onSearch={setNear} />}
       <Section title={t('nearby.maps')}>
         {(['clinics', 'pharmacies'] as const).map((kind) => (
           <MapButton

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { now, today } from '../../services/clock';
@@ -56,6 +57,12 @@ export function QuestionStep({ navigation, route }: ScreenProps<Question>) {
   const form = useForm<Answers>();
   const number = QUESTIONS.indexOf(route.name) + 1;
   const next = QUESTIONS[number];
+  // Only the top two steps can be seen, even during a swipe back. Letting go of the others one at
+  // a time spares the last tap from tearing them all down.
+  const buried = useNavigationState(({ routes }) =>
+    routes.slice(0, -2).some(({ key }) => key === route.key),
+  );
+  if (buried) return null;
 
   // A browser's Forward button can carry the person past a step that they left invalid.
   function submit() {

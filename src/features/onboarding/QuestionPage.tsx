@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useField } from 'react-final-form';
 import { useWords } from '../../shared/i18n';
 import { ADULT_AGE } from '../../shared/screening';
 import { Button, FieldError, Notice, Radios, Screen, Text, TextField } from '../../shared/ui';
 import type { Question } from '../../shared/vocabulary';
 import { choiceKey, CHOICES, parseAge, type Choice, type Problem } from './answers';
+import { useAnswer } from './useAnswer';
 
 type Props = {
   question: Question;
@@ -17,8 +17,8 @@ type Props = {
 /** One question on one page, inside a form of `Answers`. */
 export function QuestionPage({ question, action, corner, onDone }: Props) {
   const { t } = useWords();
-  const { input, meta } = useField(question);
-  const region = useField('region', { subscription: { value: true } }).input.value;
+  const { input, meta } = useAnswer(question);
+  const region = useAnswer('region').input.value;
   const problem = meta.error as Problem | undefined;
   const shown = problem && (meta.touched || meta.modified) ? t(`problems.${problem}`) : undefined;
   const next = () => (problem ? input.onBlur() : onDone());

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useField } from 'react-final-form';
 import { countryByCode } from '../../shared/content/countries';
 import { healthRegionByCode } from '../../shared/content/regions';
 import { useWords } from '../../shared/i18n';
@@ -8,13 +7,14 @@ import { REGIONS } from '../../shared/vocabulary';
 import type { Problem } from './answers';
 import { CountryPicker } from './CountryPicker';
 import { HealthRegionPicker } from './HealthRegionPicker';
+import { useAnswer } from './useAnswer';
 
 /** Where the person lives, inside a form of `Answers`. `onDone` is called only when it is valid. */
 export function RegionPage({ action, onDone }: { action: string; onDone: () => void }) {
   const { t, say } = useWords();
-  const region = useField('region');
-  const country = useField('countryCode');
-  const healthRegion = useField('healthRegion', { allowNull: true }).input;
+  const region = useAnswer('region');
+  const country = useAnswer('countryCode');
+  const healthRegion = useAnswer('healthRegion').input;
   const [picking, setPicking] = useState(false);
   const close = () => setPicking(false);
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { PhoneLine } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import { Button, Disclosure, List, Stack, Text, type ButtonKind } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 import { CallButton, LinkButton, MapButton } from '../hand-off';
+import { CentresButton } from './CentresScreen';
 import type { Route } from './chooseRoutes';
 import { ChooseRegionButton } from './HealthRegion';
 
@@ -33,10 +33,7 @@ export function MainButton({ route, checkId, kind }: Props) {
   const { id: routeId, phone, url, link, mapSearch, lineLabel } = route;
 
   if (route.needsRegion) return <ChooseRegionButton kind={kind} />;
-  if (route.listsCentres) {
-    const open = () => navigate('Centres', { checkId, routeId });
-    return <Button kind={kind} icon={MapPin} label={t('where.chooseCentre')} onPress={open} />;
-  }
+  if (route.listsCentres) return <CentresButton kind={kind} checkId={checkId} routeId={routeId} />;
   if (phone) {
     return (
       <Line kind={kind} line={{ phone, afterDialling: route.afterDialling, label: lineLabel }} />

@@ -7,9 +7,12 @@ export type Day = string;
 
 const DAY = 'YYYY-MM-DD';
 
-/** The round trip refuses days such as 2026-02-31, which dayjs would read as March 3. */
+/**
+ * Refuses days such as 2026-02-31, which would roll over to March 3. It runs on every stored record
+ * at start-up, so it does without dayjs.
+ */
 export const isDay = (text: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && dayjs(text).format(DAY) === text;
+  /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const toDay = (instant: Date): Day => dayjs(instant).format(DAY);
 

@@ -71,6 +71,6 @@ export function Card({ kind, style, ...rest }: StackProps & { kind?: 'main' | 'l
   );
 }
 
-/** Holds back what is below the fold until the top of the screen has been drawn. */
+/** Draws what is below the fold, and each change to it, after the top of the screen. */
 export const AfterFirstPaint = ({ children }: { children: ReactNode }) =>
-  useDeferredValue(true, false) ? children : null;
+  useDeferredValue(children, null);

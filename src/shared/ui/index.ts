@@ -6,7 +6,6 @@ export { Heading } from './Heading';
 export { Icon, type Glyph } from './Icon';
 export { AfterFirstPaint, Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';
 export { Fact, List } from './Lists';
-export { Loaded } from './Loaded';
 export { Mark } from './Mark';
 export { Announced, FieldError, Notice } from './Notice';
 export { Picker } from './Picker';
