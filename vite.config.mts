@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { HOST, PORT } from './bin/address.mjs';
 
@@ -12,11 +12,23 @@ const alias = [
   ...(GENERATED_DIR ? [{ find: /^.*\/generated(?=\/.*\.json$)/, replacement: GENERATED_DIR }] : []),
 ];
 
+/** The built app shares the dev server's address, and its service worker would go on answering. */
+const retireServiceWorker: Plugin = {
+  name: 'retire-service-worker',
+  configureServer(server) {
+    server.middlewares.use('/sw.js', (_, response) => {
+      response.setHeader('Content-Type', 'text/javascript');
+      response.end('registration.unregister()');
+    });
+  },
+};
+
 export default defineConfig({
   root: 'web',
   base: './',
   plugins: [
     react(),
+    retireServiceWorker,
     VitePWA({
       registerType: 'autoUpdate',
       injectRegister: 'script-defer',
