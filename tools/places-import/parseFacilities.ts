@@ -1,8 +1,12 @@
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
 import type { LocatedPlace } from '../../src/shared/content/schemas/places';
-import { isDay } from '../../src/shared/dates';
+import { toDay } from '../../src/shared/dates';
 import { fold } from '../../src/shared/text/fold';
 import type { MinistryList } from '../generated';
 import { readTable, type Row } from './table';
+
+dayjs.extend(customParseFormat);
 
 const COLUMNS = [
   'INSTAL_NOM',
@@ -56,10 +60,20 @@ function postalCodeOf(row: Facility): string | null {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
 
+const DATE_SPELLINGS = ['YYYY-M-D', 'D-M-YYYY', 'M-D-YYYY', 'D-MMM-YYYY', 'MMM-D-YYYY'];
+
+/** A spreadsheet respells the date. One that could be read two ways is refused. */
 function dayOf(row: Facility): string {
-  const [, year, month = '', date = ''] = /^(\d{4})\D?(\d\d?)\D?(\d\d?)/.exec(row.DATE_MAJ) ?? [];
-  const day = `${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
-  return isDay(day) ? day : refuse(row, 'DATE_MAJ', 'a date with the year first, as 2026-03-23,');
+  const parts = row.DATE_MAJ.match(/\d+|[a-z]{3,}/gi)?.slice(0, 3) ?? [];
+  const text = parts.map((part) => part.replace(/^0/, '')).join('-');
+  const [day, other] = new Set(
+    DATE_SPELLINGS.map((spelling) => dayjs(text, spelling, true))
+      .filter((date) => date.isValid())
+      .map((date) => toDay(date.toDate())),
+  );
+  return day && !other
+    ? day
+    : refuse(row, 'DATE_MAJ', 'a date with the year first, as 2026-03-23,');
 }
 
 const ACRONYM = /^(clsc|chsld|cmc|gmf|gmfu)$/;

@@ -24,6 +24,8 @@ test.each([
   ['semicolons and decimal commas', csv.replace(/,(?! )/g, ';').replace(/(\d)\.(\d)/g, '$1,$2')],
   ['lower-case headings', csv.replace(/.*/, (header) => header.toLowerCase())],
   ['no leading zeros', csv.replace(/"06"/g, '6')],
+  ['the day first', csv.replace(/2026-03-23/g, '23/03/2026')],
+  ['the month first', csv.replace(/2026-03-23/g, '3/23/2026')],
   ['decomposed accents', csv.normalize('NFD')],
   ['a repeated row', csv + csv.split('\n')[1]],
 ])('a file saved with %s gives the same places', (_, text) => {
