@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useReducer } from 'react';
+import { useMemo, useReducer } from 'react';
 import { CheckScreen, MyChecksScreen, RecordScreen } from './features/checks';
 import { NearbyScreen } from './features/nearby';
 import {
@@ -22,17 +22,24 @@ import { linking } from './services/history';
 import { useStored } from './services/storage';
 import { useWords } from './shared/i18n';
 import type { StackParams, TabParams } from './shared/navigation';
-import { TabBar, useScreenOptions } from './shared/ui';
+import { TabBar, useColors } from './shared/ui';
 import { QUESTIONS } from './shared/vocabulary';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
+// `Screen` draws its own header, which wraps when the text is large.
+const screenOptions = { headerShown: false };
+
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
 export function Navigation() {
   const { t } = useWords();
-  const screenOptions = useScreenOptions();
+  const background = useColors().page;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   const answered = useStored(({ profile }) => profile !== null);
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
@@ -41,6 +48,7 @@ export function Navigation() {
     // One title for every screen: a browser's history keeps titles, and a check's name is private.
     <NavigationContainer
       key={restarts}
+      theme={theme}
       onUnhandledAction={({ type }) => type === 'RESET' && restart()}
       linking={linking}
       documentTitle={{ formatter: () => t('app.name') }}
@@ -80,7 +88,6 @@ export function Navigation() {
 
 function Tabs() {
   const { t } = useWords();
-  const screenOptions = useScreenOptions();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -10,7 +10,6 @@ export const CHECK_IDS = ['breast', 'cervix', 'colorectal', 'lung', 'prostate'] 
 export type CheckId = (typeof CHECK_IDS)[number];
 
 export const TESTS = ['mammogram', 'hpv', 'pap', 'fit', 'colonoscopy', 'ct', 'psa'] as const;
-export type Test = (typeof TESTS)[number];
 
 export const USAGE_EVENTS = ['onboarding_done', 'check_opened', 'script_copied', 'share'] as const;
 export type UsageEvent = (typeof USAGE_EVENTS)[number];

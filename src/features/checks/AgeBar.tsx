@@ -3,7 +3,7 @@ import { useProfile } from '../../services/plan';
 import { rules } from '../../shared/content/guidelines';
 import { useWords } from '../../shared/i18n';
 import { ADULT_AGE, rulesFor, type CheckStatus } from '../../shared/screening';
-import { Beside, radius, Stack, Text, themedStyles } from '../../shared/ui';
+import { Beside, Card, radius, Text, themedStyles } from '../../shared/ui';
 
 const OLDEST_SHOWN = 90;
 const KINDS = ['recommended', 'discuss'] as const;
@@ -24,7 +24,7 @@ export function AgeBar({ status: { checkId, ageToday: age } }: { status: CheckSt
   if (bands.length === 0) return null;
 
   return (
-    <Stack>
+    <Card>
       <View style={styles.labelRow}>
         <View style={{ flexGrow: you - first }} />
         <Text preset="smallStrong">{t('ages.you', { age })}</Text>
@@ -61,7 +61,7 @@ export function AgeBar({ status: { checkId, ageToday: age } }: { status: CheckSt
           </Text>
         </Beside>
       ))}
-    </Stack>
+    </Card>
   );
 }
 

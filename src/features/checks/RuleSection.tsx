@@ -19,7 +19,7 @@ export function RuleSection({ status }: { status: CheckStatus }) {
   const check = checks[status.checkId];
   const rule = byId(rules, status.ruleId);
   const cited = citationOf(rule, language);
-  const { caveat } = sourceOf(rule);
+  const { caveat, locator } = sourceOf(rule);
 
   async function shareRule() {
     const credit = `${cited.publisher}, ${cited.title}`;
@@ -31,9 +31,7 @@ export function RuleSection({ status }: { status: CheckStatus }) {
   return (
     <Section title={t('rule.plain')}>
       <Text>{say(check.purpose)}</Text>
-      <Card>
-        <AgeBar status={status} />
-      </Card>
+      <AgeBar status={status} />
       <Text>{say(rule.plain)}</Text>
       <Stack gap="xs">
         <Heading level={3}>{t('rule.notFor')}</Heading>
@@ -54,6 +52,7 @@ export function RuleSection({ status }: { status: CheckStatus }) {
           {'\n'}
           <Text preset="small" language={cited.language}>
             {cited.title}
+            {locator && `. ${locator}`}
           </Text>
           {'\n'}
           {t(`sources.checked.${cited.checked.against}`, { date: date(cited.checked.on) })}

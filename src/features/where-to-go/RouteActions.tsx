@@ -8,6 +8,7 @@ import { CallButton, LinkButton, MapButton } from '../hand-off';
 import { CentresButton } from './CentresScreen';
 import type { Route } from './chooseRoutes';
 import { ChooseRegionButton } from './HealthRegion';
+import { markSiteWords } from './siteWords';
 
 type Props = { route: Route; checkId: CheckId; kind: ButtonKind };
 
@@ -58,7 +59,7 @@ export function OtherWays({ route }: { route: Route }) {
       {steps && (
         <Stack gap="xs">
           <Text preset="smallStrong">{t('where.onTheSite')}</Text>
-          <List small numbered items={steps.map(say)} />
+          <List small numbered items={steps.map(say).map(markSiteWords)} />
         </Stack>
       )}
       {lines.length > 1 ? <Disclosure title={t('where.otherNumbers')}>{lines}</Disclosure> : lines}

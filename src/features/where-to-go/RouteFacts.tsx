@@ -4,6 +4,7 @@ import { hostOf } from '../../shared/text/host';
 import { Fact, Stack } from '../../shared/ui';
 import { LinkButton } from '../hand-off';
 import type { Route } from './chooseRoutes';
+import { markSiteWords } from './siteWords';
 
 export function RouteFacts({ route }: { route: Route }) {
   const { t, say, date } = useWords();
@@ -18,7 +19,7 @@ export function RouteFacts({ route }: { route: Route }) {
         return (
           text && (
             <Fact key={fact} label={t(`where.${fact}`)}>
-              {say(text)}
+              {markSiteWords(say(text))}
             </Fact>
           )
         );

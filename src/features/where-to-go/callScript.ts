@@ -4,7 +4,7 @@ import { formatDay } from '../../shared/dates';
 import type { Language } from '../../shared/vocabulary';
 import { choose, fits, situationOf, type RouteInput } from './situation';
 
-export type CallScript = {
+type CallScript = {
   sentences: string[];
   replies: { theySay: string; youSay: string }[];
 };

@@ -1,7 +1,7 @@
 import type { Position } from '../../shared/content/schemas/places';
 import { Geolocation } from './geolocation';
 
-export type LocationOutcome = Position | 'refused' | 'timedOut';
+type LocationOutcome = Position | 'refused' | 'timedOut';
 
 const TIMEOUT_MS = 10_000;
 const MAX_AGE_MS = 600_000;

@@ -4,7 +4,7 @@ import { NOTHING_STORED, type StoredData } from '../../shared/stored/schemas';
 import { decode, encode, NewerFormatError, PARTS, type Decoded, type Part } from './codec';
 import { ALL_KEYS, KEYS } from './keys';
 
-export type KeyValueStorage = {
+type KeyValueStorage = {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

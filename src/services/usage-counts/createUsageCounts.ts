@@ -5,7 +5,7 @@ import type { Store } from '../storage/createStore';
 
 const KEEP_DAYS = 30;
 
-export type UsageCounts = {
+type UsageCounts = {
   count(event: UsageEvent): Promise<void>;
   /** Sends what is pending, unless that was already tried today. Never rejects. */
   sendIfDue(): Promise<void>;

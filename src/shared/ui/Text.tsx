@@ -12,7 +12,7 @@ const type = (fontFamily: string, size: number, line: number) => ({
 });
 
 export const presets = StyleSheet.create({
-  title: type(fonts.bold, 28, 33),
+  title: type(fonts.bold, 26, 32),
   heading: type(fonts.bold, 22, 27),
   strong: type(fonts.bold, 18, 24),
   body: type(fonts.regular, 18, 25),

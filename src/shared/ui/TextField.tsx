@@ -5,7 +5,7 @@ import { FieldError } from './Notice';
 import { presets, Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 
-export type FieldProps = { label: string; hint?: string; error?: string };
+type FieldProps = { label: string; hint?: string; error?: string };
 
 export const Field = ({ label, hint, error, children }: FieldProps & { children: ReactNode }) => (
   <Stack>

@@ -1,5 +1,5 @@
 export { Button, type ButtonKind } from './Button';
-export { Checkbox, LANGUAGE_OPTIONS, Radios, Segments, type Option } from './Choice';
+export { Checkbox, LANGUAGE_OPTIONS, Radios, Segments } from './Choice';
 export { DateInput } from './DateInput';
 export { Confirm } from './Dialog';
 export { Heading } from './Heading';
@@ -23,4 +23,3 @@ export {
   useColors,
   type Tone,
 } from './theme';
-export { useScreenOptions } from './useScreenOptions';

@@ -73,6 +73,7 @@ const SourceSchema = v.strictObject({
   url: asPublished(Url),
   /** Where the phrases stand, when `url` is only a landing page. */
   fullTextUrl: v.optional(Url),
+  /** Where in the document, in the source's language. */
   locator: v.optional(Words),
   caveat: v.optional(LocalizedSchema),
   checkedOn: DaySchema,
