@@ -38,8 +38,9 @@ export function createPlacesProvider(
       const east = (place.lon - lon) * eastWest;
       const distanceM = METRES_PER_DEGREE * Math.sqrt(north * north + east * east);
       if (distanceM >= limit || !kinds.includes(place.kind)) continue;
-      nearest.push({ place, distanceM });
-      nearest.sort((a, b) => a.distanceM - b.distanceM).splice(MOST_RESULTS);
+      const farther = nearest.findIndex((found) => found.distanceM > distanceM);
+      nearest.splice(farther < 0 ? nearest.length : farther, 0, { place, distanceM });
+      if (nearest.length > MOST_RESULTS) nearest.pop();
       limit = nearest[MOST_RESULTS - 1]?.distanceM ?? limit;
     }
     return nearest.map(({ place, distanceM }) => ({ ...place, distanceM }));

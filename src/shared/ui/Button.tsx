@@ -61,7 +61,12 @@ const useStyles = themedStyles((colors) => {
     base: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
     primary: { ...box, backgroundColor: colors.accent },
     secondary: box,
-    link: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, alignSelf: 'flex-start' },
+    link: {
+      minHeight: MIN_TARGET,
+      minWidth: MIN_TARGET,
+      paddingVertical: space.xs,
+      alignSelf: 'flex-start',
+    },
     grow: { flexGrow: 1 },
     disabled: { backgroundColor: colors.neutralSoft, borderColor: colors.line },
     pressed: { opacity: 0.6 },
