@@ -6,7 +6,7 @@ import { otherLanguage } from '../../shared/vocabulary';
 import { CallButton } from '../hand-off';
 import { callScript } from './callScript';
 import { MainButton } from './RouteActions';
-import { CopyScript, ScriptLanguage, spoken } from './Script';
+import { CopyScript, ScriptLanguage } from './Script';
 import { useRoutes } from './useRoutes';
 import { withStatus } from './withStatus';
 
@@ -21,7 +21,8 @@ export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function Rea
   const other = otherLanguage(language);
   const route = routes.find(({ id }) => id === routeId);
   const { sentences, replies } = callScript(input, routeId, language);
-  const meanings = language === appLanguage ? [] : callScript(input, routeId, other).replies;
+  const translated = callScript(input, routeId, other);
+  const meanings = language === appLanguage ? [] : translated.replies;
 
   return (
     <Screen title={t('script.readAloud')}>
@@ -46,7 +47,7 @@ export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function Rea
         <Stack gap="xs">
           <Text preset="smallStrong">{t(`script.in.${other}`)}</Text>
           <Text tone="muted" language={other}>
-            {spoken(input, routeId, other)}
+            {translated.sentences.join(' ')}
           </Text>
         </Stack>
         <Stack>

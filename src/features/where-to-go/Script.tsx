@@ -9,7 +9,7 @@ import { CopyButton } from '../hand-off';
 import { callScript } from './callScript';
 import type { RouteInput } from './situation';
 
-export const spoken = (input: RouteInput, routeId: string, language: Language): string =>
+const spoken = (input: RouteInput, routeId: string, language: Language): string =>
   callScript(input, routeId, language).sentences.join(' ');
 
 type SwitchProps = { value: Language; onChange: (language: Language) => void };

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { save } from '../../services/storage';
 import { routeOrders } from '../../shared/content/routes';
 import { useWords } from '../../shared/i18n';
-import type { CheckStatus } from '../../shared/screening';
 import { setProgress } from '../../shared/stored/changes';
 import {
   AfterFirstPaint,
@@ -24,14 +23,13 @@ import { RouteFacts } from './RouteFacts';
 import { RouteList } from './RouteList';
 import { Script } from './Script';
 import { choose } from './situation';
-import { useProgress, useRoutes } from './useRoutes';
+import { useProgress, type useRoutes } from './useRoutes';
 import { WaysOut } from './WaysOut';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
-export function Steps({ status }: { status: CheckStatus }) {
+export function Steps({ input, situation, routes }: ReturnType<typeof useRoutes>) {
   const { t, say } = useWords();
-  const { checkId } = status;
-  const { input, situation, routes } = useRoutes(status);
+  const { checkId } = situation;
   const { tried, hasLetter } = useProgress(checkId);
   const journey = journeyOf(routes, tried);
   const { main, exhausted, next, lastTried, needsLetter, also } = journey;

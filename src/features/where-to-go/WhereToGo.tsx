@@ -47,7 +47,7 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
           <WaysOut situation={situation} />
         </>
       ) : (
-        <Steps status={status} />
+        <Steps input={input} situation={situation} routes={routes} />
       )}
       <AfterFirstPaint>
         {inQuebec && <HealthRegionRow />}
