@@ -1,6 +1,7 @@
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import * as v from 'valibot';
 import { UsageCountSchema } from '../src/shared/stored/schemas';
+import { readUpTo } from '../tools/readUpTo';
 import type { Totals } from './totals';
 
 const MAX_BYTES = 32_000;
@@ -18,14 +19,9 @@ async function answer(request: IncomingMessage, totals: Totals): Promise<[number
   if (request.method === 'OPTIONS') return [204];
   if (request.method !== 'POST') return [405, 'Send counts with POST.'];
 
-  const chunks: Buffer[] = [];
-  let size = 0;
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    size += (chunk as Buffer).length;
-    if (size > MAX_BYTES) return [413, 'The body is over 32 kB.'];
-    chunks.push(chunk as Buffer);
-  }
-  const batch = v.safeParse(Batch, Buffer.concat(chunks).toString());
+  const body = await readUpTo(MAX_BYTES, request.iterator({ destroyOnReturn: false }));
+  if (!body) return [413, 'The body is over 32 kB.'];
+  const batch = v.safeParse(Batch, body.toString());
   if (!batch.success) return [400, v.summarize(batch.issues)];
   totals.add(batch.output);
   return [204];

@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { messageOf, runCommand } from '../command';
 import { ministryList } from '../generated';
+import { readUpTo } from '../readUpTo';
 import { parseFacilities } from './parseFacilities';
 
 const MAX_MEGABYTES = 20;
@@ -18,14 +19,9 @@ async function open(source: string): Promise<AsyncIterable<Uint8Array>> {
 }
 
 async function readText(source: string): Promise<string> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of await open(source)) {
-    size += chunk.length;
-    if (size > MAX_MEGABYTES * 1e6) throw new Error(`it is larger than ${MAX_MEGABYTES} MB`);
-    chunks.push(chunk);
-  }
-  return new TextDecoder('utf-8', { fatal: true }).decode(Buffer.concat(chunks));
+  const bytes = await readUpTo(MAX_MEGABYTES * 1e6, await open(source));
+  if (!bytes) throw new Error(`it is larger than ${MAX_MEGABYTES} MB`);
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 }
 
 runCommand(async () => {
