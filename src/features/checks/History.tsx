@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { save, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
 import { endFollowUp } from '../../shared/stored/changes';
-import { Button, Card, Confirm, Row, Section } from '../../shared/ui';
+import { Button, Card, ConfirmedButton, Row, Section } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 
 const FIRST_PAGE = 5;
@@ -42,19 +42,13 @@ export function History({ checkId }: { checkId: CheckId }) {
 
 export function EndFollowUp({ checkId }: { checkId: CheckId }) {
   const { t } = useWords();
-  const [asking, setAsking] = useState(false);
   return (
-    <>
-      <Button label={t('record.backToRoutine')} onPress={() => setAsking(true)} />
-      {asking && (
-        <Confirm
-          title={t('record.backToRoutineTitle')}
-          text={t('record.backToRoutineText')}
-          action={t('record.backToRoutineYes')}
-          onConfirm={() => save(endFollowUp(checkId))}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmedButton
+      label={t('record.backToRoutine')}
+      title={t('record.backToRoutineTitle')}
+      text={t('record.backToRoutineText')}
+      action={t('record.backToRoutineYes')}
+      onConfirm={() => save(endFollowUp(checkId))}
+    />
   );
 }

@@ -15,6 +15,7 @@ import {
   Button,
   Checkbox,
   Confirm,
+  ConfirmedButton,
   DateInput,
   Field,
   Radios,
@@ -43,7 +44,6 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>) {
   );
   const [values, setValues] = useState(initial);
   const [attempts, setAttempts] = useState(0);
-  const [deleting, setDeleting] = useState(false);
   const edit = (part: Partial<RecordValues>) => setValues((before) => ({ ...before, ...part }));
   const problems = recordProblems(values, limits);
   const errorOf = (field: keyof typeof problems) => {
@@ -122,20 +122,14 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>) {
         onChangeText={(note) => edit({ note })}
       />
       {existing && (
-        <Button
+        <ConfirmedButton
           kind="link"
           icon={Trash}
           label={t('record.delete')}
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {deleting && (
-        <Confirm
           title={t('record.deleteTitle')}
           text={t('record.deleteText')}
           action={t('common.delete')}
           onConfirm={() => finish(deleteRecord(id))}
-          onClose={() => setDeleting(false)}
         />
       )}
       {leaving && (

@@ -87,3 +87,11 @@ export function MapButton({ place, directions, label, ...button }: MapProps) {
     />
   );
 }
+
+type SearchProps = Shared & { what: 'clinics' | 'pharmacies'; near?: string };
+
+export function MapSearchButton({ what, near = '', ...button }: SearchProps) {
+  const { t } = useWords();
+  const place = `${t(`nearby.${what}Query`)} ${near}`.trim();
+  return <MapButton {...button} label={t(`nearby.${what}`)} place={place} />;
+}

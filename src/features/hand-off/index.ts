@@ -1,3 +1,3 @@
 export { CopyButton } from './CopyButton';
-export { CallButton, LinkButton, MapButton } from './HandOff';
+export { CallButton, LinkButton, MapButton, MapSearchButton } from './HandOff';
 export { PlaceCard } from './PlaceCard';

@@ -6,7 +6,7 @@ import { checks } from '../../shared/content/guidelines';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { Notice, Screen, Section, Text } from '../../shared/ui';
-import { MapButton } from '../hand-off';
+import { MapSearchButton } from '../hand-off';
 import { PlaceSearch } from './PlaceSearch';
 
 export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
@@ -29,13 +29,8 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
       <Text>{inQuebec ? say(nearbyNote) : t('nearby.elsewhere')}</Text>
       {inQuebec && <PlaceSearch kinds={placeKinds} onSearch={setNear} />}
       <Section title={t('nearby.maps')}>
-        {(['clinics', 'pharmacies'] as const).map((kind) => (
-          <MapButton
-            key={kind}
-            label={t(`nearby.${kind}`)}
-            place={`${t(`nearby.${kind}Query`)} ${near}`.trim()}
-          />
-        ))}
+        <MapSearchButton what="clinics" near={near} />
+        <MapSearchButton what="pharmacies" near={near} />
       </Section>
     </Screen>
   );

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { ScrollView, StyleSheet } from 'react-native';
 import { dismissSaveFailure, storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
-import { Button, COLUMN_WIDTH, Heading, Notice, space, Text } from '../../shared/ui';
+import { Button, column, Heading, Notice, space, Text } from '../../shared/ui';
 import { DeleteAll } from './DeleteAll';
 
 /** Stands above every screen while a save has failed or a stored value could not be read. */
@@ -48,9 +48,7 @@ export function CannotOpen({ why }: { why: 'readFailed' | 'newerFormat' }) {
 const styles = StyleSheet.create({
   banner: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   column: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    ...column,
     padding: space.l,
     gap: space.m,
   },

@@ -4,7 +4,7 @@ import type { PhoneLine } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import { Button, Disclosure, List, Stack, Text, type ButtonKind } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
-import { CallButton, LinkButton, MapButton } from '../hand-off';
+import { CallButton, LinkButton, MapSearchButton } from '../hand-off';
 import { CentresButton } from './CentresScreen';
 import type { Route } from './chooseRoutes';
 import { ChooseRegionButton } from './HealthRegion';
@@ -41,10 +41,7 @@ export function MainButton({ route, checkId, kind }: Props) {
     );
   }
   if (url && link) return <LinkButton kind={kind} url={url} label={say(link.label)} />;
-  if (mapSearch) {
-    const place = t(`nearby.${mapSearch}Query`);
-    return <MapButton kind={kind} label={t(`nearby.${mapSearch}`)} place={place} />;
-  }
+  if (mapSearch) return <MapSearchButton kind={kind} what={mapSearch} />;
   const open = () => navigate('ReadAloud', { checkId, routeId, language });
   return <Button kind={kind} icon={ALargeSmall} label={t('script.show')} onPress={open} />;
 }

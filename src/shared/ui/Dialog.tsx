@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { Text } from './Text';
-import { COLUMN_WIDTH, radius, space, themedStyles } from './theme';
+import { column, radius, space, themedStyles } from './theme';
 
 type Props = { title: string; onClose: () => void; tall?: boolean; children: ReactNode };
 
@@ -53,6 +53,28 @@ export function Confirm({ title, text, action, onConfirm, onClose }: ConfirmProp
   );
 }
 
+type ConfirmedProps = Omit<ComponentProps<typeof Button>, 'onPress'> &
+  Omit<ConfirmProps, 'onClose'>;
+
+/** A button that asks before it acts. */
+export function ConfirmedButton({ title, text, action, onConfirm, ...button }: ConfirmedProps) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button {...button} onPress={() => setAsking(true)} />
+      {asking && (
+        <Confirm
+          title={title}
+          text={text}
+          action={action}
+          onConfirm={onConfirm}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   scrim: {
     flex: 1,
@@ -62,8 +84,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   panel: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
+    ...column,
     flexShrink: 1,
     borderRadius: radius.card,
     backgroundColor: colors.page,

@@ -7,7 +7,7 @@ import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { Wrap } from './Layout';
-import { COLUMN_WIDTH, space } from './theme';
+import { column, space } from './theme';
 
 const Scroll = createContext<RefObject<ScrollView | null> | null>(null);
 
@@ -86,9 +86,7 @@ function BackButton() {
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    ...column,
     paddingHorizontal: space.l,
   },
   bar: { justifyContent: 'space-between' },

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { COLUMN_WIDTH, space, themedStyles } from './theme';
+import { column, space, themedStyles } from './theme';
 
 type Props = BottomTabBarProps & { icons: Record<string, Glyph> };
 
@@ -45,9 +45,7 @@ const useStyles = themedStyles((colors) => ({
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    ...column,
   },
   tab: {
     flexGrow: 1,

@@ -1,7 +1,7 @@
 export { Button, type ButtonKind } from './Button';
 export { Checkbox, LANGUAGE_OPTIONS, Radios, Segments } from './Choice';
 export { DateInput } from './DateInput';
-export { Confirm } from './Dialog';
+export { Confirm, ConfirmedButton } from './Dialog';
 export { Heading } from './Heading';
 export { Icon, type Glyph } from './Icon';
 export { AfterFirstPaint, Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';
@@ -14,12 +14,4 @@ export { Screen, ScrollToTop } from './Screen';
 export { TabBar } from './TabBar';
 export { Text } from './Text';
 export { Field, TextField } from './TextField';
-export {
-  COLUMN_WIDTH,
-  radius,
-  space,
-  themedStyles,
-  ThemeProvider,
-  useColors,
-  type Tone,
-} from './theme';
+export { column, radius, space, themedStyles, ThemeProvider, useColors, type Tone } from './theme';

@@ -52,7 +52,8 @@ export const fonts = {
   bold: 'AtkinsonHyperlegibleNext-Bold',
 } as const;
 export const MIN_TARGET = 48;
-export const COLUMN_WIDTH = 640;
+/** In a wide window, the app is a centred column. */
+export const column = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 const ColorsContext = createContext(light);
 
