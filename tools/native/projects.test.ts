@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { version } from '../../package.json';
-import en from '../../src/shared/i18n/en.json';
-import fr from '../../src/shared/i18n/fr.json';
+import en from '../../src/shared/i18n/strings/en/app.json';
+import fr from '../../src/shared/i18n/strings/fr/app.json';
 
 const read = (file) => readFileSync(file, 'utf8');
 const all = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
@@ -37,8 +37,8 @@ describe('Android', () => {
   });
 
   test('has its name in both languages, its identifier, version and fonts', () => {
-    expect(read(`${main}/res/values/strings.xml`)).toContain(`>${en.app.name}<`);
-    expect(read(`${main}/res/values-fr/strings.xml`)).toContain(`>${fr.app.name}<`);
+    expect(read(`${main}/res/values/strings.xml`)).toContain(`>${en.name}<`);
+    expect(read(`${main}/res/values-fr/strings.xml`)).toContain(`>${fr.name}<`);
     expect(gradle).toContain('applicationId "org.checkupguide.app"');
     expect(gradle).toContain(`versionName "${version}"`);
     const [assets] = all(gradle, /assets\.srcDirs \+= \["(.+)"\]/g);
@@ -51,9 +51,45 @@ describe('Android', () => {
 describe('iOS', () => {
   const plist = read('ios/CheckupGuide/Info.plist');
   const project = read('ios/CheckupGuide.xcodeproj/project.pbxproj');
+  const permissions = all(plist, /<key>(\w+UsageDescription)/g);
+
+  test('starts React Native from the scene delegate that its manifest names', () => {
+    const [name] = all(
+      plist,
+      /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+    );
+    const scene = read(`ios/CheckupGuide/${name}.swift`);
+    expect(scene).toContain(`class ${name}: UIResponder, UIWindowSceneDelegate`);
+    expect(scene).toContain('UIWindow(windowScene:');
+    expect(scene).toContain('appDelegate.window = window');
+    expect(all(scene, /withModuleName: "(\w+)"/g)).toEqual(
+      all(read('index.js'), /registerComponent\('(\w+)'/g),
+    );
+    expect(read('ios/CheckupGuide/AppDelegate.swift')).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
+  test('compiles every Swift file, and defines each object once', () => {
+    expect(all(project, /(\w+\.swift) in Sources \*\/,/g)).toEqual(
+      readdirSync('ios/CheckupGuide').filter((file) => file.endsWith('.swift')),
+    );
+    const defined = all(project, /^\t\t([\dA-F]{24}) .*= \{/gm);
+    expect(defined.sort()).toEqual([...new Set(all(project, /\b([\dA-F]{24})\b/g))].sort());
+  });
+
+  test('raises resource bundles to the oldest iOS that React Native supports', () => {
+    expect(read('ios/Podfile')).toMatch(
+      /resource_bundle_targets[^]+IPHONEOS_DEPLOYMENT_TARGET.+min_ios_version_supported/,
+    );
+  });
 
   test('asks only for an approximate location, while in use', () => {
-    expect(all(plist, /<key>(\w+)UsageDescription/g)).toEqual(['NSLocationWhenInUse']);
+    // The library wants both texts, but the level in its configuration decides what is asked.
+    expect(permissions.filter((key) => key.startsWith('NSLocation'))).toEqual([
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
+    expect(permissions).toHaveLength(2);
+    expect(plist).not.toContain('UIBackgroundModes');
     expect(plist).toMatch(/NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
   });
 
@@ -74,10 +110,10 @@ describe('iOS', () => {
   test.each([
     ['en', en],
     ['fr', fr],
-  ])('has its name and permission text in %s', (language, { app }) => {
+  ])('has its name and permission text in %s', (language, app) => {
     const strings = read(`ios/CheckupGuide/${language}.lproj/InfoPlist.strings`);
     expect(strings).toContain(`"CFBundleDisplayName" = "${app.name}";`);
-    expect(strings).toMatch(/"NSLocationWhenInUseUsageDescription" = ".{40,}";/);
+    expect(all(strings, /"(\w+UsageDescription)" = ".{40,}";/g).sort()).toEqual(permissions);
     expect(project).toContain(`${language}.lproj/InfoPlist.strings`);
   });
 
