@@ -1,26 +1,32 @@
+import { AppState } from 'react-native';
 import type { Position } from '../../shared/content/schemas/places';
-import { Geolocation } from './geolocation';
+import { Geolocation, LIBRARY_TIMEOUT_MS } from './geolocation';
 
-type LocationOutcome = Position | 'refused' | 'timedOut';
+type LocationOutcome = Position | 'refused' | 'unavailable';
 
-const TIMEOUT_MS = 10_000;
 const MAX_AGE_MS = 600_000;
-/** The library's timeout starts only after the permission prompt is answered. */
+const PERMISSION_DENIED = 1;
 export const GIVE_UP_MS = 30_000;
-const TIMEOUT_CODE = 3;
 
-/** Asks for a coarse position. Restricted or switched-off location (code 2) counts as refused. */
+/** Asks for a coarse position. No fix, a time-out and switched-off location are not refusals. */
 export function locate(): Promise<LocationOutcome> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, GIVE_UP_MS, 'timedOut');
-    const finish = (outcome: LocationOutcome) => {
+    const wait = () => setTimeout(() => finish('unavailable'), GIVE_UP_MS);
+    let timer = wait();
+    // A phone's permission prompt makes the app inactive, and reading it takes as long as it takes.
+    const prompt = AppState.addEventListener('change', (state) => {
       clearTimeout(timer);
+      if (state === 'active') timer = wait();
+    });
+    function finish(outcome: LocationOutcome) {
+      clearTimeout(timer);
+      prompt.remove();
       resolve(outcome);
-    };
+    }
     Geolocation.getCurrentPosition(
       ({ coords }) => finish({ lat: coords.latitude, lon: coords.longitude }),
-      ({ code }) => finish(code === TIMEOUT_CODE ? 'timedOut' : 'refused'),
-      { enableHighAccuracy: false, timeout: TIMEOUT_MS, maximumAge: MAX_AGE_MS },
+      ({ code }) => finish(code === PERMISSION_DENIED ? 'refused' : 'unavailable'),
+      { enableHighAccuracy: false, timeout: LIBRARY_TIMEOUT_MS, maximumAge: MAX_AGE_MS },
     );
   });
 }
