@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { parseArgs } from 'node:util';
 import { runCommand } from '../tools/command';
@@ -13,6 +14,12 @@ runCommand(async () => {
       totals: { type: 'boolean' },
     },
   });
+  if (!/^\d+$/.test(values.port) || Number(values.port) > 65_535) {
+    throw new Error(`--port takes a number from 0 to 65535, not "${values.port}".`);
+  }
+  if (values.totals && !existsSync(values.db)) {
+    throw new Error(`There is no database at ${values.db}. Name one with --db.`);
+  }
   const totals = openTotals(values.db);
   if (values.totals) {
     console.table(totals.all());
