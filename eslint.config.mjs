@@ -19,6 +19,9 @@ const lucide = {
   message: 'Import icons one by one: the package root adds 1.9 MB to a phone bundle.',
 };
 
+const readonly = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+
 export default defineConfig(
   globalIgnores(['dist', 'build', 'android', 'ios', 'test-results']),
   js.configs.recommended,
@@ -53,12 +56,7 @@ export default defineConfig(
           default: 'disallow',
           policies: [
             allow('services', { type: 'shared' }),
-            allow(
-              'feature',
-              { type: 'shared' },
-              { type: 'services' },
-              { type: 'feature', fileInternalPath: 'index.ts' },
-            ),
+            allow('feature', { type: 'shared' }, { type: 'services' }),
           ],
         },
       ],
@@ -72,13 +70,36 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['**/*.web.{ts,tsx}', '**/*.test.{ts,tsx}', '**/testing/**'],
+    ignores: TESTS,
+    rules: { 'no-console': 'error', 'import-x/no-nodejs-modules': 'error' },
+  },
+  {
+    // Every global is refused but the language's own and these, which a phone has too.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'src/services/**/*.web.{ts,tsx}'],
+    languageOptions: {
+      globals: readonly(
+        ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'queueMicrotask'],
+        ...['requestAnimationFrame', 'cancelAnimationFrame'],
+      ),
+    },
     rules: {
-      'no-console': 'error',
+      'no-undef': ['error', { typeof: true }],
       'no-restricted-globals': [
         'error',
-        ...['window', 'document', 'navigator', 'localStorage', 'process', 'fetch', 'Intl'],
+        { name: 'globalThis', message: 'It would hide a global from this check.' },
+        { name: 'Intl', message: 'Hermes has only part of it.' },
       ],
+    },
+  },
+  {
+    // A control's browser twin may touch the page, and still does no I/O.
+    files: ['src/{shared/ui,features}/**/*.web.{ts,tsx}'],
+    languageOptions: {
+      globals: readonly(
+        ...['document', 'getComputedStyle', 'matchMedia', 'ResizeObserver'],
+        ...['Element', 'HTMLElement', 'HTMLInputElement', 'Event', 'KeyboardEvent', 'MouseEvent'],
+      ),
     },
   },
 );
