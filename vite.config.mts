@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
@@ -9,7 +10,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 const { GENERATED_DIR } = process.env;
 const alias = [
   { find: /^react-native$/, replacement: 'react-native-web' },
-  ...(GENERATED_DIR ? [{ find: /^.*\/generated(?=\/.*\.json$)/, replacement: GENERATED_DIR }] : []),
+  ...(GENERATED_DIR ? [{ find: /^.*\/generated(?=\/)/, replacement: GENERATED_DIR }] : []),
 ];
 
 /** The built app shares the dev server's address, and its service worker would go on answering. */
@@ -30,13 +31,10 @@ export default defineConfig({
     react(),
     retireServiceWorker,
     VitePWA({
-      registerType: 'autoUpdate',
+      strategies: 'injectManifest',
+      srcDir: fileURLToPath(new URL('web', import.meta.url)),
       injectRegister: 'script-defer',
-      workbox: {
-        globPatterns: ['**/*.{html,js,css,ttf,svg}'],
-        skipWaiting: true,
-        clientsClaim: true,
-      },
+      injectManifest: { globPatterns: ['**/*.{html,js,css,ttf,svg}'], rollupFormat: 'iife' },
       manifest: {
         name: 'Checkup Guide · Guide de dépistage',
         short_name: 'Checkup Guide',
