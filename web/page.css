@@ -6,6 +6,10 @@
   font-family: AtkinsonHyperlegibleNext-Bold;
   src: url('../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf');
 }
+/* The build rewrites light-dark() into variables that only this declaration defines. */
+:root {
+  color-scheme: light dark;
+}
 html,
 body,
 #root {
