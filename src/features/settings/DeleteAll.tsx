@@ -1,16 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { storage } from '../../services/storage';
+import { storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
 import { ConfirmedButton } from '../../shared/ui';
 
 export function DeleteAll() {
   const { t } = useWords();
+  const optedOut = useStored(({ settings }) => !settings.sendCounts);
   return (
     <ConfirmedButton
       icon={Trash}
       label={t('settings.deleteAll')}
       title={t('settings.deleteTitle')}
-      text={t('settings.deleteText')}
+      text={t('settings.deleteText') + (optedOut ? ` ${t('storage.staysOff')}` : '')}
       action={t('settings.deleteYes')}
       onConfirm={storage.deleteAll}
     />

@@ -8,22 +8,22 @@ import { DeleteAll } from './DeleteAll';
 /** Stands above every screen while a save has failed or a stored value could not be read. */
 export function StorageNotices() {
   const { t } = useWords();
-  const saveFailed = useStored((state) => state.saveFailed);
+  const failure = useStored((state) => state.failure);
   const damaged = useStored((state) => state.damaged);
-  if (!saveFailed && damaged.length === 0) return null;
+  if (!failure && damaged.length === 0) return null;
   const what = damaged.map((part) => t(`storage.parts.${part}`)).join(', ');
   return (
     <ScrollView style={styles.banner} contentContainerStyle={styles.column}>
       <Notice
         announced
-        tone={saveFailed ? 'error' : 'attention'}
+        tone={failure ? 'error' : 'attention'}
         icon={CircleAlert}
-        text={saveFailed ? t('storage.saveFailed') : t('storage.damaged', { what })}
+        text={failure ? t(`storage.failures.${failure}`) : t('storage.damaged', { what })}
       >
         <Button
           kind="link"
           label={t('common.close')}
-          onPress={saveFailed ? dismissSaveFailure : storage.acceptDamage}
+          onPress={failure ? dismissSaveFailure : storage.acceptDamage}
         />
       </Notice>
     </ScrollView>

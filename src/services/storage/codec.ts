@@ -1,57 +1,137 @@
 import * as v from 'valibot';
+import { shallow } from 'zustand/shallow';
+import { SETTINGS_WHEN_UNREADABLE, type PersonalData } from '../../shared/stored/migrate';
 import {
+  CheckProgressSchema,
   CheckRecordSchema,
   CountsSchema,
+  DraftSchema,
   FORMAT,
   NOTHING_STORED,
   ProfileSchema,
   ProgressSchema,
   SettingsSchema,
-  type StoredData,
+  type Counts,
 } from '../../shared/stored/schemas';
 
-export type Part = keyof StoredData;
+/** The value is JSON with one `[name, item]` a line, so that damage to a line costs only that item. */
+export const FIRST_LINE = `{"format":${FORMAT},"data":[`;
+const LAST_LINE = '["end"]]}';
 
-const SCHEMAS = {
-  profile: v.nullable(ProfileSchema),
-  records: v.array(CheckRecordSchema),
-  settings: SettingsSchema,
-  progress: ProgressSchema,
-  counts: CountsSchema,
-} satisfies { [P in Part]: v.GenericSchema<StoredData[P]> };
+const AsideSchema = v.object({
+  part: v.picklist(['profile', 'records', 'settings', 'progress', 'draft', 'other']),
+  raw: v.string(),
+  /** The person has closed the notice about it. */
+  told: v.boolean(),
+});
+export type Aside = v.InferOutput<typeof AsideSchema>;
 
-export const PARTS = Object.keys(SCHEMAS) as Part[];
+export type Contents = PersonalData & { aside: Aside[] };
 
-/** Settings that cannot be read may have held an opt-out, so it is the safe guess. */
-const WHEN_UNREADABLE: StoredData = {
-  ...NOTHING_STORED,
-  settings: { ...NOTHING_STORED.settings, sendCounts: false },
-};
+const KINDS = {
+  settings: { part: 'settings', schema: SettingsSchema },
+  profile: { part: 'profile', schema: ProfileSchema },
+  draft: { part: 'draft', schema: DraftSchema },
+  progress: { part: 'progress', schema: v.omit(ProgressSchema, ['checks']) },
+  check: { part: 'progress', schema: CheckProgressSchema },
+  aside: { part: 'other', schema: AsideSchema },
+  record: { part: 'records', schema: CheckRecordSchema },
+} as const;
+type Kind = keyof typeof KINDS;
+type ValueOf<K extends Kind> = v.InferOutput<(typeof KINDS)[K]['schema']>;
 
-const Envelope = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ format: v.number(), data: v.unknown() }),
-);
+/** Only a check has an id, and its name is `check/ID`. */
+type Item = { kind: Kind; id: string; value: object; line: string };
+const NAME = new RegExp(`^\\["(${Object.keys(KINDS).join('|')})["/]`);
+const kindOf = (line: string) => NAME.exec(line)?.[1] as Kind | undefined;
 
-export class NewerFormatError extends Error {}
+function parseLine(line: string): Item {
+  const kind = kindOf(line);
+  try {
+    const [name, value] = JSON.parse(line.replace(/,$/, '')) as [string, unknown];
+    if (kind) {
+      const id = name.slice(kind.length + 1);
+      return { kind, id, value: v.parse(KINDS[kind].schema, value), line };
+    }
+  } catch {
+    // It is kept aside, below.
+  }
+  const value: Aside = { part: kind ? KINDS[kind].part : 'other', raw: line, told: false };
+  return { kind: 'aside', id: '', value, line: '' };
+}
 
-export const encode = (data: unknown): string => JSON.stringify({ format: FORMAT, data });
+const reuse = <T>(before: T, now: T): T => (shallow(before, now) ? before : now);
 
-export type Decoded = { value: StoredData[Part]; damaged: boolean };
+/** Remembers the items last read, so that an unchanged one is the same object, and is checked once. */
+export function createCodec() {
+  let byLine = new Map<string, Item>();
+  const byValue = new WeakMap<object, Item>();
+  let last: Contents = { ...NOTHING_STORED, aside: [] };
 
-/** Reads one stored value. Of a damaged list of records, the sound ones are still returned. */
-export function decode(part: Part, raw: string | null): Decoded {
-  if (raw === null) return { value: NOTHING_STORED[part], damaged: false };
-  const envelope = v.safeParse(Envelope, raw);
-  if (envelope.success && envelope.output.format > FORMAT) throw new NewerFormatError();
-  const data = envelope.success ? envelope.output.data : undefined;
+  function lineOf(kind: Kind, item: object, id = ''): string {
+    const known = byValue.get(item);
+    if (known?.line && known.kind === kind && known.id === id) return known.line;
+    const value = v.parse(KINDS[kind].schema, item);
+    const line = `${JSON.stringify([id ? `${kind}/${id}` : kind, value])},`;
+    if (!byLine.has(line)) byLine.set(line, { kind, id, value, line });
+    return line;
+  }
 
-  const parsed = v.safeParse(SCHEMAS[part], data);
-  if (parsed.success) return { value: parsed.output, damaged: false };
-  const value =
-    part === 'records' && Array.isArray(data)
-      ? data.filter((record) => v.is(CheckRecordSchema, record))
-      : WHEN_UNREADABLE[part];
-  return { value, damaged: true };
+  /** Throws a ValiError for an item that could not be read back. */
+  function encode({ settings, profile, draft, progress, aside, records }: Contents): string {
+    return [
+      FIRST_LINE,
+      lineOf('settings', settings),
+      ...(profile ? [lineOf('profile', profile)] : []),
+      ...(draft ? [lineOf('draft', draft)] : []),
+      lineOf('progress', progress),
+      ...Object.entries(progress.checks).map(([id, check]) => lineOf('check', check, id)),
+      ...aside.map((item) => lineOf('aside', item)),
+      ...records.map((record) => lineOf('record', record)),
+      LAST_LINE,
+    ].join('\n');
+  }
+
+  function decode(text: string | null): Contents {
+    const lines = text?.split('\n') ?? [];
+    const items = lines
+      .filter((line) => line !== FIRST_LINE && line !== LAST_LINE)
+      .map((line): [string, Item] => [line, byLine.get(line) ?? parseLine(line)]);
+    byLine = new Map(items);
+    for (const [, item] of items) byValue.set(item.value, item);
+
+    const of = (kind: Kind) => items.flatMap(([, item]) => (item.kind === kind ? [item] : []));
+    const all = <K extends Kind>(kind: K) => of(kind).map(({ value }) => value as ValueOf<K>);
+    const aside = all('aside');
+    const cutBetweenLines = lines.at(-1) !== LAST_LINE && items.at(-1)?.[1].line !== '';
+    if (text !== null && cutBetweenLines) aside.push({ part: 'other', raw: '', told: false });
+    const checks = Object.fromEntries(of('check').map(({ id, value }) => [id, value]));
+
+    last = {
+      settings:
+        all('settings')[0] ?? (text === null ? NOTHING_STORED.settings : SETTINGS_WHEN_UNREADABLE),
+      profile: all('profile')[0] ?? null,
+      draft: all('draft')[0] ?? null,
+      progress: reuse(last.progress, {
+        ...(all('progress')[0] ?? NOTHING_STORED.progress),
+        checks: reuse(last.progress.checks, checks as Record<string, ValueOf<'check'>>),
+      }),
+      aside: reuse(last.aside, aside),
+      records: reuse(last.records, all('record')),
+    };
+    return last;
+  }
+
+  return { encode, decode };
+}
+
+export const encodeCounts = (counts: Counts): string =>
+  JSON.stringify({ format: FORMAT, data: v.parse(CountsSchema, counts) });
+
+const StoredCounts = v.pipe(v.string(), v.parseJson(), v.object({ data: CountsSchema }));
+
+/** Counts that cannot be read are dropped: the person entered none of them. */
+export function decodeCounts(raw: string | null): Counts {
+  const parsed = v.safeParse(StoredCounts, raw);
+  return parsed.success ? parsed.output.data : NOTHING_STORED.counts;
 }

@@ -1,122 +1,176 @@
 import { createStore as createZustandStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { Change } from '../../shared/stored/changes';
-import { NOTHING_STORED, type StoredData } from '../../shared/stored/schemas';
-import { decode, encode, NewerFormatError, PARTS, type Decoded, type Part } from './codec';
-import { ALL_KEYS, KEYS } from './keys';
+import { FORMAT, NOTHING_STORED, type StoredData } from '../../shared/stored/schemas';
+import { createCodec, decodeCounts, encodeCounts, type Aside, type Contents } from './codec';
+import { causeOf, NewerFormatError, type Failure } from './failures';
+import { hasOldKeys, isFormatOne, readFormatOne } from './formatOne';
+import { ALL_KEYS, KEYS, OLD_KEYS, type StoredValues } from './keys';
 
-type KeyValueStorage = {
-  getMany(keys: string[]): Promise<Record<string, string | null>>;
-  setMany(entries: Record<string, string>): Promise<void>;
+export type Device = {
+  getMany(keys: string[]): Promise<StoredValues>;
+  setItem(key: string, value: string): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
+  /** Runs a task while no other window writes, and once all that they wrote can be read. */
+  alone<T>(task: () => Promise<T>): Promise<T>;
 };
 
 export type StoreState = StoredData & {
   phase: 'loading' | 'ready' | 'readFailed' | 'newerFormat';
   /** Parts that could not be read whole, and that the person has not yet been told about. */
-  damaged: Part[];
-  /** A copy of every unreadable value ever found, one JSON line each. */
+  damaged: Aside['part'][];
+  /** Every unreadable item ever found, one a line. */
   keptAside: string;
-  saveFailed: boolean;
+  /** Why the last save or deletion failed. */
+  failure: Failure | null;
 };
+
+const formatOf = (raw: string | null) => Number(/^\{\s*"format":\s*(\d+)/.exec(raw ?? '')?.[1]);
+const ignore = () => undefined;
 
 /**
  * The state shown is always what the device holds. Each save reads, changes and writes, one at a
- * time, so nothing is written before loading ends or over what another browser tab saved.
+ * time, so nothing is written before loading ends or over what another window saved.
  */
-export function createStore(storage: KeyValueStorage) {
+export function createStore(device: Device) {
   const store = createZustandStore<StoreState>(() => ({
     ...NOTHING_STORED,
     phase: 'loading',
     damaged: [],
     keptAside: '',
-    saveFailed: false,
+    failure: null,
   }));
-  const known = new Map<Part, Decoded & { raw: string | null }>();
+  const { encode, decode } = createCodec();
+  let values: StoredValues = {};
+  let contents = decode(null);
+  let counts = NOTHING_STORED.counts;
+  /** Damage whose notice was closed, until there is room to store that. */
+  let accepted = new Set<string>();
 
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
     const result = queue.then(task);
-    queue = result.catch(() => undefined);
+    queue = result.catch(ignore);
     return result;
   }
 
-  async function read() {
-    const stored = await storage.getMany(ALL_KEYS).catch(() => storage.getMany(ALL_KEYS));
-    const before = stored[KEYS.keptAside] ?? '';
-    let keptAside = before;
-    const damaged = new Set(store.getState().damaged);
-    const values = PARTS.map((part) => {
-      const raw = stored[KEYS[part]] ?? null;
-      const cached = known.get(part);
-      const entry = cached?.raw === raw ? cached : { raw, ...decode(part, raw) };
-      known.set(part, entry);
-      if (entry.damaged) {
-        const line = `${JSON.stringify({ key: KEYS[part], raw })}\n`;
-        if (!keptAside.includes(line)) keptAside += line;
-        damaged.add(part);
-      }
-      return [part, entry.value];
-    });
-    if (keptAside !== before) await storage.setMany({ [KEYS.keptAside]: keptAside });
-    const data = Object.fromEntries(values) as StoredData;
-    store.setState({ ...data, keptAside, damaged: [...damaged], phase: 'ready' });
+  function show(now: StoredValues) {
+    if (Object.values(now).some((raw) => formatOf(raw) > FORMAT)) throw new NewerFormatError();
+    const changed = (key: string) => now[key] !== values[key];
+    if (changed(KEYS.counts)) counts = decodeCounts(now[KEYS.counts] ?? null);
+    if (ALL_KEYS.some((key) => key !== KEYS.counts && changed(key))) {
+      contents = decode(isFormatOne(now) ? encode(readFormatOne(now)) : (now[KEYS.data] ?? null));
+    }
+    values = now;
+
+    const { aside, ...data } = contents;
+    const untold = aside.filter(({ raw, told }) => !told && !accepted.has(raw));
+    const damaged = [...new Set(untold.map(({ part }) => part))];
+    store.setState((before) => ({
+      ...data,
+      counts,
+      phase: 'ready',
+      damaged: shallow(before.damaged, damaged) ? before.damaged : damaged,
+      keptAside: aside.map(({ raw }) => raw).join('\n'),
+    }));
+  }
+
+  const read = async () =>
+    show(await device.getMany(ALL_KEYS).catch(() => device.getMany(ALL_KEYS)));
+
+  async function put(key: string, text: string) {
+    if (text === values[key]) return;
+    await device.setItem(key, text);
+    show({ ...values, [key]: text });
+  }
+
+  /** One write holds the change, what is kept aside and any migration, so none can be half done. */
+  async function writeContents(next: Contents) {
+    const aside = next.aside.map((item) =>
+      accepted.has(item.raw) ? { ...item, told: true } : item,
+    );
+    await put(KEYS.data, encode({ ...next, aside }));
+    accepted = new Set();
+    if (hasOldKeys(values)) await device.removeMany(Object.values(OLD_KEYS)).catch(ignore);
   }
 
   async function write(change: Change) {
     await read();
-    const edit = change(store.getState());
-    const entries = PARTS.flatMap((part) => {
-      const value = edit[part];
-      return value === undefined ? [] : [{ part, value, raw: encode(value) }];
+    const { counts: newCounts, ...edit } = change(store.getState());
+    const countsText = newCounts && encodeCounts(newCounts);
+    const parts = Object.entries(edit).filter(([, value]) => value !== undefined);
+    const personal = parts.length > 0;
+    if (personal) await writeContents({ ...contents, ...Object.fromEntries(parts) });
+    if (!countsText) return;
+    // Counts that cannot be written must not make a saved change look failed.
+    await put(KEYS.counts, countsText).catch((error: unknown) => {
+      if (!personal) throw error;
     });
-    if (entries.length === 0) return;
-    await storage.setMany(Object.fromEntries(entries.map(({ part, raw }) => [KEYS[part], raw])));
-    for (const { part, value, raw } of entries) known.set(part, { raw, value, damaged: false });
-    store.setState(edit);
   }
 
-  const succeeds = (task: () => Promise<void>) =>
-    inTurn(task).then(
-      () => true,
-      () => false,
-    );
+  async function rewrite() {
+    await read();
+    if (isFormatOne(values) || values[KEYS.data]) await writeContents(contents);
+  }
 
-  async function reported(task: () => Promise<void>) {
-    const saved = await succeeds(task);
-    store.setState({ saveFailed: !saved });
-    return saved;
+  async function erase() {
+    // Settings that cannot be read may hold an opt-out.
+    const optedOut = await read().then(
+      () => !contents.settings.sendCounts,
+      () => true,
+    );
+    if (optedOut) {
+      // In this order, there is room for the opt-out, and it is on the device at every step.
+      await device.removeMany(
+        ALL_KEYS.filter((key) => key !== KEYS.data && key !== OLD_KEYS.settings),
+      );
+      const settings = { ...NOTHING_STORED.settings, sendCounts: false };
+      await device.setItem(KEYS.data, encode({ ...NOTHING_STORED, settings, aside: [] }));
+      await device.removeMany([OLD_KEYS.settings]);
+    } else {
+      await device.removeMany(ALL_KEYS);
+    }
+    await read();
+  }
+
+  /** Resolves to why the task failed, or to null. */
+  const attempt = (task: () => Promise<void>) =>
+    inTurn(() => device.alone(task)).then(() => null, causeOf);
+
+  function report(failure: Failure | null) {
+    store.setState({ failure });
+    return failure === null;
   }
 
   return {
     store,
 
-    load: () =>
-      inTurn(read).catch((error: unknown) => {
+    async load() {
+      try {
+        await inTurn(read);
+      } catch (error) {
         if (error instanceof NewerFormatError) store.setState({ phase: 'newerFormat' });
         else if (store.getState().phase !== 'ready') store.setState({ phase: 'readFailed' });
-      }),
+        return;
+      }
+      // The app is already open. With no room to migrate, format 1 stays as it is until there is.
+      if (isFormatOne(values) || hasOldKeys(values)) await attempt(rewrite);
+    },
 
-    /** Resolves to false, and tells the person, when the change was not saved. */
-    save: (change: Change) => reported(() => write(change)),
+    /** Resolves to false, and tells the person why, when the change was not saved. */
+    save: async (change: Change) => report(await attempt(() => write(change))),
 
     /** For the app's own bookkeeping, whose failure is not the person's concern. */
-    saveQuietly: (change: Change) => succeeds(() => write(change)),
+    saveQuietly: async (change: Change) => (await attempt(() => write(change))) === null,
 
-    /** Replaces damaged values, already copied aside, with what could be read of them. */
-    acceptDamage: () =>
-      reported(async () => {
-        await write((data) =>
-          Object.fromEntries(store.getState().damaged.map((part) => [part, data[part]])),
-        );
-        store.setState({ damaged: [] });
-      }),
+    /** Closes the notice about damage, even when there is no room to remember that. */
+    async acceptDamage() {
+      accepted = new Set(contents.aside.map(({ raw }) => raw));
+      store.setState({ damaged: [] });
+      await attempt(rewrite);
+    },
 
-    deleteAll: () =>
-      reported(async () => {
-        await storage.removeMany(ALL_KEYS);
-        store.setState({ damaged: [] });
-        await read();
-      }),
+    deleteAll: async () => report((await attempt(erase)) && 'deleteFailed'),
   };
 }
 

@@ -1,12 +1,23 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 import { createStore, type StoreState } from './createStore';
+import { askToKeep, device, onChangeElsewhere } from './device';
 
-// The default export is the one that iOS keeps out of iCloud backups; createAsyncStorage() is not.
-export const storage = createStore(AsyncStorage);
+export const storage = createStore(device);
 export const { save } = storage;
 
 export const useStored = <T>(select: (state: StoreState) => T): T =>
   useStore(storage.store, select);
 
-export const dismissSaveFailure = () => storage.store.setState({ saveFailed: false });
+export const dismissSaveFailure = () => storage.store.setState({ failure: null });
+
+/** True in a browser that would not promise to keep the data. */
+export const useStorageMayBeCleared = create<boolean>(() => false);
+
+onChangeElsewhere(storage.load);
+
+// Firefox puts the request to the person, so it waits until there is something to keep.
+const stopWaiting = storage.store.subscribe(({ profile }) => {
+  if (!profile) return;
+  stopWaiting();
+  void askToKeep().then((kept) => useStorageMayBeCleared.setState(!kept, true));
+});

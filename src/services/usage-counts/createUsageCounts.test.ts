@@ -70,3 +70,13 @@ test('a send that ends after "Delete all my data" writes nothing back', async ()
   await app.sendIfDue();
   expect(app.device.values.size).toBe(0);
 });
+
+test('an opt-out outlives "Delete all my data" and a restart', async () => {
+  const app = setUp();
+  await app.storage.save(setSettings({ sendCounts: false }));
+  await app.storage.deleteAll();
+  const restarted = setUp(app.device);
+  await restarted.count('onboarding_done');
+  await restarted.sendIfDue();
+  expect([restarted.pending(), restarted.post.mock.calls]).toEqual([[], []]);
+});

@@ -7,6 +7,8 @@ import { postCounts } from './postCounts';
 const { countsEndpoint, appVersion } = build;
 
 /** With no endpoint in the build, nothing is collected or sent. */
+export const countsAreCollected = Boolean(countsEndpoint);
+
 export const usageCounts = countsEndpoint
   ? createUsageCounts({
       storage,

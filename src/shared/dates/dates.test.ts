@@ -1,4 +1,4 @@
-import { dayProblem, daysBetween, formatDay, isDay, toDate, toDay } from '.';
+import { dateProblem, daysBetween, formatDate, isDay, toDate, toDay } from '.';
 
 test.each(['2026-02-31', '2026-13-01', '2026-1-6', '2026-01-06T00:00', '', '0026-01-06'])(
   '%j is not a day',
@@ -16,9 +16,9 @@ test('days are counted across a clock change', () => {
 });
 
 test('dates are written out in each language', () => {
-  expect(formatDay('2026-08-01', 'en')).toBe('August\u00a01, 2026');
-  expect(formatDay('2026-08-01', 'fr')).toBe('1er\u00a0août 2026');
-  expect(formatDay('2026-02-11', 'fr')).toBe('11\u00a0février 2026');
+  expect(formatDate('2026-08-01', 'en')).toBe('August\u00a01, 2026');
+  expect(formatDate('2026-08-01', 'fr')).toBe('1er\u00a0août 2026');
+  expect(formatDate('2026-02-11', 'fr')).toBe('11\u00a0février 2026');
 });
 
 test.each([
@@ -26,7 +26,7 @@ test.each([
   ['1991-01-01', undefined],
   ['2027-01-07', 'tooLate'],
   ['1990-12-31', 'tooEarly'],
-  ['2026-02-31', 'notADay'],
+  ['2026-02-31', 'notADate'],
 ])('entering %s gives %s', (day, problem) => {
-  expect(dayProblem(day, { min: '1991-01-01', max: '2027-01-06' })).toBe(problem);
+  expect(dateProblem(day, { min: '1991-01-01', max: '2027-01-06' })).toBe(problem);
 });

@@ -1,6 +1,8 @@
+import { NO_DETAILS } from '../stored/schemas';
+
 export const TODAY = '2027-01-06';
 
-/** Unstated answers are no, the region is international, and the age was given today. */
+/** Unstated answers are no, the guidance is international, and the age was given today. */
 export const profileOf = (answers = {}) => ({
   age: 52,
   ageAnsweredOn: TODAY,
@@ -10,10 +12,11 @@ export const profileOf = (answers = {}) => ({
   everSmoked: false,
   familyCancer: 'no',
   hasFamilyDoctor: false,
-  region: 'international',
   countryCode: 'CA',
-  healthRegion: null,
+  jurisdiction: 'international',
+  area: null,
   updatedAt: '2027-01-06T15:00:00.000Z',
+  ...NO_DETAILS,
   ...answers,
 });
 
@@ -29,7 +32,9 @@ export const recordOf = (checkId, test, doneOn, more = {}) => ({
   checkId,
   test,
   doneOn,
-  needsFollowUp: false,
+  result: 'normal',
+  backToRoutine: false,
+  returnOn: null,
   note: null,
   createdAt: '2027-01-06T15:00:00.000Z',
   ...more,

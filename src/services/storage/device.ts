@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Device } from './createStore';
+import { TooLargeError } from './failures';
+
+/** Android writes a row of any size, but cannot read back one of over 2 MB of UTF-8. */
+const MAX_BYTES = 2_000_000;
+
+const count = (text: string, pattern: RegExp) => text.length - text.replace(pattern, '').length;
+
+const fits = (text: string) =>
+  text.length * 3 <= MAX_BYTES ||
+  text.length + count(text, /[\u0080-\uffff]/g) + count(text, /[\u0800-\uffff]/g) <= MAX_BYTES;
+
+// The default export is the one that iOS keeps out of iCloud backups; createAsyncStorage() is not.
+export const device: Device = {
+  getMany: (keys) => AsyncStorage.getMany(keys),
+  removeMany: (keys) => AsyncStorage.removeMany(keys),
+  async setItem(key, value) {
+    if (!fits(value)) throw new TooLargeError();
+    await AsyncStorage.setItem(key, value);
+  },
+  alone: (task) => task(),
+};
+
+/** A phone runs one copy of the app. */
+export const onChangeElsewhere: (listener: () => void) => void = () => undefined;
+
+/** Resolves to whether the data stays until the person deletes it. */
+export const askToKeep = async (): Promise<boolean> => true;
