@@ -12,7 +12,11 @@ type Options = {
 
 function details(finding: Finding): string[] {
   if (finding.verdict === 'unreachable') return [finding.why];
-  if (finding.verdict === 'changed') return finding.missing.map((text) => `not found: ${text}`);
+  if (finding.verdict === 'changed') {
+    return finding.missing.map(
+      (text) => `${finding.hidden.includes(text) ? 'only in hidden text' : 'not found'}: ${text}`,
+    );
+  }
   const quotes = [...new Set(Object.values(finding.sentences))].map((text) => `quotes: ${text}`);
   return finding.verdict === 'moved' ? [`now at ${finding.to}`, ...quotes] : quotes;
 }

@@ -5,8 +5,7 @@ import { checkSources } from './checkSources';
 import { citedPages } from './pages';
 
 runCommand(async () => {
-  if (process.argv.length > 2) throw new Error('usage: npm run sources:check');
-  const pages = citedPages();
+  const pages = citedPages(process.argv.slice(2).map((id) => id.toLowerCase()));
   const { checks, failed } = await checkSources(pages, {
     before: liveChecks.read(),
     today: toDay(new Date()),

@@ -1,50 +1,97 @@
-import { rules, sourceOf, sources } from '../../src/shared/content/guidelines';
-import { published } from '../../src/shared/content/lookup';
-import { places, placeSources } from '../../src/shared/content/places';
-import { quotePage } from '../../src/shared/content/quotePage';
-import { healthRegions } from '../../src/shared/content/regions';
-import { routes } from '../../src/shared/content/routes';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import * as v from 'valibot';
+import type { Common, Pack } from '../../src/shared/content/guidance';
+import { PlacesSchema } from '../../src/shared/content/schemas/places';
 import type { AccessRoute } from '../../src/shared/content/schemas/routes';
-import { LANGUAGES } from '../../src/shared/vocabulary';
+import { LANGUAGES, type Language } from '../../src/shared/vocabulary';
+import { readContent } from '../generate/content';
+import { contentFolder } from '../generated';
 
 /** A page that the content cites, and what the content says is on it. */
 export type Page = { url: string; phrases: string[]; phones: string[] };
 
-const urlsOf = (links: AccessRoute['source']) => Object.values(links ?? {});
+type Citation = { url: string | undefined; phrases?: string[]; phone?: string };
 
-export function citedPages(): Page[] {
-  const pages = new Map<string, Page>();
-  function cite(url: string, phrases: string[] = [], phone?: string | null) {
-    const page = pages.get(url) ?? { url, phrases: [], phones: [] };
-    page.phrases = [...new Set([...page.phrases, ...phrases])];
-    if (phone && !page.phones.includes(phone)) page.phones.push(phone);
-    pages.set(url, page);
-  }
+const inSources = ({ sources, rules }: Pack, language: Language): Citation[] =>
+  sources.flatMap(({ id, url, fullTextUrl }) => [
+    { url },
+    {
+      url: fullTextUrl ?? url,
+      phrases: rules.flatMap(({ sourceId, quote }) =>
+        sourceId === id && quote?.language === language ? quote.value : [],
+      ),
+    },
+  ]);
 
-  for (const source of sources) for (const url of urlsOf(source.url)) cite(url);
-  for (const rule of rules) {
-    for (const language of LANGUAGES) {
-      const phrases = rule.quote[language];
-      if (phrases) cite(quotePage(sourceOf(rule), language), phrases);
-    }
-  }
+function inRoute(route: AccessRoute, pack?: Pack): Citation[] {
+  const { source, link, line, areaLines, variants = [] } = route;
+  const areas = pack?.areas?.list ?? [];
+  const lines = [
+    ...(line ? [line] : []),
+    ...(areaLines ? areas.flatMap((area) => area.lines[areaLines.name] ?? []) : []),
+  ];
+  return [
+    { url: link?.url },
+    ...lines.map((it) => ({ url: it.source ?? source, phone: it.phone })),
+    ...[route, ...variants].flatMap(({ source: own = source, otherLines = [] }) => [
+      { url: own },
+      ...otherLines.map((it) => ({ url: it.source ?? own, phone: it.phone })),
+    ]),
+  ];
+}
 
-  for (const { source, link, phone, regionalLines, variants = [] } of routes) {
-    for (const url of urlsOf(source)) cite(url, [], phone);
-    for (const url of [link?.url, ...variants.map((variant) => variant.source)].flatMap(urlsOf)) {
-      cite(url);
-    }
-    if (!source) continue;
-    const lines = [
-      ...(regionalLines ? healthRegions.flatMap((region) => region.lines[regionalLines]) : []),
-      ...variants.flatMap(({ otherLines }) => otherLines ?? []),
+const inAreas = ({ areas }: Pack): Citation[] =>
+  (areas?.list ?? []).flatMap(({ links = {}, callBack }) => [
+    ...Object.values(links).flat(),
+    { url: callBack?.url },
+  ]);
+
+function inPlaces({ id }: Pack): Citation[] {
+  const file = path.join(contentFolder, 'jurisdictions', id, 'places.json');
+  if (!existsSync(file)) return [];
+  const { places } = v.parse(PlacesSchema, JSON.parse(readFileSync(file, 'utf8')));
+  return places.map(({ source, phone }) => ({ url: source, phone }));
+}
+
+const inPack = (pack: Pack, language: Language): Citation[] => [
+  ...inSources(pack, language),
+  ...pack.routes.flatMap((route) => inRoute(route, pack)),
+  ...inAreas(pack),
+  ...inPlaces(pack),
+];
+
+const inCommon = ({ checks, routes }: Common): Citation[] => [
+  ...checks.flatMap(({ references }) => references),
+  ...routes.flatMap((route) => inRoute(route)),
+];
+
+/**
+ * Every cited page, or only those of some jurisdictions. A page keeps the phrases that others quote
+ * from it too, because its saved result is replaced whole.
+ */
+export function citedPages(only: string[] = []): Page[] {
+  const ids = new Set<string>();
+  const citations = LANGUAGES.flatMap((language) => {
+    const { common, packs } = readContent(language);
+    for (const { id } of packs) ids.add(id);
+    return [
+      ...packs.flatMap((pack) => inPack(pack, language).map((it) => ({ ...it, by: pack.id }))),
+      ...inCommon(common).map((it) => ({ ...it, by: '' })),
     ];
-    for (const line of lines) cite(line.source ?? published(source, 'fr').value, [], line.phone);
+  });
+  const unknown = only.find((id) => !ids.has(id));
+  if (unknown !== undefined) {
+    throw new Error(`There is no jurisdiction "${unknown}". Choose from ${[...ids].join(', ')}.`);
   }
 
-  for (const { gap } of healthRegions) if (gap?.url) cite(gap.url);
-  for (const { source, phone } of places) {
-    if (source !== 'ministry') cite(placeSources[source], [], phone);
-  }
-  return [...pages.values()];
+  const wanted = citations.filter(({ by }) => only.length === 0 || only.includes(by));
+  return [...new Set(wanted.flatMap(({ url }) => url ?? []))].map((url) => {
+    const onPage = citations.filter((citation) => citation.url === url);
+    return {
+      url,
+      phrases: [...new Set(onPage.flatMap(({ phrases }) => phrases ?? []))],
+      phones: [...new Set(onPage.flatMap(({ phone }) => phone ?? []))],
+    };
+  });
 }
