@@ -83,12 +83,12 @@ describe('iOS', () => {
   });
 
   test('asks only for an approximate location, while in use', () => {
-    // The library wants both texts, but the level in its configuration decides what is asked.
-    expect(permissions.filter((key) => key.startsWith('NSLocation'))).toEqual([
+    // Libraries want the first and last texts, but nothing in the app asks for either.
+    expect(permissions).toEqual([
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
-    expect(permissions).toHaveLength(2);
     expect(plist).not.toContain('UIBackgroundModes');
     expect(plist).toMatch(/NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
   });
@@ -105,6 +105,7 @@ describe('iOS', () => {
       'PurposeAnalytics',
     ]);
     expect(privacy).not.toContain('<true/>');
+    expect(read('ios/Podfile')).toContain('$RNFANoPrivacyAPI = true');
   });
 
   test.each([
