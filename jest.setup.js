@@ -16,3 +16,17 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+// Only the native half is replaced.
+require('./node_modules/@react-native-documents/picker/jest/build/jest/setup');
+jest.mock('react-native-file-access', () => {
+  const { Dirs, FileSystem } = require('./node_modules/react-native-file-access/jest/mock');
+  // The library's mock has no folders. On both platforms, unlink removes one with its files.
+  FileSystem.mkdir = jest.fn(async (path) => path);
+  FileSystem.unlink = jest.fn(async (path) => {
+    for (const file of FileSystem.filesystem.keys()) {
+      if (`${file}/`.startsWith(`${path}/`)) FileSystem.filesystem.delete(file);
+    }
+  });
+  return { Dirs, FileSystem };
+});

@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { forgetFiles } from '../../services/files';
 import { storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
 import { ConfirmedButton } from '../../shared/ui';
@@ -13,7 +14,7 @@ export function DeleteAll() {
       title={t('settings.deleteTitle')}
       text={t('settings.deleteText') + (optedOut ? ` ${t('storage.staysOff')}` : '')}
       action={t('settings.deleteYes')}
-      onConfirm={storage.deleteAll}
+      onConfirm={() => Promise.all([storage.deleteAll(), forgetFiles()])}
     />
   );
 }
