@@ -1,3 +1,4 @@
+import { checksum } from '../../shared/stored/checksum';
 import { ALL_KEYS } from './keys';
 
 const TURN = 'checkup-guide/turn';
@@ -8,25 +9,18 @@ const POLL_MS = 10;
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-function fingerprint(): number {
-  let hash = 0;
-  for (const key of ALL_KEYS) {
-    const text = localStorage.getItem(key) ?? '';
-    for (let at = 0; at < text.length; at++) hash = (Math.imul(hash, 31) + text.charCodeAt(at)) | 0;
-  }
-  return hash;
-}
+const fingerprint = () => ALL_KEYS.map((key) => checksum(localStorage.getItem(key) ?? '')).join('');
 
 async function latestNotice() {
   const { held = [] } = await navigator.locks.query();
   return held
     .map(({ name = '' }) => name.split(' '))
     .filter(([kind]) => kind === WROTE)
-    .map(([, turn, wrote]) => ({ turn: Number(turn), wrote: Number(wrote) }))
+    .map(([, turn, wrote]) => ({ turn: Number(turn), wrote }))
     .sort((a, b) => b.turn - a.turn)[0];
 }
 
-const postNotice = (turn: number, wrote: number) =>
+const postNotice = (turn: number, wrote: string) =>
   new Promise<void>((posted, failed) => {
     const hold = () => (posted(), pause(NOTICE_MS));
     navigator.locks.request(`${WROTE} ${turn} ${wrote}`, hold).catch(failed);
