@@ -95,7 +95,7 @@ describe('iOS', () => {
 
   test('keeps storage out of iCloud', () => {
     expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
-    expect(read('src/services/storage/index.ts')).toMatch(/^import AsyncStorage from/);
+    expect(read('src/services/storage/device.ts')).toMatch(/^import AsyncStorage from/m);
   });
 
   test('declares usage counts, and no tracking', () => {
