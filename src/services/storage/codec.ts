@@ -40,15 +40,19 @@ const KINDS = {
 type Kind = keyof typeof KINDS;
 type ValueOf<K extends Kind> = v.InferOutput<(typeof KINDS)[K]['schema']>;
 
-/** Only a check has an id, and its name is `check/ID`. */
+/** Only a check has an id, and its name is `check/ID`. A damaged item has no line until it is written. */
 type Item = { kind: Kind; id: string; value: object; line: string };
+
 const NAME = new RegExp(`^\\["(${Object.keys(KINDS).join('|')})["/]`);
 const kindOf = (line: string) => NAME.exec(line)?.[1] as Kind | undefined;
 
 function parseLine(line: string): Item {
   const kind = kindOf(line);
   try {
-    const [name, value] = JSON.parse(line.replace(/,$/, '')) as [string, unknown];
+    const [name, value] = JSON.parse(line.endsWith(',') ? line.slice(0, -1) : line) as [
+      string,
+      unknown,
+    ];
     if (kind) {
       const id = name.slice(kind.length + 1);
       return { kind, id, value: v.parse(KINDS[kind].schema, value), line };
@@ -61,6 +65,10 @@ function parseLine(line: string): Item {
 }
 
 const reuse = <T>(before: T, now: T): T => (shallow(before, now) ? before : now);
+
+// `shallow` copies both lists into maps, which shows with hundreds of records.
+const reuseList = <T>(before: T[], now: T[]): T[] =>
+  before.length === now.length && before.every((item, at) => item === now[at]) ? before : now;
 
 /** Remembers the items last read, so that an unchanged one is the same object, and is checked once. */
 export function createCodec() {
@@ -94,16 +102,21 @@ export function createCodec() {
 
   function decode(text: string | null): Contents {
     const lines = text?.split('\n') ?? [];
-    const items = lines
-      .filter((line) => line !== FIRST_LINE && line !== LAST_LINE)
-      .map((line): [string, Item] => [line, byLine.get(line) ?? parseLine(line)]);
-    byLine = new Map(items);
-    for (const [, item] of items) byValue.set(item.value, item);
+    const known = byLine;
+    byLine = new Map();
+    const items: Item[] = [];
+    for (const line of lines) {
+      if (line === FIRST_LINE || line === LAST_LINE) continue;
+      const item = known.get(line) ?? parseLine(line);
+      byLine.set(line, item);
+      byValue.set(item.value, item);
+      items.push(item);
+    }
 
-    const of = (kind: Kind) => items.flatMap(([, item]) => (item.kind === kind ? [item] : []));
+    const of = (kind: Kind) => items.filter((item) => item.kind === kind);
     const all = <K extends Kind>(kind: K) => of(kind).map(({ value }) => value as ValueOf<K>);
     const aside = all('aside');
-    const cutBetweenLines = lines.at(-1) !== LAST_LINE && items.at(-1)?.[1].line !== '';
+    const cutBetweenLines = lines.at(-1) !== LAST_LINE && items.at(-1)?.line !== '';
     if (text !== null && cutBetweenLines) aside.push({ part: 'other', raw: '', told: false });
     const checks = Object.fromEntries(of('check').map(({ id, value }) => [id, value]));
 
@@ -116,8 +129,8 @@ export function createCodec() {
         ...(all('progress')[0] ?? NOTHING_STORED.progress),
         checks: reuse(last.progress.checks, checks as Record<string, ValueOf<'check'>>),
       }),
-      aside: reuse(last.aside, aside),
-      records: reuse(last.records, all('record')),
+      aside: reuseList(last.aside, aside),
+      records: reuseList(last.records, all('record')),
     };
     return last;
   }

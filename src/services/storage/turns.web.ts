@@ -1,29 +1,32 @@
+import { shallow } from 'zustand/shallow';
 import { checksum } from '../../shared/stored/checksum';
 import { ALL_KEYS } from './keys';
 
 const TURN = 'checkup-guide/turn';
 const WROTE = 'checkup-guide/wrote';
+const THIS_WINDOW = String(Math.random());
 const TURN_TIMEOUT_MS = 10_000;
 const NOTICE_MS = 3000;
 const POLL_MS = 10;
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-const fingerprint = () => ALL_KEYS.map((key) => checksum(localStorage.getItem(key) ?? '')).join('');
+const everything = () => ALL_KEYS.map((key) => localStorage.getItem(key));
+const fingerprint = () => checksum(everything().join());
 
 async function latestNotice() {
   const { held = [] } = await navigator.locks.query();
   return held
     .map(({ name = '' }) => name.split(' '))
     .filter(([kind]) => kind === WROTE)
-    .map(([, turn, wrote]) => ({ turn: Number(turn), wrote }))
+    .map(([, turn, window, wrote]) => ({ turn: Number(turn), window, wrote }))
     .sort((a, b) => b.turn - a.turn)[0];
 }
 
-const postNotice = (turn: number, wrote: string) =>
+const postNotice = (turn: number) =>
   new Promise<void>((posted, failed) => {
     const hold = () => (posted(), pause(NOTICE_MS));
-    navigator.locks.request(`${WROTE} ${turn} ${wrote}`, hold).catch(failed);
+    navigator.locks.request(`${WROTE} ${turn} ${THIS_WINDOW} ${fingerprint()}`, hold).catch(failed);
   });
 
 /**
@@ -34,24 +37,20 @@ const postNotice = (turn: number, wrote: string) =>
 export function alone<T>(task: () => Promise<T>): Promise<T> {
   // A page served over plain http, other than from loopback, has no locks.
   if (!navigator.locks) return task();
-  return navigator.locks.request(
-    TURN,
-    { signal: AbortSignal.timeout(TURN_TIMEOUT_MS) },
-    async () => {
-      const notice = await latestNotice();
-      let before = fingerprint();
-      for (let ms = 0; notice && notice.wrote !== before && ms < NOTICE_MS; ms += POLL_MS) {
-        await pause(POLL_MS);
-        before = fingerprint();
-        if (notice.wrote !== before && !(await latestNotice())) break;
-      }
-      try {
-        return await task();
-      } finally {
-        const after = fingerprint();
-        if (after !== before)
-          await postNotice((notice?.turn ?? 0) + 1, after).catch(() => undefined);
-      }
-    },
-  );
+  const signal = AbortSignal.timeout(TURN_TIMEOUT_MS);
+  return navigator.locks.request(TURN, { signal }, async () => {
+    let notice = await latestNotice();
+    const turn = (notice?.turn ?? 0) + 1;
+    const stale = () => notice && notice.window !== THIS_WINDOW && notice.wrote !== fingerprint();
+    for (let ms = 0; stale() && ms < NOTICE_MS; ms += POLL_MS) {
+      await pause(POLL_MS);
+      notice = await latestNotice();
+    }
+    const before = everything();
+    try {
+      return await task();
+    } finally {
+      if (!shallow(before, everything())) await postNotice(turn).catch(() => undefined);
+    }
+  });
 }

@@ -59,3 +59,15 @@ export function fromStored(values) {
       : { pending: [], lastTriedOn: null },
   };
 }
+
+/** Puts keys and values in a Playwright page's storage, before its first launch only. */
+export const seedValues = (page, values) =>
+  page.addInitScript((entries) => {
+    if (sessionStorage.seededValues) return;
+    sessionStorage.seededValues = true;
+    Object.assign(localStorage, entries);
+  }, values);
+
+export const valuesIn = (page) => page.evaluate(() => ({ ...localStorage }));
+
+export const dataIn = async (page) => fromStored(await valuesIn(page));

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState } from 'react';
+import { useToday } from '../../services/clock';
+import { loadLanguage } from '../../services/content';
+import { pickTextFile } from '../../services/files';
+import { deviceLocale } from '../../services/locale';
+import { tell } from '../../services/messages';
+import { save, useStored } from '../../services/storage';
+import { useWords } from '../../shared/i18n';
+import { readLocale } from '../../shared/i18n/locale';
+import { wordsIn } from '../../shared/i18n/words';
+import {
+  MAX_BACKUP_MB,
+  readBackup,
+  restore,
+  type Backup,
+  type BackupProblem,
+} from '../../shared/stored/backup';
+import { Button, ConfirmedButton, Notice, Screen, Text } from '../../shared/ui';
+import { BackupContents } from './BackupContents';
+
+type Chosen = Backup | BackupProblem | 'tooLarge' | 'failed';
+
+export function RestoreScreen() {
+  const { t, date } = useWords();
+  const navigation = useNavigation();
+  const name = t('backup.fileName', { day: useToday() });
+  const records = useStored((state) => state.records);
+  const progress = useStored((state) => state.progress);
+  const replaces = useStored((state) => state.profile !== null || state.records.length > 0);
+  const [chosen, setChosen] = useState<Chosen>();
+
+  async function choose() {
+    const picked = await pickTextFile(MAX_BACKUP_MB * 1e6);
+    if (picked === 'cancelled') return;
+    setChosen(typeof picked === 'string' ? picked : readBackup(picked.text));
+  }
+
+  async function restoreFrom(backup: Backup) {
+    if (!(await save(restore(backup)))) return;
+    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
+    // The backup may have changed the app's language.
+    const language = backup.data.settings.language ?? readLocale(deviceLocale()).language;
+    await loadLanguage(language);
+    tell(wordsIn(language).t('backup.restore.done'));
+  }
+
+  if (typeof chosen !== 'object') {
+    const footer = (
+      <Button
+        kind="primary"
+        icon={FolderOpen}
+        label={t('backup.restore.choose')}
+        onPress={choose}
+      />
+    );
+    return (
+      <Screen title={t('backup.restore.title')} footer={footer}>
+        {chosen && (
+          <Notice
+            announced
+            tone="error"
+            icon={CircleAlert}
+            text={t(`backup.restore.problems.${chosen}`, { megabytes: MAX_BACKUP_MB })}
+          />
+        )}
+        <Text>{t('backup.restore.how', { name })}</Text>
+        <Text>{t('backup.restore.safe')}</Text>
+      </Screen>
+    );
+  }
+
+  const madeOn = { date: date(chosen.madeOn) };
+  const action = { kind: 'primary', label: t('backup.restore.action') } as const;
+  const footer = replaces ? (
+    <ConfirmedButton
+      {...action}
+      title={t('backup.restore.askTitle')}
+      text={t('backup.restore.askText', madeOn)}
+      action={t('backup.restore.askYes')}
+      onConfirm={() => restoreFrom(chosen)}
+    />
+  ) : (
+    <Button {...action} onPress={() => restoreFrom(chosen)} />
+  );
+  return (
+    <Screen title={t('backup.restore.title')} footer={footer}>
+      <BackupContents main title={t('backup.restore.madeOn', madeOn)} {...chosen.data} />
+      {replaces && (
+        <BackupContents title={t('backup.restore.here')} records={records} progress={progress} />
+      )}
+      <Button
+        kind="link"
+        icon={FolderOpen}
+        label={t('backup.restore.chooseAnother')}
+        onPress={choose}
+      />
+    </Screen>
+  );
+}
