@@ -1,8 +1,12 @@
+import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { messageOf, runCommand } from '../command';
+import { readPlacesFiles } from '../generate/placesFiles';
 import { ministryList } from '../generated';
 import { readUpTo } from '../readUpTo';
+import { refuseIfCutShort } from './completeness';
 import { parseFacilities } from './parseFacilities';
 
 const MAX_MEGABYTES = 20;
@@ -21,16 +25,32 @@ async function open(source: string): Promise<AsyncIterable<Uint8Array>> {
 async function readText(source: string): Promise<string> {
   const bytes = await readUpTo(MAX_MEGABYTES * 1e6, await open(source));
   if (!bytes) throw new Error(`it is larger than ${MAX_MEGABYTES} MB`);
-  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  if (!isUtf8(bytes)) {
+    throw new Error(
+      'it is not UTF-8 text, as when Excel saves a plain "CSV" in Windows-1252. ' +
+        'Save it as "CSV UTF-8", or download it again',
+    );
+  }
+  return new TextDecoder().decode(bytes);
 }
 
 runCommand(async () => {
-  const [source, ...extra] = process.argv.slice(2);
-  if (!source || extra.length) throw new Error('usage: npm run places:import -- FILE_OR_URL');
+  const options = { partial: { type: 'boolean' } } as const;
+  const { values, positionals } = parseArgs({ options, allowPositionals: true });
+  const [source, ...extra] = positionals;
+  if (!source || extra.length)
+    throw new Error('usage: npm run places:import -- [--partial] FILE_OR_URL');
   try {
-    const list = parseFacilities(await readText(source));
+    const committed = readPlacesFiles().flatMap(([, file]) =>
+      file.importCredit ? file.places : [],
+    );
+    const list = parseFacilities(await readText(source), committed);
+    if (!values.partial) {
+      refuseIfCutShort(list.places, committed, ministryList.read()?.places.length);
+    }
     ministryList.write(list);
-    console.log(`Imported ${list.places.length} CLSCs from the list of ${list.updatedOn}.`);
+    const clinics = list.places.filter(({ onlyLocates }) => !onlyLocates);
+    console.log(`Imported ${clinics.length} CLSCs from the list of ${list.updatedOn}.`);
     console.log('The next build bundles them.');
   } catch (error) {
     throw new Error(`cannot import ${source}: ${messageOf(error)}. The last import is unchanged.`);

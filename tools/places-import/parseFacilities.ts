@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
-import type { LocatedPlace } from '../../src/shared/content/schemas/places';
-import { toDay } from '../../src/shared/dates';
+import type { LocatedPlace, Site } from '../../src/shared/content/schemas/places';
+import { toDay } from '../../src/shared/dates/days';
 import { fold } from '../../src/shared/text/fold';
 import type { MinistryList } from '../generated';
+import { sameBuilding } from './sameSite';
 import { readTable, type Row } from './table';
 
 dayjs.extend(customParseFormat);
@@ -53,9 +54,9 @@ function degrees(row: Facility, column: Column, min: number, max: number): numbe
   return Number(value.toFixed(4));
 }
 
-function postalCodeOf(row: Facility): string | null {
+function postalCodeOf(row: Facility): string | undefined {
   const code = fold(row.CODE_POSTA).toUpperCase();
-  if (!code) return null;
+  if (!code) return undefined;
   if (!/^[A-Z]\d[A-Z]\d[A-Z]\d$/.test(code)) refuse(row, 'CODE_POSTA', 'a postal code');
   return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
@@ -92,19 +93,30 @@ const toPlace = (row: Facility): LocatedPlace => ({
   address: row.ADRESSE || refuse(row, 'ADRESSE', 'an address'),
   city: row.MUN_NOM || refuse(row, 'MUN_NOM', 'a town'),
   postalCode: postalCodeOf(row),
-  phone: null,
-  afterDialling: null,
-  healthRegion: regionOf(row),
-  source: 'ministry',
+  area: regionOf(row),
   lat: degrees(row, 'LATITUDE', 44, 63),
   lon: degrees(row, 'LONGITUDE', -80, -57),
 });
 
-/** The CLSCs in the health ministry's list of facilities ("Fichiers cartographiques M02"). */
-export function parseFacilities(text: string): MinistryList {
-  const clinics = readTable(text, COLUMNS).filter(isClinic);
+function houses(row: Facility, site: Site): boolean {
+  const { INSTAL_NOM: name, ADRESSE: address, MUN_NOM: city } = row;
+  return sameBuilding(site, { name, address, city, area: row.RSS_CODE.padStart(2, '0') });
+}
+
+/**
+ * The CLSCs in the health ministry's list of facilities ("Fichiers cartographiques M02"), and the
+ * hospitals and other buildings that house a `committed` site.
+ */
+export function parseFacilities(text: string, committed: Site[] = []): MinistryList {
+  const rows = readTable(text, COLUMNS);
+  const clinics = rows.filter(isClinic);
+  const buildings = rows
+    .filter((row) => !isClinic(row) && committed.some((site) => houses(row, site)))
+    .map((row): LocatedPlace => ({ ...toPlace(row), onlyLocates: true }));
   const updatedOn = clinics.map(dayOf).sort().at(-1);
   if (!updatedOn) throw new Error('it lists no CLSC');
-  const places = new Map(clinics.map(toPlace).map((place) => [JSON.stringify(place), place]));
+  const places = new Map(
+    [...clinics.map(toPlace), ...buildings].map((place) => [JSON.stringify(place), place]),
+  );
   return { updatedOn, places: [...places.values()] };
 }

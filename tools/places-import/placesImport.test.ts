@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onLoopback } from '../testing/loopback';
+import { refuseIfCutShort } from './completeness';
 import { parseFacilities } from './parseFacilities';
 
 const csv = readFileSync(path.join(__dirname, 'testing/facilities.csv'), 'utf8');
@@ -13,8 +14,8 @@ test('CLSCs and northern clinics are kept, and other sites are not', () => {
   expect(updatedOn).toBe('2026-03-23');
   expect(places).toMatchObject([
     { name: "CLSC de l'Exemple-des-Îles", postalCode: 'H2X 1A1', lat: 45.51, lon: -73.57 },
-    { name: "Centre Multiservices d'Essai", healthRegion: '11', phone: null },
-    { name: "Dispensaire d'Essai", postalCode: null },
+    { name: "Centre Multiservices d'Essai", area: '11' },
+    { name: "Dispensaire d'Essai", postalCode: undefined },
   ]);
 });
 
@@ -39,9 +40,24 @@ test.each([
   [csv.split('\n')[0], /lists no CLSC/],
   [csv.replace('-73.57,45.51', '45.51,-73.57'), /line 2 has "-73.57" for LATITUDE/],
   [csv.replace(/2026-03-23/g, '03/04/2026'), /line 2 .* DATE_MAJ.*year first/],
-  [csv.slice(0, -30), /line 6/],
+  [csv.slice(0, -30), /cut short in line 6. Download it again/],
 ])('a wrong file is refused with its cause (%#)', (text, cause) => {
   expect(() => parseFacilities(text)).toThrow(cause);
+});
+
+test('a hospital is kept only to place a committed site', () => {
+  const site = { name: 'Imagerie', address: "40, rue d'Essai", city: 'Montréal', area: '06' };
+  expect(parseFacilities(csv, [site]).places.at(-1)).toMatchObject({
+    lat: 45.53,
+    onlyLocates: true,
+  });
+});
+
+test('a list that has lost known sites, or has shrunk, is refused', () => {
+  const { places } = parseFacilities(csv);
+  expect(() => refuseIfCutShort(places, places, 3)).not.toThrow();
+  expect(() => refuseIfCutShort(places.slice(1), places)).toThrow(/only 2 of the 3 CLSCs/);
+  expect(() => refuseIfCutShort(places, places, 430)).toThrow(/the last import had 430/);
 });
 
 describe('the command', () => {
@@ -52,11 +68,11 @@ describe('the command', () => {
       url === '/list.csv' ? response.end(`\ufeff${csv}`) : response.writeHead(404).end(),
     ),
   );
-  const run = (source) =>
+  const run = (...args) =>
     new Promise((resolve) =>
       execFile(
         process.execPath,
-        ['--import', 'tsx', path.join(__dirname, 'index.ts'), source],
+        ['--import', 'tsx', path.join(__dirname, 'index.ts'), ...args],
         { env: { ...process.env, GENERATED_DIR: folder } },
         (error, stdout, stderr) => resolve([error?.code ?? 0, stdout + stderr]),
       ),
@@ -64,13 +80,17 @@ describe('the command', () => {
   const saved = () => JSON.parse(readFileSync(path.join(folder, 'ministry-list.json'), 'utf8'));
 
   test('imports from a URL, and keeps that import through later failures', async () => {
-    expect(await run(address('/list.csv'))).toEqual([0, expect.stringContaining('3 CLSCs')]);
+    expect(await run('--partial', address('/list.csv'))).toEqual([
+      0,
+      expect.stringContaining('3 CLSCs'),
+    ]);
     const latin1 = path.join(folder, 'latin1.csv');
     writeFileSync(latin1, csv, 'latin1');
     for (const [source, cause] of [
       [address('/gone.csv'), /answered 404/],
       [path.join(folder, 'missing.csv'), /no such file/],
-      [latin1, /utf-8/],
+      [latin1, /not UTF-8.*Windows-1252.*Save it as "CSV UTF-8"/],
+      [address('/list.csv'), /cut short, with only 0 of the 257 CLSCs.*Download it again/],
     ]) {
       expect(await run(source)).toEqual([1, expect.stringMatching(cause)]);
     }

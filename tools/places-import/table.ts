@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 
 export type Row<Column extends string> = Record<Column, string> & { line: number };
 
@@ -27,17 +27,24 @@ export function readTable<Column extends string>(
     );
   }
 
-  return parse<Row<Column>, Record<string, string>>(lines.join('\n'), {
-    from_line: start + 1,
-    delimiter: /[,;\t|]/.exec(header)?.[0],
-    columns: (names: string[]) => names.map(columnName),
-    trim: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    on_record: (record, { lines: line }) =>
-      ({
-        ...Object.fromEntries(columns.map((column) => [column, tidy(record[column] ?? '')])),
-        line,
-      }) as Row<Column>,
-  });
+  try {
+    return parse<Row<Column>, Record<string, string>>(lines.join('\n'), {
+      from_line: start + 1,
+      delimiter: /[,;\t|]/.exec(header)?.[0],
+      columns: (names: string[]) => names.map(columnName),
+      trim: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      on_record: (record, { lines: line }) =>
+        ({
+          ...Object.fromEntries(columns.map((column) => [column, tidy(record[column] ?? '')])),
+          line,
+        }) as Row<Column>,
+    });
+  } catch (error) {
+    const isLastLine =
+      error instanceof CsvError && !lines.slice(Number(error.lines)).join('').trim();
+    if (!isLastLine) throw error;
+    throw new Error(`it is cut short in line ${error.lines}. Download it again`);
+  }
 }

@@ -1,20 +1,22 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
 import { useIsOffline } from '../../services/connectivity';
-import { useProfile } from '../../services/plan';
-import { checks } from '../../shared/content/guidelines';
+import { MapSearchButton } from '../../services/hand-off';
+import { useGuidance } from '../../services/person';
+import { hasDirectory, useDirectory } from '../../services/places';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { Notice, Screen, Section, Text } from '../../shared/ui';
-import { MapSearchButton } from '../hand-off';
-import { PlaceSearch } from './PlaceSearch';
+import { Results } from './Results';
+import { SpotForm, SpotUsed } from './SpotForm';
+import { useSpot } from './useSpot';
 
-export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
-  const { t, say } = useWords();
-  const { placeKinds, nearbyNote } = checks[route.params.checkId];
-  const inQuebec = useProfile().region === 'quebec';
+export function NearbyScreen({ route: { params } }: ScreenProps<'Nearby'>) {
+  const { t } = useWords();
+  const { id, nearby } = useGuidance();
+  const listed = hasDirectory(id) ? nearby[params.checkId] : undefined;
+  const directory = useDirectory(id);
+  const search = useSpot();
   const offline = useIsOffline();
-  const [near, setNear] = useState('');
 
   return (
     <Screen title={t('nearby.title')}>
@@ -23,14 +25,18 @@ export function NearbyScreen({ route }: ScreenProps<'Nearby'>) {
           announced
           tone="attention"
           icon={WifiOff}
-          text={t(inQuebec ? 'nearby.offlineSaved' : 'nearby.offline')}
+          text={t(listed ? 'nearby.offlineSaved' : 'nearby.offline')}
         />
       )}
-      <Text>{inQuebec ? say(nearbyNote) : t('nearby.elsewhere')}</Text>
-      {inQuebec && <PlaceSearch kinds={placeKinds} onSearch={setNear} />}
+      <Text>{listed?.note ?? t('nearby.mapsOnly')}</Text>
+      {listed && <SpotForm search={search} />}
+      <SpotUsed search={search} />
+      {listed && search.found && typeof directory === 'object' && (
+        <Results {...params} kinds={listed.kinds} directory={directory} found={search.found} />
+      )}
       <Section title={t('nearby.maps')}>
-        <MapSearchButton what="clinics" near={near} />
-        <MapSearchButton what="pharmacies" near={near} />
+        <MapSearchButton what="clinics" near={search.near} />
+        <MapSearchButton what="pharmacies" near={search.near} />
       </Section>
     </Screen>
   );

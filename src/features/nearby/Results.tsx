@@ -1,49 +1,62 @@
-import { NEARBY_KM, type PlaceResult } from '../../services/places';
-import { byId, published, required } from '../../shared/content/lookup';
-import { routes } from '../../shared/content/routes';
+import { useMemo } from 'react';
+import { useGuidance, useProfile } from '../../services/person';
+import { createPlacesProvider } from '../../services/places';
 import { useWords } from '../../shared/i18n';
-import { AfterFirstPaint, Announced, Text } from '../../shared/ui';
-import { LinkButton, MapButton, PlaceCard } from '../hand-off';
+import { NEARBY_KM, placesAround, unmeasuredAround, type Directory } from '../../shared/places';
+import { Announced, Disclosure, Text } from '../../shared/ui';
+import { PlaceList } from './PlaceList';
+import type { SpotSearch } from './useSpot';
 
-const FIRST_PAINT_CARDS = 2;
+type Props = {
+  checkId: string;
+  kinds: string[];
+  directory: Directory;
+  found: NonNullable<SpotSearch['found']>;
+};
 
-export function Results({ places }: { places: PlaceResult[] }) {
+export function Results({ checkId, kinds, directory, found }: Props) {
   const { t } = useWords();
-  if (places.length === 0) {
-    return <Announced preset="strong">{t('nearby.none', { km: NEARBY_KM })}</Announced>;
+  const { routes } = useGuidance();
+  const { area } = useProfile();
+  const { nearest, unmeasured } = useMemo(() => {
+    const { spot, query } = found;
+    const provider = createPlacesProvider(directory, kinds, area);
+    const places = directory.places.filter(({ kind }) => kinds.includes(kind));
+    const here = spot.name === null && spot.position;
+    const typed = query === undefined ? undefined : provider.searchByText(query);
+    return {
+      nearest: here ? provider.search(here.lat, here.lon) : (typed ?? placesAround(places, spot)),
+      unmeasured: unmeasuredAround(places, spot),
+    };
+  }, [found, directory, kinds, area]);
+
+  const list = { checkId, directory, routes };
+  const rest = <PlaceList {...list} places={unmeasured} />;
+  if (nearest.length === 0) {
+    if (unmeasured.length === 0)
+      return <Announced>{t('nearby.none', { km: NEARBY_KM })}</Announced>;
+    return (
+      <>
+        <Text>{t('nearby.onlyArea')}</Text>
+        {rest}
+      </>
+    );
   }
-  const cards = places.map((place) => <Result key={place.name + place.address} place={place} />);
   return (
     <>
-      <Announced preset="strong">{t('nearby.found', { count: places.length })}</Announced>
-      {cards.slice(0, FIRST_PAINT_CARDS)}
-      <AfterFirstPaint>{cards.slice(FIRST_PAINT_CARDS)}</AfterFirstPaint>
-    </>
-  );
-}
-
-function Result({ place }: { place: PlaceResult }) {
-  const { t, say, language } = useWords();
-  const { name, address, city, postalCode, phone } = place;
-  const km = Math.max(1, Math.round(place.distanceM / 1000));
-  const finder = required(byId(routes, 'clsc').link, 'CLSC finder');
-  return (
-    <PlaceCard place={place} distance={t('nearby.distance', { km })}>
-      {place.source === 'laval' && <Text preset="small">{t('nearby.sharedLine')}</Text>}
-      {!phone && (
-        <LinkButton
-          url={published(finder.url, language).value}
-          label={say(finder.label)}
-          about={name}
-        />
+      <Text preset="small" tone="muted">
+        {t('nearby.found', { count: nearest.length })}
+      </Text>
+      <PlaceList key={found.spot.name} {...list} places={nearest} />
+      {unmeasured.length > 0 && (
+        <Disclosure
+          first
+          title={t('nearby.alsoIn')}
+          detail={t('nearby.alsoWhy', { count: unmeasured.length })}
+        >
+          {rest}
+        </Disclosure>
       )}
-      <MapButton
-        directions
-        kind="link"
-        label={t('nearby.directions')}
-        about={name}
-        place={[address, city, 'QC', postalCode].filter(Boolean).join(', ')}
-      />
-    </PlaceCard>
+    </>
   );
 }

@@ -1,1 +1,2 @@
 export { NearbyScreen } from './NearbyScreen';
+export { PlacesScreen } from './PlacesScreen';

@@ -1,8 +1,11 @@
+import type { Language } from '../vocabulary';
 import countryFile from './data/countries.json';
-import type { Localized } from './schemas/common';
+
+/** `also` holds the other names that people type. */
+export type Country = Record<Language, string> & { code: string; also?: string[] };
 
 /** ISO 3166 codes with their CLDR names, bundled because Hermes has no `Intl.DisplayNames`. */
-export const countries: (Localized & { code: string })[] = countryFile;
+export const countries: Country[] = countryFile;
 
 export const countryByCode = (code: string | null | undefined) =>
   countries.find((country) => country.code === code);

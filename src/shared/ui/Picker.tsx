@@ -1,60 +1,95 @@
 import Check from 'lucide-react-native/icons/check';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../i18n';
-import { fold } from '../text/fold';
+import { searchOf } from '../text/fold';
 import type { Option } from './Choice';
 import { Dialog } from './Dialog';
+import { Gradually } from './Gradually';
 import { Announced } from './Notice';
 import { Row } from './Row';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { space } from './theme';
 
 const FIRST_PAINT_ROWS = 8;
-const MOST_ROWS = 30;
+const ROWS_AT_A_TIME = 16;
+
+type Options<T> = readonly (Option<T> & { otherNames?: string[] })[];
+
+type Matches<T> = {
+  options: Options<T>;
+  message?: string;
+  /** Listed beneath, for when the search has it wrong. */
+  others?: { title: string; options: Options<T> };
+};
 
 type Props<T> = {
   title: string;
-  options: readonly (Option<T> & { keywords?: string })[];
+  options: Options<T>;
   value: T | undefined;
   searchLabel: string;
+  /** Replaces the search by name. */
+  search?: (query: string) => Matches<T>;
   onPick: (value: T) => void;
   onClose: () => void;
 };
 
 /** A searchable list in a dialog. Mount it to show it. */
-export function Picker<T>({ title, options, value, searchLabel, onPick, onClose }: Props<T>) {
+export function Picker<T>(props: Props<T>) {
+  const { title, options, value, searchLabel, search, onPick, onClose } = props;
   const { t } = useWords();
-  const [query, setQuery] = useState('');
-  const wanted = fold(useDeferredValue(query));
-  const rows = useDeferredValue(MOST_ROWS, FIRST_PAINT_ROWS);
-  const matches = wanted
-    ? options.filter(({ label, hint, keywords }) =>
-        fold([label, hint, keywords].join(' ')).includes(wanted),
-      )
-    : options;
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed).trim();
+  const byName = useMemo(
+    () => searchOf(options, ({ label, otherNames = [] }) => [label, ...otherNames]),
+    [options],
+  );
+
+  const list = useMemo(() => {
+    const matches: Matches<T> = query && search ? search(query) : { options: byName(query) };
+    const { others, message = matches.options.length ? '' : t('picker.noMatch') } = matches;
+    const rows = (some: Options<T>) =>
+      some.map((option, index) => (
+        <Row
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          first={index === 0}
+          title={option.label}
+          detail={option.hint}
+          icon={option.value === value ? Check : null}
+          onPress={() => {
+            onClose();
+            onPick(option.value);
+          }}
+        />
+      ));
+    const rest = others?.options.length
+      ? [<Subtitle key="others">{others.title}</Subtitle>, ...rows(others.options)]
+      : [];
+    return (
+      <>
+        {message ? <Announced>{message}</Announced> : null}
+        <View role="radiogroup" aria-label={title}>
+          <Gradually key={query} first={FIRST_PAINT_ROWS} step={ROWS_AT_A_TIME}>
+            {[...rows(matches.options), ...rest]}
+          </Gradually>
+        </View>
+      </>
+    );
+  }, [byName, onClose, onPick, query, search, t, title, value]);
+
   return (
     <Dialog tall title={title} onClose={onClose}>
-      <TextField label={searchLabel} value={query} onChangeText={setQuery} maxLength={80} />
-      {matches.length === 0 && <Announced>{t('picker.noMatch')}</Announced>}
-      <View role="radiogroup" aria-label={title}>
-        {matches.slice(0, rows).map((option, index) => (
-          <Row
-            key={option.label}
-            role="radio"
-            aria-checked={option.value === value}
-            first={index === 0}
-            title={option.label}
-            detail={option.hint}
-            icon={option.value === value ? Check : null}
-            onPress={() => {
-              onClose();
-              onPick(option.value);
-            }}
-          />
-        ))}
-      </View>
-      {matches.length > MOST_ROWS && <Text tone="muted">{t('picker.more')}</Text>}
+      <TextField label={searchLabel} value={typed} onChangeText={setTyped} maxLength={80} />
+      {list}
     </Dialog>
   );
 }
+
+const Subtitle = ({ children }: { children: string }) => (
+  <Text preset="smallStrong" tone="muted" style={{ marginTop: space.xl }}>
+    {children}
+  </Text>
+);

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/hand-off';
+import type { AccessRoute } from '../../shared/content/schemas/routes';
+import { useWords } from '../../shared/i18n';
+import type { Directory, Place } from '../../shared/places';
+import { Button, Card, Heading, space, Stack, Text, Wrap } from '../../shared/ui';
+
+type Props = {
+  place: Place & { distanceM?: number | null };
+  directory: Directory;
+  checkId: string;
+  /** The route whose script fits a call to this place, if one does. */
+  route: AccessRoute | undefined;
+};
+
+export function PlaceCard({ place, directory, checkId, route }: Props) {
+  const { t, language } = useWords();
+  const { navigate } = useNavigation();
+  const { name, address, city, neighbourhood, postalCode, phone, distanceM = null } = place;
+  const afterDialling = place.afterDialling?.[language];
+  const note = place.note && directory.notes[place.note]?.[language];
+  const town = neighbourhood && !name.includes(neighbourhood) ? neighbourhood : city;
+  return (
+    <Card gap="xs" style={{ paddingBottom: space.xs }}>
+      <Stack gap="none" style={{ marginBottom: space.xs }}>
+        <Heading level={2} preset="strong" language={directory.language}>
+          {name}
+        </Heading>
+        <Text preset="small" tone="muted" language={directory.language}>
+          {address ? `${address}, ${town}` : town}
+        </Text>
+        {distanceM !== null && (
+          <Text preset="smallStrong">
+            {t('nearby.distance', { km: Math.max(1, Math.round(distanceM / 1000)) })}
+          </Text>
+        )}
+        {place.offers?.includes(checkId) && (
+          <Text preset="smallStrong" tone="accent">
+            {t('nearby.offers')}
+          </Text>
+        )}
+      </Stack>
+      {phone && (
+        <CallButton
+          phone={phone}
+          afterDialling={afterDialling}
+          about={name}
+          onOpened={() => noteHandOff(checkId, { name, phone }, route?.id)}
+        />
+      )}
+      {note ? <Text preset="small">{note}</Text> : null}
+      {!phone && route?.link && <LinkButton {...route.link} about={name} />}
+      <Wrap gap="none" style={{ columnGap: space.xl }}>
+        {route && (
+          <Button
+            kind="link"
+            icon={ALargeSmall}
+            label={t('nearby.whatToSay')}
+            about={name}
+            onPress={() =>
+              navigate('ReadAloud', {
+                checkId,
+                routeId: route.id,
+                place: { name, phone, afterDialling },
+              })
+            }
+          />
+        )}
+        {address && (
+          <MapButton
+            directions
+            kind="link"
+            label={t('nearby.directions')}
+            about={name}
+            place={[address, city, directory.addressEndings[0], postalCode]
+              .filter(Boolean)
+              .join(', ')}
+          />
+        )}
+      </Wrap>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
+import type { AccessRoute } from '../../shared/content/schemas/routes';
+import { useWords } from '../../shared/i18n';
+import { MAX_QUERY_LENGTH, type Place } from '../../shared/places';
+import { searchOf } from '../../shared/text/fold';
+import { Announced, TextField } from '../../shared/ui';
+import { Gradually } from '../../shared/ui/Gradually';
+import { PlaceCard } from './PlaceCard';
+
+const LONGEST_UNFILTERED = 10;
+const FIRST_PAINT_CARDS = 2;
+const CARDS_AT_A_TIME = 3;
+
+type Props = Pick<ComponentProps<typeof PlaceCard>, 'directory' | 'checkId'> & {
+  places: Place[];
+  /** A place takes the script of the first of these that lists its kind. */
+  routes: AccessRoute[];
+};
+
+const keyOf = (place: Place | undefined) => `${place?.name} ${place?.address}`;
+
+export function PlaceList({ places, routes, directory, checkId }: Props) {
+  const { t } = useWords();
+  const [typed, setTyped] = useState('');
+  const isLong = places.length > LONGEST_UNFILTERED;
+  const filter = useDeferredValue(isLong ? typed.trim() : '');
+  const search = useMemo(
+    () => searchOf(places, (p) => [p.name, p.city, p.neighbourhood ?? '', p.address ?? '']),
+    [places],
+  );
+  const cards = useMemo(
+    () =>
+      search(filter).map((place) => (
+        <PlaceCard
+          key={keyOf(place)}
+          {...{ place, directory, checkId }}
+          route={routes.find(({ lists }) => lists?.kinds.includes(place.kind))}
+        />
+      )),
+    [search, filter, directory, checkId, routes],
+  );
+
+  return (
+    <>
+      {isLong && (
+        <TextField
+          label={t('centres.filter')}
+          value={typed}
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={setTyped}
+        />
+      )}
+      {filter ? (
+        <Announced preset="small">
+          {cards.length ? t('centres.matches', { count: cards.length }) : t('picker.noMatch')}
+        </Announced>
+      ) : null}
+      <Gradually key={filter + keyOf(places[0])} first={FIRST_PAINT_CARDS} step={CARDS_AT_A_TIME}>
+        {cards}
+      </Gradually>
+    </>
+  );
+}

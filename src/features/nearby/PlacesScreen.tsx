@@ -1,0 +1,103 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useMemo, useState } from 'react';
+import { LinkButton } from '../../services/hand-off';
+import { useGuidance, useProfile } from '../../services/person';
+import { loadDirectory, useDirectory } from '../../services/places';
+import type { AccessRoute } from '../../shared/content/schemas/routes';
+import { useWords } from '../../shared/i18n';
+import type { ScreenProps } from '../../shared/navigation';
+import { byDistance, type Directory } from '../../shared/places';
+import { sortedByName } from '../../shared/text/fold';
+import { AfterFirstPaint, Button, Notice, Screen, Stack, Text } from '../../shared/ui';
+import { PlaceList } from './PlaceList';
+import { SpotForm, SpotUsed } from './SpotForm';
+import { useSpot } from './useSpot';
+
+/** The places that a route lists in the person's own area, or in every area if none is chosen. */
+export function PlacesScreen({ route: { params }, navigation }: ScreenProps<'Places'>) {
+  const { t } = useWords();
+  const { id, routes, areas, nearby } = useGuidance();
+  const home = useProfile().area;
+  const directory = useDirectory(id);
+  const { checkId, routeId } = params;
+  const route = routes.find((one) => one.id === routeId);
+  const area = areas?.list.find(({ code }) => code === home);
+  const links = [
+    ...(area?.links?.[route?.areaLinks ?? ''] ?? []),
+    ...(route?.link ? [route.link] : []),
+  ];
+
+  return (
+    <Screen title={route?.lists?.label ?? t('nearby.title')}>
+      {route?.lists?.note && <Text>{route.lists.note}</Text>}
+      {directory === 'loading' && <Text tone="muted">{t('common.loading')}</Text>}
+      {directory === 'failed' && (
+        <Notice announced tone="error" text={t('common.loadFailed')}>
+          <Button kind="link" label={t('common.tryAgain')} onPress={() => loadDirectory(id)} />
+        </Notice>
+      )}
+      {route && typeof directory === 'object' && (
+        <AreaPlaces {...{ checkId, route, directory }} code={area?.code} name={area?.name} />
+      )}
+      <AfterFirstPaint>
+        {nearby[checkId] && (
+          <Button
+            label={t('centres.nearest')}
+            onPress={() => navigation.navigate('Nearby', { checkId })}
+          />
+        )}
+        <Stack gap="none">
+          {links.map((link) => (
+            <LinkButton key={link.url} {...link} />
+          ))}
+        </Stack>
+      </AfterFirstPaint>
+    </Screen>
+  );
+}
+
+type Props = {
+  checkId: string;
+  route: AccessRoute;
+  directory: Directory;
+  code: string | undefined;
+  name: string | undefined;
+};
+
+function AreaPlaces({ checkId, route, directory, code, name }: Props) {
+  const { t } = useWords();
+  const guidance = useGuidance();
+  const [sorting, setSorting] = useState(false);
+  const search = useSpot();
+  const spot = search.found?.spot;
+  const routes = useMemo(() => [route], [route]);
+  const places = useMemo(() => {
+    const own = directory.places.filter(
+      ({ kind, area }) => route.lists?.kinds.includes(kind) && (!code || area === code),
+    );
+    // Those with a number come first, since the step is a call.
+    const inOrder = sortedByName(own, (p) => `${p.phone ? 'a' : 'b'} ${p.city} ${p.name}`);
+    return spot ? byDistance(inOrder, spot) : inOrder;
+  }, [directory, route, code, spot]);
+
+  const area = name ?? guidance.name;
+  if (places.length === 0) return <Text preset="strong">{t('centres.none', { area })}</Text>;
+  return (
+    <>
+      <Stack gap="none">
+        <Text preset="strong">{t('centres.count', { count: places.length, area })}</Text>
+        {!sorting && places.length > 1 && (
+          <Button
+            kind="link"
+            icon={ArrowDownUp}
+            label={t('centres.sort')}
+            onPress={() => setSorting(true)}
+          />
+        )}
+      </Stack>
+      {sorting && <SpotForm search={search} />}
+      <SpotUsed search={search} />
+      <PlaceList {...{ places, routes, directory, checkId }} />
+    </>
+  );
+}
