@@ -1,0 +1,111 @@
+import { memo, useDeferredValue } from 'react';
+import { View } from 'react-native';
+import type { Entry, Section, Summary } from '../../shared/summary';
+import { Card, Heading, radius, space, Stack, Text, themedStyles, Wrap } from '../../shared/ui';
+import { Gradually } from '../../shared/ui/Gradually';
+import type { Language } from '../../shared/vocabulary';
+
+/** The summary as a sheet to hand over. Its words may not be in the app's language. */
+export const SummaryPage = ({ summary }: { summary: Summary }) => (
+  <Sheet summary={useDeferredValue(summary)} />
+);
+
+const Sheet = memo(function Sheet({ summary }: { summary: Summary }) {
+  const { language, title, subtitle, sections, disclaimer } = summary;
+  const styles = useStyles();
+  return (
+    <Card gap="l">
+      <Stack gap="xs">
+        <Heading level={2} language={language}>
+          {title}
+        </Heading>
+        <Text preset="small" tone="muted" language={language}>
+          {subtitle}
+        </Text>
+      </Stack>
+      <Gradually first={2} step={2}>
+        {[
+          ...sections.map((section) => (
+            <Part key={section.id} section={section} language={language} />
+          )),
+          <View key="disclaimer" style={styles.disclaimer}>
+            <Text preset="small" language={language}>
+              {disclaimer}
+            </Text>
+          </View>,
+        ]}
+      </Gradually>
+    </Card>
+  );
+});
+
+function Part({ section, language }: { section: Section; language: Language }) {
+  const styles = useStyles();
+  const isAnswers = section.id === 'answers';
+  const Shown = isAnswers ? Answer : Item;
+  return (
+    <Stack gap={isAnswers ? 'xs' : 'm'}>
+      <View style={styles.ruled}>
+        <Heading level={3} tone="accent" language={language}>
+          {section.title}
+        </Heading>
+      </View>
+      {section.entries.map((entry, index) => (
+        <Shown key={index} {...entry} language={language} />
+      ))}
+    </Stack>
+  );
+}
+
+type EntryProps = Entry & { language: Language };
+
+const Answer = ({ title, tag, language }: EntryProps) => (
+  <Wrap gap="none" style={useStyles().apart}>
+    <Text preset="small" language={language}>
+      {title}
+    </Text>
+    <Text preset="smallStrong" language={language}>
+      {tag}
+    </Text>
+  </Wrap>
+);
+
+function Item({ title, tag, lines, smallPrint = [], language }: EntryProps) {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs">
+      <Wrap gap="xs" style={styles.apart}>
+        <Text preset="smallStrong" language={language}>
+          {title}
+        </Text>
+        {tag && (
+          <View style={styles.tag}>
+            <Text preset="captionStrong" language={language}>
+              {tag}
+            </Text>
+          </View>
+        )}
+      </Wrap>
+      {lines.map((line, index) => (
+        <Text key={index} preset="small" language={language}>
+          {line}
+        </Text>
+      ))}
+      {smallPrint.map((line) => (
+        <Text key={line} selectable preset="caption" tone="muted" language={language}>
+          {line}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const tinted = { backgroundColor: colors.neutralSoft, borderRadius: radius.control };
+  return {
+    ruled: { paddingBottom: space.xs, borderBottomWidth: 2, borderColor: colors.accentMid },
+    apart: { justifyContent: 'space-between' },
+    tag: { ...tinted, maxWidth: '100%', paddingHorizontal: space.s, paddingVertical: 3 },
+    disclaimer: { ...tinted, padding: space.m },
+  };
+});

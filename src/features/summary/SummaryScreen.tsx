@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Print from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share-2';
+import { useEffect, useState } from 'react';
+import { tell } from '../../services/messages';
+import { printer } from '../../services/print';
+import { share } from '../../services/share';
+import { useWords } from '../../shared/i18n';
+import { wordsIn } from '../../shared/i18n/words';
+import { summaryAsText } from '../../shared/summary';
+import {
+  Button,
+  Checkbox,
+  LANGUAGE_OPTIONS,
+  Notice,
+  Screen,
+  Segments,
+  Text,
+  Wrap,
+} from '../../shared/ui';
+import { SummaryPage } from './SummaryPage';
+import { useSummary } from './useSummary';
+
+export function SummaryScreen() {
+  const { t } = useWords();
+  const [withNotes, setWithNotes] = useState(false);
+  const { summary, chooseLanguage, failed } = useSummary(withNotes);
+  useEffect(() => printer?.load(summary), [summary]);
+
+  async function send() {
+    const outcome = await share(summaryAsText(summary, wordsIn(summary.language)));
+    if (outcome === 'copied' || outcome === 'failed') tell(t(`summary.${outcome}`));
+  }
+
+  const footer = (
+    <Wrap>
+      <Button grow kind="primary" icon={Share} label={t('summary.share')} onPress={send} />
+      {printer && <Button grow icon={Print} label={t('summary.print')} onPress={printer.print} />}
+    </Wrap>
+  );
+  return (
+    <Screen title={t('summary.title')} footer={footer}>
+      <Text preset="small">{t('summary.holds')}</Text>
+      <Segments
+        label={t('summary.language')}
+        options={LANGUAGE_OPTIONS}
+        value={summary.language}
+        onChange={chooseLanguage}
+      />
+      {failed && (
+        <Notice announced tone="error" icon={CircleAlert} text={t('summary.languageFailed')} />
+      )}
+      {summary.hasNotes && (
+        <Checkbox label={t('summary.withNotes')} checked={withNotes} onChange={setWithNotes} />
+      )}
+      <SummaryPage summary={summary} />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { eventOf, type CalendarEvent } from './event';
+export { icsOf } from './ics';

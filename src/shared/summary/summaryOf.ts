@@ -1,0 +1,109 @@
+import type { Guidance } from '../content/guidance';
+import { byId } from '../content/lookup';
+import type { Day } from '../dates';
+import type { Words } from '../i18n/words';
+import { buildPlan, type PlanInput } from '../screening';
+import { progressOf } from '../stored/changes';
+import type { Progress } from '../stored/schemas';
+import { bookingInWords } from '../wording/answers';
+import { citationOf } from '../wording/citation';
+import { headlineOf, notesOf } from '../wording/explain';
+import { answersOf } from './answers';
+import type { Entry, Section, Summary } from './document';
+import { lastTestsOf, recordInWords } from './lastTests';
+import { questionsOf, type Item } from './questions';
+
+const STATES = ['due_now', 'due_soon', 'discuss', 'later', 'done', 'not_recommended'] as const;
+const LAST_DUE = STATES.indexOf('discuss');
+
+const rankOf = ({ status }: Item) => STATES.indexOf(status.state);
+
+const sectionOf = (item: Item): Section['id'] =>
+  item.status.purpose === 'follow_up' ? 'followUps' : rankOf(item) <= LAST_DUE ? 'due' : 'notDue';
+
+function statusEntry({ status, check, progress }: Item, today: Day, words: Words): Entry {
+  const { t } = words;
+  const { reason, record, relative } = status;
+  const { booking, folded } = progress;
+  const isFollowUp = status.purpose === 'follow_up';
+  return {
+    title: check.name,
+    tag: t(`chips.${reason === 'followUp' ? 'follow_up' : status.state}`),
+    lines: [
+      headlineOf(status, today, words),
+      reason === 'followUp' && record && recordInWords(record, check, words),
+      reason === 'hadBefore' && t('summary.youSaid', { answer: check.hadBefore }),
+      relative === 'had' && status.purpose !== 'relative' && t('summary.relativeHad'),
+      booking && t('booking.reminder', { date: bookingInWords(booking, words) }),
+      folded && !isFollowUp && t('summary.folded'),
+    ].filter((line) => typeof line === 'string'),
+    smallPrint: [notesOf(status, check, words).join(' ')].filter(Boolean),
+  };
+}
+
+function ruleEntries(items: Item[], guidance: Guidance, words: Words): Entry[] {
+  const cited = items.flatMap(({ status, check }) =>
+    [status.rule, status.relative === 'had' && status.familyRule].flatMap((rule) =>
+      rule ? { rule, check } : [],
+    ),
+  );
+  return cited.map(({ rule, check }, index) => {
+    const { plain, note, publisher, title, url, checked } = citationOf(rule, guidance, words);
+    const earlier = cited.slice(0, index).find((other) => other.rule.sourceId === rule.sourceId);
+    return {
+      title: check.name,
+      lines: [[plain, note].filter(Boolean).join(' ')],
+      smallPrint: earlier
+        ? [words.t('summary.sameSource', { check: earlier.check.name })]
+        : [`${words.t('summary.source', { publisher, title })} ${checked}`, url],
+    };
+  });
+}
+
+export type SummaryInput = PlanInput & { progress: Progress; withNotes: boolean };
+
+/** `guidance` and `words` must be in the same language. Its length does not grow with the records. */
+export function summaryOf(input: SummaryInput, guidance: Guidance, words: Words): Summary {
+  const { t, language } = words;
+  const { profile, progress, today } = input;
+  const { checks, guidanceName } = guidance;
+  const { statuses } = buildPlan(input, guidance);
+  const items = statuses
+    .map((status) => ({
+      status,
+      check: byId(checks, status.checkId),
+      progress: progressOf(progress, status.checkId),
+    }))
+    .sort((a, b) => rankOf(a) - rankOf(b));
+  const standing = (id: Section['id']) =>
+    items.filter((item) => sectionOf(item) === id).map((item) => statusEntry(item, today, words));
+  const tests = lastTestsOf({ ...input, checks, statuses }, words);
+  const orElse = (entries: Entry[], title: string) =>
+    entries.length > 0 ? entries : [{ title, lines: [] }];
+
+  const parts: [Section['id'], Entry[]][] = [
+    ['answers', answersOf(profile, today, words)],
+    ['followUps', standing('followUps')],
+    ['due', standing('due')],
+    ['questions', questionsOf(items, words)],
+    ['notDue', standing('notDue')],
+    ['tests', orElse(tests.entries, t('summary.noTests'))],
+    ['rules', ruleEntries(items, guidance, words)],
+  ];
+  return {
+    language,
+    title: t('summary.pageTitle'),
+    subtitle: [words.date(today), guidanceName].join(' · '),
+    sections: parts
+      .filter(([, entries]) => entries.length > 0)
+      .map(([id, entries]) => ({ id, title: t(`summary.sections.${id}`), entries })),
+    disclaimer: [
+      t('summary.madeWith', { app: t('app.name') }),
+      `${t('disclaimers.advice.title')}.`,
+      ...(['advice', 'symptoms', 'independent'] as const).map((point) =>
+        t(`disclaimers.${point}.text`),
+      ),
+    ].join(' '),
+    hasNotes: tests.hasNotes,
+  };
+}
