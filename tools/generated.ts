@@ -7,15 +7,35 @@ import type { Day } from '../src/shared/dates';
 /** The git-ignored files that the build bundles. Tests point `GENERATED_DIR` elsewhere. */
 const folder = process.env.GENERATED_DIR ?? path.join(__dirname, '../src/shared/content/generated');
 
+/** The content as it is written. A test points `CONTENT_DIR` at a copy. */
+export const contentFolder =
+  process.env.CONTENT_DIR ?? path.join(__dirname, '../src/shared/content/data');
+
 export type MinistryList = { updatedOn: Day; places: LocatedPlace[] };
 
 /** Writes beside the file and then renames, so that a failure never leaves half of one. */
-export function writeGenerated(name: string, value: unknown): void {
+function writeText(name: string, text: string): void {
   const file = path.join(folder, name);
+  if (existsSync(file) && readFileSync(file, 'utf8') === text) return;
   const draft = `${file}.${process.pid}.tmp`;
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(draft, JSON.stringify(value));
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(draft, text);
   renameSync(draft, file);
+}
+
+export const writeGenerated = (name: string, value: unknown): void =>
+  writeText(name, JSON.stringify(value));
+
+/** Writes a module that loads each file on demand. Bundlers need every path spelled out. */
+export function writeLoaders(name: string, files: Record<string, string>): void {
+  const entries = Object.entries(files).map(
+    ([key, file]) => `  ${JSON.stringify(key)}: () => import(${JSON.stringify(`./${file}`)}),\n`,
+  );
+  const type = 'Record<string, () => Promise<{ default: unknown }>>';
+  writeText(
+    `${name}.ts`,
+    `const files: ${type} = {\n${entries.join('')}};\nexport default files;\n`,
+  );
 }
 
 function keptFile<T>(name: string, empty: T) {

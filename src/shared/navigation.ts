@@ -1,23 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Day } from './dates';
-import type { CheckId, Language, Question } from './vocabulary';
+import type { CheckId, Question } from './vocabulary';
 
-export type Centre = { name: string; phone: string | null; afterDialling: string | null };
+/** A place to phone, from a list. */
+export type Callee = { name: string; phone: string | null; afterDialling?: string | null };
 
 export type TabParams = { MyChecks: undefined; Sources: undefined; Settings: undefined };
 
-export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> & {
-  Tabs: undefined;
-  Check: { checkId: CheckId };
-  Record: { checkId: CheckId; recordId?: string; doneOn?: Day };
-  ReadAloud: { checkId: CheckId; routeId: string; language: Language; centre?: Centre };
-  Centres: { checkId: CheckId; routeId: string };
-  Booking: { checkId: CheckId };
-  Nearby: { checkId: CheckId };
-  EditAnswer: { question: Question };
-  EditRegion: undefined;
-  About: undefined;
-};
+type OfCheck = { checkId: CheckId };
+/** `assessment` takes the ways to have a family history assessed, in place of the check's own. */
+type Errand = OfCheck & { assessment?: boolean };
+
+export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
+  Record<'Check' | 'HowTo' | 'Expect' | 'Rule' | 'Symptoms' | 'Nearby', OfCheck> & {
+    Tabs: NavigatorScreenParams<TabParams> | undefined;
+    /** One check's past tests, or all of them. */
+    History: OfCheck | undefined;
+    Record: OfCheck & { recordId?: string; booked?: boolean };
+    /** One follow-up question by its key, or all that are open. */
+    Details: { key: string } | undefined;
+    Way: Errand & { routeId?: string };
+    Places: OfCheck & { routeId: string };
+    ReadAloud: Errand & { routeId: string; place?: Callee };
+    Booking: OfCheck & { place?: Callee };
+    Calendar: OfCheck & { event: 'booking' | 'due' | 'start' };
+    Summary: undefined;
+    OtherSources: { jurisdiction: string };
+    EditAnswer: { question: Question };
+    /** `ownCountry` opens it on the country's own guidance. */
+    EditRegion: { ownCountry?: boolean } | undefined;
+    Backup: undefined;
+    Restore: undefined;
+    About: undefined;
+  };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

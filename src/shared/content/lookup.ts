@@ -1,6 +1,4 @@
-import { otherLanguage, type Language } from '../vocabulary';
-
-/** For references that the content tests guarantee: a miss is a broken bundle, not a user's error. */
+/** For references that the generator guarantees: a miss is a broken bundle, not a user's error. */
 export function required<T>(value: T | undefined, what: string): T {
   if (value === undefined) throw new Error(`The bundled content has no ${what}`);
   return value;
@@ -11,9 +9,3 @@ export const byId = <T extends { id: string }>(items: readonly T[], id: string):
     items.find((item) => item.id === id),
     id,
   );
-
-/** A source's own material in the reader's language if it exists, and otherwise in the other. */
-export function published<T>(material: Partial<Record<Language, T>>, preferred: Language) {
-  const language = material[preferred] === undefined ? otherLanguage(preferred) : preferred;
-  return { language, value: required(material[language], 'text in either language') };
-}

@@ -1,21 +1,32 @@
 // Hermes has no Intl.PluralRules, and without it i18next would count French by English rules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import en from './en.json';
-import fr from './fr.json';
+import type english from '../content/generated/strings.json';
+import type { Language } from '../vocabulary';
+
+export type Strings = typeof english;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Strings };
     strictKeyChecks: true;
   }
 }
 
+/** Each language's strings are added when it is first loaded. */
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en }, fr: { translation: fr } },
+  resources: {},
   lng: 'en',
+  fallbackLng: false,
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+export const addStrings = (language: Language, strings: Strings): void =>
+  void i18n.addResourceBundle(language, 'translation', strings);
+
+/** Fills the `{{blanks}}` of a piece of content. */
+export const interpolate = (text: string, values: object, language: Language): string =>
+  i18n.services.interpolator.interpolate(text, values, language, {});

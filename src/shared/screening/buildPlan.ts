@@ -1,94 +1,85 @@
-import { rules as bundledRules } from '../content/guidelines';
-import type { GuidelineRule } from '../content/schemas/guidelines';
-import { addDays, addMonths, type Day } from '../dates';
-import type { CheckRecord, Profile } from '../stored/schemas';
-import { CHECK_IDS, type CheckId } from '../vocabulary';
-import {
-  ageOn,
-  hasFamilyHistory,
-  organAnswer,
-  ruleAt,
-  rulesFor,
-  rulesOfCheck,
-  yearsOutside,
-} from './person';
-import { intervalFor, newest, openFollowUp } from './records';
-import { Reason, type CheckStatus, type Plan, type State } from './status';
+import { truthOf, type Facts } from '../conditions';
+import type { Guidance } from '../content/guidance';
+import type { Check } from '../content/schemas/check';
+import type { Rule } from '../content/schemas/rules';
+import { ADULT_AGE, currentAge, oldestOn } from './age';
+import { decide, type Standing } from './decide';
+import { intervalsOf } from './dueDate';
+import { historyOf } from './history';
+import { personFacts } from './personFacts';
+import { isFamilyRule, ruleBookOf } from './ruleBook';
+import type { CheckStatus, Decision, Plan, PlanInput, Purpose } from './status';
 
-const DUE_SOON_DAYS = 90;
-
-type PlanInput = { profile: Profile; records: readonly CheckRecord[]; today: Day };
-
-export function buildPlan(input: PlanInput, rules: readonly GuidelineRule[] = bundledRules): Plan {
-  const ageToday = ageOn(input.profile, input.today);
-  return { statuses: CHECK_IDS.flatMap((id) => statusOf(id, ageToday, input, rules) ?? []) };
+export function buildPlan(
+  { profile, records, today }: PlanInput,
+  guidance: Pick<Guidance, 'checks' | 'rules'>,
+): Plan {
+  const age = currentAge(profile, today);
+  const facts = personFacts(profile, today);
+  const statuses = guidance.checks.flatMap((check) => {
+    const isOwn = ({ checkId }: { checkId: string }) => checkId === check.id;
+    const history = historyOf(records.filter(isOwn), check.tests, today);
+    const rules = ruleBookOf(guidance.rules.filter(isOwn), facts, Boolean(history.newest));
+    const relative = relativeFor(check, facts);
+    const standing = { check, profile, today, age, facts, relative, rules, history };
+    const decision = decide(standing);
+    return decision ? statusOf(decision, standing) : [];
+  });
+  return { statuses };
 }
 
-/** The first line that fits decides. docs/architecture.md lists the lines. */
-function statusOf(
-  checkId: CheckId,
-  ageToday: number,
-  { profile, records: allRecords, today }: PlanInput,
-  allRules: readonly GuidelineRule[],
-): CheckStatus | null {
-  const rules = rulesFor(profile, checkId, allRules);
-  // A follow-up stands even when the answers rule the check out, and it still needs a rule to show.
-  const rule = nearest(rules.length ? rules : rulesOfCheck(profile, checkId, allRules), ageToday);
-  if (!rule) return null;
+function relativeFor({ familyCancers }: Check, facts: Facts): CheckStatus['relative'] {
+  const had = familyCancers.length > 0 && truthOf({ relativeHad: familyCancers }, facts);
+  return had === undefined ? 'maybe' : had ? 'had' : 'no';
+}
 
-  const records = allRecords.filter((record) => record.checkId === checkId);
-  const record = newest(records, rule);
-  const status = (state: State, reason: Reason, more?: Partial<CheckStatus>): CheckStatus => ({
-    checkId,
-    ruleId: rule.id,
+function statusOf(decision: Decision, standing: Standing): CheckStatus {
+  const { check, profile, today, age, relative, rules, history } = standing;
+  const inForce = rules.at(age);
+  const rule = decision.rule ?? inForce ?? rules.nearestTo(age) ?? null;
+  const familyRule = rules.familyRuleNear(age) ?? null;
+  const purpose = purposeOf(decision, standing, inForce);
+  const { state, reason, nextDue = null } = decision;
+  return {
+    checkId: check.id,
     state,
     reason,
-    ageToday,
-    nextDue: null,
-    startsAtAge: null,
-    record,
-    dueAfterAgesEnd: false,
-    ...more,
-  });
-
-  const followUp = openFollowUp(records, rule);
-  if (followUp) return status('discuss', Reason.followUp, { record: followUp });
-  if (!rules.length) return null;
-  if (organAnswer(profile, rule) === 'unspecified') {
-    return status('discuss', Reason.organUnspecified);
-  }
-
-  const fits = yearsOutside(rule, ageToday) === 0;
-  const start = fits ? undefined : firstRuleAfter(rules, ageToday);
-  if (start) return status('later', Reason.startsLater, { startsAtAge: start.minAge });
-  if (!fits || rule.recommendation === 'not_recommended') {
-    return status('not_recommended', Reason.notRecommended);
-  }
-
-  if (!record) {
-    return status(rule.recommendation === 'recommended' ? 'due_now' : 'discuss', Reason.noRecord);
-  }
-  const months = intervalFor(rule, record);
-  if (months === null || (record.test === 'colonoscopy' && hasFamilyHistory(profile))) {
-    return status('discuss', Reason.noInterval);
-  }
-
-  const nextDue = addMonths(record.doneOn, months);
-  const dueAfterAgesEnd =
-    nextDue > today && !ruleAt(rules, ageOn(profile, nextDue))?.intervalMonths;
-  return status(stateOn(today, nextDue), Reason.dated, { nextDue, dueAfterAgesEnd });
+    purpose,
+    waiting: purpose === 'ask' || (state === 'later' && purpose !== 'relative'),
+    ageToday: age,
+    nextDue,
+    dueAs: decision.dueAs ?? null,
+    startsAtAge: decision.startsAtAge ?? null,
+    rule,
+    ownRules: rules.possible,
+    routineAge: inForce?.recommendation === 'recommended',
+    record: decision.record ?? history.newest ?? null,
+    newestRecord: history.newest ?? null,
+    relative,
+    familyRule: familyRule === rule ? null : familyRule,
+    mayBePastAges:
+      reason === 'dated' &&
+      nextDue !== null &&
+      nextDue > today &&
+      !intervalsOf(rules.at(oldestOn(profile, nextDue))),
+  };
 }
 
-function stateOn(today: Day, nextDue: Day): State {
-  if (nextDue <= today) return 'due_now';
-  return nextDue <= addDays(today, DUE_SOON_DAYS) ? 'due_soon' : 'later';
-}
-
-const nearest = (rules: readonly GuidelineRule[], age: number): GuidelineRule | undefined =>
-  [...rules].sort((a, b) => yearsOutside(a, age) - yearsOutside(b, age))[0];
-
-function firstRuleAfter(rules: readonly GuidelineRule[], age: number) {
-  const first = (recommendation: GuidelineRule['recommendation']) =>
-    rules.find((rule) => rule.minAge > age && rule.recommendation === recommendation);
-  return first('recommended') ?? first('discuss');
+function purposeOf({ state, reason }: Decision, standing: Standing, inForce?: Rule): Purpose {
+  switch (reason) {
+    case 'toldDate':
+    case 'followUp':
+      return 'follow_up';
+    case 'hadBefore':
+      return 'history';
+    case 'relative':
+      return 'relative';
+    case 'startsLater':
+      return standing.relative === 'had' && standing.age >= ADULT_AGE ? 'relative' : 'ask';
+    case 'organUnspecified':
+      return inForce && !inForce.recommendation.startsWith('not_') ? 'discuss' : 'ask';
+  }
+  if (state === 'not_recommended' || state === 'done') return 'ask';
+  if (state !== 'discuss') return 'screen';
+  return inForce && isFamilyRule(inForce) ? 'relative' : 'discuss';
 }

@@ -1,3 +1,14 @@
+export {
+  ADULT_AGE,
+  ageAnswer,
+  ageIsStale,
+  currentAge,
+  dayOfTurning,
+  earliestBirthDay,
+} from './age';
 export { buildPlan } from './buildPlan';
-export { ADULT_AGE, ageOn, earliestBirthDay, hasFamilyHistory, ruleAt, rulesFor } from './person';
-export { Reason, type CheckStatus } from './status';
+export { intervalsOf } from './dueDate';
+export { openQuestions, type OpenQuestion } from './openQuestions';
+export { CIGARETTES_IN_A_PACK, personFacts } from './personFacts';
+export { isFamilyRule, yearsOutside } from './ruleBook';
+export { PURPOSES, REASONS, type CheckStatus, type Plan, type PlanInput } from './status';

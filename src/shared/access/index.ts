@@ -1,0 +1,4 @@
+export { callLanguage, callScript, SCRIPT_BLANKS } from './callScript';
+export type { Way } from './chooseRoutes';
+export { journeyOf, type Journey } from './journey';
+export { areaOf, situationOf, type CoreFact, type Situation } from './situation';

@@ -1,0 +1,27 @@
+import { firstThatFits } from '../conditions';
+import { required } from '../content/lookup';
+import { chooseRoutes } from './chooseRoutes';
+import type { Situation } from './situation';
+
+/** Where the person stands among their routes, given the ones that gave no luck. */
+export function journeyOf(situation: Situation, tried: readonly string[]) {
+  const { order, ways } = chooseRoutes(situation);
+  const steps = ways.filter(({ role }) => role === 'step');
+  const [current, ...next] = steps.filter(({ key }) => !tried.includes(key));
+  const main = required(current ?? ways.find(({ lastResort }) => lastResort) ?? steps[0], 'step');
+  const lastTried = steps.findLast(({ key }) => tried.includes(key));
+  return {
+    ways,
+    /** The route to take now: the first untried step, or the last resort when none is left. */
+    main,
+    exhausted: !current,
+    next,
+    lastTried,
+    needsLetter: ways.filter(({ role }) => role === 'needsLetter'),
+    also: ways.filter((way) => way.role === 'also' && way !== main),
+    asksLetter: Boolean(order.asksLetter),
+    lead: lastTried ? undefined : firstThatFits(situation.guidance.scripts.leads, situation.facts),
+  };
+}
+
+export type Journey = ReturnType<typeof journeyOf>;

@@ -1,0 +1,47 @@
+import type { Language } from '../vocabulary';
+import type { Check } from './schemas/check';
+import type { Areas, Jurisdiction, Nearby } from './schemas/jurisdiction';
+import type { AccessRoute, Order, Scripts } from './schemas/routes';
+import type { Publisher, Rule, Source } from './schemas/rules';
+
+/** One jurisdiction in one language, as `npm run generate` writes it. */
+export type Pack = Jurisdiction & {
+  rules: Rule[];
+  publishers: Publisher[];
+  sources: Source[];
+  routes: AccessRoute[];
+  orders: Order[];
+  scripts: Scripts;
+  areas: Areas | null;
+  nearby: Nearby;
+};
+
+/** Enough of a jurisdiction to choose it without loading it. */
+export type Listing = Pick<
+  Pack,
+  'id' | 'name' | 'guidanceName' | 'country' | 'partName' | 'offered'
+>;
+
+/** What every jurisdiction shares, in one language. */
+export type Common = {
+  jurisdictions: Listing[];
+  checks: Check[];
+  routes: AccessRoute[];
+  scripts: Scripts;
+};
+
+/** All the content for one person. */
+export type Guidance = Pack & { language: Language; checks: Check[] };
+
+export const guidanceOf = (pack: Pack, common: Common, language: Language): Guidance => ({
+  ...pack,
+  language,
+  checks: common.checks,
+  routes: [...pack.routes, ...common.routes],
+  scripts: Object.fromEntries(
+    Object.entries(pack.scripts).map(([part, own]) => [
+      part,
+      [...own, ...common.scripts[part as keyof Scripts]],
+    ]),
+  ) as Scripts,
+});

@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+import { FAMILY_CANCERS } from '../../vocabulary';
+import { Count, Flag, Id, Line, LinkSchema, Localized, Phrase, Spoken, WhenSchema } from './common';
+
+const Lines = v.pipe(v.array(Line), v.nonEmpty());
+
+/** Each starts with an absolute move, so that they can be drawn as one. */
+const Paths = v.array(v.pipe(v.string(), v.startsWith('M')));
+
+const TestSchema = v.strictObject({
+  id: Id,
+  /** "Mammogram" */
+  name: Localized,
+  /** Within a sentence, with its article: "a mammogram". */
+  phrase: Localized,
+  /** For a call: "My last mammogram was {{when}}.", where `when` is "in 2025" or "on May 2, 2025". */
+  lastOne: Spoken,
+  /** How long it counts as recent where a rule gives no interval for it. */
+  recentMonths: v.optional(Count),
+  /** It settles an abnormal result of any other test on or before its date. */
+  settlesFollowUp: Flag,
+  /** While it is recent, it gives no date to someone whose relative had this cancer. */
+  losesDateWithRelative: Flag,
+  /** A rule's interval is the wait after it, and never "one every N years". */
+  waitOnly: Flag,
+  /** Offered at once on a record only where the guidance lists it. */
+  uncommon: Flag,
+});
+export type Test = v.InferOutput<typeof TestSchema>;
+
+/** `data/checks/<id>.json` */
+export const CheckSchema = v.strictObject({
+  /** Its place in lists. */
+  position: Count,
+  /** The checks beyond cancer sit in their own group, and show only while they apply. */
+  group: v.picklist(['cancer', 'other']),
+  /** "Breast screening" */
+  name: Localized,
+  /** One or two words, for the timeline: "Breast". */
+  shortName: Localized,
+  /** One short sentence on what the test is. */
+  summary: Localized,
+  /** SVG paths on a grid of 48: `fills` are tinted, and `lines` are stroked over them. */
+  icon: v.strictObject({ fills: Paths, lines: Paths, description: Localized }),
+
+  /** False leaves the check out. Unknown makes it one to discuss. */
+  requires: v.optional(WhenSchema),
+  /** Left out under this age, unless a follow-up or a return date stands. */
+  shownFromAge: v.optional(Count),
+  /** What My checks tells adults under that age. */
+  youngerNote: v.optional(Localized),
+  /** The cancers in a relative that concern this check. */
+  familyCancers: v.array(v.picklist(FAMILY_CANCERS)),
+  /** The warning for someone whose relative had one of them: get assessed, at any age. */
+  familyNote: v.optional(Localized),
+  /** The main test first. */
+  tests: v.tupleWithRest([TestSchema], TestSchema),
+
+  /** For a call: "It's about {{topic}} screening: where can I get {{test}}?" */
+  spoken: v.strictObject({ topic: Spoken, test: Spoken }),
+  /** What the person confirms for `hadBefore`: "I have had breast cancer". */
+  hadBefore: Localized,
+  notFor: Localized,
+  /** What a due date assumes, beyond a normal result. */
+  assumes: v.optional(Localized),
+
+  howTo: Lines,
+  /** One entry for each test that is described. The first is shown first. */
+  expect: v.pipe(
+    v.array(v.strictObject({ title: Localized, before: Lines, during: Lines, after: Lines })),
+    v.nonEmpty(),
+  ),
+  /** Short parts that each open from one row, such as what one may ask for. */
+  more: v.array(v.strictObject({ title: Localized, lines: Lines })),
+  downsides: v.pipe(
+    v.array(
+      v.strictObject({
+        text: Localized,
+        /** An official rate, which is drawn as dots. `text` says the same in words. */
+        rate: v.optional(v.strictObject({ count: Count, outOf: v.picklist([100, 1000]) })),
+      }),
+    ),
+    v.nonEmpty(),
+  ),
+  symptoms: v.array(Line),
+  /** Signs that call for the emergency number. */
+  emergencies: v.optional(Lines),
+  /** The pages behind the descriptions, each with a label that tells it from the others. */
+  references: v.pipe(v.array(LinkSchema), v.nonEmpty()),
+  aiDrafted: v.boolean(),
+  reviewedBy: v.nullable(Phrase),
+});
+export type Check = v.InferOutput<typeof CheckSchema> & { id: string };

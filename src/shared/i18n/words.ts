@@ -1,0 +1,24 @@
+import type { TFunction } from 'i18next';
+import { formatDate, formatTime, formatWhen, type RoughDate } from '../dates';
+import type { Language } from '../vocabulary';
+import { i18n } from './setup';
+
+export type Words = {
+  language: Language;
+  /** An interface string. */
+  t: TFunction;
+  /** "March 2025" */
+  date: (date: RoughDate) => string;
+  /** "in March 2025" */
+  when: (date: RoughDate) => string;
+  time: (time: string) => string;
+};
+
+/** The language's strings must have been loaded. */
+export const wordsIn = (language: Language, t: TFunction = i18n.getFixedT(language)): Words => ({
+  language,
+  t,
+  date: (date) => formatDate(date, language),
+  when: (date) => formatWhen(date, language),
+  time: (time) => formatTime(time, language),
+});

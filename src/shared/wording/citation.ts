@@ -1,0 +1,48 @@
+import type { Guidance } from '../content/guidance';
+import { byId } from '../content/lookup';
+import type { Rule, Source } from '../content/schemas/rules';
+import type { Words } from '../i18n/words';
+import { ruleInWords } from './ruleInWords';
+
+export const lastChecked = (source: Source, { t, date }: Words): string =>
+  [t(`sources.checked.${source.checkedAgainst}`, { date: date(source.checkedOn) }), source.caveat]
+    .filter(Boolean)
+    .join(' ');
+
+export function sourceOf(rule: Rule, { sources, publishers }: Guidance) {
+  const source = byId(sources, rule.sourceId);
+  return { source, publisher: byId(publishers, source.publisherId) };
+}
+
+/** The three things that a rule shows, never blended: our words, the source's, and where from. */
+export function citationOf(rule: Rule, guidance: Guidance, words: Words) {
+  const { source, publisher } = sourceOf(rule, guidance);
+  const quoted = (phrase: string) =>
+    rule.quote?.language === 'fr' ? `«\u00a0${phrase}\u00a0»` : `“${phrase}”`;
+  return {
+    plain: ruleInWords(rule, byId(guidance.checks, rule.checkId), words),
+    note: rule.note,
+    quotes: rule.quote?.value.map(quoted) ?? [],
+    quoteLanguage: rule.quote?.language,
+    publisher: publisher.name,
+    title: [source.title.value, source.locator].filter(Boolean).join('. '),
+    titleLanguage: source.title.language,
+    url: source.url,
+    checked: lastChecked(source, words),
+  };
+}
+
+/** What Share rule sends. */
+export function ruleAsText(rule: Rule, guidance: Guidance, words: Words): string {
+  const { t } = words;
+  const { plain, note, quotes, publisher, title, url, checked } = citationOf(rule, guidance, words);
+  return [
+    [byId(guidance.checks, rule.checkId).name],
+    [t('rule.plain'), plain, note],
+    quotes.length > 0 ? [t('rule.quoted'), ...quotes] : [],
+    [`${publisher}, ${title}`, url, checked],
+  ]
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,86 @@
+import type { When } from '../conditions';
+import { byId } from '../content/lookup';
+import type { Check } from '../content/schemas/check';
+import type { Rule } from '../content/schemas/rules';
+import type { Words } from '../i18n/words';
+import { ADULT_AGE, CIGARETTES_IN_A_PACK, intervalsOf } from '../screening';
+import type { FamilyCancer } from '../vocabulary';
+
+const YES_OR_NO = ['hasBreasts', 'hasCervix', 'hasProstate', 'everSmoked', 'overweight'] as const;
+const AMOUNTS = ['minYearsSmoked', 'minPackYears', 'maxYearsSinceQuit'] as const;
+
+const among = <T extends string>(keys: readonly T[], key: string): key is T =>
+  keys.includes(key as T);
+
+/** Whether a key of a rule's condition has words. The generator refuses any other. */
+export const isWorded = (key: string): boolean =>
+  among([...YES_OR_NO, ...AMOUNTS, 'sex', 'relativeHad'], key);
+
+function clause(key: string, value: When[string], { t }: Words): string {
+  if (among(YES_OR_NO, key)) return t(`rule.if.${key}.${value ? 'yes' : 'no'}`);
+  if (among(AMOUNTS, key)) return t(`rule.if.${key}`, { amount: value });
+  if (key === 'sex') return t(`rule.if.${value === 'male' ? 'male' : 'female'}`);
+  const cancers = [value].flat().map((cancer) => t(`cancers.${cancer as FamilyCancer}.phrase`));
+  return t('rule.if.relativeHad', { cancer: cancers.join(t('rule.or')) });
+}
+
+function whom({ when }: Rule, { requires }: Check, words: Words): string {
+  const all = { ...requires, ...when };
+  const saysHowMuch = AMOUNTS.some((key) => key in all);
+  const clauses = Object.entries(all)
+    .filter(([key]) => !(key === 'everSmoked' && saysHowMuch))
+    .map(([key, value]) => clause(key, value, words));
+  return clauses.length > 0 ? `, ${clauses.join(words.t('rule.and'))}` : '';
+}
+
+function agesInWords({ minAge, maxAge }: Rule, { t }: Words) {
+  if (minAge === maxAge) return t('rule.ages.at', { minAge });
+  const from = minAge > ADULT_AGE ? 'from' : 'adults';
+  return t(maxAge === null ? `rule.ages.${from}` : `rule.ages.${from}To`, { minAge, maxAge });
+}
+
+const span = (months: number, kind: 'every' | 'later', { t }: Words) =>
+  months % 12 === 0
+    ? t(`rule.${kind}.years`, { count: months / 12 })
+    : t(`rule.${kind}.months`, { count: months });
+
+/** A rule in plain words, composed from its own figures so that the two cannot disagree. */
+export function ruleInWords(rule: Rule, check: Check, words: Words): string {
+  const { t, language } = words;
+  const intervals = Object.entries(intervalsOf(rule) ?? {}).map(([id, months]) => ({
+    ...byId(check.tests, id),
+    months,
+  }));
+  const [main] = intervals;
+  const repeats = main && !main.waitOnly;
+  // With no schedule the rule names no test: some begin with a questionnaire.
+  const screening = t('rule.screening', { topic: check.spoken.topic[language] });
+  const what = repeats
+    ? `${main.phrase} ${span(main.months, 'every', words)}`
+    : rule.schedule === 'once'
+      ? t('rule.once', { test: check.tests[0].phrase })
+      : (main?.phrase ?? screening);
+  const ages = agesInWords(rule, words);
+
+  return [
+    t(`rule.advice.${rule.recommendation}`, {
+      ages,
+      whom: whom(rule, check, words),
+      what,
+      screening,
+    }),
+    ...intervals
+      .slice(repeats ? 1 : 0)
+      .map(({ phrase, months }) =>
+        t('rule.after', { test: phrase, later: span(months, 'later', words) }),
+      ),
+    ...Object.entries(rule.earlier?.schedule ?? {}).map(([id, months]) =>
+      t('rule.earlier', {
+        test: byId(check.tests, id).phrase,
+        date: words.date(rule.earlier?.before ?? ''),
+        later: span(months, 'later', words),
+      }),
+    ),
+    ...(rule.when?.minPackYears ? [t('rule.packYear', { pack: CIGARETTES_IN_A_PACK })] : []),
+  ].join(' ');
+}

@@ -1,0 +1,87 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import * as v from 'valibot';
+import type { Common, Pack } from '../../src/shared/content/guidance';
+import { CheckSchema } from '../../src/shared/content/schemas/check';
+import {
+  AreasSchema,
+  JurisdictionSchema,
+  NearbySchema,
+} from '../../src/shared/content/schemas/jurisdiction';
+import { OrdersSchema, RoutesSchema, ScriptsSchema } from '../../src/shared/content/schemas/routes';
+import { RulesSchema, SourcesSchema } from '../../src/shared/content/schemas/rules';
+import type { Language } from '../../src/shared/vocabulary';
+import { contentFolder } from '../generated';
+import { brokenReferences } from './references';
+
+/** Reads the content in one language. Throws, naming each fault, unless all of it is sound. */
+export function readContent(language: Language, folder = contentFolder, only?: string[]) {
+  /** A file that is not there counts as `missing`, where that is given. */
+  function read<T extends v.GenericSchema>(name: string, schema: T, missing?: unknown) {
+    const file = path.join(folder, name);
+    if (missing === undefined && !existsSync(file)) throw new Error(`${name} is missing.`);
+    const parsed = existsSync(file)
+      ? v.safeParse(v.pipe(v.string(), v.parseJson(), schema), readFileSync(file, 'utf8'), {
+          lang: language,
+        })
+      : v.safeParse(schema, missing);
+    if (parsed.success) return parsed.output as v.InferOutput<T>;
+    const faults = parsed.issues.map((it) => `${name}: ${v.getDotPath(it) ?? ''} ${it.message}`);
+    throw new Error(faults.join('\n'));
+  }
+
+  function readPack(id: string): Pack {
+    const file = (name: string) => `jurisdictions/${id}/${name}.json`;
+    const pack = {
+      id,
+      ...read(file('jurisdiction'), JurisdictionSchema),
+      rules: read(file('rules'), RulesSchema),
+      ...read(file('sources'), SourcesSchema),
+      routes: read(file('routes'), RoutesSchema),
+      orders: read(file('orders'), OrdersSchema),
+      scripts: read(file('scripts'), ScriptsSchema, {}),
+      areas: read(file('areas'), v.nullable(AreasSchema), null),
+      nearby: read(file('nearby'), NearbySchema, {}),
+    };
+    return pack.fallsBackOn ? withFallback(pack, readPack(pack.fallsBackOn)) : pack;
+  }
+
+  const list = (name: string) =>
+    readdirSync(path.join(folder, name)).filter((entry) => !entry.startsWith('.'));
+  const packs = (only ?? list('jurisdictions')).map(readPack);
+  const common: Common = {
+    jurisdictions: packs.map(({ id, name, guidanceName, country, partName, offered }) => {
+      return { id, name, guidanceName, country, partName, offered };
+    }),
+    checks: list('checks')
+      .map((name) => ({ id: path.parse(name).name, ...read(`checks/${name}`, CheckSchema) }))
+      .sort((a, b) => a.position - b.position),
+    routes: read('common/routes.json', RoutesSchema),
+    scripts: read('common/scripts.json', ScriptsSchema),
+  };
+
+  const faults = brokenReferences(common, packs);
+  if (faults.length > 0) throw new Error(faults.join('\n'));
+  return { common, packs };
+}
+
+/** Takes the other jurisdiction's rules, and their sources, for each check that has none here. */
+function withFallback(pack: Pack, other: Pack): Pack {
+  const lacking = <T extends { id: string }>(own: T[], theirs: T[], ids: string[]) => [
+    ...own,
+    ...theirs.filter(({ id }) => ids.includes(id) && !own.some((item) => item.id === id)),
+  ];
+  const borrowed = other.rules
+    .filter(({ checkId }) => !pack.rules.some((rule) => rule.checkId === checkId))
+    // Whether invitations are sent is the programme's own affair.
+    .map(({ invited, ...rule }) => rule);
+  const cited = borrowed.flatMap(({ sourceId, alsoSee = [] }) => [sourceId, ...alsoSee]);
+  const sources = lacking(pack.sources, other.sources, cited);
+  const publisherIds = sources.map(({ publisherId }) => publisherId);
+  return {
+    ...pack,
+    rules: [...pack.rules, ...borrowed],
+    sources,
+    publishers: lacking(pack.publishers, other.publishers, publisherIds),
+  };
+}

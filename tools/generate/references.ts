@@ -1,0 +1,139 @@
+import { SCRIPT_BLANKS, type CoreFact } from '../../src/shared/access';
+import { factNamed, type When } from '../../src/shared/conditions';
+import type { Common, Pack } from '../../src/shared/content/guidance';
+import { PURPOSES, REASONS, type personFacts } from '../../src/shared/screening';
+import { isWorded } from '../../src/shared/wording/ruleInWords';
+import { FAMILY_CANCERS, UNSURE_TEST } from '../../src/shared/vocabulary';
+
+/** The values that each fact can take. Null allows any. */
+type Vocabulary = Record<string, readonly unknown[] | null>;
+
+const YES_NO = [true, false];
+const ids = (items: { id: string }[]) => items.map(({ id }) => id);
+
+const PERSON: Record<keyof ReturnType<typeof personFacts>, Vocabulary[string]> = {
+  hasBreasts: YES_NO,
+  hasCervix: YES_NO,
+  hasProstate: YES_NO,
+  everSmoked: YES_NO,
+  overweight: YES_NO,
+  yearsSmoked: null,
+  packYears: null,
+  yearsSinceQuit: null,
+  relativeHad: FAMILY_CANCERS,
+  sex: ['female', 'male'],
+};
+
+/** For one jurisdiction's content, or for the common content and all of them. */
+function situationVocabulary(common: Common, packs: Pack[], own: boolean): Vocabulary {
+  const core: Record<CoreFact | 'routeId', Vocabulary[string]> = {
+    jurisdiction: own ? ids(packs) : null,
+    area: [null, ...packs.flatMap(({ areas }) => areas?.list.map(({ code }) => code) ?? [])],
+    checkId: ids(common.checks),
+    group: ['cancer', 'other'],
+    ruleId: own ? packs.flatMap(({ rules }) => ids(rules)) : null,
+    routeId: own ? ids([...common.routes, ...packs.flatMap(({ routes }) => routes)]) : null,
+    reason: REASONS,
+    purpose: PURPOSES,
+    relative: ['had', 'maybe', 'no'],
+    routineAge: YES_NO,
+    due: YES_NO,
+    age: null,
+    lastTest: [null, UNSURE_TEST, ...common.checks.flatMap(({ tests }) => ids(tests))],
+    hasDoctor: YES_NO,
+    hasLetter: YES_NO,
+  };
+  const local = packs.flatMap(({ exceptions, areas }) => [
+    ...ids(exceptions),
+    ...Object.keys(areas?.facts ?? {}),
+  ]);
+  return { ...core, ...Object.fromEntries(local.map((fact) => [fact, null])) };
+}
+
+function unknownIn(when: When, vocabulary: Vocabulary): string[] {
+  return Object.entries(when).flatMap(([key, wanted]) => {
+    if (key === 'not') return unknownIn(wanted as When, vocabulary);
+    const values = vocabulary[typeof wanted === 'number' ? factNamed(key) : key];
+    if (values === undefined) return `a condition names the unknown fact "${key}"`;
+    const strange = [wanted].flat().filter((value) => values && !values.includes(value));
+    return strange.map((value) => `a condition names the unknown ${key} "${value}"`);
+  });
+}
+
+/** Looks at every condition and every blank, wherever it stands. */
+function faultsIn(content: unknown, vocabulary: Vocabulary): string[] {
+  const faults: string[] = [];
+  const text = JSON.stringify(content, (key, value) => {
+    if ((key === 'when' || key === 'requires') && value)
+      faults.push(...unknownIn(value, vocabulary));
+    return value;
+  });
+  const blanks = [...text.matchAll(/{{(.*?)}}/g)].map(([, name]) => name);
+  return [
+    ...faults,
+    ...blanks.flatMap((name) =>
+      SCRIPT_BLANKS.some((known) => known === name) ? [] : `nothing fills {{${name}}}`,
+    ),
+  ];
+}
+
+function packFaults(pack: Pack, common: Common): string[] {
+  const { rules, sources, publishers, routes, orders, areas, nearby } = pack;
+  const missing = (kind: string, wanted: string[], known: string[]) =>
+    wanted.filter((id) => !known.includes(id)).map((id) => `there is no ${kind} "${id}"`);
+  const repeated = [rules, sources, publishers, routes, orders].flatMap((items) =>
+    ids(items).filter((id, index, all) => all.indexOf(id) !== index),
+  );
+  const named = orders.flatMap(({ steps, also = [] }) => [...steps, ...also]);
+  const lineNames = areas?.list.flatMap(({ lines }) => Object.keys(lines)) ?? [];
+  const inert = routes.filter(
+    (it) => !(it.line ?? it.areaLines ?? it.lists ?? it.link ?? it.mapSearch ?? it.takesScript),
+  );
+
+  return [
+    ...repeated.map((id) => `"${id}" stands twice`),
+    ...rules.flatMap(({ checkId, sourceId, alsoSee = [], schedule, earlier }) => [
+      ...missing('check', [checkId], ids(common.checks)),
+      ...missing('source', [sourceId, ...alsoSee], ids(sources)),
+      ...missing(
+        `${checkId} test`,
+        Object.keys({ ...(schedule === 'once' ? {} : schedule), ...earlier?.schedule }),
+        ids(common.checks.find(({ id }) => id === checkId)?.tests ?? []),
+      ),
+    ]),
+    ...rules
+      .filter(({ minAge, maxAge }) => (maxAge ?? Infinity) < minAge)
+      .map(({ id }) => `rule "${id}" ends before it starts`),
+    ...missing(
+      'publisher',
+      sources.map(({ publisherId }) => publisherId),
+      ids(publishers),
+    ),
+    ...missing('route', named, ids([...routes, ...common.routes])),
+    ...missing('order with the route', ids(routes), named),
+    ...missing(
+      'area line',
+      routes.flatMap(({ areaLines }) => areaLines?.name ?? []),
+      lineNames,
+    ),
+    ...missing('check', Object.keys(nearby), ids(common.checks)),
+    ...inert.map(({ id }) => `route "${id}" has nothing to act on`),
+    ...(Object.keys(orders.at(-1)?.when ?? { none: true }).length > 0
+      ? ['the last order must have no condition']
+      : []),
+    ...faultsIn(rules, PERSON),
+    ...rules
+      .flatMap(({ when }) => Object.keys(when ?? {}))
+      .filter((key) => !isWorded(key))
+      .map((key) => `a rule's condition "${key}" cannot be put in words`),
+    ...faultsIn({ ...pack, rules: [] }, situationVocabulary(common, [pack], true)),
+  ];
+}
+
+/** What a schema cannot see: ids that lead nowhere, and conditions on facts that do not exist. */
+export const brokenReferences = (common: Common, packs: Pack[]): string[] => [
+  ...faultsIn(common, { ...PERSON, ...situationVocabulary(common, packs, false) }).map(
+    (fault) => `checks or common: ${fault}`,
+  ),
+  ...packs.flatMap((pack) => packFaults(pack, common).map((fault) => `${pack.id}: ${fault}`)),
+];
