@@ -1,6 +1,7 @@
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
+import { oneLine } from './platform';
+import { Tappable } from './Tappable';
+import { InBar, Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles, type Tone } from './theme';
 
 export type ButtonKind = 'primary' | 'secondary' | 'link';
@@ -9,28 +10,44 @@ type Props = {
   label: string;
   /** Added for screen readers, where several buttons have the same label. */
   about?: string;
-  onPress: () => void;
+  /** Follows the label, and is never broken over two lines. */
+  number?: string;
+  onPress: () => unknown;
   kind?: ButtonKind;
   icon?: Glyph;
   disabled?: boolean;
   /** Shares a row's width equally with the buttons beside it. */
   grow?: boolean;
+  /** A link within text, whose large target takes up less of the page. */
+  tight?: boolean;
   role?: 'button' | 'link';
 };
 
-export function Button({ label, about, kind = 'secondary', icon, grow, ...rest }: Props) {
+export function Button({
+  label,
+  number,
+  about,
+  kind = 'secondary',
+  icon,
+  grow,
+  tight,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const enabledTone: Tone = kind === 'primary' ? 'onAccent' : 'accent';
   const tone = rest.disabled ? 'muted' : enabledTone;
+  const name = number ? `${label} ${number}` : label;
   return (
-    <Pressable
+    <Tappable
       role="button"
-      aria-label={about && `${label}, ${about}`}
+      aria-label={(about ?? number) && [name, about].filter(Boolean).join(', ')}
       {...rest}
       style={({ pressed }) => [
         styles.base,
         styles[kind],
         grow && styles.grow,
+        tight && styles.tight,
+        Boolean(number) && styles.wraps,
         rest.disabled && styles.disabled,
         pressed && styles.pressed,
       ]}
@@ -41,9 +58,16 @@ export function Button({ label, about, kind = 'secondary', icon, grow, ...rest }
         tone={tone}
         style={kind === 'link' ? !icon && styles.underlined : styles.centred}
       >
-        {label}
+        {number ? `${label} ` : label}
       </Text>
-    </Pressable>
+      {number ? (
+        <InBar value>
+          <Text preset="strong" tone={tone} {...oneLine} style={styles.number}>
+            {number}
+          </Text>
+        </InBar>
+      ) : null}
+    </Tappable>
   );
 }
 
@@ -67,6 +91,9 @@ const useStyles = themedStyles((colors) => {
       paddingVertical: space.xs,
       alignSelf: 'flex-start',
     },
+    wraps: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+    number: { marginLeft: -space.s },
+    tight: { marginVertical: -10 },
     grow: { flexGrow: 1 },
     disabled: { backgroundColor: colors.neutralSoft, borderColor: colors.line },
     pressed: { opacity: 0.6 },

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Language } from '../vocabulary';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles } from './theme';
 
@@ -17,7 +18,7 @@ type BoxProps = Omit<Option<never>, 'value'> & {
 function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={checked}
       onPress={onPress}
@@ -36,11 +37,11 @@ function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
           </Text>
         ) : null}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 
-type GroupProps<T> = {
+export type GroupProps<T> = {
   label: string;
   options: readonly Option<T>[];
   value: T | undefined;
@@ -77,7 +78,7 @@ export function Segments<T>({ label, options, value, onChange }: GroupProps<T>) 
       {options.map((option) => {
         const checked = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.label}
             role="radio"
             aria-checked={checked}
@@ -95,7 +96,7 @@ export function Segments<T>({ label, options, value, onChange }: GroupProps<T>) 
             >
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>
@@ -113,7 +114,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    minHeight: 60,
+    minHeight: 56,
     padding: space.m,
     borderRadius: radius.control,
     borderWidth: 2,

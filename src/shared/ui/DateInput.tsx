@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { toDate, toDay, type Day, type DayLimits } from '../dates';
 import { useWords } from '../i18n';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useInputStyles } from './TextField';
 
@@ -23,14 +23,14 @@ export function DateInput({ label, value, limits, today, onChange }: DateInputPr
   const shown = value ? date(value) : t('date.choose');
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${label}, ${shown}`}
         style={styles.input}
         onPress={() => setOpen(true)}
       >
         <Text tone={value ? 'text' : 'muted'}>{shown}</Text>
-      </Pressable>
+      </Tappable>
       <DateTimePickerModal
         isVisible={open}
         mode="date"

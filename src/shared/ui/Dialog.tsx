@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Heading } from './Heading';
-import { Text } from './Text';
+import { InBar, Text } from './Text';
 import { column, radius, space, themedStyles } from './theme';
 
 type Props = { title: string; onClose: () => void; tall?: boolean; children: ReactNode };
@@ -17,17 +17,24 @@ export function Dialog({ title, onClose, tall, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent visible aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.scrim, { paddingTop: top + space.m, paddingBottom: bottom + space.m }]}>
-        <View style={[styles.panel, tall && styles.tall]}>
+      {/* A modal is a window of its own, which the app's keyboard avoidance does not reach. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.panel,
+            tall && styles.tall,
+            { marginTop: top + space.m, marginBottom: bottom + space.m },
+          ]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {tall && <Button kind="link" icon={X} label={t('common.close')} onPress={onClose} />}
             <Heading level={2} focusOn>
               {title}
             </Heading>
-            {children}
+            <InBar value={false}>{children}</InBar>
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -35,7 +42,7 @@ export function Dialog({ title, onClose, tall, children }: Props) {
 type ConfirmProps = Pick<Props, 'title' | 'onClose'> & {
   text: string;
   action: string;
-  onConfirm: () => void;
+  onConfirm: () => unknown;
 };
 
 export function Confirm({ title, text, action, onConfirm, onClose }: ConfirmProps) {

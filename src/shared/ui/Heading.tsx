@@ -13,9 +13,7 @@ type Props = TextProps & {
 
 export function Heading({ level, focusOn, ...rest }: Props) {
   const ref = useRef<NativeText>(null);
-  useEffect(() => {
-    if (focusOn && ref.current) focusText(ref.current);
-  }, [focusOn]);
+  useEffect(() => (focusOn && ref.current ? focusText(ref.current) : undefined), [focusOn]);
   return (
     <Text ref={ref} role="heading" preset={PRESETS[level]} {...{ 'aria-level': level }} {...rest} />
   );

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
   beside: { flexDirection: 'row', gap: space.m },
   fill: { flex: 1 },
-  section: { gap: space.m, marginTop: space.l },
+  section: { gap: space.s, marginTop: space.s },
 });
 
 type StackProps = ViewProps & { gap?: keyof typeof gaps };
@@ -56,11 +56,17 @@ export const useCardStyles = themedStyles((colors) => ({
   },
   main: { borderColor: colors.accent, borderWidth: 2 },
   list: { paddingVertical: 0 },
+  invite: {
+    paddingVertical: 0,
+    borderColor: colors.attentionSoft,
+    backgroundColor: colors.attentionSoft,
+  },
   pressed: { backgroundColor: colors.accentSoft },
 }));
 
-/** `main` marks the one thing to do. `list` holds rows, which bring their own padding. */
-export function Card({ kind, style, ...rest }: StackProps & { kind?: 'main' | 'list' }) {
+/** `main` marks the one thing to do. `list` holds rows, which bring their own padding, and so does
+ * `invite`, which asks for attention. */
+export function Card({ kind, style, ...rest }: StackProps & { kind?: 'main' | 'list' | 'invite' }) {
   const card = useCardStyles();
   return (
     <Stack

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Beside } from './Layout';
 import { announce } from './platform';
+import { useRevealed } from './scrolling';
 import { Text, type Props as TextProps } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -14,30 +15,37 @@ export function Announced(props: TextProps & { children: string }) {
   return <Text role="alert" {...props} />;
 }
 
+/** It scrolls itself into view, so that it is never left under the footer or the keyboard. */
 export const FieldError = ({ children }: { children: string | undefined }) =>
-  children ? (
+  children ? <ShownError message={children} /> : null;
+
+const ShownError = ({ message }: { message: string }) => (
+  <View ref={useRevealed()}>
     <Beside lead={<Icon glyph={CircleAlert} tone="error" />}>
       <Announced preset="strong" tone="error">
-        {children}
+        {message}
       </Announced>
     </Beside>
-  ) : null;
+  </View>
+);
 
 type Props = {
   text: string;
   tone?: 'accent' | 'attention' | 'error';
   icon?: Glyph;
   announced?: boolean;
+  /** With no box, for a standing reminder. */
+  plain?: boolean;
   children?: ReactNode;
 };
 
-export function Notice({ text, tone = 'accent', icon = Info, announced, children }: Props) {
+export function Notice({ text, tone = 'accent', icon = Info, announced, plain, children }: Props) {
   const styles = useStyles();
   const Message = announced ? Announced : Text;
   return (
-    <View style={[styles.notice, styles[tone]]}>
+    <View style={!plain && [styles.notice, styles[tone]]}>
       <Beside lead={<Icon glyph={icon} tone={tone} size={20} />}>
-        <Message preset="small">{text}</Message>
+        <Message preset={plain ? 'caption' : 'small'}>{text}</Message>
         {children}
       </Beside>
     </View>

@@ -2,13 +2,18 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Layout';
+import { textWidth } from './platform';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { space, themedStyles } from './theme';
+import { MIN_TARGET, space, themedStyles } from './theme';
 
-type Props = Pick<PressableProps, 'onPress' | 'aria-expanded' | 'role' | 'aria-checked'> & {
+type Props = Pick<PressableProps, 'aria-expanded' | 'role' | 'aria-checked'> & {
+  onPress: () => unknown;
+  /** A picture before the words. */
+  lead?: ReactNode;
   title: string;
   detail?: string;
   /** Stands in place of the chevron. */
@@ -17,18 +22,35 @@ type Props = Pick<PressableProps, 'onPress' | 'aria-expanded' | 'role' | 'aria-c
   action?: string;
   /** The first row of a list has no line above it. */
   first?: boolean;
+  /** For a list that is not the screen's main matter. */
+  small?: boolean;
 };
 
-export function Row({ title, detail, icon = ChevronRight, action, first, ...rest }: Props) {
+export function Row({
+  lead,
+  title,
+  detail,
+  icon = ChevronRight,
+  action,
+  first,
+  small,
+  ...rest
+}: Props) {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...rest}
-      style={({ pressed }) => [styles.row, !first && styles.ruled, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.row,
+        small && styles.small,
+        !first && styles.ruled,
+        pressed && styles.pressed,
+      ]}
     >
+      {lead}
       <View style={styles.words}>
-        <Text preset="strong">{title}</Text>
+        <Text preset={small ? 'smallStrong' : 'strong'}>{title}</Text>
         {detail ? (
           <Text preset="small" tone="muted">
             {detail}
@@ -42,18 +64,22 @@ export function Row({ title, detail, icon = ChevronRight, action, first, ...rest
       ) : (
         icon && <Icon glyph={icon} />
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 
-type DisclosureProps = Pick<Props, 'title' | 'detail' | 'first'> & { children: ReactNode };
+type DisclosureProps = Pick<Props, 'lead' | 'title' | 'detail' | 'first' | 'small'> & {
+  /** It ends a card, and takes the card's padding as its own. */
+  last?: boolean;
+  children: ReactNode;
+};
 
 /** A row that opens in place. */
-export function Disclosure({ children, ...row }: DisclosureProps) {
+export function Disclosure({ children, last, ...row }: DisclosureProps) {
   const [open, setOpen] = useState(false);
   const styles = useStyles();
   return (
-    <View>
+    <View style={last && styles.last}>
       <Row
         {...row}
         aria-expanded={open}
@@ -77,10 +103,12 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.m,
     minHeight: 56,
     alignContent: 'center',
-    paddingVertical: space.m,
+    paddingVertical: space.s + 2,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  small: { minHeight: MIN_TARGET, paddingVertical: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(150) },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   pressed: { opacity: 0.6 },
+  last: { marginBottom: -space.m },
   opened: { paddingBottom: space.l },
 }));

@@ -1,53 +1,52 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { createContext, use, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { Wrap } from './Layout';
+import { textWidth } from './platform';
+import { Scroll } from './scrolling';
+import { InBar, Text } from './Text';
 import { column, space } from './theme';
 
-const Scroll = createContext<RefObject<ScrollView | null> | null>(null);
-
-/** Scrolls its screen to the top when `on` changes. A covered screen waits until it is shown. */
-export function ScrollToTop({ on }: { on: unknown }) {
-  const scroll = use(Scroll);
-  const shown = useIsFocused();
-  const last = useRef(on);
-  useEffect(() => {
-    if (!shown || last.current === on) return;
-    last.current = on;
-    scroll?.current?.scrollTo({ y: 0, animated: false });
-  }, [on, shown, scroll]);
-  return null;
-}
+/** What the app has to say on whichever screen is showing. It sits above the footer and covers nothing. */
+export const ScreenNotices = createContext<ReactNode>(null);
 
 type Props = {
   title: string;
   /** A tab or first screen, which has no Back button. */
   root?: boolean;
-  /** Stands across from the Back button. */
+  /** Stands across from the Back button, or from the title of a root screen. */
   corner?: ReactNode;
-  /** Stands above the title. */
+  /** What the screen is about, in a line above the title. */
+  about?: string;
+  /** Stands above that. */
   lead?: ReactNode;
+  /** Stands before the title, on its line. */
+  icon?: ReactNode;
   /** The main action, which stays in view and above the keyboard. */
   footer?: ReactNode;
+  /** A full-width bar in the footer's place. */
+  bar?: ReactNode;
   children: ReactNode;
 };
 
-export function Screen({ title, root, corner, lead, footer, children }: Props) {
+export function Screen({ title, about, root, corner, lead, icon, footer, bar, children }: Props) {
   const scroll = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = footer ? space.l : bottom + space.xl;
+  const paddingBottom = (footer ?? bar) ? space.l : bottom + space.xl;
   return (
     <Scroll value={scroll}>
       {!root && (
-        <Wrap gap="none" style={[styles.column, styles.bar]}>
-          <BackButton />
-          {corner}
-        </Wrap>
+        <InBar value>
+          <Wrap gap="none" style={[styles.column, styles.apart]}>
+            <BackButton />
+            {corner}
+          </Wrap>
+        </InBar>
       )}
       <ScrollView
         ref={scroll}
@@ -55,21 +54,39 @@ export function Screen({ title, root, corner, lead, footer, children }: Props) {
         contentContainerStyle={[styles.column, styles.page, root && styles.root, { paddingBottom }]}
       >
         {lead}
-        <Title>{title}</Title>
+        {about && (
+          <Text preset="smallStrong" tone="accent" style={styles.about}>
+            {about}
+          </Text>
+        )}
+        <View style={styles.titleRow}>
+          {icon}
+          <Title beside={Boolean(icon)}>{title}</Title>
+          {root && corner}
+        </View>
         {children}
       </ScrollView>
-      {footer && (
-        <View style={[styles.column, styles.footer, { marginBottom: bottom }]}>{footer}</View>
-      )}
+      <InBar value>
+        <Notices />
+        {footer && (
+          <View style={[styles.column, styles.footer, { marginBottom: bottom }]}>{footer}</View>
+        )}
+        {bar}
+      </InBar>
     </Scroll>
   );
 }
 
-const Title = ({ children }: { children: string }) => (
-  <Heading level={1} focusOn={useIsFocused()}>
+const Title = ({ beside, children }: { beside: boolean; children: string }) => (
+  <Heading level={1} focusOn={useIsFocused()} style={[styles.title, beside && styles.beside]}>
     {children}
   </Heading>
 );
+
+function Notices() {
+  const notices = use(ScreenNotices);
+  return useIsFocused() && notices;
+}
 
 function BackButton() {
   const { t } = useWords();
@@ -85,12 +102,13 @@ function BackButton() {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    ...column,
-    paddingHorizontal: space.l,
-  },
-  bar: { justifyContent: 'space-between' },
+  column: { ...column, paddingHorizontal: space.l },
+  apart: { justifyContent: 'space-between' },
   page: { flexGrow: 1, gap: space.m, paddingTop: space.xs },
-  root: { paddingTop: space.l },
+  root: { paddingTop: space.m },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  about: { marginBottom: -space.s - 2 },
+  title: { flexGrow: 1 },
+  beside: { flexBasis: textWidth(230) },
   footer: { paddingVertical: space.m },
 });

@@ -1,62 +1,71 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
-import { column, space, themedStyles } from './theme';
+import { TAB_ROLE } from './platform';
+import { Tappable } from './Tappable';
+import { InBar, Text } from './Text';
+import { column, radius, space, themedStyles } from './theme';
 
-type Props = BottomTabBarProps & { icons: Record<string, Glyph> };
+type Item = { label: string; icon?: Glyph; selected?: boolean; onPress: () => void };
 
-/** The library's own bar has a fixed height, and cuts labels off when the text is large. */
-export function TabBar({ state, descriptors, navigation, insets, icons }: Props) {
+/** A row of destinations at the foot of the screen. The library's own has a fixed height. */
+export function BottomBar({ items, tabs }: { items: Item[]; tabs?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const selected = index === state.index;
-          const tone = selected ? 'accent' : 'muted';
-          const icon = icons[name];
-          return (
-            <Pressable
-              key={key}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={({ pressed }) => [
-                styles.tab,
-                selected && styles.selected,
-                pressed && styles.pressed,
-              ]}
-            >
-              {icon && <Icon glyph={icon} tone={tone} />}
-              <Text preset="smallStrong" tone={tone}>
-                {descriptors[key]?.options.title}
-              </Text>
-            </Pressable>
-          );
-        })}
+    <InBar value>
+      <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+        <View role={tabs ? 'tablist' : undefined} style={styles.items}>
+          {items.map(({ label, icon, selected, onPress }) => {
+            const tone = tabs && !selected ? 'muted' : 'accent';
+            return (
+              <Tappable
+                key={label}
+                role={tabs ? TAB_ROLE : 'button'}
+                aria-label={label.replace('\n', ' ')}
+                aria-selected={selected}
+                onPress={onPress}
+                style={({ pressed }) => [
+                  styles.item,
+                  tabs && styles.tab,
+                  pressed && styles.pressed,
+                ]}
+              >
+                <View style={[styles.pill, selected && styles.pressed]}>
+                  {icon && <Icon glyph={icon} tone={tone} />}
+                </View>
+                <Text preset="captionStrong" tone={tone} style={styles.label}>
+                  {label}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </InBar>
   );
 }
 
+type Props = BottomTabBarProps & { icons: Record<string, Glyph> };
+
+export const TabBar = ({ state, descriptors, navigation, icons }: Props) => (
+  <BottomBar
+    tabs
+    items={state.routes.map(({ key, name }, index) => ({
+      label: descriptors[key]?.options.title ?? name,
+      icon: icons[name],
+      selected: index === state.index,
+      onPress: () => navigation.navigate(name),
+    }))}
+  />
+);
+
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
-  tabs: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    ...column,
-  },
-  tab: {
-    flexGrow: 1,
-    minWidth: '30%',
-    minHeight: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderTopWidth: 3,
-    borderColor: 'transparent',
-  },
-  selected: { borderColor: colors.accent },
+  items: { flexDirection: 'row', flexWrap: 'wrap', ...column },
+  item: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', paddingVertical: 6 },
+  tab: { flexBasis: 0 },
+  pill: { paddingHorizontal: space.l, paddingVertical: 3, borderRadius: radius.round },
+  label: { textAlign: 'center', paddingHorizontal: 2 },
   pressed: { backgroundColor: colors.accentSoft },
 }));

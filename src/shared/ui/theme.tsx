@@ -17,6 +17,10 @@ const light = {
   talk: '#4A3E86',
   talkSoft: '#ECE9F8',
   neutralSoft: '#EFEBE0',
+  sun: '#F4C56A',
+  hero: '#0B5C5C',
+  heroLine: '#5E9C97',
+  onHero: '#FFFFFF',
   error: '#A32118',
   errorSoft: '#FCE9E6',
   scrim: '#0A1414A6',
@@ -40,13 +44,17 @@ const dark: Colors = {
   talk: '#C9C0FA',
   talkSoft: '#2C2946',
   neutralSoft: '#273333',
+  sun: '#F4C56A',
+  hero: '#124645',
+  heroLine: '#4F8C87',
+  onHero: '#EFF2EC',
   error: '#FFB0A6',
   errorSoft: '#44201C',
   scrim: '#000000B3',
 };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
-export const radius = { control: 10, card: 14, round: 999 } as const;
+export const radius = { control: 12, card: 18, round: 999 } as const;
 export const fonts = {
   regular: 'AtkinsonHyperlegibleNext-Regular',
   bold: 'AtkinsonHyperlegibleNext-Bold',

@@ -1,0 +1,24 @@
+import { ScrollView } from 'react-native';
+import english from '../i18n/strings/en/mishap.json';
+import french from '../i18n/strings/fr/mishap.json';
+import { Button } from './Button';
+import { Heading } from './Heading';
+import { Text } from './Text';
+import { column, space } from './theme';
+
+type Props = { kind: 'crashed' | 'notLoaded'; onRetry: () => void };
+
+/** Stands in for the whole app. It is in both languages, since the strings may be what failed. */
+export const Mishap = ({ kind, onRetry }: Props) => (
+  <ScrollView contentContainerStyle={[column, { padding: space.l, gap: space.m }]}>
+    <Heading level={1} language="en" focusOn>
+      {english.title}
+    </Heading>
+    <Text language="en">{english[kind]}</Text>
+    <Heading level={2} preset="title" language="fr">
+      {french.title}
+    </Heading>
+    <Text language="fr">{french[kind]}</Text>
+    <Button kind="primary" label={`${english.retry} · ${french.retry}`} onPress={onRetry} />
+  </ScrollView>
+);

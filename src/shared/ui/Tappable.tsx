@@ -1,0 +1,18 @@
+// eslint-disable-next-line no-restricted-imports -- the one Pressable that all others go through
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { doubleTapDetector } from './doubleTap';
+import { tapOf } from './platform';
+
+const isDoubleTap = doubleTapDetector();
+
+type Props = Omit<PressableProps, 'onPress'> & { onPress: () => unknown };
+
+/** Everything that can be tapped, so that a double tap anywhere is one action. */
+export const Tappable = ({ onPress, ...rest }: Props) => (
+  <Pressable
+    {...rest}
+    onPress={(event?: GestureResponderEvent) => {
+      if (!event || !isDoubleTap(tapOf(event))) onPress();
+    }}
+  />
+);
