@@ -1,34 +1,29 @@
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CannotOpen, StorageNotices } from './features/settings';
+import { CannotOpen, StorageNotices } from './features/settings/StorageTrouble';
 import { Navigation } from './Navigation';
+import { useContent } from './services/content/loaded';
 import { startServices } from './services/lifecycle';
-import { declareLanguage, deviceLocale } from './services/locale';
+import { declareLanguage } from './services/locale';
+import { recover } from './services/recover';
 import { useStored } from './services/storage';
 import { WordsProvider } from './shared/i18n';
-import { guessFromLocale } from './shared/i18n/locale';
-import { ThemeProvider, useColors } from './shared/ui';
+import { Mishap, ThemeProvider, useColors } from './shared/ui';
 
 export function App() {
-  const chosen = useStored(({ settings }) => settings.language);
-  const language = chosen ?? guessFromLocale(deviceLocale()).language;
   useEffect(startServices, []);
-  useEffect(() => declareLanguage(language), [language]);
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <WordsProvider language={language}>
-          <Page />
-        </WordsProvider>
+        <Page />
       </ThemeProvider>
     </SafeAreaProvider>
   );
 }
 
-/** Blank while loading, so that Welcome never flashes before saved answers. */
 function Page() {
-  const phase = useStored((state) => state.phase);
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().page;
   return (
@@ -38,9 +33,32 @@ function Page() {
       style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
-      <StorageNotices />
-      {phase === 'ready' && <Navigation />}
-      {(phase === 'readFailed' || phase === 'newerFormat') && <CannotOpen why={phase} />}
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <Mishap kind="crashed" onRetry={() => recover(resetErrorBoundary)} />
+        )}
+      >
+        <Content />
+      </ErrorBoundary>
     </KeyboardAvoidingView>
+  );
+}
+
+/** Blank while loading, so that Welcome never flashes before saved answers. */
+function Content() {
+  const phase = useStored((state) => state.phase);
+  const answered = useStored(({ profile }) => profile !== null);
+  const { loaded, failed } = useContent();
+  const language = loaded?.language;
+  useEffect(() => language && declareLanguage(language), [language]);
+
+  if (failed) return <Mishap kind="notLoaded" onRetry={() => recover()} />;
+  if (!loaded) return null;
+  return (
+    <WordsProvider language={loaded.language}>
+      <StorageNotices />
+      {phase === 'ready' && (!answered || loaded.guidance) && <Navigation answered={answered} />}
+      {(phase === 'readFailed' || phase === 'newerFormat') && <CannotOpen why={phase} />}
+    </WordsProvider>
   );
 }

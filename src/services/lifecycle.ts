@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 import { refreshToday } from './clock';
+import { showWantedContent } from './content/loaded';
 import { storage } from './storage';
+import { watchForUpdates } from './updates';
 import { usageCounts } from './usage-counts';
 
 const CLOCK_CHECK_MS = 60_000;
@@ -10,12 +12,16 @@ function wake() {
   void storage.load().then(usageCounts.sendIfDue);
 }
 
-/** Keeps the date and the stored data current while the app runs. Returns how to stop. */
+/** Keeps the date, the stored data and the content current while the app runs. Returns how to stop. */
 export function startServices(): () => void {
+  const unfollow = storage.store.subscribe(showWantedContent);
+  const unwatch = watchForUpdates();
   wake();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
   const clock = setInterval(refreshToday, CLOCK_CHECK_MS);
   return () => {
+    unfollow();
+    unwatch();
     foreground.remove();
     clearInterval(clock);
   };

@@ -1,7 +1,7 @@
 /** Resolves to true only when the link is known to have opened. */
 export async function openLink(url: string): Promise<boolean> {
-  if (url.startsWith('tel:')) {
-    // A browser never says whether a dialler took the number.
+  if (/^(tel|mailto):/.test(url)) {
+    // A browser never says whether a dialler or a mail app took it.
     location.href = url;
     return false;
   }

@@ -1,3 +1,9 @@
-export { CheckScreen } from './CheckScreen';
-export { MyChecksScreen } from './MyChecksScreen';
-export { RecordScreen } from './RecordScreen';
+export { CheckScreen } from './detail/CheckScreen';
+export { ExpectScreen } from './detail/ExpectScreen';
+export { HowToScreen } from './detail/HowToScreen';
+export { RuleScreen } from './detail/RuleScreen';
+export { SymptomsScreen } from './detail/SymptomsScreen';
+export { MyChecksScreen } from './list/MyChecksScreen';
+export { DetailsScreen } from './questions/DetailsScreen';
+export { HistoryScreen } from './records/HistoryScreen';
+export { RecordScreen } from './records/RecordScreen';

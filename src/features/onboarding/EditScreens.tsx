@@ -1,54 +1,73 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { Form } from 'react-final-form';
 import { now, today } from '../../services/clock';
-import { useProfile } from '../../services/plan';
+import { preload, useCommon } from '../../services/content/loaded';
+import { EditForm, FormScreen, useFormControls } from '../../services/forms';
+import { useGuidance, useProfile } from '../../services/person';
 import { save } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps, StackParams } from '../../shared/navigation';
-import { editProfile } from '../../shared/stored/changes';
-import type { Profile } from '../../shared/stored/schemas';
-import { ageAnswer, regionOf, toAnswers, validate, type Answers } from './answers';
-import { QuestionPage } from './QuestionPage';
-import { RegionPage } from './RegionPage';
-
-type Props = {
-  /** The part of the profile that this page may change. */
-  edited: (answers: Answers, before: Profile) => Partial<Profile>;
-  children: (page: { action: string; onDone: () => void }) => ReactNode;
-};
-
-function EditForm({ edited, children }: Props) {
-  const { t } = useWords();
-  const navigation = useNavigation<NavigationProp<StackParams>>();
-  const profile = useProfile();
-  const [initialValues] = useState(() => toAnswers(profile, today()));
-  const submit = async (answers: Answers) => {
-    const saved = await save(editProfile({ ...edited(answers, profile), updatedAt: now() }));
-    if (saved && navigation.isFocused()) navigation.goBack();
-  };
-  return (
-    <Form<Answers> initialValues={initialValues} onSubmit={submit} validate={validate}>
-      {({ form }) => children({ action: t('common.save'), onDone: () => void form.submit() })}
-    </Form>
-  );
-}
+import type { ScreenProps } from '../../shared/navigation';
+import { ageAnswer, currentAge } from '../../shared/screening';
+import { editProfile, editProgress, together } from '../../shared/stored/changes';
+import type { Question } from '../../shared/vocabulary';
+import { parseAge, problemOf, type Answers } from './answers';
+import { OWN_COUNTRY, placeFromProfile, placeOf, placeProblem, type PlaceAnswers } from './place';
+import { QuestionFields } from './QuestionFields';
+import { RegionFields } from './RegionFields';
 
 export function EditAnswer({ route }: ScreenProps<'EditAnswer'>) {
   const { question } = route.params;
-  return (
-    <EditForm
-      edited={(answers, before) =>
+  const profile = useProfile();
+  const edit = (answers: Partial<Answers>) =>
+    editProfile(
+      (before) =>
         question === 'age'
-          ? ageAnswer(answers.age, today(), before)
-          : { [question]: answers[question] }
-      }
+          ? ageAnswer(Number(parseAge(answers.age)), today(), before)
+          : { [question]: answers[question] },
+      now(),
+    );
+  return (
+    <EditForm<Partial<Answers>>
+      initialValues={{
+        [question]: question === 'age' ? String(currentAge(profile, today())) : profile[question],
+      }}
+      validate={(answers) => ({ [question]: problemOf(question, answers) })}
+      onSave={(answers) => save(edit(answers))}
     >
-      {(page) => <QuestionPage question={question} {...page} />}
+      <AnswerPage question={question} />
     </EditForm>
   );
 }
 
-export const EditRegion = () => (
-  <EditForm edited={regionOf}>{(page) => <RegionPage {...page} />}</EditForm>
-);
+function AnswerPage({ question }: { question: Question }) {
+  const { t } = useWords();
+  const { submit } = useFormControls();
+  return (
+    <FormScreen title={t(`questions.${question}.title`)}>
+      <QuestionFields question={question} doctorNote={useGuidance().doctorNote} onSubmit={submit} />
+    </FormScreen>
+  );
+}
+
+export function EditRegion({ route }: ScreenProps<'EditRegion'>) {
+  const { t, language } = useWords();
+  const { jurisdictions } = useCommon();
+  const stored = placeFromProfile(useProfile(), jurisdictions);
+
+  async function onSave(answers: PlaceAnswers) {
+    const place = placeOf(answers, jurisdictions);
+    // So that the plan never shows one place's rules under another's name.
+    await preload(place.jurisdiction, language).catch(() => undefined);
+    return save(together(editProfile(place, now()), editProgress({ newGuidance: null })));
+  }
+
+  return (
+    <EditForm
+      initialValues={route.params?.ownCountry ? { ...stored, place: OWN_COUNTRY } : stored}
+      validate={(answers) => ({ place: placeProblem(answers, jurisdictions) })}
+      onSave={onSave}
+    >
+      <FormScreen title={t('region.title')}>
+        <RegionFields />
+      </FormScreen>
+    </EditForm>
+  );
+}

@@ -1,88 +1,162 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { now, today } from '../../services/clock';
+import { useCommon } from '../../services/content/loaded';
+import { useGuidanceOf } from '../../services/content/useGuidanceOf';
+import { useValues } from '../../services/forms';
 import { deviceLocale } from '../../services/locale';
-import { save } from '../../services/storage';
+import { save, storage } from '../../services/storage';
+import { holdUpdates } from '../../services/updates';
 import { usageCounts } from '../../services/usage-counts';
+import type { Listing } from '../../shared/content/guidance';
 import { useWords } from '../../shared/i18n';
-import { guessFromLocale } from '../../shared/i18n/locale';
 import type { ScreenProps } from '../../shared/navigation';
-import { Text } from '../../shared/ui';
+import { NO_DETAILS } from '../../shared/stored/schemas';
+import { Attempts, Button, ProgressBar, Screen } from '../../shared/ui';
 import { QUESTIONS, type Question } from '../../shared/vocabulary';
-import { ageAnswer, regionOf, validate, type Answers } from './answers';
-import { QuestionPage } from './QuestionPage';
-import { RegionPage } from './RegionPage';
-import { Welcome } from './Welcome';
+import { parseAge, problemOf, type FirstAnswers } from './answers';
+import { chosenJurisdiction, placeFromLocale, placeOf, placeProblem } from './place';
+import { QuestionFields } from './QuestionFields';
+import { RegionFields } from './RegionFields';
 
-async function finish(answers: Answers) {
+async function finish(answers: FirstAnswers, jurisdictions: Listing[]) {
+  const { place, part, ...given } = answers;
   const profile = {
-    ...answers,
-    ...regionOf(answers),
-    ...ageAnswer(answers.age, today()),
+    ...NO_DETAILS,
+    ...given,
+    ...placeOf(answers, jurisdictions),
+    age: Number(parseAge(answers.age)),
+    ageAnsweredOn: today(),
     updatedAt: now(),
   };
-  if (await save(() => ({ profile }))) void usageCounts.count('onboarding_done');
+  if (await save(() => ({ profile, draft: null }))) void usageCounts.count('onboarding_done');
 }
 
 /** One form across several screens, so that the system's Back steps through the questions. */
 export function OnboardingForm({ children }: { children: ReactNode }) {
-  const [initialValues] = useState<Partial<Answers>>(() => {
-    const { region, countryCode } = guessFromLocale(deviceLocale());
-    return { region, countryCode, healthRegion: null };
-  });
+  const { jurisdictions } = useCommon();
+  const [initialValues] = useState(() => ({
+    ...placeFromLocale(deviceLocale(), jurisdictions),
+    ...storage.store.getState().draft,
+  }));
   return (
-    <Form<Answers>
+    <Form<FirstAnswers>
       initialValues={initialValues}
-      validate={validate}
-      onSubmit={finish}
+      onSubmit={(answers) => finish(answers, jurisdictions)}
       subscription={{}}
     >
-      {() => children}
+      {() => (
+        <>
+          {children}
+          <KeepDraft />
+        </>
+      )}
     </Form>
   );
 }
 
-export const WelcomeStep = ({ navigation }: ScreenProps<'Welcome'>) => (
-  <Welcome onDone={() => navigation.navigate('Region')} />
-);
-
-export function RegionStep({ navigation }: ScreenProps<'Region'>) {
-  const { t } = useWords();
-  return <RegionPage action={t('common.next')} onDone={() => navigation.navigate(QUESTIONS[0])} />;
+/** Saves each answer as it is given, so that closing the app loses none. */
+function KeepDraft() {
+  const form = useForm<FirstAnswers>();
+  useEffect(() => {
+    let last = form.getState().values;
+    return form.subscribe(
+      ({ values }) => {
+        if (values === last) return;
+        last = values;
+        void storage.saveQuietly(({ profile }) => (profile ? {} : { draft: values }));
+      },
+      { values: true },
+    );
+  }, [form]);
+  return null;
 }
 
-export function QuestionStep({ navigation, route }: ScreenProps<Question>) {
-  const { t } = useWords();
-  const form = useForm<Answers>();
-  const number = QUESTIONS.indexOf(route.name) + 1;
-  const next = QUESTIONS[number];
-  // Only the top two steps can be seen, even during a swipe back. Letting go of the others one at
-  // a time spares the last tap from tearing them all down.
-  const buried = useNavigationState(({ routes }) =>
-    routes.slice(0, -2).some(({ key }) => key === route.key),
+type StepProps = Omit<ComponentProps<typeof Screen>, 'children'> & {
+  action: string;
+  valid: boolean;
+  /** Only a wrong age disables the button. Otherwise it says what is missing. */
+  disabled?: boolean;
+  onDone: () => void;
+  children: (next: () => void) => ReactNode;
+};
+
+function Step({ action, valid, disabled, onDone, children, ...screen }: StepProps) {
+  const [attempts, setAttempts] = useState(0);
+  const next = () => (valid ? onDone() : setAttempts(attempts + 1));
+  useEffect(holdUpdates, []);
+  return (
+    <Attempts value={attempts}>
+      <Screen
+        {...screen}
+        footer={<Button kind="primary" label={action} disabled={disabled} onPress={next} />}
+      >
+        {children(next)}
+      </Screen>
+    </Attempts>
   );
-  if (buried) return null;
+}
+
+/**
+ * Only the top two steps can be seen, even during a swipe back. Letting go of the others one at a
+ * time spares each answer from redrawing them, and the last tap from tearing them all down.
+ */
+const useIsBuried = (key: string) =>
+  useNavigationState(({ routes }) => routes.slice(0, -2).some((route) => route.key === key));
+
+export const RegionStep = (props: ScreenProps<'Region'>) =>
+  !useIsBuried(props.route.key) && <RegionPage {...props} />;
+
+export const QuestionStep = (props: ScreenProps<Question>) =>
+  !useIsBuried(props.route.key) && <QuestionPage {...props} />;
+
+function RegionPage({ navigation }: ScreenProps<'Region'>) {
+  const { t } = useWords();
+  const { jurisdictions } = useCommon();
+  const { values } = useValues<FirstAnswers>();
+  return (
+    <Step
+      title={t('region.title')}
+      action={t('common.next')}
+      valid={!placeProblem(values, jurisdictions)}
+      onDone={() => navigation.navigate(QUESTIONS[0])}
+    >
+      {() => <RegionFields />}
+    </Step>
+  );
+}
+
+function QuestionPage({ navigation, route: { name: question } }: ScreenProps<Question>) {
+  const { t } = useWords();
+  const form = useForm<FirstAnswers>();
+  const { jurisdictions } = useCommon();
+  const { values } = useValues<FirstAnswers>();
+  const { guidance } = useGuidanceOf(chosenJurisdiction(values, jurisdictions)?.id);
+  const number = QUESTIONS.indexOf(question) + 1;
+  const following = QUESTIONS[number];
+  const valid = !problemOf(question, values);
 
   // A browser's Forward button can carry the person past a step that they left invalid.
   function submit() {
-    const problems = validate(form.getState().values);
-    const skipped = QUESTIONS.find((question) => problems[question]);
-    if (problems.region ?? problems.countryCode) navigation.popTo('Region');
+    const skipped = QUESTIONS.find((other) => problemOf(other, values));
+    if (placeProblem(values, jurisdictions)) navigation.popTo('Region');
     else if (skipped) navigation.popTo(skipped);
     else void form.submit();
   }
 
   return (
-    <QuestionPage
-      question={route.name}
-      corner={
-        <Text preset="small" tone="muted">
-          {t('questions.progress', { number, total: QUESTIONS.length })}
-        </Text>
-      }
-      action={t(next ? 'common.next' : 'questions.finish')}
-      onDone={() => (next ? navigation.navigate(next) : submit())}
-    />
+    <Step
+      title={t(`questions.${question}.title`)}
+      lead={<ProgressBar number={number} total={QUESTIONS.length} />}
+      action={t(following ? 'common.next' : 'questions.finish')}
+      valid={valid}
+      disabled={question === 'age' && !valid}
+      onDone={() => (following ? navigation.navigate(following) : submit())}
+    >
+      {(next) => (
+        <QuestionFields question={question} doctorNote={guidance?.doctorNote} onSubmit={next} />
+      )}
+    </Step>
   );
 }

@@ -1,26 +1,46 @@
+import { LanguageSwitch } from '../../services/LanguageSwitch';
 import { useWords } from '../../shared/i18n';
-import { Button, Mark, Screen, Stack, Text, Wrap } from '../../shared/ui';
-import { Disclaimers } from './Disclaimers';
-import { LanguageSwitch } from './LanguageSwitch';
+import type { ScreenProps } from '../../shared/navigation';
+import { Button, Disclaimers, Mark, Screen, Stack, Text, Wrap } from '../../shared/ui';
+import { WelcomePicture } from '../../shared/ui/pictures/WelcomePicture';
 
-export function Welcome({ onDone }: { onDone: () => void }) {
+export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useWords();
   return (
     <Screen
       root
-      title={t('app.name')}
+      title={t('app.headline')}
+      about={t('app.name')}
       lead={
-        <Wrap style={{ justifyContent: 'space-between' }}>
-          <Mark />
-          <LanguageSwitch />
-        </Wrap>
+        <>
+          <Wrap style={{ justifyContent: 'space-between' }}>
+            <Mark />
+            <LanguageSwitch />
+          </Wrap>
+          <Stack style={{ width: '100%', maxWidth: 342, alignSelf: 'center' }}>
+            <WelcomePicture label={t('app.picture')} />
+          </Stack>
+        </>
       }
     >
-      <Text>{t('app.pitch')}</Text>
+      <Text preset="small" style={{ marginTop: -6 }}>
+        {t('app.pitch')}
+      </Text>
       <Disclaimers />
       {/* Not the pinned footer: on a small phone, the disclaimers come before the way on. */}
-      <Stack style={{ marginTop: 'auto' }}>
-        <Button kind="primary" label={t('common.continue')} onPress={onDone} />
+      <Stack gap="none" style={{ marginTop: 'auto', marginBottom: -20 }}>
+        <Button
+          kind="primary"
+          label={t('common.continue')}
+          onPress={() => navigation.navigate('Region')}
+        />
+        <Stack style={{ alignSelf: 'center', maxWidth: '100%' }}>
+          <Button
+            kind="link"
+            label={t('app.restore')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </Stack>
       </Stack>
     </Screen>
   );

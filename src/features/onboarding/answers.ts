@@ -1,55 +1,14 @@
-import type { Day } from '../../shared/dates';
-import { ageOn } from '../../shared/screening';
-import { MAX_AGE, type Profile } from '../../shared/stored/schemas';
+import { MAX_AGE, type Draft, type Profile } from '../../shared/stored/schemas';
+import { typedNumber } from '../../shared/text/numbers';
 import { QUESTIONS, type Question } from '../../shared/vocabulary';
+import type { PlaceAnswers } from './place';
 
-export type RegionAnswers = Pick<Profile, 'region' | 'countryCode' | 'healthRegion'>;
+/** The seven answers, with the age as it was typed. */
+export type Answers = Omit<Pick<Profile, Question>, 'age'> & { age: string };
 
-/** The form's values: a profile's answers, with the age as it was typed. */
-export type Answers = Omit<Pick<Profile, Question>, 'age'> & RegionAnswers & { age: string };
+export type FirstAnswers = Answers & PlaceAnswers;
 
-export type Problem = 'ageMissing' | 'ageNotWhole' | 'ageOutOfRange' | 'unanswered' | 'noCountry';
-
-export function parseAge(typed = ''): number | Problem {
-  const text = typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s*(ans?|years?( old)?)$/i, '');
-  if (!text) return 'ageMissing';
-  if (!/^-?\d+$/.test(text)) return 'ageNotWhole';
-  return text.startsWith('-') || Number(text) > MAX_AGE ? 'ageOutOfRange' : Number(text);
-}
-
-export function validate(answers: Partial<Answers>): Partial<Record<keyof Answers, Problem>> {
-  const problems: Partial<Record<keyof Answers, Problem>> = {};
-  for (const field of ['region', ...QUESTIONS] as const) {
-    if (answers[field] === undefined) problems[field] = 'unanswered';
-  }
-  const age = parseAge(answers.age);
-  if (typeof age === 'string') problems.age = age;
-  if (answers.region === 'international' && !answers.countryCode) {
-    problems.countryCode = 'noCountry';
-  }
-  return problems;
-}
-
-export const regionOf = ({ region, countryCode, healthRegion }: RegionAnswers): RegionAnswers =>
-  region === 'quebec'
-    ? { region, countryCode: 'CA', healthRegion: healthRegion ?? null }
-    : { region, countryCode, healthRegion: null };
-
-export const toAnswers = (profile: Profile, today: Day): Answers => ({
-  ...profile,
-  age: String(Math.min(MAX_AGE, ageOn(profile, today))),
-});
-
-/** The age keeps its date unless it really changed, so that it goes on advancing on time. */
-export function ageAnswer(typed: string, today: Day, before?: Profile) {
-  const age = Number(parseAge(typed));
-  return before && ageOn(before, today) === age
-    ? { age: before.age, ageAnsweredOn: before.ageAnsweredOn }
-    : { age, ageAnsweredOn: today };
-}
+export type Problem = 'ageMissing' | 'ageNotWhole' | 'ageOutOfRange' | 'unanswered';
 
 const ORGAN = ['yes', 'no', 'unspecified'] as const;
 
@@ -62,9 +21,31 @@ export const CHOICES = {
   hasFamilyDoctor: [true, false],
 } as const satisfies { [Q in Exclude<Question, 'age'>]: readonly Profile[Q][] };
 
-export type Choice = (typeof CHOICES)[keyof typeof CHOICES][number];
+export function parseAge(typed = ''): number | Problem {
+  if (!typed.trim()) return 'ageMissing';
+  const age = typedNumber(typed);
+  if (age === undefined || !Number.isInteger(age)) return 'ageNotWhole';
+  return age < 0 || Object.is(age, -0) || age > MAX_AGE ? 'ageOutOfRange' : age;
+}
 
-export function choiceKey(choice: Choice) {
-  if (typeof choice === 'boolean') return choice ? 'answers.yes' : 'answers.no';
-  return `answers.${choice}` as const;
+export function problemOf(
+  question: Question,
+  answers: Draft | Partial<Answers>,
+): Problem | undefined {
+  if (question === 'age') {
+    const age = parseAge(String(answers.age ?? ''));
+    return typeof age === 'string' ? age : undefined;
+  }
+  return CHOICES[question].some((choice) => choice === answers[question])
+    ? undefined
+    : 'unanswered';
+}
+
+/** The screens to reopen after the app was closed: those up to the first open question. */
+export function resumedSteps(draft: Draft | null) {
+  if (!draft) return ['Welcome' as const];
+  const open = QUESTIONS.findIndex((question) => problemOf(question, draft));
+  const questions =
+    draft.age === undefined ? [] : QUESTIONS.slice(0, open < 0 ? undefined : open + 1);
+  return ['Welcome' as const, 'Region' as const, ...questions];
 }

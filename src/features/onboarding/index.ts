@@ -1,6 +1,4 @@
-export { choiceKey } from './answers';
-export { Disclaimers } from './Disclaimers';
 export { EditAnswer, EditRegion } from './EditScreens';
-export { HealthRegionPicker } from './HealthRegionPicker';
-export { LanguageSwitch } from './LanguageSwitch';
-export { OnboardingForm, QuestionStep, RegionStep, WelcomeStep } from './Onboarding';
+export { OnboardingForm, QuestionStep, RegionStep } from './Onboarding';
+export { resumedSteps } from './answers';
+export { Welcome } from './Welcome';

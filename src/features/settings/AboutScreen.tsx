@@ -1,13 +1,14 @@
 import { build } from '../../shared/content/build';
 import { useWords } from '../../shared/i18n';
-import { Screen, Text } from '../../shared/ui';
-import { Disclaimers } from '../onboarding';
+import { Disclaimers, Screen, Text } from '../../shared/ui';
 
 export function AboutScreen() {
   const { t } = useWords();
   return (
     <Screen title={t('about.title')}>
-      <Text>{t('app.pitch')}</Text>
+      <Text>
+        {t('about.what')} {t('app.pitch')}
+      </Text>
       <Disclaimers />
       <Text>{t('about.limits')}</Text>
       <Text preset="small" tone="muted">

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useToday } from '../../services/clock';
-import { loadLanguage } from '../../services/content';
+import { preload } from '../../services/content/loaded';
 import { pickTextFile } from '../../services/files';
 import { deviceLocale } from '../../services/locale';
 import { tell } from '../../services/messages';
@@ -29,7 +29,8 @@ export function RestoreScreen() {
   const name = t('backup.fileName', { day: useToday() });
   const records = useStored((state) => state.records);
   const progress = useStored((state) => state.progress);
-  const replaces = useStored((state) => state.profile !== null || state.records.length > 0);
+  const answered = useStored((state) => state.profile !== null);
+  const replaces = answered || records.length > 0;
   const [chosen, setChosen] = useState<Chosen>();
 
   async function choose() {
@@ -39,11 +40,13 @@ export function RestoreScreen() {
   }
 
   async function restoreFrom(backup: Backup) {
+    // The backup may change the language and the guidance. A failure to load them is shown by the app.
+    const { settings, profile } = backup.data;
+    const language = settings.language ?? readLocale(deviceLocale()).language;
+    await preload(profile?.jurisdiction, language).catch(() => undefined);
     if (!(await save(restore(backup)))) return;
-    if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
-    // The backup may have changed the app's language.
-    const language = backup.data.settings.language ?? readLocale(deviceLocale()).language;
-    await loadLanguage(language);
+    // From Welcome, having a profile is what changes the screen.
+    if (answered && navigation.isFocused()) navigation.goBack();
     tell(wordsIn(language).t('backup.restore.done'));
   }
 

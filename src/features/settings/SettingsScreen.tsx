@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useToday } from '../../services/clock';
-import { useProfile } from '../../services/plan';
+import { CopyButton } from '../../services/hand-off';
+import { LanguageSwitch } from '../../services/LanguageSwitch';
 import { save, useStored } from '../../services/storage';
-import { build } from '../../shared/content/build';
-import { countryByCode } from '../../shared/content/countries';
-import { healthRegionOf } from '../../shared/content/regions';
+import { countsAreCollected } from '../../services/usage-counts';
 import { useWords } from '../../shared/i18n';
-import { ageOn } from '../../shared/screening';
 import { setSettings } from '../../shared/stored/changes';
-import { AfterFirstPaint, Button, Card, Checkbox, Row, Screen, Section } from '../../shared/ui';
-import { QUESTIONS } from '../../shared/vocabulary';
-import { CopyButton } from '../hand-off';
-import { choiceKey, LanguageSwitch } from '../onboarding';
+import {
+  AfterFirstPaint,
+  Button,
+  Card,
+  Checkbox,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../shared/ui';
 import { DeleteAll } from './DeleteAll';
+import { YourAnswers, YourDetails } from './YourAnswers';
 
 export function SettingsScreen() {
   const { t } = useWords();
@@ -20,46 +24,22 @@ export function SettingsScreen() {
   return (
     <Screen root title={t('tabs.Settings')}>
       <LanguageSwitch />
-      <Answers />
+      <YourAnswers />
       <AfterFirstPaint>
+        <YourDetails />
+        <Section title={t('settings.data')}>
+          <Card kind="list">
+            <Row small first title={t('record.allHistory')} onPress={() => navigate('History')} />
+            <Row small title={t('settings.backUp')} onPress={() => navigate('Backup')} />
+            <Row small title={t('app.restore')} onPress={() => navigate('Restore')} />
+          </Card>
+        </Section>
         <Privacy />
         <Card kind="list">
-          <Row first title={t('about.title')} onPress={() => navigate('About')} />
+          <Row small first title={t('about.title')} onPress={() => navigate('About')} />
         </Card>
       </AfterFirstPaint>
     </Screen>
-  );
-}
-
-function Answers() {
-  const { t, say } = useWords();
-  const { navigate } = useNavigation();
-  const profile = useProfile();
-  const age = ageOn(profile, useToday());
-  const country = countryByCode(profile.countryCode);
-  const place =
-    profile.region === 'quebec' ? healthRegionOf(profile)?.name : country && say(country);
-  return (
-    <Section title={t('settings.answers')}>
-      <Card kind="list">
-        <Row
-          first
-          title={t('region.short')}
-          detail={[t(`region.${profile.region}`), place].filter(Boolean).join(' · ')}
-          action={t('common.change')}
-          onPress={() => navigate('EditRegion')}
-        />
-        {QUESTIONS.map((question) => (
-          <Row
-            key={question}
-            title={t(`questions.${question}.short`)}
-            detail={question === 'age' ? String(age) : t(choiceKey(profile[question]))}
-            action={t('common.change')}
-            onPress={() => navigate('EditAnswer', { question })}
-          />
-        ))}
-      </Card>
-    </Section>
   );
 }
 
@@ -69,12 +49,16 @@ function Privacy() {
   const keptAside = useStored((state) => state.keptAside);
   return (
     <Section title={t('settings.privacy')}>
-      <Checkbox
-        label={t('settings.counts')}
-        hint={t(build.countsEndpoint ? 'settings.countsHint' : 'settings.noCounts')}
-        checked={sendCounts}
-        onChange={(on) => save(setSettings({ sendCounts: on }))}
-      />
+      {countsAreCollected ? (
+        <Checkbox
+          label={t('settings.counts')}
+          hint={t('settings.countsHint')}
+          checked={sendCounts}
+          onChange={(on) => save(setSettings({ sendCounts: on }))}
+        />
+      ) : (
+        <Text preset="small">{t('settings.noCounts')}</Text>
+      )}
       {locationRefused && (
         <Button
           label={t('settings.offerLocation')}

@@ -1,60 +1,65 @@
-import { build } from '../../shared/content/build';
-import { lastCheck } from '../../shared/content/citation';
-import { publishers, sources } from '../../shared/content/guidelines';
-import { published } from '../../shared/content/lookup';
-import { routesCheckedOn } from '../../shared/content/routes';
-import type { SourceDocument } from '../../shared/content/schemas/guidelines';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCommon } from '../../services/content/loaded';
+import { useGuidance } from '../../services/person';
+import { usePlaceCredits } from '../../services/places';
 import { useWords } from '../../shared/i18n';
-import { hostOf } from '../../shared/text/host';
-import { AfterFirstPaint, Card, List, Screen, Section, space, Text } from '../../shared/ui';
-import { LinkButton } from '../hand-off';
+import { sortedByName } from '../../shared/text/fold';
+import { AfterFirstPaint, Button, List, Picker, Screen, Section, Text } from '../../shared/ui';
+import { Documents } from './Documents';
 
 export function SourcesScreen() {
-  const { t, say, date } = useWords();
-  const [first, ...others] = publishers.map(({ id, name }) => (
-    <Section key={id} title={say(name)}>
-      {sources
-        .filter(({ publisherId }) => publisherId === id)
-        .map((source) => (
-          <Source key={source.id} source={source} />
-        ))}
-    </Section>
-  ));
-  const credits = [
-    t('sources.routes', { date: date(routesCheckedOn) }),
-    ...(build.ministryListOn ? [t('sources.ministry', { date: date(build.ministryListOn) })] : []),
-    t('sources.positions'),
-    t('sources.font'),
-  ];
+  const { t } = useWords();
+  const guidance = useGuidance();
   return (
     <Screen root title={t('tabs.Sources')}>
-      <Text>{t('sources.lead')}</Text>
-      {first}
+      <Text>{t('sources.lead', { guidance: guidance.guidanceName })}</Text>
+      <Documents guidance={guidance} />
       <AfterFirstPaint>
-        {others}
-        <Section title={t('sources.credits')}>
-          <List small items={credits} />
-        </Section>
+        <Elsewhere />
+        <Credits />
       </AfterFirstPaint>
     </Screen>
   );
 }
 
-function Source({ source }: { source: SourceDocument }) {
-  const { t, say, date, language } = useWords();
-  const title = published(source.title, language);
-  const url = published(source.url, language).value;
-  const checked = lastCheck(source, language);
+function Elsewhere() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const own = useGuidance().id;
+  const others = useCommon().jurisdictions.filter(({ id }) => id !== own);
+  const [picking, setPicking] = useState(false);
   return (
-    <Card gap="xs" style={{ paddingBottom: space.xs }}>
-      <Text preset="strong" language={title.language}>
-        {title.value}
-      </Text>
-      <Text preset="small" tone="muted">
-        {t(`sources.checked.${checked.against}`, { date: date(checked.on) })}
-        {source.caveat && ` ${say(source.caveat)}`}
-      </Text>
-      <LinkButton url={url} label={hostOf(url)} about={title.value} />
-    </Card>
+    <>
+      <Button label={t('sources.others')} onPress={() => setPicking(true)} />
+      {picking && (
+        <Picker
+          title={t('sources.others')}
+          searchLabel={t('region.searchParts')}
+          options={sortedByName(others, ({ name }) => name).map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          value={undefined}
+          onPick={(jurisdiction) => navigate('OtherSources', { jurisdiction })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Credits() {
+  const { t, date } = useWords();
+  const { id, checkedOn } = useGuidance();
+  const credits = [
+    t('sources.routes', { date: date(checkedOn) }),
+    ...usePlaceCredits(id),
+    t('sources.font'),
+  ];
+  return (
+    <Section title={t('sources.credits')}>
+      <List small items={credits} />
+    </Section>
   );
 }

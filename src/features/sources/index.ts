@@ -1,1 +1,2 @@
+export { OtherSourcesScreen } from './OtherSourcesScreen';
 export { SourcesScreen } from './SourcesScreen';

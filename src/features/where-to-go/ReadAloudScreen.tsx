@@ -1,41 +1,46 @@
-import { useState } from 'react';
+import { CallButton, noteHandOff } from '../../services/hand-off';
+import { useJourney } from '../../services/person';
+import { withStatus } from '../../services/withStatus';
+import { callScript } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { AfterFirstPaint, Card, Screen, Section, Stack, Text } from '../../shared/ui';
 import { otherLanguage } from '../../shared/vocabulary';
-import { CallButton } from '../hand-off';
-import { callScript } from './callScript';
-import { MainButton } from './RouteActions';
-import { CopyScript, ScriptLanguage } from './Script';
-import { useRoutes } from './useRoutes';
-import { withStatus } from './withStatus';
+import { CallLanguageSwitch, CopyScript } from './Script';
+import { useCallLanguage } from './useCallLanguage';
+import { MainButton } from './WayActions';
 
 export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function ReadAloud({
-  route: { params },
+  route,
   status,
 }) {
-  const { t, say, language: appLanguage } = useWords();
-  const { checkId, routeId, centre } = params;
-  const { input, routes } = useRoutes(status);
-  const [language, setLanguage] = useState(params.language);
+  const { t, language: appLanguage } = useWords();
+  const { routeId, place, ...errand } = route.params;
+  const { situation, journey } = useJourney(status, errand.assessment);
+  const language = useCallLanguage();
   const other = otherLanguage(language);
-  const route = routes.find(({ id }) => id === routeId);
-  const { sentences, replies } = callScript(input, routeId, language);
-  const translated = callScript(input, routeId, other);
+  const way = journey.ways.find(({ id }) => id === routeId);
+  const { sentences, replies } = callScript(situation, routeId, language);
+  const translated = callScript(situation, routeId, other);
   const meanings = language === appLanguage ? [] : translated.replies;
 
   return (
     <Screen title={t('script.readAloud')}>
-      <Text preset="strong">{centre?.name ?? (route && say(route.name))}</Text>
-      {centre?.phone ? (
-        <CallButton kind="primary" phone={centre.phone} afterDialling={centre.afterDialling} />
+      <Text preset="strong">{place?.name ?? way?.name}</Text>
+      {place?.phone ? (
+        <CallButton
+          kind="primary"
+          phone={place.phone}
+          afterDialling={place.afterDialling}
+          onOpened={() => noteHandOff(status.checkId, place)}
+        />
       ) : (
-        route &&
-        (route.phone ?? route.url ?? route.mapSearch) && (
-          <MainButton route={route} checkId={checkId} kind="primary" />
+        way &&
+        (way.line ?? way.link ?? way.mapSearch) && (
+          <MainButton way={way} errand={errand} kind="primary" />
         )
       )}
-      <ScriptLanguage value={language} onChange={setLanguage} />
+      <CallLanguageSwitch />
       <Card gap="l">
         {sentences.map((sentence) => (
           <Text key={sentence} preset="readAloud" language={language} selectable>
@@ -44,12 +49,14 @@ export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function Rea
         ))}
       </Card>
       <AfterFirstPaint>
-        <Stack gap="xs">
-          <Text preset="smallStrong">{t(`script.in.${other}`)}</Text>
-          <Text tone="muted" language={other}>
-            {translated.sentences.join(' ')}
-          </Text>
-        </Stack>
+        {(other === appLanguage || situation.guidance.languages.includes(other)) && (
+          <Stack gap="xs">
+            <Text preset="smallStrong">{t(`script.in.${other}`)}</Text>
+            <Text tone="muted" language={other}>
+              {translated.sentences.join(' ')}
+            </Text>
+          </Stack>
+        )}
         <Stack>
           <CopyScript text={sentences.join(' ')} />
         </Stack>

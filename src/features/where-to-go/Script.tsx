@@ -1,57 +1,76 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { CopyButton } from '../../services/hand-off';
+import { useGuidance } from '../../services/person';
+import { save } from '../../services/storage';
 import { usageCounts } from '../../services/usage-counts';
+import { callScript, type Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
-import { Button, LANGUAGE_OPTIONS, Segments, Stack, Text, Wrap } from '../../shared/ui';
+import { setSettings } from '../../shared/stored/changes';
+import { Button, Card, Heading, LANGUAGE_OPTIONS, Segments, Text, Wrap } from '../../shared/ui';
 import type { Language } from '../../shared/vocabulary';
-import { CopyButton } from '../hand-off';
-import { callScript } from './callScript';
-import type { RouteInput } from './situation';
+import { useCallLanguage } from './useCallLanguage';
+import type { Errand } from './WayActions';
 
-const spoken = (input: RouteInput, routeId: string, language: Language): string =>
-  callScript(input, routeId, language).sentences.join(' ');
-
-type SwitchProps = { value: Language; onChange: (language: Language) => void };
-
-export function ScriptLanguage(props: SwitchProps) {
+/** Offered only where the services speak both. The choice is remembered for every call. */
+export function CallLanguageSwitch() {
   const { t } = useWords();
-  return <Segments label={t('script.language')} options={LANGUAGE_OPTIONS} {...props} />;
+  const language = useCallLanguage();
+  if (useGuidance().languages.length < 2) return null;
+  return (
+    <Segments
+      label={t('script.language')}
+      options={LANGUAGE_OPTIONS}
+      value={language}
+      onChange={(callLanguage) => save(setSettings({ callLanguage }))}
+    />
+  );
 }
 
 export const CopyScript = ({ text }: { text: string }) => (
   <CopyButton kind="secondary" text={text} onCopied={() => usageCounts.count('script_copied')} />
 );
 
+type Props = {
+  situation: Situation;
+  errand: Errand;
+  routeId: string;
+  title?: string;
+  /** Whom the words are for, when that is not the way just above. */
+  children?: ReactNode;
+};
+
 /** The words for one call, with their meaning beneath when they are in the other language. */
-export function Script({ input, routeId }: { input: RouteInput; routeId: string }) {
+export function Script({ situation, errand, routeId, title, children }: Props) {
   const { t, language: appLanguage } = useWords();
   const { navigate } = useNavigation();
-  const [chosen, setChosen] = useState<Language>();
-  const language = chosen ?? appLanguage;
-  const text = spoken(input, routeId, language);
+  const language = useCallLanguage();
+  const spoken = (inLanguage: Language) =>
+    callScript(situation, routeId, inLanguage).sentences.join(' ');
+  const text = spoken(language);
   return (
-    <Stack gap="m">
-      <ScriptLanguage value={language} onChange={setChosen} />
+    <Card gap="m">
+      <Heading level={3}>{title ?? t('script.title')}</Heading>
+      {children}
+      <CallLanguageSwitch />
       <Text language={language} selectable>
         {text}
       </Text>
       {language !== appLanguage && (
         <Text preset="small" tone="muted">
-          {t('script.meaning', { text: spoken(input, routeId, appLanguage) })}
+          {t('script.meaning', { text: spoken(appLanguage) })}
         </Text>
       )}
-      <Wrap style={{ alignItems: 'flex-start' }}>
+      <Wrap style={{ alignItems: 'flex-start', columnGap: 8 }}>
         <CopyScript text={text} />
         <Button
           grow
           icon={ALargeSmall}
           label={t('script.readAloud')}
-          onPress={() =>
-            navigate('ReadAloud', { checkId: input.status.checkId, routeId, language })
-          }
+          onPress={() => navigate('ReadAloud', { ...errand, routeId })}
         />
       </Wrap>
-    </Stack>
+    </Card>
   );
 }

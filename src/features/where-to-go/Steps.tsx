@@ -1,105 +1,119 @@
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { today } from '../../services/clock';
+import { useProgress } from '../../services/person';
 import { save } from '../../services/storage';
-import { routeOrders } from '../../shared/content/routes';
+import type { Journey, Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import { setProgress } from '../../shared/stored/changes';
 import {
   AfterFirstPaint,
+  Button,
   Card,
+  Disclosure,
   Heading,
-  Notice,
   ScrollToTop,
   Segments,
-  space,
-  Stack,
   Text,
   Wrap,
 } from '../../shared/ui';
-import { orderFor } from './chooseRoutes';
-import { journeyOf } from './journey';
-import { Outcome } from './Outcome';
-import { MainButton, OtherWays } from './RouteActions';
-import { RouteFacts } from './RouteFacts';
-import { RouteList } from './RouteList';
+import type { CheckId } from '../../shared/vocabulary';
+import { markTried, Outcome } from './Outcome';
 import { Script } from './Script';
-import { choose } from './situation';
-import { useProgress, type useRoutes } from './useRoutes';
-import { WaysOut } from './WaysOut';
+import { MainButton, SecondaryActions } from './WayActions';
+import { WayFacts, WaySources } from './WayFacts';
+import { WayList } from './WayList';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
-export function Steps({ input, situation, routes }: ReturnType<typeof useRoutes>) {
-  const { t, say } = useWords();
-  const { checkId } = situation;
-  const { tried, hasLetter } = useProgress(checkId);
-  const journey = journeyOf(routes, tried);
-  const { main, exhausted, next, lastTried, needsLetter, also } = journey;
-  const moved = useMoved(`${main.key} ${main.needsRegion} ${exhausted}`);
-  const lead = lastTried ? null : choose(routeOrders.leads, situation);
-  const call = [main, ...next].find((route) => route.takesScript);
+export function Steps({ situation, journey }: { situation: Situation; journey: Journey }) {
+  const { t } = useWords();
+  const { status } = situation;
+  const errand = { checkId: status.checkId };
+  const { main, exhausted, next, lastTried, needsLetter, also, lead } = journey;
+  const moved = useMoved(`${main.key} ${main.needsArea} ${exhausted}`);
+  const call = [main, ...next].find((way) => way.takesScript);
   const heading = exhausted ? 'where.lastResort' : lastTried ? 'where.tryNext' : 'where.startHere';
 
   return (
-    <Stack gap="m">
+    <>
       <ScrollToTop on={moved} />
-      {orderFor(situation).asksLetter && (
-        <Wrap gap="xs">
-          <Text preset="strong" style={{ flexGrow: 1, flexBasis: 180 }}>
-            {t('where.letter')}
-          </Text>
-          <Segments
-            label={t('where.letter')}
-            options={[
-              { value: true, label: t('answers.yes') },
-              { value: false, label: t('answers.no') },
-            ]}
-            value={hasLetter}
-            onChange={(answer) => save(setProgress(checkId, { hasLetter: answer }))}
-          />
-        </Wrap>
-      )}
-      {lead && <Notice tone="attention" text={say(lead)} />}
-      <Card kind="main" style={{ paddingBottom: space.xs }}>
+      {journey.asksLetter && <LetterQuestion checkId={status.checkId} />}
+      {lead && <Text preset="small">{lead.text}</Text>}
+      <Card kind="main">
         <Heading level={3} focusOn={moved}>
           <Text preset="smallStrong" tone="accent">
             {t(heading)}
           </Text>
           {'\n'}
-          {say(main.name)}
+          {main.name}
         </Heading>
-        <Text preset="small">{say((exhausted && main.lastResort) || main.why)}</Text>
-        <MainButton route={main} checkId={checkId} kind="primary" />
-        <OtherWays route={main} />
-        <WaysOut situation={situation} />
+        <Text preset="small">
+          {exhausted ? (main.lastResort ?? t('where.keepTrying')) : main.why}
+        </Text>
+        <MainButton way={main} errand={errand} kind="primary" />
+        <AfterFirstPaint>
+          <SecondaryActions way={main} errand={errand} />
+          <WayFacts way={main} kinds={['hours', 'ready']} />
+          {lastTried && (
+            <Button
+              kind="link"
+              icon={Undo}
+              label={t('where.undo', { route: lastTried.name })}
+              onPress={() => save(markTried(status.checkId, lastTried.key, false))}
+            />
+          )}
+          <Disclosure small last title={t('where.moreFacts')}>
+            <WayFacts way={main} kinds={['cost', 'next']} />
+            <WaySources way={main} />
+          </Disclosure>
+        </AfterFirstPaint>
       </Card>
 
       <AfterFirstPaint>
-        {call === main && (
-          <Card gap="m">
-            <Heading level={3}>{t('script.title')}</Heading>
-            <Script input={input} routeId={main.id} />
-          </Card>
-        )}
-        <RouteFacts route={main} />
-        <Outcome checkId={checkId} journey={journey} />
+        {call === main && <Script situation={situation} errand={errand} routeId={main.id} />}
+        <Outcome status={status} />
         {call && call !== main && (
-          <Card gap="m">
-            <Heading level={3}>{t('script.ratherPhone')}</Heading>
-            <Text>{say(call.name)}</Text>
-            <MainButton route={call} checkId={checkId} kind="secondary" />
-            <Script input={input} routeId={call.id} />
-          </Card>
+          <Script
+            situation={situation}
+            errand={errand}
+            routeId={call.id}
+            title={t('script.ratherPhone')}
+          >
+            <Text>{call.name}</Text>
+            <MainButton way={call} errand={errand} kind="secondary" />
+          </Script>
         )}
-        <RouteList title={t('where.onceLetter')} routes={needsLetter} input={input} />
-        <RouteList title={t('where.ifNot')} routes={next} input={input} />
-        <RouteList title={t('where.also')} routes={also} input={input} />
+        <WayList title={t('where.onceLetter')} ways={needsLetter} errand={errand} />
+        <WayList title={t('where.ifNot')} ways={next} errand={errand} />
+        <WayList title={t('where.also')} ways={also} errand={errand} />
       </AfterFirstPaint>
-    </Stack>
+    </>
   );
 }
 
-/** Counts the changes of the main route, so that each new one gets the focus and the view. */
-function useMoved(route: string): number {
-  const [seen, setSeen] = useState({ route, moves: 0 });
-  if (seen.route !== route) setSeen({ route, moves: seen.moves + 1 });
+function LetterQuestion({ checkId }: { checkId: CheckId }) {
+  const { t } = useWords();
+  return (
+    <Wrap gap="xs">
+      <Text preset="smallStrong" style={{ flexGrow: 1, flexBasis: 170 }}>
+        {t('where.letter')}
+      </Text>
+      <Segments
+        label={t('where.letter')}
+        options={[
+          { value: true, label: t('answers.yes') },
+          { value: false, label: t('answers.no') },
+        ]}
+        value={useProgress(checkId).hasLetter}
+        onChange={(hasLetter) => save(setProgress(checkId, { hasLetter, searchedOn: today() }))}
+      />
+    </Wrap>
+  );
+}
+
+/** Counts the changes of the main way, so that each new one gets the focus and the view. */
+function useMoved(way: string): number {
+  const [seen, setSeen] = useState({ way, moves: 0 });
+  if (seen.way !== way) setSeen({ way, moves: seen.moves + 1 });
   return seen.moves;
 }

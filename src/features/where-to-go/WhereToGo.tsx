@@ -1,63 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useJourney, useProgress } from '../../services/person';
 import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
-import {
-  AfterFirstPaint,
-  Button,
-  Heading,
-  Notice,
-  ScrollToTop,
-  Stack,
-  Text,
-} from '../../shared/ui';
-import { BookingCard } from './Booking';
-import { HealthRegionRow } from './HealthRegion';
-import { RouteList } from './RouteList';
+import { AfterFirstPaint, Card, Heading, Notice, Row, ScrollToTop, Text } from '../../shared/ui';
+import { safetyLine } from '../../shared/wording/safety';
+import { AreaRow } from './Area';
+import { BookingCard } from './BookingCard';
+import { ConfirmedExceptions, ExceptionsRow } from './Exceptions';
+import { FamilyWarning } from './FamilyWarning';
 import { Steps } from './Steps';
-import { useProgress, useRoutes } from './useRoutes';
-import { WaysOut } from './WaysOut';
+import { WayList } from './WayList';
 
 export function WhereToGo({ status }: { status: CheckStatus }) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { navigate } = useNavigation();
-  const { checkId } = status;
-  const { input, situation, routes } = useRoutes(status);
-  const { bookedOn } = useProgress(checkId);
-  const inQuebec = situation.region === 'quebec';
-  const outsideAges = situation.purpose === 'ask';
-  const waiting = outsideAges || (situation.purpose === 'screen' && status.state === 'later');
-  const safety = !inQuebec ? 'elsewhere' : situation.has811 ? 'quebec' : 'north';
+  const { checkId, waiting, purpose, rule } = status;
+  const { situation, journey } = useJourney(status);
+  const { booking } = useProgress(checkId);
+  const nothingAhead = purpose === 'ask' && status.state !== 'later';
+  const invitation =
+    !nothingAhead && rule?.recommendation === 'recommended' ? rule.invited : undefined;
 
   return (
-    <Stack gap="m">
+    <>
+      <ScrollToTop on={booking?.day} />
+      {booking && <BookingCard checkId={checkId} booking={booking} />}
       <Heading level={2}>{t('where.title')}</Heading>
-      <ScrollToTop on={bookedOn} />
-      {bookedOn && <BookingCard checkId={checkId} bookedOn={bookedOn} />}
-      {bookedOn || waiting ? (
+      <ConfirmedExceptions situation={situation} />
+      <FamilyWarning status={status} />
+      {booking || waiting ? (
         <>
-          {!bookedOn && <Text>{t(outsideAges ? 'where.nothingToBook' : 'where.notYet')}</Text>}
-          <RouteList
+          {!booking && <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>}
+          <WayList
             title={t(
-              outsideAges ? 'where.whomToAsk' : bookedOn ? 'where.bookAgain' : 'where.whenTime',
+              booking
+                ? 'where.bookAgain'
+                : purpose === 'ask'
+                  ? 'where.whomToAsk'
+                  : 'where.whenTime',
             )}
-            routes={routes.filter(({ role }) => role !== 'also')}
-            input={input}
+            ways={journey.ways.filter(({ role }) => role !== 'also')}
+            errand={{ checkId }}
           />
-          <WaysOut situation={situation} />
         </>
       ) : (
-        <Steps input={input} situation={situation} routes={routes} />
+        <Steps situation={situation} journey={journey} />
       )}
       <AfterFirstPaint>
-        {inQuebec && <HealthRegionRow />}
-        <Button
-          icon={MapPin}
-          label={t('nearby.open')}
-          onPress={() => navigate('Nearby', { checkId })}
-        />
-        <Notice text={t(`where.safety.${safety}`)} />
+        {invitation !== undefined && !journey.asksLetter && purpose !== 'follow_up' && (
+          <Text preset="small">{t(invitation ? 'where.invited' : 'where.notInvited')}</Text>
+        )}
+        <Card kind="list">
+          <Row
+            small
+            first
+            title={t('where.nearby')}
+            onPress={() => navigate('Nearby', { checkId })}
+          />
+          <AreaRow />
+          <ExceptionsRow situation={situation} />
+        </Card>
+        <Notice icon={HeartPulse} text={safetyLine(situation, words)} />
       </AfterFirstPaint>
-    </Stack>
+    </>
   );
 }

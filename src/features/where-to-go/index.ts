@@ -1,6 +1,5 @@
-export { bookingLine, BookingScreen } from './Booking';
-export { CentresScreen } from './CentresScreen';
+export { BookingScreen } from './BookingScreen';
+export { OutcomePrompt } from './Outcome';
 export { ReadAloudScreen } from './ReadAloudScreen';
-export { useProgress } from './useRoutes';
+export { WayScreen } from './WayScreen';
 export { WhereToGo } from './WhereToGo';
-export { withStatus } from './withStatus';

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Eye from 'lucide-react-native/icons/eye';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import History from 'lucide-react-native/icons/history';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentType } from 'react';
+import { useCheck } from '../../../services/person';
+import { withStatus } from '../../../services/withStatus';
+import { useWords } from '../../../shared/i18n';
+import type { ScreenProps } from '../../../shared/navigation';
+import type { CheckStatus } from '../../../shared/screening';
+import {
+  AfterFirstPaint,
+  BottomBar,
+  Button,
+  CheckIcon,
+  Screen,
+  ScrollToTop,
+  Text,
+} from '../../../shared/ui';
+import type { CheckId } from '../../../shared/vocabulary';
+import { EndFollowUp, FoldButton, OpenQuestions, Unfold } from './CheckActions';
+import { StatusBlock } from './StatusBlock';
+
+type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ status: CheckStatus }> };
+
+export const CheckScreen = withStatus<Props>(function Check({ navigation, status, WhereToGo }) {
+  const { t } = useWords();
+  const { checkId } = status;
+  const check = useCheck(checkId);
+  return (
+    <Screen
+      title={check.name}
+      icon={<CheckIcon described check={check} size={56} />}
+      corner={
+        <Button
+          kind="link"
+          icon={Plus}
+          label={t('record.add')}
+          onPress={() => navigation.navigate('Record', { checkId })}
+        />
+      }
+      bar={<Parts checkId={checkId} />}
+    >
+      <ScrollToTop on={`${status.reason} ${status.nextDue}`} />
+      <Text preset="small" tone="muted" style={{ marginTop: -4 }}>
+        {check.summary}
+      </Text>
+      <StatusBlock status={status} />
+      <Unfold status={status} />
+      <WhereToGo status={status} />
+      <AfterFirstPaint>
+        <OpenQuestions status={status} />
+        <EndFollowUp status={status} />
+        <FoldButton status={status} />
+      </AfterFirstPaint>
+    </Screen>
+  );
+});
+
+const PARTS = [
+  ['HowTo', ListOrdered],
+  ['Expect', Eye],
+  ['Rule', BookOpen],
+  ['History', History],
+  ['Symptoms', HeartPulse],
+] as const;
+
+/** The rest of what there is to know, each one tap away. */
+function Parts({ checkId }: { checkId: CheckId }) {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  return (
+    <BottomBar
+      items={PARTS.map(([part, icon]) => ({
+        icon,
+        label: t(`test.parts.${part}`),
+        onPress: () => navigate(part, { checkId }),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { LinkButton } from '../../../services/hand-off';
+import { withStatus } from '../../../services/withStatus';
+import { useWords } from '../../../shared/i18n';
+import type { ScreenProps } from '../../../shared/navigation';
+import {
+  AfterFirstPaint,
+  Card,
+  Dialog,
+  Heading,
+  List,
+  Path,
+  Row,
+  Screen,
+  Segments,
+  Stack,
+  Text,
+} from '../../../shared/ui';
+import { AiNotice } from './AiNotice';
+import { RateDots } from './RateDots';
+import { usePart } from './usePart';
+
+const STAGES = ['before', 'during', 'after'] as const;
+
+export const ExpectScreen = withStatus<ScreenProps<'Expect'>>(function Expect({ status }) {
+  const { t } = useWords();
+  const { check, own } = usePart(status);
+  const [shown, setShown] = useState(0);
+  const [opened, setOpened] = useState<number>();
+  const test = check.expect[shown];
+
+  const extras = [
+    ...check.more
+      .filter(({ lines }) => own(lines).length > 0)
+      .map(({ title, lines }) => ({ title, body: <List items={own(lines)} /> })),
+    {
+      title: t('test.downsides'),
+      body: check.downsides.map(({ text, rate }) => (
+        <Card key={text}>
+          <Text>{text}</Text>
+          {rate && <RateDots {...rate} />}
+        </Card>
+      )),
+    },
+    {
+      title: t('test.references'),
+      body: (
+        <Stack gap="none">
+          <Text preset="small" tone="muted">
+            {t('test.referencesNote')}
+          </Text>
+          {check.references.map((link) => (
+            <LinkButton key={link.url} {...link} />
+          ))}
+        </Stack>
+      ),
+    },
+  ];
+  const extra = extras[opened ?? -1];
+
+  return (
+    <Screen title={t('test.expect')} about={check.name}>
+      {check.expect.length > 1 && (
+        <Segments
+          label={t('record.which')}
+          options={check.expect.map(({ title }, value) => ({ value, label: title }))}
+          value={shown}
+          onChange={setShown}
+        />
+      )}
+      <Path
+        steps={STAGES.map((stage) => (
+          <>
+            <Heading level={2}>{t(`test.${stage}`)}</Heading>
+            {own(test?.[stage]).map((line) => (
+              <Text key={line}>{line}</Text>
+            ))}
+          </>
+        ))}
+      />
+      <AfterFirstPaint>
+        <Card kind="list">
+          {extras.map(({ title }, index) => (
+            <Row key={title} first={index === 0} title={title} onPress={() => setOpened(index)} />
+          ))}
+        </Card>
+        <AiNotice check={check} />
+      </AfterFirstPaint>
+      {extra && (
+        <Dialog tall title={extra.title} onClose={() => setOpened(undefined)}>
+          {extra.body}
+        </Dialog>
+      )}
+    </Screen>
+  );
+});

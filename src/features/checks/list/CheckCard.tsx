@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../../services/clock';
+import { useCheck, useGuidance, useJourney, useProgress } from '../../../services/person';
+import { usageCounts } from '../../../services/usage-counts';
+import { useWords } from '../../../shared/i18n';
+import type { CheckStatus } from '../../../shared/screening';
+import {
+  CheckIcon,
+  Icon,
+  Row,
+  space,
+  Tappable,
+  Text,
+  textWidth,
+  useCardStyles,
+} from '../../../shared/ui';
+import { bookingLine } from '../../../shared/wording/answers';
+import { sourceOf } from '../../../shared/wording/citation';
+import { headlineOf } from '../../../shared/wording/explain';
+import { useDecidingQuestion } from '../questions/useQuestions';
+import { StatusChips } from '../StatusChip';
+import { groupOf, isUpToDate } from './groups';
+
+function useCard(status: CheckStatus) {
+  const words = useWords();
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const { checkId, reason } = status;
+  const { booking } = useProgress(checkId);
+  const { main } = useJourney(status).journey;
+  const deciding = useDecidingQuestion(status);
+  const nextStep = deciding
+    ? words.t('details.answerOne')
+    : status.waiting
+      ? undefined
+      : main.nextStep;
+  return {
+    check: useCheck(checkId),
+    booked: booking !== null,
+    /** These say less than the next step does. */
+    why: deciding || reason === 'noRecord' ? '' : headlineOf(status, today, words),
+    action: booking ? bookingLine(booking, today, words) : nextStep,
+    open() {
+      navigate('Check', { checkId });
+      void usageCounts.count('check_opened');
+    },
+  };
+}
+
+export const CheckCard = memo(function CheckCard({ status }: { status: CheckStatus }) {
+  const { t } = useWords();
+  const card = useCardStyles();
+  const guidance = useGuidance();
+  const { check, booked, why, action, open } = useCard(status);
+  return (
+    <Tappable
+      role="button"
+      onPress={open}
+      style={({ pressed }) => [card.card, styles.card, pressed && card.pressed]}
+    >
+      <CheckIcon check={check} />
+      <View style={styles.words}>
+        <Text preset="strong">{check.name}</Text>
+        <View style={styles.chips}>
+          <StatusChips status={status} booked={booked} />
+          {why ? <Text preset="small">{why}</Text> : null}
+        </View>
+        {action && (
+          <Text preset="smallStrong" tone="accent">
+            {action}
+          </Text>
+        )}
+        {status.rule && (
+          <Text preset="caption" tone="muted">
+            {t('checks.source', { body: sourceOf(status.rule, guidance).publisher.shortName })}
+          </Text>
+        )}
+      </View>
+      <View style={styles.chevron}>
+        <Icon glyph={ChevronRight} size={20} />
+      </View>
+    </Tappable>
+  );
+});
+
+/** A check beyond cancer, or one that is folded away, in two lines. */
+export function CheckRow({ status, first }: { status: CheckStatus; first: boolean }) {
+  const { t } = useWords();
+  const { check, why, action, open } = useCard(status);
+  const chip = t(isUpToDate(status) ? 'chips.upToDate' : `chips.${groupOf(status)}`);
+  return (
+    <Row
+      small
+      first={first}
+      lead={<CheckIcon check={check} size={40} />}
+      title={check.name}
+      detail={[chip, action ?? why].filter(Boolean).join(' · ')}
+      onPress={open}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.m,
+    paddingRight: 28,
+    columnGap: space.m,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180), gap: 3 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 3 },
+  chevron: { position: 'absolute', top: 0, bottom: 0, right: space.s, justifyContent: 'center' },
+});

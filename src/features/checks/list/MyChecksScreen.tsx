@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Users from 'lucide-react-native/icons/users';
+import { useToday } from '../../../services/clock';
+import { useGuidance, useProfile, useStatuses } from '../../../services/person';
+import { useStored } from '../../../services/storage';
+import { useWords } from '../../../shared/i18n';
+import { ADULT_AGE, currentAge, type CheckStatus } from '../../../shared/screening';
+import {
+  AfterFirstPaint,
+  Button,
+  Card,
+  Heading,
+  Notice,
+  Row,
+  Screen,
+  space,
+  Stack,
+  Text,
+} from '../../../shared/ui';
+import { CheckCard, CheckRow } from './CheckCard';
+import { arrange, standingOf } from './groups';
+import { AgePrompt, KeepAdvice, NewGuidancePrompt, QuestionsCard } from './Prompts';
+import { Standing } from './Standing';
+
+export function MyChecksScreen() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { checks, guidanceName } = useGuidance();
+  const profile = useProfile();
+  const statuses = useStatuses();
+  const progress = useStored((state) => state.progress);
+  const age = currentAge(profile, useToday());
+  const { shown, groups, others, folded } = arrange(statuses, checks, progress);
+  const forYounger = checks.filter(
+    ({ shownFromAge = 0 }) => age >= ADULT_AGE && age < shownFromAge,
+  );
+
+  const [first, ...rest] = groups.map(({ group, statuses: inGroup }) => (
+    <Stack key={group}>
+      <Heading level={2}>{t(`groups.${group}`)}</Heading>
+      {inGroup.map((status) => (
+        <CheckCard key={status.checkId} status={status} />
+      ))}
+    </Stack>
+  ));
+  const pinned = groups[0]?.group === 'follow_up';
+
+  return (
+    <Screen
+      root
+      title={t('tabs.MyChecks')}
+      corner={
+        <Button
+          tight
+          kind="link"
+          icon={FileText}
+          label={t('checks.summary')}
+          onPress={() => navigate('Summary')}
+        />
+      }
+    >
+      <Text preset="small" tone="muted" style={{ marginTop: -space.s - 2 }}>
+        {t('checks.basedOn', { count: age, guidance: guidanceName })}
+      </Text>
+      <AgePrompt />
+      <NewGuidancePrompt />
+      {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
+      <Standing standing={standingOf(statuses, shown, progress)} shown={shown} />
+      <Notice plain icon={HeartPulse} text={t('checks.banner')} />
+      {pinned && first}
+      <QuestionsCard />
+      {!pinned && first}
+      <AfterFirstPaint>
+        {rest}
+        <Rows title={t('groups.others')} statuses={others} />
+        {forYounger.map(
+          ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,
+        )}
+        {profile.familyCancer !== 'no' && (
+          <Notice tone="attention" icon={Users} text={t('checks.family')} />
+        )}
+        <Rows title={t('groups.folded')} statuses={folded} />
+        <Card kind="list">
+          <Row small first title={t('record.allHistory')} onPress={() => navigate('History')} />
+          <Row
+            small
+            title={t('checks.changeAnswers')}
+            onPress={() => navigate('Tabs', { screen: 'Settings' })}
+          />
+        </Card>
+        <KeepAdvice />
+      </AfterFirstPaint>
+    </Screen>
+  );
+}
+
+const Rows = ({ title, statuses }: { title: string; statuses: CheckStatus[] }) =>
+  statuses.length > 0 && (
+    <Stack>
+      <Heading level={2}>{title}</Heading>
+      <Card kind="list">
+        {statuses.map((status, index) => (
+          <CheckRow key={status.checkId} status={status} first={index === 0} />
+        ))}
+      </Card>
+    </Stack>
+  );

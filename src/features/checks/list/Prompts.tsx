@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import { now, useToday } from '../../../services/clock';
+import { useCommon } from '../../../services/content/loaded';
+import { useGuidance, useOpenQuestions, useProfile } from '../../../services/person';
+import { save, useStorageMayBeCleared, useStored } from '../../../services/storage';
+import { fallbackOf, inCountry } from '../../../shared/content/jurisdictions';
+import { useWords } from '../../../shared/i18n';
+import { ageIsStale } from '../../../shared/screening';
+import { editProfile, editProgress, setSettings, together } from '../../../shared/stored/changes';
+import { Button, Card, Icon, Notice, Row, Wrap } from '../../../shared/ui';
+
+/** The few questions that would change this plan. */
+export function QuestionsCard() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const skipped = useStored(({ progress }) => progress.skipped);
+  const count = useOpenQuestions().filter(({ key }) => !skipped.includes(key)).length;
+  return (
+    count > 0 && (
+      <Card kind="invite">
+        <Row
+          small
+          first
+          lead={<Icon glyph={ListTodo} tone="attention" size={26} />}
+          title={t('details.card')}
+          detail={t('details.cardHint', { count })}
+          onPress={() => navigate('Details')}
+        />
+      </Card>
+    )
+  );
+}
+
+export function AgePrompt() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  return (
+    ageIsStale(useProfile(), useToday()) && (
+      <Notice tone="attention" text={t('checks.staleAge')}>
+        <Button
+          kind="link"
+          label={t('checks.confirmAge')}
+          onPress={() => navigate('EditAnswer', { question: 'age' })}
+        />
+      </Notice>
+    )
+  );
+}
+
+/** Told once: their country now has its own guidance. */
+export function NewGuidancePrompt() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { jurisdictions } = useCommon();
+  const { name } = useGuidance();
+  const { countryCode } = useProfile();
+  const stage = useStored(({ progress }) => progress.newGuidance);
+  const told = editProgress({ newGuidance: null });
+  const moved = stage === 'moved';
+  if (!moved && !(stage && inCountry(jurisdictions, countryCode).length > 1)) return null;
+
+  const goBack = () =>
+    save(together(editProfile({ jurisdiction: fallbackOf(jurisdictions).id }, now()), told));
+  return (
+    <Notice
+      tone="attention"
+      text={t(moved ? 'checks.newGuidance.moved' : 'checks.newGuidance.ask', { name })}
+    >
+      <Wrap gap="none">
+        <Button
+          kind="link"
+          label={t(moved ? 'checks.newGuidance.keep' : 'checks.newGuidance.choose')}
+          onPress={() => (moved ? save(told) : navigate('EditRegion', { ownCountry: true }))}
+        />
+        <Button kind="link" label={t('checks.newGuidance.international')} onPress={goBack} />
+      </Wrap>
+    </Notice>
+  );
+}
+
+/** For a browser that may clear its storage after some idle days. */
+export function KeepAdvice() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const closed = useStored(({ settings }) => settings.keepAdviceClosed);
+  return (
+    useStorageMayBeCleared() &&
+    !closed && (
+      <Notice text={t('checks.keep.text')}>
+        <Wrap gap="none">
+          <Button kind="link" label={t('checks.keep.backUp')} onPress={() => navigate('Backup')} />
+          <Button
+            kind="link"
+            label={t('checks.keep.close')}
+            onPress={() => save(setSettings({ keepAdviceClosed: true }))}
+          />
+        </Wrap>
+      </Notice>
+    )
+  );
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useToday } from '../../../services/clock';
+import { useProfile } from '../../../services/person';
+import { useWords } from '../../../shared/i18n';
+import type { CheckStatus } from '../../../shared/screening';
+import { Heading, radius, space, Text, themedStyles } from '../../../shared/ui';
+import { AllDonePicture } from '../../../shared/ui/pictures/AllDonePicture';
+import { NothingYetPicture } from '../../../shared/ui/pictures/NothingYetPicture';
+import type { standingOf } from './groups';
+import { timelineOf } from './timeline';
+import { TimelineView } from './TimelineView';
+
+type Props = { standing: ReturnType<typeof standingOf>; shown: CheckStatus[] };
+
+/** How things stand, and the coming years. */
+export function Standing({ standing, shown }: Props) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const stops = timelineOf(shown, useProfile(), useToday());
+  const { kind, toDo, firstAge } = standing;
+  const rest =
+    kind === 'empty'
+      ? firstAge !== null && t('checks.firstAge', { age: firstAge })
+      : (['upToDate', 'booked', 'toDiscuss'] as const)
+          .filter((part) => standing[part] > 0)
+          .map((part) => t(`checks.counts.${part}`, { count: standing[part] }))
+          .join(' · ');
+  const Picture = kind === 'upToDate' ? AllDonePicture : kind === 'empty' && NothingYetPicture;
+
+  return (
+    <View style={styles.hero}>
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Heading level={2} tone="onHero" preset={kind === 'empty' ? 'strong' : 'title'}>
+            {t(`checks.standing.${kind}`, { count: toDo })}
+          </Heading>
+          {rest ? (
+            <Text preset="small" tone="onHero">
+              {rest}
+            </Text>
+          ) : null}
+        </View>
+        {Picture && (
+          <View style={styles.picture}>
+            <Picture
+              label={t(kind === 'empty' ? 'checks.pictures.empty' : 'checks.pictures.upToDate')}
+            />
+          </View>
+        )}
+      </View>
+      {stops.length > 0 && <TimelineView stops={stops} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hero: {
+    gap: space.s + 2,
+    paddingHorizontal: space.l,
+    paddingTop: space.m + 2,
+    paddingBottom: space.m,
+    borderRadius: radius.card,
+    backgroundColor: colors.hero,
+  },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  picture: { width: 80 },
+}));

@@ -1,0 +1,31 @@
+import { yearOf, type Day } from '../../../shared/dates';
+import { dayOfTurning, type CheckStatus } from '../../../shared/screening';
+import type { Profile } from '../../../shared/stored/schemas';
+import type { CheckId } from '../../../shared/vocabulary';
+
+const YEARS_SHOWN = 4;
+
+/** A year of null is "now". `andLater` marks a last stop that also holds the years after it. */
+export type Stop = { year: number | null; checkIds: CheckId[]; andLater?: boolean };
+
+/** Now and four years: those in which something falls, filled out with the nearest others. */
+export function timelineOf(statuses: CheckStatus[], profile: Profile, today: Day): Stop[] {
+  const events = statuses.flatMap(({ checkId, state, reason, nextDue, startsAtAge }) => {
+    if (state === 'due_now' || reason === 'followUp') return { checkId, year: null };
+    const day = nextDue ?? (startsAtAge === null ? null : dayOfTurning(profile, startsAtAge));
+    return day ? { checkId, year: yearOf(day) as number | null } : [];
+  });
+  if (events.length === 0) return [];
+
+  const busy = [...new Set(events.flatMap(({ year }) => year ?? []))].sort();
+  const years = new Set(busy.slice(0, YEARS_SHOWN));
+  for (let year = yearOf(today) + 1; years.size < YEARS_SHOWN; year++) years.add(year);
+  const last = Math.max(...years);
+  return [null, ...[...years].sort()].map((year) => ({
+    year,
+    checkIds: events
+      .filter((event) => (event.year && Math.min(event.year, last)) === year)
+      .map(({ checkId }) => checkId),
+    andLater: year === last && busy.length > YEARS_SHOWN,
+  }));
+}

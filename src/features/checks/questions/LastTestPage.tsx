@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { now, useToday } from '../../../services/clock';
+import { useValues } from '../../../services/forms';
+import { newId } from '../../../services/ids';
+import { useCheck, useProfile, useProgress } from '../../../services/person';
+import type { Check } from '../../../shared/content/schemas/check';
+import { isRoughDate } from '../../../shared/dates';
+import { useWords } from '../../../shared/i18n';
+import { recordTest, setProgress } from '../../../shared/stored/changes';
+import type { CheckProgress } from '../../../shared/stored/schemas';
+import { Chips, Field } from '../../../shared/ui';
+import type { CheckId } from '../../../shared/vocabulary';
+import { DoneOnField, ResultField, TestField } from '../records/RecordFields';
+import { blankRecord, fieldsOf, recordProblems, type RecordValues } from '../records/recordForm';
+import { Page } from './Page';
+
+const NO_DATE = ['never', 'long_ago', 'unknown'] as const;
+
+/** A date wins over `noDate`, which is cleared of meaning as soon as one is chosen. */
+type Values = RecordValues & { noDate: CheckProgress['lastTest'] };
+
+const hasNoDate = ({ noDate, doneOn }: Values) => noDate !== null && !doneOn;
+
+export function LastTestPage({ checkId }: { checkId: CheckId }) {
+  const { t } = useWords();
+  const check = useCheck(checkId);
+  const profile = useProfile();
+  const today = useToday();
+  const [id] = useState(newId);
+  return (
+    <Page<Values>
+      title={t('details.lastTest.title')}
+      about={check.name}
+      why={check.summary}
+      initialValues={{ ...blankRecord(check), noDate: useProgress(checkId).lastTest }}
+      validate={(values) => (hasNoDate(values) ? {} : recordProblems(values, profile, today))}
+      toChange={(values) =>
+        hasNoDate(values)
+          ? setProgress(checkId, { lastTest: values.noDate })
+          : recordTest({ ...fieldsOf(values), id, checkId, createdAt: now() })
+      }
+    >
+      <Fields check={check} />
+    </Page>
+  );
+}
+
+function Fields({ check }: { check: Check }) {
+  const { t } = useWords();
+  const { values, set } = useValues<Values>();
+  const [cleared, setCleared] = useState(0);
+  return (
+    <>
+      <DoneOnField key={cleared} label={t('details.lastTest.year')} />
+      <Field label={t('details.lastTest.or')}>
+        <Chips<Values['noDate']>
+          label={t('details.lastTest.or')}
+          options={NO_DATE.map((value) => ({ value, label: t(`details.lastTest.${value}`) }))}
+          value={hasNoDate(values) ? values.noDate : null}
+          onChange={(noDate) => {
+            set({ noDate, doneOn: '' });
+            setCleared(cleared + 1);
+          }}
+        />
+      </Field>
+      {isRoughDate(values.doneOn) && (
+        <>
+          <TestField check={check} />
+          <ResultField />
+        </>
+      )}
+    </>
+  );
+}

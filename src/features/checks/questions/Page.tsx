@@ -1,0 +1,65 @@
+import { createContext, use, type ReactNode } from 'react';
+import { EditForm, FormScreen, useValues } from '../../../services/forms';
+import { save } from '../../../services/storage';
+import { required } from '../../../shared/content/lookup';
+import { useWords } from '../../../shared/i18n';
+import type { Change } from '../../../shared/stored/changes';
+import { Button, FieldError, ProgressBar, Text } from '../../../shared/ui';
+
+/** Where a question stands in its run. With no `step`, it was opened by itself. */
+export type Run = {
+  step?: { number: number; total: number };
+  onSkip: () => void;
+  onAnswered: () => void;
+};
+
+export const RunContext = createContext<Run | undefined>(undefined);
+
+type Props<T> = {
+  title: string;
+  about?: string;
+  why: string;
+  initialValues: T;
+  validate: (values: T) => object;
+  toChange: (values: T) => Change;
+  children: ReactNode;
+};
+
+/** One follow-up question on one page. */
+export function Page<T extends object>({
+  title,
+  about,
+  why,
+  toChange,
+  children,
+  ...form
+}: Props<T>) {
+  const { t } = useWords();
+  const { step, onSkip, onAnswered } = required(use(RunContext), 'run of questions');
+  return (
+    <EditForm {...form} onSave={(values) => save(toChange(values))} onFinished={onAnswered}>
+      <FormScreen
+        title={title}
+        about={about}
+        lead={step && <ProgressBar {...step} />}
+        corner={step && <Button kind="link" label={t('details.skip')} onPress={onSkip} />}
+        action={step && t(step.number < step.total ? 'common.next' : 'questions.finish')}
+      >
+        <Text tone="muted">{why}</Text>
+        {children}
+      </FormScreen>
+    </EditForm>
+  );
+}
+
+/** For a page whose one field is `answer`. */
+export const mustAnswer = ({ answer }: { answer: unknown }) =>
+  answer === null ? { answer: 'unanswered' } : {};
+
+export function Unanswered() {
+  const { t } = useWords();
+  const { attempted, problems } = useValues<{ answer: unknown }>();
+  return (
+    <FieldError>{attempted && problems.answer ? t('problems.unanswered') : undefined}</FieldError>
+  );
+}

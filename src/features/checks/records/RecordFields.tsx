@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { useToday } from '../../../services/clock';
+import { useValues } from '../../../services/forms';
+import { useGuidance, useProfile } from '../../../services/person';
+import type { Check } from '../../../shared/content/schemas/check';
+import { yearOf } from '../../../shared/dates';
+import { useWords } from '../../../shared/i18n';
+import { intervalsOf } from '../../../shared/screening';
+import { Button, Checkbox, Field, Radios, TextField } from '../../../shared/ui';
+import { UNSURE_TEST } from '../../../shared/vocabulary';
+import { MAX_NOTE_LENGTH, recordLimits, type RecordProblem, type RecordValues } from './recordForm';
+import { RoughDateInput } from './RoughDateInput';
+
+/** The parts of a record, each inside a form of `RecordValues`. */
+
+const YEARS_OFFERED = 5;
+const RESULTS = ['normal', 'abnormal', 'unknown'] as const;
+
+function useRecordForm() {
+  const { t } = useWords();
+  const today = useToday();
+  const { values, problems, attempted, set } = useValues<RecordValues, RecordProblem>();
+  return {
+    values,
+    set,
+    limits: recordLimits(values, useProfile(), today),
+    years: (step: number) =>
+      Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(today) + index * step),
+    errorOf(field: keyof RecordValues) {
+      const problem = attempted || field === 'note' ? problems[field] : undefined;
+      return problem && t(`record.${problem}`, { max: MAX_NOTE_LENGTH });
+    },
+  };
+}
+
+export function DoneOnField({ label, exact }: { label: string; exact?: boolean }) {
+  const { t } = useWords();
+  const { values, set, limits, years, errorOf } = useRecordForm();
+  return (
+    <Field label={label} hint={t('record.dateHint')} error={errorOf('doneOn')}>
+      <RoughDateInput
+        exact={exact}
+        label={label}
+        value={values.doneOn}
+        limits={limits.doneOn}
+        years={years(-1)}
+        onChange={(doneOn) => set({ doneOn })}
+      />
+    </Field>
+  );
+}
+
+export function TestField({ check }: { check: Check }) {
+  const { t } = useWords();
+  const { rules } = useGuidance();
+  const { values, set, errorOf } = useRecordForm();
+  const [all, setAll] = useState(false);
+  if (check.tests.length < 2) return null;
+  const listed = (id: string) => rules.some((rule) => intervalsOf(rule)?.[id]);
+  const tests = check.tests.filter(
+    ({ id, uncommon }) => all || !uncommon || id === values.test || listed(id),
+  );
+  return (
+    <Field label={t('record.which')} error={errorOf('test')}>
+      <Radios
+        label={t('record.which')}
+        options={[
+          ...tests.map(({ id, name }) => ({ value: id, label: name })),
+          { value: UNSURE_TEST, label: t('answers.unsure') },
+        ]}
+        value={values.test}
+        onChange={(test) => set({ test })}
+      />
+      {tests.length < check.tests.length && (
+        <Button tight kind="link" label={t('record.otherTests')} onPress={() => setAll(true)} />
+      )}
+    </Field>
+  );
+}
+
+export function ResultField() {
+  const { t } = useWords();
+  const { values, set, errorOf } = useRecordForm();
+  return (
+    <Field label={t('record.result')} error={errorOf('result')}>
+      <Radios<RecordValues['result']>
+        label={t('record.result')}
+        options={RESULTS.map((value) => ({ value, label: t(`record.results.${value}.label`) }))}
+        value={values.result}
+        onChange={(result) => set({ result })}
+      />
+      {values.result === 'abnormal' && (
+        <Checkbox
+          label={t('record.sinceBackToRoutine')}
+          checked={values.backToRoutine}
+          onChange={(backToRoutine) => set({ backToRoutine })}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function ReturnField() {
+  const { t } = useWords();
+  const { values, set, limits, years, errorOf } = useRecordForm();
+  const [open, setOpen] = useState(Boolean(values.returnOn));
+  const label = t('record.return.label');
+  if (!open)
+    return <Button kind="link" label={t('record.return.add')} onPress={() => setOpen(true)} />;
+  const remove = () => {
+    set({ returnOn: '' });
+    setOpen(false);
+  };
+  return (
+    <Field label={label} hint={t('record.return.hint')} error={errorOf('returnOn')}>
+      <RoughDateInput
+        exact
+        label={label}
+        value={values.returnOn}
+        limits={limits.returnOn}
+        years={years(1)}
+        onChange={(returnOn) => set({ returnOn })}
+      />
+      <Button kind="link" label={t('record.return.remove')} onPress={remove} />
+    </Field>
+  );
+}
+
+export function NoteField() {
+  const { t } = useWords();
+  const { values, set, errorOf } = useRecordForm();
+  return (
+    <TextField
+      multiline
+      label={t('record.note')}
+      value={values.note}
+      error={errorOf('note')}
+      onChangeText={(note) => set({ note })}
+    />
+  );
+}

@@ -1,3 +1,0 @@
-export { CopyButton } from './CopyButton';
-export { CallButton, LinkButton, MapButton, MapSearchButton } from './HandOff';
-export { PlaceCard } from './PlaceCard';

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useToday } from '../../services/clock';
+import { CallButton } from '../../services/hand-off';
+import { saveAndTell } from '../../services/messages';
+import { useWords } from '../../shared/i18n';
+import { setProgress } from '../../shared/stored/changes';
+import type { Booking } from '../../shared/stored/schemas';
+import { Button, Card, Heading, Text, Wrap } from '../../shared/ui';
+import type { CheckId } from '../../shared/vocabulary';
+import { bookingLine } from '../../shared/wording/answers';
+
+export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: Booking }) {
+  const words = useWords();
+  const { t } = words;
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const come = booking.day <= today;
+  const remove = () =>
+    saveAndTell(
+      setProgress(checkId, { booking: null }),
+      t('booking.removed'),
+      setProgress(checkId, { booking }),
+    );
+  return (
+    <Card kind="main">
+      <Heading level={2} preset="strong">
+        {bookingLine(booking, today, words)}
+      </Heading>
+      {booking.place && <Text>{booking.place}</Text>}
+      {come && (
+        <Button
+          kind="primary"
+          label={t(booking.day < today ? 'booking.happened' : 'booking.done')}
+          onPress={() => navigate('Record', { checkId, booked: true })}
+        />
+      )}
+      {booking.day >= today && (
+        <Button
+          kind={come ? 'secondary' : 'primary'}
+          icon={CalendarPlus}
+          label={t('checks.addToCalendar')}
+          onPress={() => navigate('Calendar', { checkId, event: 'booking' })}
+        />
+      )}
+      {booking.phone && <CallButton phone={booking.phone} />}
+      <Wrap gap="none" style={{ justifyContent: 'space-between' }}>
+        <Button
+          kind="link"
+          label={t('booking.change')}
+          onPress={() => navigate('Booking', { checkId })}
+        />
+        <Button kind="link" label={t('booking.remove')} onPress={remove} />
+      </Wrap>
+    </Card>
+  );
+}

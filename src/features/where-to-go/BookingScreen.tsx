@@ -1,0 +1,87 @@
+import { useToday } from '../../services/clock';
+import { changedFields, EditForm, FormScreen, useValues } from '../../services/forms';
+import { saveAndTell } from '../../services/messages';
+import { useCheck, useProgress } from '../../services/person';
+import { useWords } from '../../shared/i18n';
+import type { ScreenProps } from '../../shared/navigation';
+import { setProgress } from '../../shared/stored/changes';
+import { DateInput, Field, TextField } from '../../shared/ui';
+import {
+  bookingLimits,
+  bookingProblems,
+  MAX_PLACE_LENGTH,
+  toBooking,
+  type BookingProblem,
+  type BookingValues,
+} from './bookingForm';
+
+export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
+  const words = useWords();
+  const { t } = words;
+  const { checkId, place } = route.params;
+  const today = useToday();
+  const { name } = useCheck(checkId);
+  const { booking } = useProgress(checkId);
+  const initialValues: BookingValues = {
+    day: booking && booking.day >= today ? booking.day : '',
+    time: booking?.time ? words.time(booking.time) : '',
+    place: place?.name ?? booking?.place ?? '',
+    phone: place?.phone ?? booking?.phone ?? '',
+  };
+
+  function onSave(values: BookingValues, initial: BookingValues) {
+    const typed = toBooking(values);
+    const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, typed[key]]));
+    // Fields that were left alone keep what another window saved meanwhile.
+    const change = setProgress(checkId, (before) => ({
+      booking: before.booking && !place ? { ...before.booking, ...own } : typed,
+    }));
+    return saveAndTell(change, t('booking.saved'));
+  }
+
+  return (
+    <EditForm
+      initialValues={initialValues}
+      validate={(values) => bookingProblems(values, today)}
+      onSave={onSave}
+      onFinished={() => navigation.popTo('Check', { checkId })}
+    >
+      <FormScreen title={t('booking.title')} about={name}>
+        <Fields />
+      </FormScreen>
+    </EditForm>
+  );
+}
+
+function Fields() {
+  const { t, date } = useWords();
+  const today = useToday();
+  const limits = bookingLimits(today);
+  const { values, problems, attempted, set } = useValues<BookingValues, BookingProblem>();
+  const errorOf = (field: keyof BookingValues) => {
+    const problem = attempted ? problems[field] : undefined;
+    return problem && t(`booking.${problem}`, { last: date(limits.max), max: MAX_PLACE_LENGTH });
+  };
+  const text = (field: 'time' | 'place' | 'phone') => ({
+    label: t(`booking.${field}`),
+    value: values[field],
+    error: errorOf(field),
+    onChangeText: (typed: string) => set({ [field]: typed }),
+  });
+  return (
+    <>
+      <Field label={t('booking.day')} hint={t('booking.hint')} error={errorOf('day')}>
+        <DateInput
+          label={t('booking.day')}
+          value={values.day}
+          limits={limits}
+          today={today}
+          onChange={(day) => set({ day })}
+        />
+      </Field>
+      <TextField {...text('time')} hint={t('booking.timeHint')} />
+      <TextField {...text('place')} />
+      <TextField {...text('phone')} inputMode="tel" />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { now } from '../../services/clock';
+import { useCheck, useProfile } from '../../services/person';
+import { save } from '../../services/storage';
+import type { Situation } from '../../shared/access';
+import { useWords } from '../../shared/i18n';
+import { editProfile, editProgress, including } from '../../shared/stored/changes';
+import { Button, Card, Confirm, Dialog, Row, Text, Wrap } from '../../shared/ui';
+
+/** What would make the usual routes refuse this person: the disease itself, and the place's own cases. */
+function useExceptions({ status: { checkId }, exceptions }: Situation) {
+  const { t } = useWords();
+  return [
+    ...exceptions.map((exception) => ({
+      ...exception,
+      change: (on: boolean) =>
+        editProgress((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
+    })),
+    {
+      label: useCheck(checkId).hadBefore,
+      effect: t('where.hadBeforeEffect'),
+      confirmed: useProfile().hadBefore.includes(checkId),
+      change: (on: boolean) =>
+        editProfile((before) => ({ hadBefore: including(before.hadBefore, checkId, on) }), now()),
+    },
+  ];
+}
+
+/** The ones that they confirmed, by name, each with a way back. */
+export function ConfirmedExceptions({ situation }: { situation: Situation }) {
+  const { t } = useWords();
+  return useExceptions(situation)
+    .filter(({ confirmed }) => confirmed)
+    .map(({ label, change }) => (
+      <Wrap key={label} gap="none">
+        <Text preset="small" style={{ flexGrow: 1, flexBasis: 200 }}>
+          {t('where.youSaid', { label })}
+        </Text>
+        <Button
+          kind="link"
+          label={t('common.undo')}
+          about={label}
+          onPress={() => save(change(false))}
+        />
+      </Wrap>
+    ));
+}
+
+/** The others, behind one row. Nothing is stored until it is confirmed. */
+export function ExceptionsRow({ situation }: { situation: Situation }) {
+  const { t } = useWords();
+  const offered = useExceptions(situation).filter(({ confirmed }) => !confirmed);
+  const [shown, setShown] = useState<'list' | (typeof offered)[number]>();
+  const close = () => setShown(undefined);
+  const [first, second] = offered;
+  if (!first) return null;
+  return (
+    <>
+      <Row
+        small
+        title={t('where.exceptions')}
+        detail={second ? t('where.exceptionsHint', { label: first.label }) : first.label}
+        onPress={() => setShown(second ? 'list' : first)}
+      />
+      {shown === 'list' && (
+        <Dialog title={t('where.exceptions')} onClose={close}>
+          <Card kind="list">
+            {offered.map((it) => (
+              <Row
+                key={it.label}
+                first={it === first}
+                title={it.label}
+                onPress={() => setShown(it)}
+              />
+            ))}
+          </Card>
+          <Button label={t('where.noException')} onPress={close} />
+        </Dialog>
+      )}
+      {typeof shown === 'object' && (
+        <Confirm
+          title={shown.label}
+          text={shown.effect}
+          action={t('where.confirmException')}
+          onConfirm={() => save(shown.change(true))}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useProfile } from '../../services/person';
+import { useWords } from '../../shared/i18n';
+import type { CheckStatus } from '../../shared/screening';
+import { Button, Notice, Text } from '../../shared/ui';
+
+/** Only for a relative's cancer that concerns this check. It leads to an assessment, at any age. */
+export function FamilyWarning({ status }: { status: CheckStatus }) {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { checkId, relative, familyRule, purpose } = status;
+  const asked = useProfile().relativesHad !== null;
+  if (relative === 'no' || purpose === 'follow_up' || purpose === 'history') return null;
+
+  const assess = { checkId, assessment: true };
+  const sure = relative === 'had' || asked;
+  return (
+    <Notice
+      tone="attention"
+      icon={Users}
+      text={t(relative === 'had' ? 'where.family.related' : 'where.family.maybe')}
+    >
+      {familyRule?.note && <Text preset="small">{familyRule.note}</Text>}
+      {purpose !== 'relative' && (
+        <Button
+          kind="link"
+          tight
+          label={t(sure ? 'where.family.assess' : 'where.family.which')}
+          onPress={() =>
+            sure ? navigate('Way', assess) : navigate('Details', { key: 'relativesHad' })
+          }
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { Form, useForm } from 'react-final-form';
+import { useWords } from '../../shared/i18n';
+import { Attempts, Button, Confirm, Screen } from '../../shared/ui';
+import { holdUpdates } from '../updates';
+import { useValues } from './useValues';
+
+type Controls = { submit: () => void; /** Leaves without asking. */ close: () => void };
+
+const FormControls = createContext<Controls>({ submit: () => undefined, close: () => undefined });
+
+export const useFormControls = (): Controls => use(FormControls);
+
+type Props<T> = {
+  initialValues: T;
+  validate: (values: T) => object;
+  /** Resolves to true when the form is finished, and its screen should close. */
+  onSave: (values: T, initial: T) => Promise<boolean> | boolean;
+  /** Closes the screen. By default it goes back. */
+  onFinished?: () => void;
+  children: ReactNode;
+};
+
+/** A form that is a screen of its own. It asks before typed input is lost. */
+export function EditForm<T extends object>({ validate, onSave, children, ...props }: Props<T>) {
+  const navigation = useNavigation();
+  // Another window's save must not reset what is being typed.
+  const [initialValues] = useState(props.initialValues);
+  const [finished, setFinished] = useState(false);
+  const leave = useEffectEvent(() => (props.onFinished ?? navigation.goBack)());
+  useEffect(() => {
+    if (finished) leave();
+  }, [finished]);
+  return (
+    <Form<T>
+      initialValues={initialValues}
+      validate={validate}
+      onSubmit={async (values) => setFinished(await onSave(values, initialValues))}
+      subscription={{}}
+    >
+      {() => (
+        <Controlled onClose={() => setFinished(true)}>
+          {children}
+          <Guard finished={finished} />
+        </Controlled>
+      )}
+    </Form>
+  );
+}
+
+function Controlled({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+  const form = useForm();
+  const [attempts, setAttempts] = useState(0);
+  const submit = () => {
+    if (form.getState().hasValidationErrors) setAttempts(attempts + 1);
+    else if (!form.getState().submitting) void form.submit();
+  };
+  return (
+    <FormControls value={{ submit, close: onClose }}>
+      <Attempts value={attempts}>{children}</Attempts>
+    </FormControls>
+  );
+}
+
+function Guard({ finished }: { finished: boolean }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(useValues().changed && !finished, ({ data }) => setLeaving(data.action));
+  useEffect(holdUpdates, []);
+  return (
+    leaving && (
+      <Confirm
+        title={t('common.discard.title')}
+        text={t('common.discard.text')}
+        action={t('common.discard.action')}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(undefined)}
+      />
+    )
+  );
+}
+
+/** The screen of an `EditForm`, with Save as its main action. */
+export function FormScreen({
+  action,
+  ...screen
+}: ComponentProps<typeof Screen> & { action?: string }) {
+  const { t } = useWords();
+  const { submit } = useFormControls();
+  return (
+    <Screen
+      {...screen}
+      footer={<Button kind="primary" label={action ?? t('common.save')} onPress={submit} />}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { EditForm, FormScreen, useFormControls } from './FormScreen';
+export { changedFields, useValues } from './useValues';
