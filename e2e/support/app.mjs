@@ -1,17 +1,17 @@
 import { readFileSync } from 'node:fs';
+import { dataIn, seedValues, toStored } from '../../src/services/storage/testing/storedValues.mjs';
 
 export const NOW = new Date('2027-01-06T10:00:00-05:00');
 
 const readJson = (file) => JSON.parse(readFileSync(`src/shared/${file}.json`, 'utf8'));
 
 /** Looks up the app's own strings, and a check's name under the key `check.ID`. */
-export function wordsIn(language) {
-  const strings = readJson(`i18n/${language}`);
-  return (key) =>
-    key.startsWith('check.')
-      ? readJson(`content/data/checks/${key.slice(6)}`).name[language]
-      : key.split('.').reduce((branch, name) => branch[name], strings);
-}
+export const wordsIn = (language) => (key) => {
+  const [topic, ...names] = key.split('.');
+  return topic === 'check'
+    ? readJson(`content/data/checks/${names[0]}`).name[language]
+    : names.reduce((branch, name) => branch[name], readJson(`i18n/strings/${language}/${topic}`));
+};
 
 /** A woman of 52 in Laval with no family doctor, unless the answers say otherwise. */
 export const person = (answers = {}) => ({
@@ -23,40 +23,40 @@ export const person = (answers = {}) => ({
   everSmoked: false,
   familyCancer: 'no',
   hasFamilyDoctor: false,
-  region: 'quebec',
+  jurisdiction: 'quebec',
   countryCode: 'CA',
-  healthRegion: '13',
+  area: '13',
+  bornIn: null,
+  relativesHad: null,
+  smoking: null,
+  sex: null,
+  overweight: null,
+  hadBefore: [],
   updatedAt: NOW.toISOString(),
   ...answers,
 });
 
-export const ABROAD = { region: 'international', countryCode: 'FR', healthRegion: null };
+export const ABROAD = { jurisdiction: 'international', countryCode: 'KE', area: null };
 
 export const record = (checkId, test, doneOn, more = {}) => ({
   id: `${checkId}-${doneOn}`,
   checkId,
   test,
   doneOn,
-  needsFollowUp: false,
+  result: 'normal',
+  backToRoutine: false,
+  returnOn: null,
   note: null,
   createdAt: NOW.toISOString(),
   ...more,
 });
 
-/** Puts data on the device before the first launch only. A string is stored as it is. */
-export const seed = (page, data) =>
-  page.addInitScript((parts) => {
-    if (sessionStorage.seeded) return;
-    sessionStorage.seeded = true;
-    for (const [part, value] of Object.entries(parts)) {
-      const raw = typeof value === 'string' ? value : JSON.stringify({ format: 1, data: value });
-      localStorage.setItem(`checkup-guide/${part}`, raw);
-    }
-  }, data);
+/** Puts data on the device before the first launch only. */
+export const seed = (page, data) => seedValues(page, toStored(data));
 
 export async function launch(page, data = {}, { url = process.env.FRESH_URL, now = NOW } = {}) {
   await page.clock.setFixedTime(now);
-  await seed(page, data);
+  if (Object.keys(data).length > 0) await seed(page, data);
   await page.goto(url);
 }
 
@@ -66,8 +66,7 @@ export const tap = (page, name, role) => control(page, name, role).click();
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-export const stored = (page, part) =>
-  page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, `checkup-guide/${part}`);
+export const stored = async (page, part) => (await dataIn(page))[part];
 
 export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
