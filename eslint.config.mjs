@@ -19,6 +19,12 @@ const lucide = {
   message: 'Import icons one by one: the package root adds 1.9 MB to a phone bundle.',
 };
 
+const pressables = {
+  name: 'react-native',
+  importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight', 'Button'],
+  message: 'Use Tappable, which ignores the second half of a double tap.',
+};
+
 const readonly = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
@@ -61,7 +67,7 @@ export default defineConfig(
         },
       ],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-imports': ['error', netinfo, lucide],
+      'no-restricted-imports': ['error', netinfo, lucide, pressables],
     },
   },
   {

@@ -27,6 +27,6 @@ body {
   outline-offset: 2px;
 }
 /* Headings take focus for screen readers; they are not controls. */
-[role='heading']:focus-visible {
+:is(h1, h2, h3):focus-visible {
   outline: none !important;
 }

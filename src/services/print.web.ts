@@ -4,8 +4,12 @@ import type { Printer } from './print';
 
 /** In points, the largest first. */
 const TYPE_SIZES = [12, 11, 10.5, 10, 9.5, 9, 8.5, 8, 7.5, 7];
+/** Under this size, an entry's lines run on, which saves more paper than smaller type would. */
+const DENSE_UNDER = 10;
 /** Two pages of Letter, which is shorter than A4, less what a break between entries wastes. */
 const ROOM_PX = (2 * (279 - 2 * 12) - 30) * (96 / 25.4);
+
+const RUN_ON = ':is(#printout .rules, #printout.dense section:not(.answers))';
 
 // It is laid out off screen at the width of A4, which is narrower than Letter, to be measured.
 const STYLE = `
@@ -33,6 +37,9 @@ const STYLE = `
 #printout .answers article { gap: .4em; padding: 0; border: 0 }
 #printout .answers article > * { flex: 0 1 auto !important }
 #printout .answers h3 { font-family: inherit }
+${RUN_ON} article { display: block }
+${RUN_ON} article * { display: inline }
+${RUN_ON} article div > ::before { content: ' – '; margin: 0 .2em }
 #printout footer { margin-top: .8em; padding: .5em .7em; border: 1px solid #777; font-size: .9em; break-inside: avoid }
 `;
 
@@ -70,6 +77,7 @@ function putOnPage({ language, title, subtitle, sections, disclaimer }: Summary)
   document.body.append(Object.assign(page, { id: 'printout', lang: language }));
   for (const size of TYPE_SIZES) {
     page.style.fontSize = `${size}pt`;
+    page.classList.toggle('dense', size < DENSE_UNDER);
     if (page.offsetHeight <= ROOM_PX) break;
   }
   return page;

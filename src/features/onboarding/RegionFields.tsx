@@ -45,17 +45,17 @@ export function RegionFields() {
     );
 
   const rows = [
-    values.place &&
-      chosen?.offered?.as !== 'featured' && {
-        pick: 'country' as const,
-        title: t('picker.country'),
-        detail: country,
-      },
     values.place === OWN_COUNTRY &&
       own.length > 1 && {
         pick: 'part' as const,
         title: t('region.part'),
         detail: chosen?.partName ?? chosen?.name,
+      },
+    values.place &&
+      chosen?.offered?.as !== 'featured' && {
+        pick: 'country' as const,
+        title: t('picker.country'),
+        detail: country,
       },
     guidance?.areas && {
       pick: 'area' as const,

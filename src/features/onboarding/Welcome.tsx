@@ -23,9 +23,7 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <Text preset="small" style={{ marginTop: -6 }}>
-        {t('app.pitch')}
-      </Text>
+      <Text style={{ marginTop: -6 }}>{t('app.pitch')}</Text>
       <Disclaimers />
       {/* Not the pinned footer: on a small phone, the disclaimers come before the way on. */}
       <Stack gap="none" style={{ marginTop: 'auto', marginBottom: -20 }}>

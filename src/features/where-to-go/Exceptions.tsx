@@ -67,6 +67,7 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
           <Card kind="list">
             {offered.map((it) => (
               <Row
+                small
                 key={it.label}
                 first={it === first}
                 title={it.label}

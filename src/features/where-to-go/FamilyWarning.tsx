@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useProfile } from '../../services/person';
+import { useJourney, useProfile } from '../../services/person';
 import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
 import { Button, Notice, Text } from '../../shared/ui';
@@ -11,6 +11,8 @@ export function FamilyWarning({ status }: { status: CheckStatus }) {
   const { navigate } = useNavigation();
   const { checkId, relative, familyRule, purpose } = status;
   const asked = useProfile().relativesHad !== null;
+  const firstStep = useJourney(status).journey.main;
+  const assessment = useJourney(status, true).journey.main;
   if (relative === 'no' || purpose === 'follow_up' || purpose === 'history') return null;
 
   const assess = { checkId, assessment: true };
@@ -22,7 +24,7 @@ export function FamilyWarning({ status }: { status: CheckStatus }) {
       text={t(relative === 'had' ? 'where.family.related' : 'where.family.maybe')}
     >
       {familyRule?.note && <Text preset="small">{familyRule.note}</Text>}
-      {purpose !== 'relative' && (
+      {(!sure || status.waiting || assessment.id !== firstStep.id) && (
         <Button
           kind="link"
           tight

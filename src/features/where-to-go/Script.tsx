@@ -50,10 +50,15 @@ export function Script({ situation, errand, routeId, title, children }: Props) {
     callScript(situation, routeId, inLanguage).sentences.join(' ');
   const text = spoken(language);
   return (
-    <Card gap="m">
-      <Heading level={3}>{title ?? t('script.title')}</Heading>
+    <Card>
+      {title && <Heading level={3}>{title}</Heading>}
       {children}
-      <CallLanguageSwitch />
+      <Wrap gap="xs" style={{ justifyContent: 'space-between' }}>
+        <Heading level={3} preset={title ? 'smallStrong' : 'strong'}>
+          {t('script.title')}
+        </Heading>
+        <CallLanguageSwitch />
+      </Wrap>
       <Text language={language} selectable>
         {text}
       </Text>

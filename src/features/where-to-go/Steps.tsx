@@ -14,15 +14,18 @@ import {
   Heading,
   ScrollToTop,
   Segments,
+  space,
+  Stack,
   Text,
   Wrap,
 } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
+import { ExceptionsRow } from './Exceptions';
 import { markTried, Outcome } from './Outcome';
 import { Script } from './Script';
 import { MainButton, SecondaryActions } from './WayActions';
 import { WayFacts, WaySources } from './WayFacts';
-import { WayList } from './WayList';
+import { FoldedWays, WayList } from './WayList';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
 export function Steps({ situation, journey }: { situation: Situation; journey: Journey }) {
@@ -62,10 +65,13 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
               onPress={() => save(markTried(status.checkId, lastTried.key, false))}
             />
           )}
-          <Disclosure small last title={t('where.moreFacts')}>
-            <WayFacts way={main} kinds={['cost', 'next']} />
-            <WaySources way={main} />
-          </Disclosure>
+          <Stack gap="none" style={{ marginBottom: -space.m }}>
+            <Disclosure small title={t('where.moreFacts')}>
+              <WayFacts way={main} kinds={['cost', 'next']} />
+              <WaySources way={main} />
+            </Disclosure>
+            <ExceptionsRow situation={situation} />
+          </Stack>
         </AfterFirstPaint>
       </Card>
 
@@ -79,13 +85,13 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
             routeId={call.id}
             title={t('script.ratherPhone')}
           >
-            <Text>{call.name}</Text>
+            {!call.lists && <Text preset="small">{call.name}</Text>}
             <MainButton way={call} errand={errand} kind="secondary" />
           </Script>
         )}
         <WayList title={t('where.onceLetter')} ways={needsLetter} errand={errand} />
         <WayList title={t('where.ifNot')} ways={next} errand={errand} />
-        <WayList title={t('where.also')} ways={also} errand={errand} />
+        <FoldedWays title={t('where.also')} ways={also} errand={errand} />
       </AfterFirstPaint>
     </>
   );

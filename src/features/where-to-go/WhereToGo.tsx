@@ -19,6 +19,7 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
   const { checkId, waiting, purpose, rule } = status;
   const { situation, journey } = useJourney(status);
   const { booking } = useProgress(checkId);
+  const stepping = !booking && !waiting;
   const nothingAhead = purpose === 'ask' && status.state !== 'later';
   const invitation =
     !nothingAhead && rule?.recommendation === 'recommended' ? rule.invited : undefined;
@@ -30,7 +31,7 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
       <Heading level={2}>{t('where.title')}</Heading>
       <ConfirmedExceptions situation={situation} />
       <FamilyWarning status={status} />
-      {booking || waiting ? (
+      {!stepping ? (
         <>
           {!booking && <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>}
           <WayList
@@ -60,9 +61,9 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
             onPress={() => navigate('Nearby', { checkId })}
           />
           <AreaRow />
-          <ExceptionsRow situation={situation} />
+          {!stepping && <ExceptionsRow situation={situation} />}
         </Card>
-        <Notice icon={HeartPulse} text={safetyLine(situation, words)} />
+        <Notice plain icon={HeartPulse} text={safetyLine(situation, words)} />
       </AfterFirstPaint>
     </>
   );

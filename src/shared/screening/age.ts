@@ -32,8 +32,8 @@ export const dayOfTurning = ({ age, ageAnsweredOn, bornIn }: AgeAnswer, years: n
     : addMonths(ageAnsweredOn, (years - age) * 12);
 
 /** January 1 of the earliest year in which the person can have been born, even with a wrong clock. */
-export const earliestBirthDay = (answer: AgeAnswer, today: Day): Day =>
-  `${yearOf(answer.bornIn ?? today) - (answer.bornIn ? 0 : currentAge(answer, today) + 1)}-01-01`;
+export const earliestBirthDay = ({ age, ageAnsweredOn }: AgeAnswer, today: Day): Day =>
+  `${Math.min(yearOf(ageAnsweredOn), yearOf(today)) - age - 1}-01-01`;
 
 /** What saving an age stores. An age that was right keeps its date, so that it advances on time. */
 export function ageAnswer(age: number, today: Day, before?: AgeAnswer): Partial<AgeAnswer> {

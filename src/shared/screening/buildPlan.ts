@@ -61,9 +61,14 @@ function statusOf(decision: Decision, standing: Standing): CheckStatus {
       reason === 'dated' &&
       nextDue !== null &&
       nextDue > today &&
-      !intervalsOf(rules.at(oldestOn(profile, nextDue))),
+      !carriesOn(rule, rules.at(oldestOn(profile, nextDue))),
   };
 }
+
+/** A later rule continues this one if it gives intervals, and recommends what this one does. */
+const carriesOn = (rule: Rule | null, later: Rule | undefined): boolean =>
+  intervalsOf(later) !== null &&
+  (rule?.recommendation !== 'recommended' || later?.recommendation === 'recommended');
 
 function purposeOf({ state, reason }: Decision, standing: Standing, inForce?: Rule): Purpose {
   switch (reason) {

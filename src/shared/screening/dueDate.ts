@@ -35,7 +35,9 @@ export function latestDate(tests: PastTest[], rule: Rule, ruleOn: (day: Day) => 
     if (own === undefined) continue;
     const months = Math.min(own, monthsAfter(test, ruleOn(test.day)) ?? own);
     // Ranks as the date would, so that only the winner's day has to be worked out.
-    const rank = (monthNumber(test.day) + months) * 32 + Number(test.day.slice(8));
+    const day = (monthNumber(test.day) + months) * 32 + Number(test.day.slice(8));
+    // Of two on one day, the more precise.
+    const rank = day * 16 + test.record.doneOn.length;
     if (!best || rank > best.rank) best = { ...test, months, rank };
   }
   if (!best) return undefined;

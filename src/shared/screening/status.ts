@@ -56,7 +56,7 @@ export type CheckStatus = {
   relative: 'had' | 'maybe' | 'no';
   /** The guidance's rule for people whose relative had it, when that is not `rule`. */
   familyRule: Rule | null;
-  /** At the oldest that they could be on `nextDue`, screening has ended. */
+  /** At the oldest that they could be on `nextDue`, routine screening has ended. */
   mayBePastAges: boolean;
 };
 

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Beside } from './Layout';
 import { announce } from './platform';
-import { useRevealed } from './scrolling';
+import { Attempts, Revealed } from './scrolling';
 import { Text, type Props as TextProps } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -20,13 +20,13 @@ export const FieldError = ({ children }: { children: string | undefined }) =>
   children ? <ShownError message={children} /> : null;
 
 const ShownError = ({ message }: { message: string }) => (
-  <View ref={useRevealed()}>
+  <Revealed again={use(Attempts)}>
     <Beside lead={<Icon glyph={CircleAlert} tone="error" />}>
       <Announced preset="strong" tone="error">
         {message}
       </Announced>
     </Beside>
-  </View>
+  </Revealed>
 );
 
 type Props = {
@@ -45,7 +45,7 @@ export function Notice({ text, tone = 'accent', icon = Info, announced, plain, c
   return (
     <View style={!plain && [styles.notice, styles[tone]]}>
       <Beside lead={<Icon glyph={icon} tone={tone} size={20} />}>
-        <Message preset={plain ? 'caption' : 'small'}>{text}</Message>
+        <Message preset="small">{text}</Message>
         {children}
       </Beside>
     </View>

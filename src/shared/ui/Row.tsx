@@ -69,25 +69,26 @@ export function Row({
 }
 
 type DisclosureProps = Pick<Props, 'lead' | 'title' | 'detail' | 'first' | 'small'> & {
-  /** It ends a card, and takes the card's padding as its own. */
-  last?: boolean;
+  /** It opens to rows, which bring their own spacing. */
+  flush?: boolean;
   children: ReactNode;
 };
 
 /** A row that opens in place. */
-export function Disclosure({ children, last, ...row }: DisclosureProps) {
+export function Disclosure({ children, flush, ...row }: DisclosureProps) {
   const [open, setOpen] = useState(false);
   const styles = useStyles();
   return (
-    <View style={last && styles.last}>
+    <View>
       <Row
         {...row}
+        detail={open ? undefined : row.detail}
         aria-expanded={open}
         icon={open ? ChevronUp : ChevronDown}
         onPress={() => setOpen(!open)}
       />
       {open && (
-        <Stack gap="m" style={styles.opened}>
+        <Stack gap={flush ? 'none' : 'm'} style={!flush && styles.opened}>
           {children}
         </Stack>
       )}
@@ -109,6 +110,5 @@ const useStyles = themedStyles((colors) => ({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(150) },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   pressed: { opacity: 0.6 },
-  last: { marginBottom: -space.m },
   opened: { paddingBottom: space.l },
 }));

@@ -15,7 +15,7 @@ export { Picker } from './Picker';
 export { Disclosure, Row } from './Row';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenNotices } from './Screen';
-export { Attempts, ScrollToTop } from './scrolling';
+export { Attempts, Revealed, ScrollToTop } from './scrolling';
 export { Tappable } from './Tappable';
 export { BottomBar, TabBar } from './TabBar';
 export { Path } from './Path';

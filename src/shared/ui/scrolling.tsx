@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useEffect, useRef, type RefObject } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { scrollIntoView } from './platform';
+import { space } from './theme';
 
 /** The scroll view of the screen or dialog around. */
 export const Scroll = createContext<RefObject<ScrollView | null> | null>(null);
@@ -24,16 +25,19 @@ export function ScrollToTop({ on }: { on: unknown }) {
 
 let revealing = false;
 
-/** Gives a ref whose view scrolls into sight when it appears. Of several at once, the first wins. */
-export function useRevealed() {
+/** Scrolls into sight when it appears. Of several at once, the first wins. */
+export function Revealed({ again, children }: { again?: unknown; children: ReactNode }) {
   const view = useRef<View>(null);
   const scroll = use(Scroll);
-  const attempts = use(Attempts);
   useEffect(() => {
     if (revealing || !view.current || !scroll?.current) return;
     revealing = true;
     void Promise.resolve().then(() => (revealing = false));
     scrollIntoView(view.current, scroll.current);
-  }, [scroll, attempts]);
-  return view;
+  }, [scroll, again]);
+  return (
+    <View ref={view} style={{ gap: space.m }}>
+      {children}
+    </View>
+  );
 }

@@ -43,6 +43,8 @@ export function EndFollowUp({ status: { reason, record } }: Props) {
   const end = (backToRoutine: boolean) => editRecord(record.id, { backToRoutine });
   return (
     <ConfirmedButton
+      tight
+      kind="link"
       label={t('record.backToRoutine')}
       title={t('record.backToRoutineTitle')}
       text={t('record.backToRoutineText')}

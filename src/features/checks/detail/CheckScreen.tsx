@@ -49,11 +49,11 @@ export const CheckScreen = withStatus<Props>(function Check({ navigation, status
         {check.summary}
       </Text>
       <StatusBlock status={status} />
+      <EndFollowUp status={status} />
       <Unfold status={status} />
       <WhereToGo status={status} />
       <AfterFirstPaint>
         <OpenQuestions status={status} />
-        <EndFollowUp status={status} />
         <FoldButton status={status} />
       </AfterFirstPaint>
     </Screen>

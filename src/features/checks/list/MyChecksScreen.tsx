@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Users from 'lucide-react-native/icons/users';
 import { useToday } from '../../../services/clock';
 import { useGuidance, useProfile, useStatuses } from '../../../services/person';
@@ -24,6 +23,8 @@ import { arrange, standingOf } from './groups';
 import { AgePrompt, KeepAdvice, NewGuidancePrompt, QuestionsCard } from './Prompts';
 import { Standing } from './Standing';
 
+const FIRST_PAINT_CARDS = 3;
+
 export function MyChecksScreen() {
   const { t } = useWords();
   const { navigate } = useNavigation();
@@ -37,15 +38,17 @@ export function MyChecksScreen() {
     ({ shownFromAge = 0 }) => age >= ADULT_AGE && age < shownFromAge,
   );
 
-  const [first, ...rest] = groups.map(({ group, statuses: inGroup }) => (
-    <Stack key={group}>
-      <Heading level={2}>{t(`groups.${group}`)}</Heading>
-      {inGroup.map((status) => (
-        <CheckCard key={status.checkId} status={status} />
-      ))}
-    </Stack>
-  ));
-  const pinned = groups[0]?.group === 'follow_up';
+  // A follow-up stands above even the questions.
+  const pinned = groups[0]?.group === 'follow_up' ? groups[0].statuses.length : 0;
+  const cards = groups.flatMap(({ group, statuses: inGroup }) =>
+    inGroup.map((status, index) => (
+      <Stack key={status.checkId} style={index > 0 && { marginTop: -space.xs }}>
+        {index === 0 && <Heading level={2}>{t(`groups.${group}`)}</Heading>}
+        <CheckCard status={status} />
+      </Stack>
+    )),
+  );
+  const inView = Math.max(pinned, FIRST_PAINT_CARDS);
 
   return (
     <Screen
@@ -68,12 +71,14 @@ export function MyChecksScreen() {
       <NewGuidancePrompt />
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
       <Standing standing={standingOf(statuses, shown, progress)} shown={shown} />
-      <Notice plain icon={HeartPulse} text={t('checks.banner')} />
-      {pinned && first}
+      <Text preset="caption" style={{ textAlign: 'center', marginVertical: -2 }}>
+        {t('checks.banner')}
+      </Text>
+      {cards.slice(0, pinned)}
       <QuestionsCard />
-      {!pinned && first}
+      {cards.slice(pinned, inView)}
       <AfterFirstPaint>
-        {rest}
+        {cards.slice(inView)}
         <Rows title={t('groups.others')} statuses={others} />
         {forYounger.map(
           ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { useToday } from '../../../services/clock';
 import { useGuidance } from '../../../services/person';
 import { byId } from '../../../shared/content/lookup';
+import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { CheckIcon, InBar, radius, Text, themedStyles } from '../../../shared/ui';
 import type { Stop } from './timeline';
@@ -15,6 +17,7 @@ export function TimelineView({ stops }: { stops: Stop[] }) {
   const { t } = useWords();
   const { checks } = useGuidance();
   const styles = useStyles();
+  const thisYear = yearOf(useToday());
   const nameOf = ({ year, andLater }: Stop) =>
     year === null ? t('checks.timeline.now') : `${year}${andLater ? '+' : ''}`;
   const inWords = stops
@@ -34,10 +37,12 @@ export function TimelineView({ stops }: { stops: Stop[] }) {
         style={styles.stops}
       >
         <View style={styles.line} />
-        {stops.map((stop) => {
+        {stops.flatMap((stop, position) => {
+          const skipsYears = (stop.year ?? 0) > (stops[position - 1]?.year ?? thisYear) + 1;
           const more = stop.checkIds.length - MOST_AT_A_STOP;
           const busy = stop.checkIds.length > 0;
-          return (
+          return [
+            skipsYears && <View key={`before ${stop.year}`} style={styles.gap} />,
             <View key={stop.year} style={styles.stop}>
               <View style={styles.icons}>
                 {stop.checkIds.slice(0, MOST_AT_A_STOP).map((id, index) => (
@@ -51,8 +56,8 @@ export function TimelineView({ stops }: { stops: Stop[] }) {
               <Text preset={busy ? 'captionStrong' : 'caption'} tone="onHero">
                 {nameOf(stop)}
               </Text>
-            </View>
-          );
+            </View>,
+          ];
         })}
       </View>
     </InBar>
@@ -71,6 +76,17 @@ const useStyles = themedStyles((colors) => ({
     right: 0,
     height: 2,
     backgroundColor: colors.heroLine,
+  },
+  /** A break in the line, where years are left out. */
+  gap: {
+    width: 10,
+    height: DOT,
+    marginTop: ICON + GAP,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.heroLine,
+    backgroundColor: colors.hero,
+    transform: [{ skewX: '-20deg' }],
   },
   stop: { alignItems: 'center', gap: GAP, flexShrink: 1 },
   icons: { flexDirection: 'row', alignItems: 'center', height: ICON },

@@ -8,7 +8,7 @@ import { isRoughDate } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { recordTest, setProgress } from '../../../shared/stored/changes';
 import type { CheckProgress } from '../../../shared/stored/schemas';
-import { Chips, Field } from '../../../shared/ui';
+import { Chips, Field, Revealed } from '../../../shared/ui';
 import type { CheckId } from '../../../shared/vocabulary';
 import { DoneOnField, ResultField, TestField } from '../records/RecordFields';
 import { blankRecord, fieldsOf, recordProblems, type RecordValues } from '../records/recordForm';
@@ -64,10 +64,10 @@ function Fields({ check }: { check: Check }) {
         />
       </Field>
       {isRoughDate(values.doneOn) && (
-        <>
+        <Revealed>
           <TestField check={check} />
           <ResultField />
-        </>
+        </Revealed>
       )}
     </>
   );

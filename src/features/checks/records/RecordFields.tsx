@@ -43,7 +43,7 @@ export function DoneOnField({ label, exact }: { label: string; exact?: boolean }
         label={label}
         value={values.doneOn}
         limits={limits.doneOn}
-        years={years(-1)}
+        years={years(-1).slice(0, exact ? -1 : undefined)}
         onChange={(doneOn) => set({ doneOn })}
       />
     </Field>

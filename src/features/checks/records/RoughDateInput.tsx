@@ -52,7 +52,7 @@ export function RoughDateInput({ label, value, limits, years, exact, onChange }:
       <Chips
         label={label}
         options={[
-          ...(limits.max === today ? [{ value: today, label: t('record.today') }] : []),
+          ...(exact && limits.max === today ? [{ value: today, label: t('record.today') }] : []),
           ...years.map((it) => ({ value: String(it), label: String(it) })),
           { value: OTHER, label: t('record.otherYear') },
         ]}
