@@ -1,0 +1,98 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import {
+  dataIn,
+  seedValues,
+  toStored,
+  valuesIn,
+} from '../src/services/storage/testing/storedValues.mjs';
+import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
+
+const t = wordsIn('en');
+const SAMPLE = readFileSync('src/shared/stored/testing/backup-2.json', 'utf8');
+const { data } = JSON.parse(SAMPLE);
+const someoneElse = { profile: { ...data.profile, age: 70 }, settings: { sendCounts: false } };
+
+async function openSettings(page, stored) {
+  await seedValues(page, toStored(stored));
+  await launch(page);
+  await tap(page, t('tabs.Settings'), 'tab');
+}
+
+/** Clicks in one place, at a test's speed, would be taken for a double tap. */
+const press = (page, name) => control(page, name).press('Enter');
+
+async function choose(page, contents) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, t('backup.restore.choose'));
+  const buffer = Buffer.from(contents);
+  await (await chooser).setFiles({ name: 'a.json', mimeType: 'application/json', buffer });
+}
+
+test('2,000 records are backed up, deleted and restored, with no request', async ({ page }) => {
+  const records = Array.from({ length: 2000 }, (_, id) => ({ ...data.records[0], id: `r${id}` }));
+  const mine = { ...data, records, settings: { ...data.settings, language: 'en' } };
+  const requests = [];
+  page.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  await openSettings(page, mine);
+  await tap(page, t('settings.backUp'));
+  await expect(shown(page, t('backup.readable'))).toBeVisible();
+  await expect(shown(page, /2,?000 past tests/)).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, t('backup.save')),
+  ]);
+  expect(download.suggestedFilename()).toBe('checkup-guide-backup-2027-01-06.json');
+  await expect(shown(page, t('backup.saved'))).toBeVisible();
+
+  await tap(page, t('common.back'));
+  await tap(page, t('settings.deleteAll'));
+  await tap(page, t('settings.deleteYes'));
+  await expect.poll(() => valuesIn(page)).toEqual({});
+  await tap(page, t('app.restore'));
+  await choose(page, readFileSync(await download.path()));
+  await expect(shown(page, /Backup of January\s6, 2027/)).toBeVisible();
+  await press(page, t('backup.restore.action'));
+  await expect(page.getByRole('heading', { level: 1, name: t('tabs.MyChecks') })).toBeVisible();
+  await expect(shown(page, t('backup.restore.done'))).toBeVisible();
+
+  const { counts, ...restored } = await dataIn(page);
+  expect(restored).toEqual(mine);
+  expect(requests.filter((line) => !line.startsWith(`GET ${process.env.FRESH_URL}`))).toEqual([]);
+});
+
+test('restoring asks before it replaces anything, and keeps an opt-out', async ({ page }) => {
+  await openSettings(page, someoneElse);
+  await tap(page, t('app.restore'));
+  await choose(page, SAMPLE);
+  await expect(shown(page, '2 past tests')).toBeVisible();
+  await press(page, t('backup.restore.action'));
+  await tap(page, t('common.cancel'));
+  expect(await valuesIn(page)).toEqual(toStored(someoneElse));
+
+  await press(page, t('backup.restore.action'));
+  await tap(page, t('backup.restore.askYes'));
+  await expect(shown(page, wordsIn('fr')('backup.restore.done'))).toBeVisible();
+  expect(await dataIn(page)).toMatchObject({
+    ...data,
+    settings: { ...data.settings, sendCounts: false },
+  });
+});
+
+test('a file that cannot be used is refused with its cause, and changes nothing', async ({
+  page,
+}) => {
+  await openSettings(page, someoneElse);
+  await tap(page, t('app.restore'));
+  for (const [cause, contents] of [
+    [t('backup.restore.problems.notABackup'), '%PDF-1.7'],
+    [t('backup.restore.problems.damaged'), SAMPLE.slice(0, 900)],
+    [t('backup.restore.problems.newer'), SAMPLE.replace('"format": 2', '"format": 3')],
+    ['over 20 MB', SAMPLE.padEnd(20_000_001)],
+  ]) {
+    await choose(page, contents);
+    await expect(shown(page, cause)).toBeInViewport();
+    await expect(control(page, t('backup.restore.action'))).toBeHidden();
+  }
+  expect(await valuesIn(page)).toEqual(toStored(someoneElse));
+});

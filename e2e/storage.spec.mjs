@@ -1,0 +1,173 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import { build } from 'vite';
+import {
+  DATA_KEY,
+  dataIn,
+  fromStored,
+  seedValues,
+  toStored,
+  valuesIn,
+} from '../src/services/storage/testing/storedValues.mjs';
+import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
+
+const t = wordsIn('en');
+const sample = (format) =>
+  JSON.parse(readFileSync(`src/services/storage/testing/format-${format}.json`, 'utf8'));
+const { profile, records } = fromStored(sample(2));
+
+async function open(page, values, options) {
+  await seedValues(page, values);
+  await launch(page, {}, options);
+}
+const myChecks = (page, words = t) =>
+  page.getByRole('heading', { level: 1, name: words('tabs.MyChecks') });
+const openSettings = (page) => tap(page, t('tabs.Settings'), 'tab');
+
+async function deleteAll(page) {
+  await tap(page, t('settings.deleteAll'));
+  await tap(page, t('settings.deleteYes'));
+  await expect(control(page, t('common.continue'))).toBeVisible();
+}
+
+/** Uses up the browser's real quota, to the last character. */
+const fillStorage = (page) =>
+  page.addInitScript(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', (localStorage.filler ?? '') + 'x'.repeat(size));
+      } catch {
+        // A smaller piece may still fit.
+      }
+    }
+  });
+
+test('what 0.1.0 stored opens, and is migrated', async ({ page }) => {
+  await open(page, sample(1));
+  await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
+  await expect.poll(() => valuesIn(page)).not.toHaveProperty(['checkup-guide/profile']);
+  expect(await dataIn(page)).toMatchObject({
+    profile: { jurisdiction: 'quebec', area: '13' },
+    records: [{ result: 'unknown' }, { result: 'abnormal' }],
+  });
+});
+
+test('with the storage full, what 0.1.0 stored opens and is left as it was', async ({ page }) => {
+  await seedValues(page, sample(1));
+  await fillStorage(page);
+  await launch(page);
+  await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
+  expect(await valuesIn(page)).toMatchObject(sample(1));
+});
+
+test('with the storage full, a damaged record costs only itself', async ({ page }) => {
+  const damaged = toStored({ profile, records })[DATA_KEY].replace('"fit"', 'fit');
+  await seedValues(page, { [DATA_KEY]: damaged });
+  await fillStorage(page);
+  await launch(page);
+  await expect(myChecks(page)).toBeVisible();
+  await expect(shown(page, 'could not be read (a past test)')).toBeVisible();
+  await tap(page, t('common.close'));
+  await expect(shown(page, 'could not be read (')).toBeHidden();
+
+  await openSettings(page);
+  await tap(page, 'Français', 'radio');
+  await expect(shown(page, t('storage.failures.full'))).toBeVisible();
+  expect((await valuesIn(page))[DATA_KEY]).toBe(damaged);
+});
+
+test('two windows that save at the same moments lose nothing', async ({ context }) => {
+  const [{ output }] = await build({
+    configFile: false,
+    logLevel: 'error',
+    define: { 'process.env.NODE_ENV': '"production"' },
+    resolve: { extensions: ['.web.ts', '.ts', '.mjs', '.js'] },
+    build: {
+      write: false,
+      lib: { entry: 'src/services/storage/testing/inPage.ts', name: 'app', formats: ['iife'] },
+    },
+  });
+  const windows = [await context.newPage(), await context.newPage()];
+  // A long value takes longer to reach the other process.
+  const earlier = Array.from({ length: 500 }, (_, id) => ({ ...records[0], id: `earlier-${id}` }));
+  await seedValues(windows[0], toStored({ profile, records: earlier }));
+  for (const page of windows) {
+    await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+    await page.goto(`${process.env.FRESH_URL}blank`);
+    await page.addScriptTag({ content: output[0].code });
+    await expect.poll(async () => (await dataIn(page)).records.length).toBe(500);
+  }
+
+  const saveMany = async (record) => {
+    for (let count = 0; count < 100; count++) {
+      await app.storage.save(app.putRecord({ ...record, id: crypto.randomUUID() }));
+    }
+  };
+  await Promise.all(windows.map((page) => page.evaluate(saveMany, records[0])));
+  for (const page of windows) {
+    const count = () => page.evaluate(() => app.storage.store.getState().records.length);
+    await expect.poll(count).toBe(700);
+  }
+});
+
+test("a window follows the other's saves, and its deletion", async ({ page, context }) => {
+  await open(page, toStored({ profile, records }));
+  await expect(myChecks(page)).toBeVisible();
+  const other = await context.newPage();
+  await launch(other);
+  await openSettings(other);
+  await tap(other, 'Français', 'radio');
+  await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
+  await tap(other, 'English', 'radio');
+  await deleteAll(other);
+  await expect(control(page, t('common.continue'))).toBeVisible();
+  expect(await valuesIn(page)).toEqual({});
+});
+
+test('an opt-out is all that survives deleting everything', async ({ page }) => {
+  await open(page, toStored({ profile, records }), { url: process.env.FULL_URL });
+  await openSettings(page);
+  await page
+    .getByLabel(t('settings.counts'))
+    .or(shown(page, t('settings.counts')))
+    .first()
+    .click();
+  await expect.poll(async () => (await dataIn(page)).settings.sendCounts).toBe(false);
+  await deleteAll(page);
+  expect(await valuesIn(page)).toEqual(toStored({ settings: { sendCounts: false } }));
+});
+
+test('a deletion that fails says so', async ({ page }) => {
+  await open(page, toStored({ profile }));
+  await openSettings(page);
+  await page.evaluate(() => {
+    Storage.prototype.removeItem = () => {
+      throw new DOMException('Denied', 'SecurityError');
+    };
+  });
+  await tap(page, t('settings.deleteAll'));
+  await tap(page, t('settings.deleteYes'));
+  await expect(shown(page, t('storage.failures.deleteFailed'))).toBeVisible();
+});
+
+test('a newer format that appears while the app is open is named', async ({ page, context }) => {
+  await open(page, toStored({ profile }));
+  await expect(myChecks(page)).toBeVisible();
+  const other = await context.newPage();
+  await launch(other);
+  await other.evaluate((key) => localStorage.setItem(key, '{"format":3,"data":[]}'), DATA_KEY);
+  await expect(shown(page, t('storage.newerFormat'))).toBeVisible();
+});
+
+test('the browser is asked to keep the data, once there is some', async ({ page, context }) => {
+  await page.addInitScript(() => {
+    window.asked = 0;
+    navigator.storage.persist = async () => (window.asked++, false);
+  });
+  await launch(page);
+  await expect(control(page, t('common.continue'))).toBeVisible();
+  expect(await page.evaluate(() => window.asked)).toBe(0);
+  await open(await context.newPage(), toStored({ profile }));
+  await expect(myChecks(page)).toBeVisible();
+  expect(await page.evaluate(() => window.asked)).toBe(1);
+});
