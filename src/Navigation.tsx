@@ -4,61 +4,54 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useMemo, useReducer, useState } from 'react';
-import {
-  CheckScreen,
-  DetailsScreen,
-  ExpectScreen,
-  HistoryScreen,
-  HowToScreen,
-  MyChecksScreen,
-  RecordScreen,
-  RuleScreen,
-  SymptomsScreen,
-} from './features/checks';
-import { NearbyScreen, PlacesScreen } from './features/nearby';
-import {
-  EditAnswer,
-  EditRegion,
-  OnboardingForm,
-  QuestionStep,
-  RegionStep,
-  resumedSteps,
-  Welcome,
-} from './features/onboarding';
-import { AboutScreen, BackupScreen, RestoreScreen, SettingsScreen } from './features/settings';
-import { OtherSourcesScreen, SourcesScreen } from './features/sources';
-import { CalendarScreen, SummaryScreen } from './features/summary';
-import {
-  BookingScreen,
-  OutcomePrompt,
-  ReadAloudScreen,
-  WayScreen,
-  WhereToGo,
-} from './features/where-to-go';
+import { useEffect, useMemo, useReducer, type ComponentType } from 'react';
+import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
+import { useLastHandOff } from './services/hand-off/lastHandOff';
 import { linking } from './services/history';
 import { MessageBar } from './services/MessageBar';
 import { screenChanged } from './services/messages';
+import { onDemand } from './services/onDemand';
 import { storage } from './services/storage';
 import { useWords } from './shared/i18n';
-import type { ScreenProps, StackParams, TabParams } from './shared/navigation';
+import type { StackParams, TabParams } from './shared/navigation';
 import { ScreenNotices, TabBar, useColors } from './shared/ui';
 import { QUESTIONS } from './shared/vocabulary';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
+// Start-up loads My checks or the first questions, and no other screen.
+const onboarding = onDemand(() => import('./features/onboarding'));
+const rest = onDemand(() => import('./screens'));
+
+/** Long enough for the first screen to be painted, and shorter than anyone takes to read it. */
+const PRELOAD_MS = 40;
+
+type Name = keyof (typeof import('./screens'))['screens'];
+const screen = (name: Name) => rest.screen(({ screens }) => screens[name] as ComponentType);
+
+const STACKED = [
+  ...(['Check', 'HowTo', 'Expect', 'Rule', 'Symptoms', 'History', 'Record', 'Details'] as const),
+  ...(['Way', 'ReadAloud', 'Booking', 'Places', 'Nearby', 'Calendar', 'Summary'] as const),
+  ...(['OtherSources', 'EditAnswer', 'EditRegion', 'Backup', 'About'] as const),
+].map((name) => <Stack.Screen key={name} name={name} component={screen(name)} />);
+const RestoreScreen = screen('Restore');
+const SourcesScreen = screen('Sources');
+const SettingsScreen = screen('Settings');
+const OutcomePrompt = rest.screen((module) => module.OutcomePrompt);
+
 // `Screen` draws its own header, which wraps when the text is large.
 const screenOptions = { headerShown: false };
 
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
-const notices = (
+const Notices = () => (
   <>
     <MessageBar />
-    <OutcomePrompt />
+    {useLastHandOff() && <OutcomePrompt />}
   </>
 );
+const notices = <Notices />;
 
 export function Navigation({ answered }: { answered: boolean }) {
   const { t } = useWords();
@@ -67,22 +60,24 @@ export function Navigation({ answered }: { answered: boolean }) {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
-  const [resumed] = useState(() => {
-    const { draft } = storage.store.getState();
-    return !answered && draft
-      ? { routes: resumedSteps(draft).map((name) => ({ name })) }
-      : undefined;
-  });
+  const first = onboarding.useModule(!answered);
+  useEffect(() => {
+    const afterFirstPaint = setTimeout(rest.preload, PRELOAD_MS);
+    return () => clearTimeout(afterFirstPaint);
+  }, []);
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
+  if (!answered && !first) return null;
+
+  const resumed = first?.resumedSteps(restarts === 0 ? storage.store.getState().draft : null);
   return (
     <ScreenNotices value={notices}>
       {/* One title for every screen: a browser's history keeps titles, and a check's name is private. */}
       <NavigationContainer
         key={restarts}
         theme={theme}
-        initialState={restarts === 0 ? resumed : undefined}
+        initialState={resumed && { routes: resumed.map((name) => ({ name })) }}
         onStateChange={screenChanged}
         onUnhandledAction={({ type }) => type === 'RESET' && restart()}
         linking={linking}
@@ -91,40 +86,21 @@ export function Navigation({ answered }: { answered: boolean }) {
         <Stack.Navigator
           screenOptions={screenOptions}
           layout={({ children }) =>
-            answered ? <>{children}</> : <OnboardingForm>{children}</OnboardingForm>
+            first ? <first.OnboardingForm>{children}</first.OnboardingForm> : <>{children}</>
           }
         >
-          {answered ? (
+          {first ? (
             <>
-              <Stack.Screen name="Tabs" component={Tabs} />
-              <Stack.Screen name="Check" component={Check} />
-              <Stack.Screen name="HowTo" component={HowToScreen} />
-              <Stack.Screen name="Expect" component={ExpectScreen} />
-              <Stack.Screen name="Rule" component={RuleScreen} />
-              <Stack.Screen name="Symptoms" component={SymptomsScreen} />
-              <Stack.Screen name="History" component={HistoryScreen} />
-              <Stack.Screen name="Record" component={RecordScreen} />
-              <Stack.Screen name="Details" component={DetailsScreen} />
-              <Stack.Screen name="Way" component={WayScreen} />
-              <Stack.Screen name="ReadAloud" component={ReadAloudScreen} />
-              <Stack.Screen name="Booking" component={BookingScreen} />
-              <Stack.Screen name="Places" component={PlacesScreen} />
-              <Stack.Screen name="Nearby" component={NearbyScreen} />
-              <Stack.Screen name="Calendar" component={CalendarScreen} />
-              <Stack.Screen name="Summary" component={SummaryScreen} />
-              <Stack.Screen name="OtherSources" component={OtherSourcesScreen} />
-              <Stack.Screen name="EditAnswer" component={EditAnswer} />
-              <Stack.Screen name="EditRegion" component={EditRegion} />
-              <Stack.Screen name="Backup" component={BackupScreen} />
-              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="Welcome" component={first.Welcome} />
+              <Stack.Screen name="Region" component={first.RegionStep} />
+              {QUESTIONS.map((question) => (
+                <Stack.Screen key={question} name={question} component={first.QuestionStep} />
+              ))}
             </>
           ) : (
             <>
-              <Stack.Screen name="Welcome" component={Welcome} />
-              <Stack.Screen name="Region" component={RegionStep} />
-              {QUESTIONS.map((question) => (
-                <Stack.Screen key={question} name={question} component={QuestionStep} />
-              ))}
+              <Stack.Screen name="Tabs" component={Tabs} />
+              {STACKED}
             </>
           )}
           <Stack.Screen name="Restore" navigationKey={String(answered)} component={RestoreScreen} />
@@ -133,8 +109,6 @@ export function Navigation({ answered }: { answered: boolean }) {
     </ScreenNotices>
   );
 }
-
-const Check = (props: ScreenProps<'Check'>) => <CheckScreen {...props} WhereToGo={WhereToGo} />;
 
 function Tabs() {
   const { t } = useWords();

@@ -3,7 +3,6 @@ export { ExpectScreen } from './detail/ExpectScreen';
 export { HowToScreen } from './detail/HowToScreen';
 export { RuleScreen } from './detail/RuleScreen';
 export { SymptomsScreen } from './detail/SymptomsScreen';
-export { MyChecksScreen } from './list/MyChecksScreen';
 export { DetailsScreen } from './questions/DetailsScreen';
 export { HistoryScreen } from './records/HistoryScreen';
 export { RecordScreen } from './records/RecordScreen';

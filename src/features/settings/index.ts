@@ -2,4 +2,3 @@ export { AboutScreen } from './AboutScreen';
 export { BackupScreen } from './BackupScreen';
 export { RestoreScreen } from './RestoreScreen';
 export { SettingsScreen } from './SettingsScreen';
-export { CannotOpen, StorageNotices } from './StorageTrouble';

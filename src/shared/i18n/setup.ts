@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next would count French by English rules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance } from 'i18next';
 import type english from '../content/generated/strings.json';
 import type { Language } from '../vocabulary';

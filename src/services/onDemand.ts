@@ -1,0 +1,42 @@
+import { createElement, useEffect, type ComponentType } from 'react';
+import { create } from 'zustand';
+
+/**
+ * Code that is left out of start-up. Unlike `React.lazy`, it never suspends once it has loaded, so
+ * the first tap on one of its screens is as quick as any other.
+ */
+export function onDemand<Module>(read: () => Promise<Module>) {
+  const useLoaded = create<{ module?: Module; error?: unknown }>(() => ({}));
+  const load = () =>
+    read().then(
+      (module) => useLoaded.getState().module ?? useLoaded.setState({ module, error: undefined }),
+      (error: unknown) => useLoaded.setState({ error }),
+    );
+
+  function forgotten(error: unknown) {
+    setTimeout(() => useLoaded.setState({ error: undefined }));
+    return error;
+  }
+
+  /** Undefined while it loads. A failure goes to the error boundary, which offers to try again. */
+  function useModule(needed = true) {
+    const module = useLoaded((state) => (needed ? state.module : undefined));
+    const error = useLoaded((state) => (needed ? state.error : undefined));
+    useEffect(() => void (needed && !module && load()), [needed, module]);
+    // Forgotten as it is thrown, so that trying again reads again.
+    if (error) throw forgotten(error);
+    return module;
+  }
+
+  return {
+    /** Reads it ahead of its use. If that fails, the first use tries again. */
+    preload: () => void load().then(() => useLoaded.setState({ error: undefined })),
+    useModule,
+    screen<Props extends object>(pick: (module: Module) => ComponentType<Props>) {
+      return function OnDemand(props: Props) {
+        const module = useModule();
+        return module && createElement(pick(module), props);
+      };
+    },
+  };
+}
