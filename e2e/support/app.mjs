@@ -5,13 +5,26 @@ export const NOW = new Date('2027-01-06T10:00:00-05:00');
 
 const readJson = (file) => JSON.parse(readFileSync(`src/shared/${file}.json`, 'utf8'));
 
-/** Looks up the app's own strings, and a check's name under the key `check.ID`. */
-export const wordsIn = (language) => (key) => {
-  const [topic, ...names] = key.split('.');
-  return topic === 'check'
-    ? readJson(`content/data/checks/${names[0]}`).name[language]
-    : names.reduce((branch, name) => branch[name], readJson(`i18n/strings/${language}/${topic}`));
-};
+/** Looks up the app's own strings and fills their blanks. A check's name is under `check.ID`. */
+export const wordsIn =
+  (language) =>
+  (key, blanks = {}) => {
+    const [topic, ...names] = key.split('.');
+    const text =
+      topic === 'check'
+        ? readJson(`content/data/checks/${names[0]}`).name[language]
+        : names.reduce((at, name) => at?.[name], readJson(`i18n/strings/${language}/${topic}`));
+    if (typeof text !== 'string') throw new Error(`There is no string "${key}" in ${language}.`);
+    return text.replace(/{{(\w+)}}/g, (blank, name) => blanks[name] ?? blank).replace('\n', ' ');
+  };
+
+/** One file of a jurisdiction's content, as it is written. */
+export const contentOf = (jurisdiction, file) =>
+  readJson(`content/data/jurisdictions/${jurisdiction}/${file}`);
+
+/** A name that matches whole, where a plain string matches any part. */
+export const exactly = (text) =>
+  new RegExp(`^${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s')}$`);
 
 /** A woman of 52 in Laval with no family doctor, unless the answers say otherwise. */
 export const person = (answers = {}) => ({
@@ -62,7 +75,62 @@ export async function launch(page, data = {}, { url = process.env.FRESH_URL, now
 
 export const control = (page, name, role = 'button') => page.getByRole(role, { name }).first();
 
-export const tap = (page, name, role) => control(page, name, role).click();
+/** Waits only while a tap on `target` would be taken for the second half of a double tap. */
+export const readyToTap = (target) =>
+  target.evaluate(async (element) => {
+    const SAME_TAP = { ms: 360, points: 32 };
+    if (!window.lastTap) {
+      window.lastTap = { at: -Infinity };
+      const note = ({ x, y, detail }) =>
+        detail && (window.lastTap = { x, y, at: performance.now() });
+      addEventListener('click', note, { capture: true });
+    }
+    element.scrollIntoViewIfNeeded();
+    const { x, y, at } = window.lastTap;
+    const { left, right, top, bottom } = element.getBoundingClientRect();
+    const gap = Math.max(left - x, x - right, top - y, y - bottom);
+    if (element.isConnected && gap > SAME_TAP.points) return;
+    while (performance.now() - at < SAME_TAP.ms) await new Promise((go) => setTimeout(go, 20));
+  });
+
+export async function tap(page, name, role) {
+  await readyToTap(control(page, name, role));
+  await control(page, name, role).click();
+}
+
+/** Resolves once what is drawn after the first paint is there too. */
+export const drawn = (page) =>
+  page.evaluate(async () => {
+    const size = () => document.body.getElementsByTagName('*').length;
+    for (let still = 0, before = size(); still < 5; before = size()) {
+      await new Promise(requestAnimationFrame);
+      // This waits behind any slice of rendering that React has queued.
+      await scheduler.postTask(() => undefined, { priority: 'background' });
+      still = size() === before ? still + 1 : 0;
+    }
+  });
+
+/** Runs `taps` with every event stamped at one instant, so that a busy machine cannot part them. */
+export async function inOneInstant(page, taps) {
+  await page.evaluate(() => {
+    const value = performance.now();
+    Object.defineProperty(MouseEvent.prototype, 'timeStamp', { configurable: true, value });
+  });
+  await taps();
+  await page.evaluate(() => delete MouseEvent.prototype.timeStamp);
+}
+
+/** Two taps of a finger, the second on whatever the first has put under it. */
+export async function doubleTap(page, target, position) {
+  await readyToTap(target);
+  await inOneInstant(page, async () => {
+    await target.click({ position });
+    const { x, y } = await page.evaluate(() => window.lastTap);
+    await drawn(page);
+    await page.mouse.click(x + 3, y + 3);
+  });
+  await drawn(page);
+}
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
@@ -77,12 +145,12 @@ export const catchLinks = (page) =>
     window.open = (url) => (window.opened.push(url), {});
   });
 
-/** From the age question to My checks, in English. */
-export async function answerQuestions(page, age, answers) {
-  await page.getByLabel('Age in years').fill(age);
+/** From the age question to My checks. Each answer is the last part of a key under `answers`. */
+export async function answerQuestions(page, age, answers, t = wordsIn('en')) {
+  await page.getByLabel(t('questions.age.label')).fill(age);
   for (const answer of answers) {
-    await tap(page, 'Next');
-    await page.getByRole('radio', { name: answer, exact: true }).click();
+    await tap(page, exactly(t('common.next')));
+    await tap(page, exactly(t(`answers.${answer}`)), 'radio');
   }
-  await tap(page, 'See my checks');
+  await tap(page, t('questions.finish'));
 }

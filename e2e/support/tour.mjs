@@ -1,4 +1,4 @@
-import { control, shown, wordsIn } from './app.mjs';
+import { contentOf, control, exactly, readyToTap, shown, wordsIn } from './app.mjs';
 
 const QUESTIONS = [
   'hasBreasts',
@@ -12,82 +12,144 @@ const QUESTIONS = [
 /**
  * A walk through every screen and dialog, shared by the accessibility, privacy and speed checks.
  * Each step taps the control named `tap`, or types into the field named `fill`, and ends when the
- * text `shows` is on screen. `screen` names a view that has not been seen before.
+ * text `shows` is on screen. `screen` names a view that has not been seen before. Tests that are
+ * already stored do not change the walk, so long as they are old enough to leave each check due.
  */
 export function tour(language) {
   const t = wordsIn(language);
-  const next = t('common.next');
-  const back = (shows) => ({ tap: t('common.back'), shows });
-  const radio = (tap, more) => ({ tap, role: 'radio', ...more });
-  const tab = (name, shows) => ({ tap: t(`tabs.${name}`), role: 'tab', shows, screen: name });
-  const where = t('where.title');
-  const home = t('checks.banner');
+  const whole = (key) => exactly(t(key));
+  const step = (tap, shows, screen) => ({ tap, shows, screen });
+  const radio = (...args) => ({ ...step(...args), role: 'radio' });
+  const tab = (name, shows) => ({ ...step(t(`tabs.${name}`), shows, name), role: 'tab' });
+  const back = (...args) => step(whole('common.back'), ...args);
+  const next = (...args) => step(whole('common.next'), ...args);
+  const save = (...args) => step(whole('common.save'), ...args);
+
+  const quebec = contentOf('quebec', 'jurisdiction');
+  const noCard = quebec.exceptions[0];
+  const areas = contentOf('quebec', 'areas').label[language];
+  const routes = contentOf('quebec', 'routes');
+  const centres = routes.find(({ id }) => id === 'mammography-centre').lists.label[language];
+  const elsewhere = contentOf('international', 'jurisdiction').offered.label[language];
+  const [where, home, answers] = ['where.title', 'checks.banner', 'settings.answers'].map((key) =>
+    t(key),
+  );
 
   const onboarding = [
-    { tap: t('common.continue'), shows: t('region.title'), screen: 'Region' },
-    radio(t('region.international'), { shows: t('region.country') }),
-    { tap: t('region.country'), shows: t('region.searchCountries'), screen: 'Country picker' },
-    { tap: t('common.close') },
-    radio(t('region.quebecHint'), { shows: t('region.healthRegionWhy') }),
-    { tap: t('region.healthRegionOptional'), shows: 'Estrie', screen: 'Health region picker' },
-    radio('Montréal'),
-    { tap: next, shows: t('questions.age.title'), screen: 'Age' },
+    step(t('common.continue'), t('region.title'), 'Region'),
+    radio(elsewhere),
+    step(RegExp(`^${t('picker.country')}`), t('picker.searchCountries'), 'Country picker'),
+    step(whole('common.close')),
+    radio(/^Canada/, t('region.part')),
+    step(t('region.part'), t('region.searchParts'), 'Part picker'),
+    step(whole('common.close')),
+    radio(quebec.offered.hint[language], areas),
+    step(areas, t('areas.search'), 'Health region picker'),
+    { fill: t('areas.search'), value: 'H2X' },
+    radio(/^Montréal/),
+    next(t('questions.age.title'), 'Age'),
     { fill: t('questions.age.label'), value: '130', screen: 'Age error' },
     { fill: t('questions.age.label'), value: '60' },
     ...QUESTIONS.flatMap((question) => [
-      { tap: next, shows: t(`questions.${question}.title`), screen: question },
-      radio(new RegExp(`^${t(question === 'hasFamilyDoctor' ? 'answers.no' : 'answers.yes')}$`)),
+      next(t(`questions.${question}.title`), question),
+      radio(whole(question === 'hasFamilyDoctor' ? 'answers.no' : 'answers.yes')),
     ]),
-    { tap: t('questions.finish'), shows: home, screen: 'My checks' },
+    step(t('questions.finish'), home, 'My checks'),
+    step(t('details.card'), t('details.skip'), 'First follow-up question'),
+    back(home),
   ];
 
   const whereToGo = [
-    { tap: t('check.breast'), shows: where, screen: 'Check detail' },
-    radio(language === 'en' ? 'Français' : 'English', { screen: 'Script in the other language' }),
-    { tap: t('handOff.copy'), shows: t('handOff.copied') },
-    { tap: t('script.readAloud'), shows: t('script.readAloud'), screen: 'Read aloud' },
+    step(t('check.breast'), where, 'Check detail'),
+    step(t('where.family.which'), t('details.relativesHad.why'), 'Which cancer'),
+    { ...step(t('cancers.lung.name')), role: 'checkbox' },
+    { ...step(t('cancers.ovarian.name')), role: 'checkbox' },
+    save(t('where.family.related'), 'Family warning'),
+    step(t('where.family.assess'), t('script.title'), 'Assessment'),
     back(where),
-    radio(t('answers.yes'), { shows: t('where.chooseCentre') }),
-    { tap: t('where.chooseCentre'), shows: 'Radiologi', screen: 'Centres' },
+    step(t('where.moreFacts'), t('where.cost'), 'Cost and sources'),
+    radio(language === 'en' ? 'Français' : 'English', undefined, 'Script in the other language'),
+    step(whole('handOff.copy'), t('handOff.copied')),
+    step(t('script.readAloud'), t('script.readAloud'), 'Read aloud'),
     back(where),
-    { tap: t('where.noLuck'), shows: t('where.tryNext'), screen: 'Next route' },
-    { tap: '(GAP)', shows: t('where.callBack'), screen: 'Opened route' },
-    { tap: t('where.booked'), shows: t('booking.title'), screen: 'Booking' },
-    { fill: t('booking.date'), value: '2028-02-01' },
-    { tap: t('common.save'), shows: t('booking.noAlert'), screen: 'Booked' },
-    { tap: t('nearby.open'), shows: t('nearby.query'), screen: 'Nearby' },
+    radio(whole('answers.yes'), centres),
+    step(centres, t('centres.sort'), 'Centres'),
+    back(where),
+    step(t('where.noLuck'), t('where.tryNext'), 'Next route'),
+    step(t('where.also'), undefined, 'Other routes'),
+    step('(GAP)', t('script.title'), 'Opened route'),
+    back(where),
+    step(whole('where.booked'), t('booking.title'), 'Booking'),
+    save(t('booking.notADate'), 'Booking error'),
+    { fill: t('booking.day'), value: '2028-02-01' },
+    save(t('booking.saved'), 'Booked'),
+    step(t('checks.addToCalendar'), t('calendar.lead'), 'Calendar'),
+    back(where),
+    step(t('where.nearby'), t('nearby.query'), 'Nearby'),
     { fill: t('nearby.query'), value: 'H2X 1Y4' },
-    { tap: new RegExp(`^${t('nearby.search')}$`), shows: t('nearby.directions'), screen: 'Places' },
+    step(whole('nearby.search'), t('nearby.directions'), 'Places'),
     back(where),
-    back(home),
-    { tap: t('check.lung'), shows: where, screen: 'Lung' },
-    { tap: t('where.noRamq'), shows: t('where.hasRamq'), screen: 'No RAMQ card' },
-    { tap: t('where.hasRamq'), shows: t('where.noRamq') },
+    ...[
+      ['HowTo', 'test.howTo'],
+      ['Expect', 'test.before'],
+      ['Rule', 'rule.plain'],
+      ['History', 'record.history'],
+      ['Symptoms', 'test.symptoms'],
+    ].flatMap(([part, shows]) => [step(t(`test.parts.${part}`), t(shows), part), back(where)]),
+    step(t('where.exceptions'), t('where.noException'), 'Exceptions'),
+    step(exactly(noCard.label[language]), noCard.effect[language], 'Confirm an exception'),
+    step(t('where.confirmException'), t('common.undo'), 'No health card'),
+    step(`${t('common.undo')}, ${noCard.label[language]}`),
     back(home),
   ];
 
   const recording = [
-    { tap: t('check.colorectal'), shows: where, screen: 'Online booking' },
-    { tap: t('record.add'), shows: t('record.which'), screen: 'Record' },
-    { tap: t('common.save'), shows: t('record.noTest'), screen: 'Record errors' },
+    step(t('check.colorectal'), where, 'Online booking'),
+    step(t('record.add'), t('record.date'), 'Record'),
+    save(t('record.notADate'), 'Record errors'),
+    radio('2024', t('record.addMonth')),
+    step(t('record.addMonth'), t('record.noMonth')),
+    step(t('record.return.add'), t('record.return.hint'), 'Months and a return date'),
+    step(t('record.return.remove'), t('record.return.add')),
     radio(t('record.today')),
-    radio(t('tests.fit')),
-    { tap: t('record.followUp'), role: 'checkbox' },
-    { tap: t('common.save'), shows: t('chips.follow_up'), screen: 'Follow-up' },
-    { ...back(home), screen: 'My checks with a follow-up and a booking' },
+    radio(whole('answers.unsure')),
+    radio(t('record.results.abnormal.label')),
+    back(t('common.discard.title'), 'Leave without saving'),
+    step(whole('common.cancel')),
+    save(t('chips.follow_up'), 'Follow-up'),
+    step(t('record.backToRoutine'), t('record.backToRoutineText'), 'End a follow-up'),
+    step(whole('common.cancel')),
+    back(home, 'My checks with a follow-up and a booking'),
+    step(whole('checks.summary'), t('summary.title'), 'Summary'),
+    back(home),
   ];
 
   const tabs = [
-    tab('Sources', t('sources.lead')),
-    tab('Settings', t('settings.answers')),
-    { tap: t('questions.everSmoked.short'), shows: t('questions.everSmoked.why'), screen: 'Edit' },
-    { tap: t('common.save'), shows: t('settings.answers') },
-    { tap: t('region.quebec'), shows: t('region.why'), screen: 'Edit region' },
-    back(t('settings.answers')),
-    { tap: t('about.title'), shows: t('about.limits'), screen: 'About' },
-    back(t('settings.answers')),
-    { tap: t('settings.deleteAll'), shows: t('settings.deleteText'), screen: 'Delete' },
-    { tap: t('settings.deleteYes'), shows: t('app.pitch'), screen: 'Welcome' },
+    tab('Sources', t('tabs.Sources')),
+    step(t('sources.others'), t('region.searchParts'), 'Place picker'),
+    radio('Alberta', contentOf('ca-ab', 'jurisdiction').guidanceName[language], 'Other sources'),
+    back(t('sources.credits')),
+    tab('Settings', answers),
+    step(t('questions.everSmoked.short'), t('questions.everSmoked.why'), 'Edit'),
+    save(answers),
+    step(RegExp(`^${t('region.short')}`), t('region.why'), 'Edit region'),
+    back(answers),
+    step(RegExp(`^${t('details.smoking.short')}`), t('details.smoking.why'), 'Smoking'),
+    save(t('details.smoking.problems.notYears'), 'Smoking errors'),
+    back(answers),
+    step(t('record.allHistory'), t('record.results.abnormal.short'), 'All past tests'),
+    step(t('record.results.abnormal.short'), t('record.edit'), 'Change a record'),
+    step(t('record.delete'), t('record.deleteText'), 'Delete a record'),
+    step(whole('common.delete'), t('record.deleted'), 'Undo'),
+    back(answers),
+    step(t('settings.backUp'), t('backup.why'), 'Backup'),
+    back(answers),
+    step(t('app.restore'), t('backup.restore.safe'), 'Restore'),
+    back(answers),
+    step(t('about.title'), t('about.limits'), 'About'),
+    back(answers),
+    step(t('settings.deleteAll'), t('settings.deleteText'), 'Delete'),
+    step(t('settings.deleteYes'), t('app.pitch'), 'Welcome'),
   ];
 
   return [...onboarding, ...whereToGo, ...recording, ...tabs];
@@ -96,6 +158,9 @@ export function tour(language) {
 /** Takes one step. `press` works the control, with a click unless it is given. */
 export async function take(page, { tap, role, fill, value, shows }, press = (it) => it.click()) {
   if (fill) await page.getByLabel(fill, { exact: true }).filter({ visible: true }).fill(value);
-  else await press(control(page, tap, role));
+  else {
+    await readyToTap(control(page, tap, role));
+    await press(control(page, tap, role));
+  }
   if (shows) await shown(page, shows).waitFor();
 }
