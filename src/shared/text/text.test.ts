@@ -1,15 +1,39 @@
 import { fold } from './fold';
-import { afterDiallingIn, dialDigits } from './phone';
+import { hostOf } from './host';
+import { typedNumber } from './numbers';
+import { dialDigits } from './phone';
 
 test.each([
   ['811, option 3', '811'],
   ['514 555-0100, poste 234', '5145550100'],
   ['1-877-644-4545', '18776444545'],
+  ['+44 (28) 9032.1313', '+442890321313'],
 ])('%s dials %s', (phone, digits) => expect(dialDigits(phone)).toBe(digits));
 
-test('an extension is shown in the language of the reader', () => {
-  expect(afterDiallingIn('option 5, poste 5525', 'en')).toBe('option 5, extension 5525');
-  expect(afterDiallingIn('option 5, poste 5525', 'fr')).toBe('option 5, poste 5525');
+test.each([
+  ['20', 20],
+  [' 20 ans ', 20],
+  ['20\u00a0ans', 20],
+  ['1 an', 1],
+  ['environ 20 années', 20],
+  ['About 20 Years', 20],
+  ['58 years old', 58],
+  ['20yrs.', 20],
+  ['~20', 20],
+  ['en 1998', 1998],
+  ['12,5', 12.5],
+  ['２０', 20],
+  ['0', 0],
+  ['-3', -3],
+])('%j is the number %d', (typed, number) => expect(typedNumber(typed)).toBe(number));
+
+test.each(['', ' ', 'twenty', '10-20', '2 0', '1e3', '0x10', '6 months', '1.2.3'])(
+  '%j is not taken for a number',
+  (typed) => expect(typedNumber(typed)).toBeUndefined(),
+);
+
+test('a link is named by its site', () => {
+  expect(hostOf('https://www.quebec.ca/en/health')).toBe('quebec.ca');
 });
 
 test.each([

@@ -1,0 +1,84 @@
+import { setProgress } from '../stored/changes';
+import { NOTHING_STORED } from '../stored/schemas';
+import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
+import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
+import { FAMILY_CANCERS } from '../vocabulary';
+import { openQuestions } from '.';
+
+function questionsFor(answers, records = [], progress = NOTHING_STORED.progress) {
+  const profile = profileOf({ jurisdiction: 'quebec', ...answers });
+  const guidance = guidanceFor(profile.jurisdiction);
+  return openQuestions(
+    { profile, records, today: TODAY },
+    planOf(profile, records),
+    progress,
+    guidance,
+  );
+}
+const checksFor = (key, ...person) =>
+  questionsFor(...person).find((question) => question.key === key)?.checkIds;
+
+test('a young adult is asked nothing', () => {
+  expect(questionsFor({ age: 22, hasBreasts: 'yes' })).toEqual([]);
+});
+
+test('details come before past tests, and only those that bear on this plan', () => {
+  const answers = { age: 58, hasBreasts: 'yes', hasCervix: 'yes', everSmoked: true };
+  expect(questionsFor({ ...answers, familyCancer: 'yes' }).map(({ key }) => key)).toEqual([
+    'relativesHad',
+    'smoking',
+    'lastTest/breast',
+    'lastTest/cervix',
+    'lastTest/colorectal',
+    'lastTest/blood_pressure',
+  ]);
+});
+
+test.each([
+  ['bornIn/50', { age: 49 }, ['colorectal']],
+  ['bornIn/53', { age: 52 }, undefined],
+  ['bornIn/50', { age: 49, bornIn: '1977-06' }, undefined],
+  ['sex', { age: 66 }, ['aneurysm', 'bone']],
+  ['sex', { age: 58 }, undefined],
+  ['sex', { age: 66, sex: 'unspecified' }, undefined],
+  ['overweight', { age: 45, jurisdiction: 'us' }, ['diabetes']],
+  ['overweight', { age: 45 }, undefined],
+  ['smoking', { age: 58, everSmoked: true }, ['lung']],
+  ['smoking', { age: 58 }, undefined],
+  ['relativesHad', { age: 42, familyCancer: 'unsure' }, ['colorectal']],
+  ['relativesHad', { age: 42, familyCancer: 'yes', relativesHad: 'unsure' }, undefined],
+  ['relativesHad', { age: 42 }, undefined],
+])('%s, for %j, bears on %j', (key, answers, checkIds) => {
+  expect(checksFor(key, answers)).toEqual(checkIds);
+});
+
+test('the last test is asked until there is a record or an answer', () => {
+  const asked = (...rest) => checksFor('lastTest/colorectal', {}, ...rest);
+  const never = setProgress('colorectal', { lastTest: 'never' });
+  expect(asked()).toEqual(['colorectal']);
+  expect(asked([recordOf('colorectal', 'fit', '2019')])).toBeUndefined();
+  expect(asked([], never({ ...NOTHING_STORED, profile: profileOf() }).progress)).toBeUndefined();
+});
+
+test.each(JURISDICTIONS)('in %s, an answer that would change a state is asked for', (id) => {
+  const smoked = (years, quitYear) => ({ years, perDay: 20, quitYear, answeredOn: TODAY });
+  const answers = Object.entries({
+    relativesHad: FAMILY_CANCERS.map((cancer) => [cancer]),
+    smoking: [smoked(10, 1998), smoked(25, 2005), smoked(35, null)],
+    sex: ['female', 'male'],
+    overweight: ['yes', 'no'],
+  });
+  const states = (profile) =>
+    planOf(profile)
+      .statuses.map(({ checkId, state, reason }) => [checkId, state, reason])
+      .join();
+  for (let age = 20; age < 90; age += 6) {
+    const profile = profileOf({ ...EVERYTHING, jurisdiction: id, age, familyCancer: 'yes' });
+    const matter = answers
+      .filter(([key, values]) =>
+        values.some((value) => states({ ...profile, [key]: value }) !== states(profile)),
+      )
+      .map(([key]) => key);
+    expect(questionsFor(profile).map(({ key }) => key)).toEqual(expect.arrayContaining(matter));
+  }
+});
