@@ -1,14 +1,20 @@
 import { firstThatFits } from '../conditions';
 import { required } from '../content/lookup';
-import { chooseRoutes } from './chooseRoutes';
+import { chooseRoutes, type Way } from './chooseRoutes';
 import type { Situation } from './situation';
+
+/** Someone to speak to when every step has failed. */
+const lastResortOf = (ways: Way[], { guidance }: Situation) =>
+  ways.find(({ lastResort }) => lastResort) ??
+  ways.find(({ line }) => line && line.phone === guidance.adviceLine?.phone) ??
+  ways.find(({ takesScript }) => takesScript);
 
 /** Where the person stands among their routes, given the ones that gave no luck. */
 export function journeyOf(situation: Situation, tried: readonly string[]) {
   const { order, ways } = chooseRoutes(situation);
   const steps = ways.filter(({ role }) => role === 'step');
   const [current, ...next] = steps.filter(({ key }) => !tried.includes(key));
-  const main = required(current ?? ways.find(({ lastResort }) => lastResort) ?? steps[0], 'step');
+  const main = required(current ?? lastResortOf(ways, situation) ?? steps[0], 'step');
   const lastTried = steps.findLast(({ key }) => tried.includes(key));
   return {
     ways,

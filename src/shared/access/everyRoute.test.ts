@@ -1,0 +1,214 @@
+import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
+import { recordOf, TODAY } from '../testing/people';
+import { situationFor } from '../testing/situations';
+import { dialDigits } from '../text/phone';
+import { FAMILY_CANCERS, LANGUAGES } from '../vocabulary';
+import { callScript, journeyOf } from '.';
+
+const QUEBEC_WIDE = ['811', '1-877-644-4545', '1-866-527-7383'];
+const LUNG_OUTSIDE_TWO_REGIONS = '1-844-656-4312';
+const NOT_IN_THE_NORTH = /\b(811|911|GAP)\b|Clic Santé|Info-Santé/;
+const QUEBEC_WORDS = /\b(RAMQ|CLSC|GAP|PQDCS|IPS)\b|Clic Santé|Info-Santé|Qu[eé]bec|Montr[eé]al/;
+
+/** What a caller can say in English, and what their answers must then hold. */
+const CLAIMS = [
+  [
+    /(don't have a|no) (family )?(doctor|GP)|not (registered|enrolled)|I don't have one/,
+    ({ hasDoctor }) => !hasDoctor,
+  ],
+  [/relative of mine had|(parent|relative).* had /, ({ relative }) => relative === 'had'],
+  [/I have my (invitation )?letter/, ({ hasLetter }) => hasLetter],
+  [/I don't have my (invitation )?letter/, ({ hasLetter }) => !hasLetter],
+  [/RAMQ card/, ({ noRamq }) => noRamq],
+  [/it's due|I'm due|overdue/, ({ due }) => due],
+  [/needs follow-up/, ({ reason }) => reason === 'followUp'],
+  [/told to come back/, ({ reason }) => reason === 'toldDate'],
+  [/my medical history/, ({ reason }) => reason === 'hadBefore'],
+  [/My last|had it already/, ({ lastTest }) => lastTest !== null],
+  [/history of smoking|I (have )?smoked/, ({ checkId }) => checkId === 'lung'],
+  [/and I have one/, ({ reason }) => reason !== 'organUnspecified'],
+];
+
+function situations({ id, tests }, { rules, exceptions }) {
+  const done = (on, more, test = tests[0].id) => ({ records: [recordOf(id, test, on, more)] });
+  const relative = { familyCancer: 'yes', relativesHad: FAMILY_CANCERS };
+  const unspecified = {
+    hasBreasts: 'unspecified',
+    hasCervix: 'unspecified',
+    hasProstate: 'unspecified',
+  };
+  const smoker = (years) => ({ smoking: { years, perDay: 20, quitYear: null, answeredOn: TODAY } });
+  const ages = rules
+    .filter(({ checkId }) => checkId === id)
+    .flatMap(({ minAge, maxAge }) => [minAge, (maxAge ?? 84) + 1]);
+  const asked = { ...smoker(35), sex: 'male', overweight: 'yes', age: 65 };
+  const typical = { ...asked, age: id === 'bone' ? 70 : id === 'aneurysm' ? 65 : 60 };
+  return [
+    ...[...new Set([20, ...ages])].flatMap((age) => [
+      [{ ...asked, age }],
+      [{ ...asked, ...relative, age }],
+    ]),
+    [typical],
+    [{ ...typical, ...relative }],
+    [{ ...typical, ...unspecified }],
+    [{ ...typical, hadBefore: [id] }],
+    [{ ...smoker(5), age: 66, sex: 'female' }],
+    [{ age: 66 }],
+    [{ age: 45, familyCancer: 'unsure' }],
+    [typical, { hasLetter: true, ...done('2015-03') }],
+    [typical, done('2026', {}, 'unsure')],
+    [typical, done('2026-03-01', { result: 'abnormal' })],
+    [typical, done('2026-03-01', { returnOn: '2027-02' })],
+    [{ ...typical, familyCancer: 'unsure' }, done('2026', {}, (tests[1] ?? tests[0]).id)],
+    ...exceptions.flatMap((exception) => [
+      [typical, { exceptions: [exception.id] }],
+      [
+        { ...typical, ...relative },
+        { exceptions: [exception.id], ...done('2026', { result: 'abnormal' }) },
+      ],
+    ]),
+  ];
+}
+
+const areaNumbers = ({ lines }) =>
+  Object.values(lines)
+    .flat()
+    .map(({ phone }) => phone);
+const numbersOf = ({ line, otherLines = [] }) =>
+  [line ?? [], otherLines].flat().map(({ phone }) => phone);
+
+/** Other jurisdictions' numbers. Three digits can be shared, as 811 is. */
+function foreignNumbers({ id }) {
+  const others = JURISDICTIONS.filter((other) => other !== id).map((other) => guidanceFor(other));
+  const lines = others.flatMap(({ routes, areas }) => [
+    ...routes.flatMap(numbersOf),
+    ...(areas?.list.flatMap(areaNumbers) ?? []),
+  ]);
+  return new Set(lines.map(dialDigits).filter(({ length }) => length > 3));
+}
+
+function checkJourney(situation, demand) {
+  const { status, guidance, facts } = situation;
+  const tried = [];
+  let journey = journeyOf(situation, tried);
+  const { ways, main: first } = journey;
+  demand(first === ways[0], 'the first route is not the first step');
+  demand(
+    first.line || first.link || first.mapSearch || first.lists || first.takesScript,
+    `${first.id} cannot be acted on`,
+  );
+  demand(!first.needsArea || !facts.area, `${first.id} asks for the area again`);
+  demand(first.id !== 'own-clinic' || facts.hasDoctor, 'it starts with a clinic that they lack');
+  if (guidance.id === 'quebec')
+    demand(first.cost && first.ready && first.next, `${first.id} lacks a fact`);
+  for (; !journey.exhausted; journey = journeyOf(situation, tried)) {
+    demand(!journey.main.needsArea || !facts.area, `${journey.main.id} has no number here`);
+    tried.push(journey.main.key);
+  }
+  const { lastResort, takesScript } = journey.main;
+  demand(lastResort || (takesScript && guidance.id !== 'quebec'), 'it ends with nobody to ask');
+  if (status.relative === 'had' || ['ask', 'follow_up', 'history'].includes(status.purpose)) {
+    demand(!ways.some(({ byPost }) => byPost), `a kit by post for ${status.purpose}`);
+  }
+  return ways;
+}
+
+function checkWay(way, { guidance, area }, foreign, demand) {
+  const { id, line, otherLines, takesScript, source } = way;
+  const own = area ? areaNumbers(area) : [LUNG_OUTSIDE_TWO_REGIONS];
+  for (const number of numbersOf(way)) {
+    demand(!foreign.has(dialDigits(number)), `${id} gives ${number}, from elsewhere`);
+    if (guidance.id === 'quebec')
+      demand([...QUEBEC_WIDE, ...own].includes(number), `${id} gives ${number}`);
+  }
+  demand(!line || takesScript, `${id} has a number with no script`);
+  demand(
+    otherLines.every(({ label }) => label),
+    `${id} has an unlabelled line`,
+  );
+  if (guidance.id === 'quebec')
+    demand(
+      source?.startsWith('https://') && (!line || line.label),
+      `${id} lacks a source or a label`,
+    );
+  if (!guidance.country) demand(!way.link && !line, `${id} belongs to one country`);
+}
+
+function checkScript(situation, id, language, demand) {
+  const { facts } = situation;
+  const { sentences, replies } = callScript(situation, id, language);
+  const said = [...sentences, ...replies.map(({ youSay }) => youSay)].join(' ');
+  const all = [said, ...replies.map(({ theySay }) => theySay)].join(' ');
+  const count = sentences.join(' ').match(/[.?](\s|$)/g)?.length;
+  demand(
+    count >= 2 && count <= (facts.jurisdiction === 'quebec' ? 3 : 4),
+    `${id} has ${count} sentences`,
+  );
+  demand(!/[{}]|undefined|null\b|Invalid| {2}| [.,]/.test(all), `${id} has a blank: ${all}`);
+  // Quebec's clinics refuse check-ups. Elsewhere, a service may have that word in its name.
+  demand(facts.jurisdiction !== 'quebec' || !/check-?up|bilan/i.test(said), `${id} says check-up`);
+  demand(
+    !/\(e\)|je (ne )?suis (pas )?(inscrit|enregistré|prêt|sûr|âgé|suivi|couvert)/i.test(said),
+    `${id} assumes a gender`,
+  );
+  demand(!facts.hasDoctor || !/pas de médecin/.test(said), `${id} denies having a doctor`);
+  for (const [claim, holds] of language === 'en' ? CLAIMS : []) {
+    if (claim.test(said)) demand(holds(facts), `${id} claims ${claim.exec(said)[0]}`);
+  }
+  return all;
+}
+
+const shown = (value) =>
+  JSON.stringify(value, (key, part) =>
+    ['when', 'key', 'source'].includes(key) ? undefined : part,
+  );
+
+function faultsOf(situation, foreign) {
+  const { guidance, facts } = situation;
+  const found = [];
+  const demand = (holds, fault) => holds || found.push(fault);
+  const banned = guidance.id !== 'quebec' ? QUEBEC_WORDS : !facts.has811 && NOT_IN_THE_NORTH;
+  for (const way of checkJourney(situation, demand)) {
+    checkWay(way, situation, foreign, demand);
+    const script = way.takesScript ? checkScript(situation, way.id, guidance.language, demand) : '';
+    const word = banned && banned.exec(shown(way) + script);
+    demand(
+      !word && (facts.has811 !== false || way.id !== 'gamf'),
+      `${way.id} has no place here: ${word?.[0]}`,
+    );
+  }
+  return found;
+}
+
+const PLACES = JURISDICTIONS.flatMap((id) =>
+  [null, ...(guidanceFor(id).areas?.list.map(({ code }) => code) ?? [])].map((area) => [id, area]),
+);
+
+test.each(PLACES)(
+  'every check, situation, doctor and language in %s, area %s',
+  (jurisdiction, area) => {
+    const guidance = guidanceFor(jurisdiction);
+    const foreign = foreignNumbers(guidance);
+    const faults = {};
+    let walked = 0;
+    for (const check of guidance.checks) {
+      for (const [answers, more] of situations(check, guidance)) {
+        for (const hasFamilyDoctor of [false, true]) {
+          for (const language of LANGUAGES) {
+            const person = { ...answers, jurisdiction, area, hasFamilyDoctor };
+            const situation = situationFor(check.id, person, { ...more, language });
+            if (!situation) continue;
+            walked++;
+            const { age, reason, relative } = situation.facts;
+            for (const fault of faultsOf(situation, foreign)) {
+              faults[fault] ??=
+                `${check.id} at ${age}, ${reason}, relative ${relative}, doctor ${hasFamilyDoctor}, ${language}`;
+            }
+          }
+        }
+      }
+    }
+    expect(faults).toEqual({});
+    expect(walked).toBeGreaterThan(300);
+  },
+);
