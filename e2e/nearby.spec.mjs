@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { ABROAD, catchLinks, control, launch, person, shown, tap } from './support/app.mjs';
 
-async function openNearby(page) {
-  await tap(page, 'Breast screening');
+async function openNearby(page, check = 'Breast screening') {
+  await tap(page, check);
   await tap(page, 'Find places nearby');
 }
 async function search(page, query) {
@@ -58,16 +58,79 @@ test('a search that finds nothing names the cause and hands over to maps', async
   await launch(page, { profile: person() });
   await openNearby(page);
   for (const [query, cause] of [
-    ['90210', 'not a Quebec postal code'],
+    ['90210', 'That postal code is not in Quebec'],
     ['Kuujjuaq', 'no place for this check within 100 km'],
-    ['Tadoussac & co', 'That town is not in our list'],
+    ['Atlantis & co', 'That town is not in our list'],
   ]) {
     await search(page, query);
-    await expect(page.getByRole('alert')).toContainText(cause);
+    await expect(page.getByRole('alert').filter({ hasText: cause })).toBeVisible();
   }
   await tap(page, 'Search in Maps for pharmacies');
   const [url] = await page.evaluate(() => window.opened);
-  expect(new URL(url).searchParams.get('query')).toBe('pharmacy Tadoussac & co');
+  expect(new URL(url).searchParams.get('query')).toBe('pharmacy Atlantis & co');
+});
+
+const firstPlace = (page) => page.getByRole('heading', { level: 2 }).first();
+
+test('a CLSC found by its town has a number and a script, and no made-up distance', async ({
+  page,
+}) => {
+  await launch(page, { profile: person() });
+  await openNearby(page, 'Cervical screening');
+  await search(page, 'Gaspé');
+  await expect(firstPlace(page)).toHaveText('CLSC de Gaspé');
+  await expect(control(page, /418-368-2572/)).toBeVisible();
+  await expect(page.getByText('in a straight line')).toHaveCount(0);
+  await tap(page, 'What to say, CLSC de Gaspé');
+  await expect(
+    shown(page, /no family doctor|don't have a family doctor|pas de médecin/),
+  ).toBeVisible();
+  await expect(control(page, /418-368-2572/)).toBeVisible();
+});
+
+test('a shared name says which town was used, and a rural code offers towns', async ({ page }) => {
+  await launch(page, { profile: person() });
+  await openNearby(page, 'Cervical screening');
+  await search(page, 'Saint-Bruno');
+  await expect(shown(page, 'Near Saint-Bruno-de-Montarville (Montérégie)')).toBeVisible();
+  await tap(page, /Saint-Bruno ?Saguenay/);
+  await expect(firstPlace(page)).toContainText('Alma');
+  await expect(control(page, /^Saint-Bruno-de-Montarville/)).toBeVisible();
+  await search(page, 'G0C 2L0');
+  await tap(page, /^Caplan/);
+  await expect(firstPlace(page)).toHaveText('CLSC de Caplan');
+});
+
+test("a region's centres can be filtered, and sorted by distance", async ({ page }) => {
+  await launch(page, { profile: person({ area: '16' }) });
+  await tap(page, 'Breast screening');
+  await tap(page, 'Yes', 'radio');
+  await tap(page, 'Choose a centre to call');
+  const centres = page.getByRole('heading', { level: 2 });
+  await expect(centres).toHaveCount(12);
+  await page.getByLabel('Filter by name or town').fill('chateauguay');
+  await expect(centres).toHaveCount(2);
+  await page.getByLabel('Filter by name or town').clear();
+  await tap(page, 'Sort by distance');
+  await search(page, 'J3P 1A1');
+  await expect(firstPlace(page)).toContainText('Sorel');
+  await expect(shown(page, 'km in a straight line')).toBeVisible();
+});
+
+test('the health region is found by town, and asked when a code leaves a doubt', async ({
+  page,
+}) => {
+  await launch(page, { profile: person() });
+  await tap(page, 'Cervical screening');
+  await tap(page, /^Health region/);
+  const field = page.getByLabel('Search by town, postal code or region');
+  await field.fill('G0J 1A0');
+  await expect(shown(page, 'not enough to tell')).toBeVisible();
+  await expect(control(page, 'Not sure', 'radio')).toBeVisible();
+  await field.fill('hull');
+  await expect(page.getByRole('dialog').getByRole('radio').first()).toContainText('Outaouais');
+  await tap(page, /^Outaouais/, 'radio');
+  await expect(control(page, /^Health region/)).toContainText('Outaouais');
 });
 
 test('outside Quebec, maps search is the whole answer', async ({ page }) => {

@@ -137,6 +137,11 @@ describe('Nearby', () => {
     expect(centres.searchByText('G3L')[0].distanceM).toBeLessThan(3000);
   });
 
+  test('a CLSC across the estuary comes after those on the same shore', () => {
+    const towns = clscs.searchByText('Baie-Comeau').map(({ city }) => city);
+    expect(towns.indexOf('Matane')).toBeGreaterThan(towns.indexOf('Forestville'));
+  });
+
   test('a city lists all its own places, and a far place is never nearby', () => {
     expect(clscs.searchByText('Montréal')).toHaveLength(31);
     expect(centres.searchByText('Kuujjuaq')).toEqual([]);

@@ -17,10 +17,9 @@ type Props = {
 export function PlaceCard({ place, directory, checkId, route }: Props) {
   const { t, language } = useWords();
   const { navigate } = useNavigation();
-  const { name, address, city, neighbourhood, postalCode, phone, distanceM = null } = place;
+  const { name, address, city, postalCode, phone, distanceM = null } = place;
   const afterDialling = place.afterDialling?.[language];
   const note = place.note && directory.notes[place.note]?.[language];
-  const town = neighbourhood && !name.includes(neighbourhood) ? neighbourhood : city;
   return (
     <Card gap="xs" style={{ paddingBottom: space.xs }}>
       <Stack gap="none" style={{ marginBottom: space.xs }}>
@@ -28,7 +27,7 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
           {name}
         </Heading>
         <Text preset="small" tone="muted" language={directory.language}>
-          {address ? `${address}, ${town}` : town}
+          {address && address !== city ? `${address}, ${city}` : city}
         </Text>
         {distanceM !== null && (
           <Text preset="smallStrong">

@@ -6,7 +6,7 @@ import { loadDirectory, useDirectory } from '../../services/places';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
-import { byDistance, type Directory } from '../../shared/places';
+import { byDistance, type Directory, type Found } from '../../shared/places';
 import { sortedByName } from '../../shared/text/fold';
 import { AfterFirstPaint, Button, Notice, Screen, Stack, Text } from '../../shared/ui';
 import { PlaceList } from './PlaceList';
@@ -67,9 +67,11 @@ type Props = {
 function AreaPlaces({ checkId, route, directory, code, name }: Props) {
   const { t } = useWords();
   const guidance = useGuidance();
-  const [sorting, setSorting] = useState(false);
   const search = useSpot();
   const spot = search.found?.spot;
+  // The form folds away once it has given a new spot, so that the list comes back into view.
+  const [opened, setOpened] = useState<{ over?: Found }>();
+  const sorting = opened !== undefined && (!spot || search.found === opened.over);
   const routes = useMemo(() => [route], [route]);
   const places = useMemo(() => {
     const own = directory.places.filter(
@@ -90,8 +92,8 @@ function AreaPlaces({ checkId, route, directory, code, name }: Props) {
           <Button
             kind="link"
             icon={ArrowDownUp}
-            label={t('centres.sort')}
-            onPress={() => setSorting(true)}
+            label={t(spot ? 'centres.sortAgain' : 'centres.sort')}
+            onPress={() => setOpened({ over: search.found })}
           />
         )}
       </Stack>

@@ -21,10 +21,16 @@ const measured = (spot: Spot, place: Place): PlaceResult => ({
       : null,
 });
 
-/** All of them: those in the spot's own town first, and those with no position last. */
+/** All of them: those in the spot's own town first, and those with no position after the rest. */
 export function byDistance(places: readonly Place[], spot: Spot): PlaceResult[] {
   const sorted = sortedBy(places, ({ position }) => metresBetween(spot.position, position));
-  return sortedBy(sorted, (place) => (isIn(spot, place) ? 0 : 1)).map((p) => measured(spot, p));
+  // Another area may lie across a wide river, and with no distance shown nothing would hint at it.
+  const isDoubtful = ({ area, distanceM }: PlaceResult) =>
+    spot.area !== null && area !== spot.area && distanceM === null;
+  return sortedBy(
+    sorted.map((place) => measured(spot, place)),
+    (place) => (isIn(spot, place) ? 0 : isDoubtful(place) ? 2 : 1),
+  );
 }
 
 /** Every place in the spot's own town, and the nearest within `NEARBY_KM` to make up ten. */

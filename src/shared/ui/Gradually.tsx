@@ -8,7 +8,10 @@ export function Gradually({ first, step, children }: Props) {
   const isDone = count >= children.length;
   useEffect(() => {
     if (isDone) return;
-    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + step)));
+    // The second frame begins only once the first, with what is drawn so far, has been painted.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => startTransition(() => setCount(count + step)));
+    });
     return () => cancelAnimationFrame(frame);
   }, [count, isDone, step]);
   return children.slice(0, count);

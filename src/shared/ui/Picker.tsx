@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../i18n';
@@ -6,6 +7,7 @@ import { searchOf } from '../text/fold';
 import type { Option } from './Choice';
 import { Dialog } from './Dialog';
 import { Gradually } from './Gradually';
+import type { Glyph } from './Icon';
 import { Announced } from './Notice';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -49,7 +51,7 @@ export function Picker<T>(props: Props<T>) {
   const list = useMemo(() => {
     const matches: Matches<T> = query && search ? search(query) : { options: byName(query) };
     const { others, message = matches.options.length ? '' : t('picker.noMatch') } = matches;
-    const rows = (some: Options<T>) =>
+    const rows = (some: Options<T>, icon: Glyph | null) =>
       some.map((option, index) => (
         <Row
           key={option.label}
@@ -58,7 +60,7 @@ export function Picker<T>(props: Props<T>) {
           first={index === 0}
           title={option.label}
           detail={option.hint}
-          icon={option.value === value ? Check : null}
+          icon={option.value === value ? Check : icon}
           onPress={() => {
             onClose();
             onPick(option.value);
@@ -66,14 +68,14 @@ export function Picker<T>(props: Props<T>) {
         />
       ));
     const rest = others?.options.length
-      ? [<Subtitle key="others">{others.title}</Subtitle>, ...rows(others.options)]
+      ? [<Subtitle key="others">{others.title}</Subtitle>, ...rows(others.options, null)]
       : [];
     return (
       <>
         {message ? <Announced>{message}</Announced> : null}
         <View role="radiogroup" aria-label={title}>
           <Gradually key={query} first={FIRST_PAINT_ROWS} step={ROWS_AT_A_TIME}>
-            {[...rows(matches.options), ...rest]}
+            {[...rows(matches.options, query ? ChevronRight : null), ...rest]}
           </Gradually>
         </View>
       </>
