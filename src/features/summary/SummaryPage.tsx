@@ -59,16 +59,19 @@ function Part({ section, language }: { section: Section; language: Language }) {
 
 type EntryProps = Entry & { language: Language };
 
-const Answer = ({ title, tag, language }: EntryProps) => (
-  <Wrap gap="none" style={useStyles().apart}>
-    <Text preset="small" language={language}>
-      {title}
-    </Text>
-    <Text preset="smallStrong" language={language}>
-      {tag}
-    </Text>
-  </Wrap>
-);
+function Answer({ title, tag, language }: EntryProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.answer}>
+      <Text preset="small" language={language}>
+        {title}
+      </Text>
+      <Text preset="smallStrong" language={language} style={styles.given}>
+        {tag}
+      </Text>
+    </View>
+  );
+}
 
 function Item({ title, tag, lines, smallPrint = [], language }: EntryProps) {
   const styles = useStyles();
@@ -104,6 +107,8 @@ const useStyles = themedStyles((colors) => {
   const tinted = { backgroundColor: colors.neutralSoft, borderRadius: radius.control };
   return {
     ruled: { paddingBottom: space.xs, borderBottomWidth: 2, borderColor: colors.accentMid },
+    answer: { flexDirection: 'row', justifyContent: 'space-between', gap: space.m },
+    given: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
     apart: { justifyContent: 'space-between' },
     tag: { ...tinted, maxWidth: '100%', paddingHorizontal: space.s, paddingVertical: 3 },
     disclaimer: { ...tinted, padding: space.m },

@@ -4,7 +4,6 @@ import type { Words } from '../i18n/words';
 import type { StackParams } from '../navigation';
 import { dayOfTurning, type CheckStatus } from '../screening';
 import type { Booking, Profile } from '../stored/schemas';
-import { notesOf } from '../wording/explain';
 
 export type CalendarEvent = {
   title: string;
@@ -78,17 +77,17 @@ function reminder(day: Day, lines: string[], today: Day, { t }: Words) {
   };
 }
 
-function dueDate({ status, check, today }: Subject, { named }: Choices, words: Words) {
+/** Naming the check adds no history: what the date rests on and assumes stays in the app. */
+function dueDate({ status: { nextDue, dueAs }, today }: Subject, _: Choices, words: Words) {
   const { t } = words;
-  const { nextDue, dueAs, reason } = status;
   if (!nextDue || !dueAs) return null;
-  const told = named && reason === 'toldDate';
-  const lines = [
-    t(told ? 'why.toldDate' : 'calendar.due', { when: words.when(dueAs) }),
-    ...(precisionOf(dueAs) === 'day' ? [] : [t('calendar.rough')]),
-    ...(named ? notesOf(status, check, words) : []),
-  ];
-  return reminder(nextDue, lines, today, words);
+  const rough = precisionOf(dueAs) === 'day' ? [] : [t('calendar.rough')];
+  return reminder(
+    nextDue,
+    [t('calendar.due', { when: words.when(dueAs) }), ...rough],
+    today,
+    words,
+  );
 }
 
 /** With no month of birth, the birthday is only known to fall in the year before the event. */

@@ -24,7 +24,7 @@ function worthListing(own: CheckRecord[], status: CheckStatus | undefined): Chec
   return newestFirst([...new Set(wanted)].slice(0, TESTS_A_CHECK));
 }
 
-export const recordInWords = (record: CheckRecord, check: Check, words: Words): string =>
+const recordInWords = (record: CheckRecord, check: Check, words: Words): string =>
   [words.date(record.doneOn), ...recordLines(record, check, words)].join(' · ');
 
 type Input = {

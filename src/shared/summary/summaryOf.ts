@@ -7,10 +7,10 @@ import { progressOf } from '../stored/changes';
 import type { Progress } from '../stored/schemas';
 import { bookingInWords } from '../wording/answers';
 import { citationOf } from '../wording/citation';
-import { headlineOf, notesOf } from '../wording/explain';
+import { headlineOf, notesOf, recordLines } from '../wording/explain';
 import { answersOf } from './answers';
 import type { Entry, Section, Summary } from './document';
-import { lastTestsOf, recordInWords } from './lastTests';
+import { lastTestsOf } from './lastTests';
 import { questionsOf, type Item } from './questions';
 
 const STATES = ['due_now', 'due_soon', 'discuss', 'later', 'done', 'not_recommended'] as const;
@@ -23,15 +23,16 @@ const sectionOf = (item: Item): Section['id'] =>
 
 function statusEntry({ status, check, progress }: Item, today: Day, words: Words): Entry {
   const { t } = words;
-  const { reason, record, relative } = status;
+  const { state, reason, nextDue, record, relative } = status;
   const { booking, folded } = progress;
   const isFollowUp = status.purpose === 'follow_up';
+  const chip = state === 'done' || (state === 'later' && nextDue) ? 'upToDate' : state;
   return {
     title: check.name,
-    tag: t(`chips.${reason === 'followUp' ? 'follow_up' : status.state}`),
+    tag: t(`chips.${reason === 'followUp' ? 'follow_up' : chip}`),
     lines: [
       headlineOf(status, today, words),
-      reason === 'followUp' && record && recordInWords(record, check, words),
+      reason === 'followUp' && record && recordLines(record, check, words).join(' · '),
       reason === 'hadBefore' && t('summary.youSaid', { answer: check.hadBefore }),
       relative === 'had' && status.purpose !== 'relative' && t('summary.relativeHad'),
       booking && t('booking.reminder', { date: bookingInWords(booking, words) }),
@@ -99,10 +100,10 @@ export function summaryOf(input: SummaryInput, guidance: Guidance, words: Words)
       .map(([id, entries]) => ({ id, title: t(`summary.sections.${id}`), entries })),
     disclaimer: [
       t('summary.madeWith', { app: t('app.name') }),
-      `${t('disclaimers.advice.title')}.`,
-      ...(['advice', 'symptoms', 'independent'] as const).map((point) =>
+      ...(['advice', 'symptoms', 'independent'] as const).flatMap((point) => [
+        t(`disclaimers.${point}.title`),
         t(`disclaimers.${point}.text`),
-      ),
+      ]),
     ].join(' '),
     hasNotes: tests.hasNotes,
   };
