@@ -2,7 +2,7 @@ import type { Summary } from '../shared/summary';
 
 export type Printer = {
   /** Makes the summary what the browser prints, from its own menu too. Returns how to undo that. */
-  load(summary: Summary): () => void;
+  load(summary: () => Summary): () => void;
   print(): void;
 };
 

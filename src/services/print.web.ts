@@ -87,7 +87,7 @@ export const printer: Printer = {
   load(summary) {
     // It stays after printing, since a phone's browser may report the end before it has drawn.
     let page: HTMLElement | undefined;
-    const prepare = () => (page ??= putOnPage(summary));
+    const prepare = () => (page ??= putOnPage(summary()));
     addEventListener('beforeprint', prepare);
     return () => {
       removeEventListener('beforeprint', prepare);

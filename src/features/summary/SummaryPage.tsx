@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Entry, Section, Summary } from '../../shared/summary';
 import { Card, Heading, radius, space, Stack, Text, themedStyles, Wrap } from '../../shared/ui';
@@ -6,11 +6,7 @@ import { Gradually } from '../../shared/ui/Gradually';
 import type { Language } from '../../shared/vocabulary';
 
 /** The summary as a sheet to hand over. Its words may not be in the app's language. */
-export const SummaryPage = ({ summary }: { summary: Summary }) => (
-  <Sheet summary={useDeferredValue(summary)} />
-);
-
-const Sheet = memo(function Sheet({ summary }: { summary: Summary }) {
+export const SummaryPage = memo(function SummaryPage({ summary }: { summary: Summary }) {
   const { language, title, subtitle, sections, disclaimer } = summary;
   const styles = useStyles();
   return (
@@ -23,7 +19,7 @@ const Sheet = memo(function Sheet({ summary }: { summary: Summary }) {
           {subtitle}
         </Text>
       </Stack>
-      <Gradually first={2} step={2}>
+      <Gradually first={2} step={1}>
         {[
           ...sections.map((section) => (
             <Part key={section.id} section={section} language={language} />

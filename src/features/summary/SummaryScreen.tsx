@@ -24,11 +24,11 @@ import { useSummary } from './useSummary';
 export function SummaryScreen() {
   const { t } = useWords();
   const [withNotes, setWithNotes] = useState(false);
-  const { summary, chooseLanguage, failed } = useSummary(withNotes);
-  useEffect(() => printer?.load(summary), [summary]);
+  const { current, shown, language, chooseLanguage, failed } = useSummary(withNotes);
+  useEffect(() => printer?.load(current), [current]);
 
   async function send() {
-    const outcome = await share(summaryAsText(summary, wordsIn(summary.language)));
+    const outcome = await share(summaryAsText(current(), wordsIn(language)));
     if (outcome === 'copied' || outcome === 'failed') tell(t(`summary.${outcome}`));
   }
 
@@ -44,16 +44,16 @@ export function SummaryScreen() {
       <Segments
         label={t('summary.language')}
         options={LANGUAGE_OPTIONS}
-        value={summary.language}
+        value={language}
         onChange={chooseLanguage}
       />
       {failed && (
         <Notice announced tone="error" icon={CircleAlert} text={t('summary.languageFailed')} />
       )}
-      {summary.hasNotes && (
+      {shown?.hasNotes && (
         <Checkbox label={t('summary.withNotes')} checked={withNotes} onChange={setWithNotes} />
       )}
-      <SummaryPage summary={summary} />
+      {shown && <SummaryPage summary={shown} />}
     </Screen>
   );
 }

@@ -1,14 +1,18 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useToday } from '../../services/clock';
 import { loadGuidance } from '../../services/content';
 import { useGuidance, useProfile } from '../../services/person';
 import { useStored } from '../../services/storage';
 import type { Guidance } from '../../shared/content/guidance';
 import { wordsIn } from '../../shared/i18n/words';
+import { lastResultOf } from '../../shared/lastResultOf';
 import { summaryOf } from '../../shared/summary';
 import type { Language } from '../../shared/vocabulary';
 
-/** The summary, in the app's language until another is chosen and has loaded. */
+/**
+ * The summary, in the app's language until another is chosen and has loaded. `shown` follows a tap's
+ * own paint. What leaves comes from `current`, which never lags behind a choice.
+ */
 export function useSummary(withNotes: boolean) {
   const own = useGuidance();
   const [chosen, setChosen] = useState<Guidance>();
@@ -28,14 +32,10 @@ export function useSummary(withNotes: boolean) {
   const records = useStored((state) => state.records);
   const progress = useStored((state) => state.progress);
   const today = useToday();
-  const summary = useMemo(
-    () =>
-      summaryOf(
-        { profile, records, progress, today, withNotes },
-        guidance,
-        wordsIn(guidance.language),
-      ),
-    [profile, records, progress, today, withNotes, guidance],
-  );
-  return { summary, chooseLanguage, failed };
+  const current = useMemo(() => {
+    const input = { profile, records, progress, today, withNotes };
+    return lastResultOf(() => summaryOf(input, guidance, wordsIn(guidance.language)));
+  }, [profile, records, progress, today, withNotes, guidance]);
+  const shown = useDeferredValue<typeof current | null>(current, null)?.();
+  return { current, shown, language: guidance.language, chooseLanguage, failed };
 }
