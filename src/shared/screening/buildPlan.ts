@@ -2,6 +2,7 @@ import { truthOf, type Facts } from '../conditions';
 import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
+import type { CheckRecord } from '../stored/schemas';
 import { ADULT_AGE, currentAge, oldestOn } from './age';
 import { decide, type Standing } from './decide';
 import { intervalsOf } from './dueDate';
@@ -16,10 +17,12 @@ export function buildPlan(
 ): Plan {
   const age = currentAge(profile, today);
   const facts = personFacts(profile, today);
+  const recordsOf = new Map(guidance.checks.map(({ id }) => [id, [] as CheckRecord[]]));
+  for (const record of records) recordsOf.get(record.checkId)?.push(record);
   const statuses = guidance.checks.flatMap((check) => {
-    const isOwn = ({ checkId }: { checkId: string }) => checkId === check.id;
-    const history = historyOf(records.filter(isOwn), check.tests, today);
-    const rules = ruleBookOf(guidance.rules.filter(isOwn), facts, Boolean(history.newest));
+    const ownRules = guidance.rules.filter(({ checkId }) => checkId === check.id);
+    const history = historyOf(recordsOf.get(check.id) ?? [], check.tests, today);
+    const rules = ruleBookOf(ownRules, facts, Boolean(history.newest));
     const relative = relativeFor(check, facts);
     const standing = { check, profile, today, age, facts, relative, rules, history };
     const decision = decide(standing);

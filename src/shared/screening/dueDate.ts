@@ -27,18 +27,20 @@ function monthsAfter({ record, day }: PastTest, rule: Rule | undefined): number 
     : intervals[record.test];
 }
 
+/** Orders as the due date would, without working it out. Of two on one day, the more precise wins. */
+const rankOf = ({ day, record }: PastTest, months: number): number =>
+  ((monthNumber(day) + months) * 32 + Number(day.slice(8))) * 16 + record.doneOn.length;
+
 /** The latest date that any record gives, each by the shorter of this rule and the rule of its day. */
 export function latestDate(tests: PastTest[], rule: Rule, ruleOn: (day: Day) => Rule | undefined) {
   let best: (PastTest & { months: number; rank: number }) | undefined;
   for (const test of tests) {
     const own = monthsAfter(test, rule);
-    if (own === undefined) continue;
+    // The rule of its day can only shorten the wait, so most records lose without it.
+    if (own === undefined || (best && rankOf(test, own) <= best.rank)) continue;
     const months = Math.min(own, monthsAfter(test, ruleOn(test.day)) ?? own);
-    // Ranks as the date would, so that only the winner's day has to be worked out.
-    const day = (monthNumber(test.day) + months) * 32 + Number(test.day.slice(8));
-    // Of two on one day, the more precise.
-    const rank = day * 16 + test.record.doneOn.length;
-    if (!best || rank > best.rank) best = { ...test, months, rank };
+    const rank = rankOf(test, months);
+    if (!best || rank > best.rank) best = { day: test.day, record: test.record, months, rank };
   }
   if (!best) return undefined;
   const nextDue = addMonths(best.day, best.months);
