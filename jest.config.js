@@ -1,16 +1,28 @@
 process.env.TZ = 'America/Toronto';
 
+const phone = {
+  preset: '@react-native/jest-preset',
+  setupFiles: ['./jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|lucide-react-native|intl-pluralrules))',
+  ],
+};
+
 module.exports = {
   projects: [
+    // The preset resolves files as iOS does.
     {
+      ...phone,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-      setupFiles: ['./jest.setup.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        'node_modules/(?!(@react-native|react-native|@react-navigation|lucide-react-native|intl-pluralrules))',
-      ],
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.android.test.tsx'],
+    },
+    // The tests of the whole app run again, on the Android half of each library.
+    {
+      ...phone,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/src/*.test.tsx', '!**/*.ios.test.tsx'],
     },
     {
       displayName: 'node',
