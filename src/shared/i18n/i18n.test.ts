@@ -1,40 +1,66 @@
+import { readStrings } from '../../../tools/generate/strings';
 import { removeIntlThatHermesLacks } from '../testing/hermes';
-import en from './en.json';
-import fr from './fr.json';
-import { guessFromLocale } from './locale';
+import { readLocale } from './locale';
+import { flat, textsInSource } from './testing/keys';
 
-const flat = (tree, prefix = '') =>
-  Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flat(value, `${prefix}${key}.`),
-  );
+const en = flat(readStrings('en'));
+const fr = flat(readStrings('fr'));
+const PLURAL = /_(one|other)$/;
+const matching = (strings, pattern) => strings.filter(([, text]) => pattern.test(text));
+
+/** French needs `when` ("en mars", "le 3 mars") in places where English has the bare `date`. */
+const blanksOf = (text) =>
+  [...new Set(text.replaceAll('{{when}}', '{{date}}').match(/{{.*?}}/g))].sort();
 
 test('French has every English string, with the same blanks', () => {
-  const shape = (tree) => flat(tree).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]);
+  // French may have plurals where one English form serves for every count.
+  const shape = (strings) => [
+    ...new Set(strings.map(([key, text]) => `${key.replace(PLURAL, '')} ${blanksOf(text)}`).sort()),
+  ];
   expect(shape(fr)).toEqual(shape(en));
-  expect([...flat(en), ...flat(fr)].filter(([, text]) => !text.trim())).toEqual([]);
+  expect(matching([...en, ...fr], /^\s*$/)).toEqual([]);
 });
 
-test('French punctuation cannot start a line, and no string needs a glyph that the font lacks', () => {
-  expect(flat(fr).filter(([, text]) => / [:»]|« /.test(text))).toEqual([]);
-  expect([...flat(en), ...flat(fr)].filter(([, text]) => /[\u202f←→✓]/.test(text))).toEqual([]);
+test.each([
+  ['English', en],
+  ['French', fr],
+])('every %s plural has both forms', (_, strings) => {
+  const stems = (form) =>
+    strings.flatMap(([key]) => (key.endsWith(form) ? key.replace(PLURAL, '') : [])).sort();
+  expect(stems('_one')).toEqual(stems('_other'));
+});
+
+test('French punctuation cannot start a line, and is spaced as in Canada', () => {
+  expect(matching(fr, / [:»]|« |«\S|\S»|[^\s\d]:(\s|$)|\s[?!;]/)).toEqual([]);
+});
+
+test('no string needs a glyph that the font lacks, or has a curled apostrophe', () => {
+  expect(matching([...en, ...fr], /[\u202f←→✓’]/)).toEqual([]);
 });
 
 test('French counts 0 and 1 as singular where there is no Intl.PluralRules', () => {
   removeIntlThatHermesLacks();
-  const t = require('./setup').i18n.getFixedT('fr');
+  const { t } = require('../testing/words').wordsFor('fr');
   const days = (count) => t('why.dueSoon', { count, date: '' }).split('dans ')[1];
   expect([0, 1, 2].map(days)).toEqual(['0 jour', '1 jour', '2 jours']);
 });
 
+test('the source uses every string', () => {
+  const used = textsInSource();
+  const keys = new Set(en.map(([key]) => key.replace(PLURAL, '')));
+  // `Mishap` imports its own strings, since it shows when they could not be loaded.
+  expect([...keys].filter((key) => !used.has(key) && !key.startsWith('mishap.'))).toEqual([]);
+});
+
 test.each([
-  ['fr-CA', 'fr', 'quebec'],
-  ['fr_CA', 'fr', 'quebec'],
-  ['fr-FR', 'fr', 'international'],
-  ['en-CA', 'en', undefined],
-  ['zh-Hant-TW', 'en', 'international'],
+  ['fr-CA', 'fr', 'CA'],
+  ['fr_CA', 'fr', 'CA'],
+  ['FR-fr', 'fr', 'FR'],
+  ['en-CA', 'en', 'CA'],
+  ['zh-Hant-TW', 'en', 'TW'],
+  ['es-419', 'en', undefined],
   ['fr', 'fr', undefined],
   [undefined, 'en', undefined],
-])('locale %s gives %s, and preselects %s', (tag, language, region) => {
-  const guess = guessFromLocale(tag);
-  expect([guess.language, guess.region]).toEqual([language, region]);
-});
+])('locale %s gives %s, in %s', (tag, language, countryCode) =>
+  expect(readLocale(tag)).toEqual({ language, countryCode }),
+);

@@ -1,0 +1,77 @@
+import { byId } from '../../../shared/content/lookup';
+import { guidanceFor } from '../../../shared/testing/guidance';
+import { profileOf, recordOf, TODAY } from '../../../shared/testing/people';
+import {
+  blankRecord,
+  fieldsOf,
+  recordLimits,
+  recordProblems,
+  twinOf,
+  valuesOf,
+} from './recordForm';
+
+const { checks } = guidanceFor('quebec');
+const profile = profileOf({ age: 52 });
+const record = recordOf('breast', 'mammogram', '2025-03');
+const entered = (values) => ({ ...valuesOf(record), ...values });
+
+test('a test is preselected only where there is one, and a result never is', () => {
+  const problems = (id) => recordProblems(blankRecord(byId(checks, id)), profile, TODAY);
+  expect(problems('breast')).toEqual({ doneOn: 'notADate', result: 'noResult' });
+  expect(problems('cervix')).toEqual({ doneOn: 'notADate', result: 'noResult', test: 'noTest' });
+});
+
+test.each([
+  ['doneOn', TODAY, undefined],
+  ['doneOn', '2027', undefined],
+  ['doneOn', '2027-01', undefined],
+  ['doneOn', '1974', undefined],
+  ['doneOn', '1973', 'tooEarly'],
+  ['doneOn', '2027-01-07', 'tooLate'],
+  ['doneOn', '2027-02', 'tooLate'],
+  ['doneOn', '2026-02-31', 'notADate'],
+  ['doneOn', '25', 'notADate'],
+  ['returnOn', '2025', undefined],
+  ['returnOn', '2025-02', 'return.tooEarly'],
+  ['returnOn', '2048', 'return.tooLate'],
+  ['returnOn', 'soon', 'return.notADate'],
+  ['note', `${'x'.repeat(500)}\n`, undefined],
+  ['note', 'x'.repeat(501), 'longNote'],
+])('%s %j gives %s, and no other problem', (field, value, problem) =>
+  expect(recordProblems(entered({ [field]: value }), profile, TODAY)).toEqual({ [field]: problem }),
+);
+
+test('with the clock set back, a stored date that is left alone is not refused', () => {
+  const earlier = '2024-01-06';
+  expect(recordProblems(entered({ note: 'new' }), profile, earlier, record)).toEqual({});
+  expect(recordProblems(entered({ doneOn: '2025-04' }), profile, earlier, record)).toEqual({
+    doneOn: 'tooLate',
+  });
+});
+
+// A phone's date picker throws when they are.
+test.each(['2025', '2205', '', 'abc'])(
+  "with %j as the test's date, no limits are crossed",
+  (doneOn) => {
+    const limits = Object.values(recordLimits(entered({ doneOn }), profile, TODAY));
+    expect(limits.filter(({ min, max }) => min > max)).toEqual([]);
+  },
+);
+
+test('a record opened and saved untouched is the same, and a blank note is none', () => {
+  const full = { ...record, result: 'abnormal', backToRoutine: true, returnOn: '2026', note: 'a' };
+  for (const one of [record, full]) expect({ ...one, ...fieldsOf(valuesOf(one)) }).toEqual(one);
+  expect(fieldsOf(entered({ note: ' \n' })).note).toBeNull();
+});
+
+test.each([
+  ['breast', 'mammogram', '2025', true],
+  ['breast', 'mammogram', '2025-03-31', true],
+  ['breast', 'mammogram', '2025-04-01', false],
+  ['breast', 'unsure', '2025-03', false],
+  ['cervix', 'mammogram', '2025-03', false],
+])('%s, %s, %s may repeat a mammogram of March 2025: %s', (checkId, test, doneOn, isTwin) =>
+  expect(twinOf(recordOf(checkId, test, doneOn), [record])).toBe(isTwin ? record : undefined),
+);
+
+test('a record is not its own twin', () => expect(twinOf(record, [record])).toBeUndefined());

@@ -1,0 +1,41 @@
+import { NOTHING_STORED } from '../stored/schemas';
+import { profileOf } from '../testing/people';
+import index from './generated/languages/en.json';
+import { offerOwnGuidance } from './jurisdictions';
+
+function offered(profile, newGuidance = 'unchecked') {
+  const before = {
+    ...NOTHING_STORED,
+    profile,
+    progress: { ...NOTHING_STORED.progress, newGuidance },
+  };
+  const after = { ...before, ...offerOwnGuidance(index.jurisdictions)(before) };
+  return [after.profile, after.progress.newGuidance];
+}
+
+test('a country with one guidance: moved to it, to be told, with every answer kept', () => {
+  const profile = profileOf({ countryCode: 'FR', hasBreasts: 'yes' });
+  expect(offered(profile)).toEqual([{ ...profile, jurisdiction: 'fr' }, 'moved']);
+});
+
+test.each(['CA', 'GB'])(
+  '%s has several: none is guessed, and the question stays',
+  (countryCode) => {
+    const profile = profileOf({ countryCode });
+    expect(offered(profile)).toEqual([profile, 'unchecked']);
+  },
+);
+
+test('a country with none: nothing to tell', () => {
+  const profile = profileOf({ countryCode: 'BR' });
+  expect(offered(profile)).toEqual([profile, null]);
+});
+
+test('someone who chose international guidance is left on it', () => {
+  const profile = profileOf({ countryCode: 'FR' });
+  expect(offered(profile, null)).toEqual([profile, null]);
+});
+
+test('nothing is written once everything was deleted', () => {
+  expect(offerOwnGuidance(index.jurisdictions)(NOTHING_STORED)).toEqual({});
+});

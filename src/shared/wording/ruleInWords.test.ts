@@ -1,0 +1,118 @@
+import { byId } from '../content/lookup';
+import { intervalsOf } from '../screening';
+import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
+import { wordsFor } from '../testing/words';
+import { ruleAsText } from './citation';
+import { ruleInWords } from './ruleInWords';
+
+const inWords = (language, words = wordsFor(language)) =>
+  JURISDICTIONS.flatMap((jurisdiction) => {
+    const guidance = guidanceFor(jurisdiction, language);
+    return guidance.rules.map((rule) => {
+      const check = byId(guidance.checks, rule.checkId);
+      const text = ruleInWords(rule, check, words);
+      const { url } = byId(guidance.sources, rule.sourceId);
+      return { jurisdiction, rule, check, text, url, shared: ruleAsText(rule, guidance, words) };
+    });
+  });
+const ALL = { en: inWords('en'), fr: inWords('fr') };
+const figures = (text) => (text.match(/\d+/g) ?? []).map(Number);
+
+describe.each([
+  ['en', { against: /advises against/, smoking: /smok/, every: /every/, once: /once/ }],
+  [
+    'fr',
+    { against: /déconseill/, smoking: /fum/, every: /tous les|chaque/, once: /une seule fois/ },
+  ],
+])('every rule in %s', (language, says) => {
+  /** Of the rules that `applies` picks, those that `holds` fails. There must be some to pick. */
+  function breaking(applies, holds) {
+    const picked = ALL[language].filter(({ rule }) => applies(rule));
+    expect(picked).not.toEqual([]);
+    return picked
+      .filter((one) => !holds(one))
+      .map(({ jurisdiction, text }) => `${jurisdiction}: ${text}`);
+  }
+
+  test('is whole sentences, with no blank and no "1 years"', () => {
+    const broken =
+      /{{|undefined|null|NaN|rule\.\w|cancers\.\w| {2}| [.,]|\b1\s(ans|years|months)\b/;
+    expect(
+      breaking(Boolean, ({ text }) => /^\p{Lu}.*\.$/u.test(text) && !broken.test(text)),
+    ).toEqual([]);
+  });
+
+  test('gives its ages and amounts', () => {
+    const given = ({ minAge, maxAge, when = {} }) =>
+      [minAge > 18 && minAge, maxAge, ...Object.values(when)].filter(Number.isFinite);
+    expect(
+      breaking(
+        ({ recommendation }) => recommendation !== 'not_offered',
+        ({ rule, text }) => given(rule).every((figure) => figures(text).includes(figure)),
+      ),
+    ).toEqual([]);
+  });
+
+  test('gives each interval of more than a year', () => {
+    const given = (rule) =>
+      Object.values(intervalsOf(rule))
+        .filter((months) => months !== 12)
+        .map((months) => (months % 12 ? months : months / 12));
+    expect(
+      breaking(intervalsOf, ({ rule, text }) =>
+        given(rule).every((figure) => figures(text).includes(figure)),
+      ),
+    ).toEqual([]);
+  });
+
+  test('never asks for a colonoscopy every so many years', () => {
+    const repeated = (sentence, { tests }) =>
+      sentence.includes(byId(tests, 'colonoscopy').phrase) && says.every.test(sentence);
+    expect(
+      breaking(
+        (rule) => intervalsOf(rule)?.colonoscopy,
+        ({ text, check }) => !text.split('. ').some((sentence) => repeated(sentence, check)),
+      ),
+    ).toEqual([]);
+  });
+
+  test('says "against" exactly when that is the advice', () => {
+    expect(
+      breaking(
+        Boolean,
+        ({ rule, text }) => says.against.test(text) === (rule.recommendation === 'not_recommended'),
+      ),
+    ).toEqual([]);
+  });
+
+  test('says when once is enough', () => {
+    expect(
+      breaking(
+        ({ schedule }) => schedule === 'once',
+        ({ text }) => says.once.test(text),
+      ),
+    ).toEqual([]);
+  });
+
+  test('names smoking when it offers a lung scan', () => {
+    expect(
+      breaking(
+        ({ checkId, recommendation }) => checkId === 'lung' && recommendation !== 'not_offered',
+        ({ text }) => says.smoking.test(text),
+      ),
+    ).toEqual([]);
+  });
+
+  test('is shared with our words, each quote and the link', () => {
+    expect(
+      breaking(Boolean, ({ rule, text, url, shared }) =>
+        [text, ...(rule.quote?.value ?? []), url].every((part) => shared.includes(part)),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test('English and French give the same figures', () => {
+  const sorted = ({ rule, text }) => `${rule.id} ${figures(text).sort()}`;
+  expect(ALL.fr.map(sorted)).toEqual(ALL.en.map(sorted));
+});
