@@ -1,16 +1,30 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import readability from 'text-readability';
-import { launch, person, shown } from './support/app.mjs';
+import { DATA_KEY, toStored } from '../src/services/storage/testing/storedValues.mjs';
+import { drawn, launch, person, record, shown, tap, wordsIn } from './support/app.mjs';
+import { MAN, t, title } from './support/screens.mjs';
 import { take, tour } from './support/tour.mjs';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Screens that the tour does not reach, each with what is stored and what it then shows. */
+const woman = (answers, more) => toStored({ profile: person(answers), ...more });
+const allDone = {
+  profile: person({ age: 30 }),
+  records: [record('cervix', 'hpv', '2026-03')],
+};
+const moved = { jurisdiction: 'us', countryCode: 'US', area: null, ageAnsweredOn: '2022-01-06' };
+
+/** Screens that the tour does not reach, each with what is stored and the keys of what to tap. */
 const OTHER_SCREENS = [
-  ['Empty state', { profile: person({ age: 17, familyCancer: 'yes' }) }],
-  ['Damaged data', { profile: person(), records: '[' }],
-  ['Cannot open', { profile: '{"format":2}' }],
+  ['Empty state', woman({ age: 17, familyCancer: 'yes' })],
+  ['Up to date', toStored(allDone)],
+  ['New guidance and an old age', woman(moved, { progress: { newGuidance: 'moved' } })],
+  ['Last test', woman(), 'check.cervix', 'details.lastTest.title'],
+  ['Month of birth', woman({ age: 49 }), 'details.card'],
+  ['Sex at birth', woman({ ...MAN, age: 66 }), 'check.aneurysm', 'details.answerOne'],
+  ['Damaged data', { [DATA_KEY]: toStored(allDone)[DATA_KEY].replace('"hpv"', '7') }],
+  ['Cannot open', { [DATA_KEY]: '{"format":3,"data":[]}' }],
 ];
 
 /** Runs `inspect` on every screen, and gives what it found as "screen: fault". */
@@ -18,8 +32,7 @@ async function onEveryScreen(page, language, inspect) {
   const found = [];
   const look = async (screen) => {
     await page.getByRole('heading').first().waitFor();
-    // What is below the fold is drawn once the page is idle.
-    await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+    await drawn(page);
     found.push(...(await inspect(page)).map((fault) => `${screen}: ${fault}`));
   };
   await launch(page);
@@ -27,16 +40,13 @@ async function onEveryScreen(page, language, inspect) {
     await take(page, step);
     if (step.screen) await look(step.screen);
   }
-  for (const [screen, data] of OTHER_SCREENS) {
-    await page.evaluate((parts) => {
+  for (const [screen, values, ...keys] of OTHER_SCREENS) {
+    await page.evaluate((entries) => {
       localStorage.clear();
-      for (const [part, value] of Object.entries(parts)) {
-        localStorage[`checkup-guide/${part}`] = value.age
-          ? JSON.stringify({ format: 1, data: value })
-          : value;
-      }
-    }, data);
+      Object.assign(localStorage, entries);
+    }, values);
     await page.reload();
+    for (const key of keys) await tap(page, wordsIn(language)(key));
     await look(screen);
   }
   return found;
@@ -70,60 +80,90 @@ function tooSmall() {
     .map((it) => `under 48 points: ${it.textContent}`);
 }
 
-test.describe.configure({ timeout: 240_000 });
+/** A number on a Call button that runs over two lines, or is cut short. */
+function brokenNumbers() {
+  const texts = [...document.querySelectorAll('button[aria-label] [dir=auto]')];
+  return texts.flatMap((text) => {
+    if (!text.checkVisibility() || !/^\d[\d -]{2,}$/.test(text.textContent)) return [];
+    const lines = text.offsetHeight / parseFloat(getComputedStyle(text).fontSize);
+    return lines >= 2 || text.scrollWidth > text.clientWidth ? `broken: ${text.textContent}` : [];
+  });
+}
+
+async function violations(page, colorScheme) {
+  const textColour = () => getComputedStyle(document.querySelector('h1')).color;
+  const before = await page.evaluate(textColour);
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(`(${textColour})() !== '${before}'`);
+  await drawn(page);
+  const found = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
+  return found.violations.map(({ id, nodes }) => `${colorScheme} ${id} ${nodes[0].html}`);
+}
+
+test.describe.configure({ timeout: 360_000 });
 
 for (const language of ['en', 'fr']) {
-  for (const colorScheme of ['light', 'dark']) {
-    test.describe(`${language}, ${colorScheme}`, () => {
-      test.use({ locale: `${language}-CA`, colorScheme });
-      test('no screen has an axe violation or a small target', async ({ page }) => {
-        const faults = await onEveryScreen(page, language, async () => {
-          const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
-          return [
-            ...violations.map(({ id, nodes }) => `${id} ${nodes[0].html}`),
-            ...(await page.evaluate(tooSmall)),
-          ];
-        });
-        expect(faults).toEqual([]);
-      });
+  test.describe(language, () => {
+    test.use({ locale: `${language}-CA` });
+    test('no screen has an axe violation, dark or light, or a small target', async ({ page }) => {
+      const faults = await onEveryScreen(page, language, async () => [
+        ...(await violations(page, 'dark')),
+        ...(await violations(page, 'light')),
+        ...(await page.evaluate(tooSmall)),
+      ]);
+      expect(faults).toEqual([]);
     });
-  }
+  });
 
   test.describe(`${language}, 320 points wide`, () => {
     test.use({ locale: `${language}-CA`, viewport: { width: 320, height: 640 } });
-    test('nothing is clipped with text at 200%', async ({ page }) => {
+    test('with text at 200%, nothing is clipped and no number is broken', async ({ page }) => {
       const devTools = await page.context().newCDPSession(page);
       await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-      const faults = await onEveryScreen(page, language, () => page.evaluate(clipped));
-      await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '52px');
+      const faults = await onEveryScreen(page, language, async () => [
+        ...(await page.evaluate(clipped)),
+        ...(await page.evaluate(brokenNumbers)),
+      ]);
+      await expect(title(page)).toHaveCSS('font-size', '52px');
       expect(faults).toEqual([]);
     });
   });
 }
 
-test('the whole journey works by keyboard, and focus moves to each new heading', async ({
+test('the whole journey works by keyboard, with a focus ring and focus on each new heading', async ({
   page,
 }) => {
-  const tabTo = async (target) => {
-    await target.waitFor();
+  /** Null until it has the focus. */
+  const ringOf = (it) => {
+    const { outlineStyle, outlineWidth } = getComputedStyle(it);
+    return it === document.activeElement ? `${outlineStyle} ${outlineWidth}` : null;
+  };
+  async function tabTo(target) {
+    const element = await target.elementHandle();
+    const isBehind = (it) =>
+      it.compareDocumentPosition(document.activeElement) === Node.DOCUMENT_POSITION_FOLLOWING;
+    const key = (await element.evaluate(isBehind)) ? 'Shift+Tab' : 'Tab';
     for (let presses = 0; presses < 80; presses++) {
-      if (await target.evaluate((it) => it === document.activeElement))
+      const ring = await element.evaluate(ringOf);
+      if (ring) {
+        expect(ring, `the ring of ${target}`).toBe('solid 3px');
         return page.keyboard.press('Enter');
-      await page.keyboard.press('Tab');
+      }
+      await page.keyboard.press(key);
     }
     throw new Error(`Tab never reaches ${target}`);
-  };
-  const title = page.getByRole('heading', { level: 1 });
+  }
   await launch(page);
   for (const step of tour('en')) {
-    const before = await title.textContent();
+    const before = await title(page).textContent();
     await take(page, step, tabTo);
-    if ((await title.textContent()) !== before) await expect(title).toBeFocused();
+    await drawn(page);
+    if ((await title(page).textContent()) !== before) await expect(title(page)).toBeFocused();
   }
-  await expect(shown(page, 'Not medical advice')).toBeVisible();
+  await expect(shown(page, t('disclaimers.advice.title'))).toBeVisible();
 });
 
-test('the English reads at about grade 8', async ({ page }) => {
+test('the English reads at grade 6 or lower', async ({ page }) => {
   const sentences = new Set();
   await onEveryScreen(page, 'en', async () => {
     const lines = (await page.locator('body').innerText()).split('\n');
@@ -134,5 +174,5 @@ test('the English reads at about grade 8', async ({ page }) => {
   const grade = readability.fleschKincaidGrade([...sentences].join(' '));
   console.log(`Flesch-Kincaid grade ${grade} over ${sentences.size} passages`);
   expect(sentences.size).toBeGreaterThan(100);
-  expect(grade).toBeLessThanOrEqual(8.5);
+  expect(grade).toBeLessThanOrEqual(6);
 });

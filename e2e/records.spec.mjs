@@ -1,13 +1,35 @@
 import { expect, test } from '@playwright/test';
-import { control, launch, person, record, shown, stored, tap } from './support/app.mjs';
+import { seedValues, toStored, valuesIn } from '../src/services/storage/testing/storedValues.mjs';
+import { clipboard, control, launch, person, record, shown, stored, tap } from './support/app.mjs';
+import {
+  BACK,
+  booking,
+  CANCEL,
+  choose,
+  field,
+  SAVE,
+  t,
+  taps,
+  title,
+  UNDO,
+  whole,
+  WHOLLY,
+} from './support/screens.mjs';
 
 const lastYear = record('breast', 'mammogram', '2026-01-06');
-const dateField = (page) => page.getByLabel('Date of the test');
+const dateField = (page) => field(page, 'record.date');
+const noteField = (page) => field(page, 'record.note');
+const NORMAL = whole('record.results.normal.label');
+const HISTORY = t('test.parts.History');
 
 async function openForm(page, data = {}, options) {
   await launch(page, { profile: person(), ...data }, options);
-  await tap(page, 'Breast screening');
-  await tap(page, 'I had this check');
+  await taps(page, t('check.breast'), t('record.add'));
+}
+
+async function saveNormal(page) {
+  await choose(page, NORMAL);
+  await tap(page, SAVE);
 }
 
 for (const timezoneId of ['America/Toronto', 'Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
@@ -16,7 +38,8 @@ for (const timezoneId of ['America/Toronto', 'Pacific/Kiritimati', 'Pacific/Pago
     test('the same days are stored and shown', async ({ page }) => {
       await openForm(page, { records: [lastYear] }, { now: new Date('2027-01-06T01:30:00Z') });
       await dateField(page).fill('2027-01-05');
-      await tap(page, 'Save');
+      await saveNormal(page);
+      await tap(page, HISTORY);
       await expect(control(page, 'January 5, 2027')).toBeVisible();
       await tap(page, 'January 6, 2026');
       await expect(dateField(page)).toHaveValue('2026-01-06');
@@ -30,83 +53,167 @@ for (const timezoneId of ['America/Toronto', 'Pacific/Kiritimati', 'Pacific/Pago
 
 test('a bad date is refused with its cause, and the note is kept', async ({ page }) => {
   await openForm(page);
-  await page.getByLabel('Note').fill('<b>left</b> {{date}}');
+  await noteField(page).fill('<b>left</b> {{date}}');
   await dateField(page).pressSequentially('02312026');
-  await tap(page, 'Save');
-  await expect(page.getByRole('alert')).toContainText('Enter a real date');
-  for (const [day, error] of [
-    ['2027-01-07', 'in the future'],
-    ['1970-01-01', 'before the year you were born'],
+  await saveNormal(page);
+  await expect(page.getByRole('alert')).toContainText(t('record.notADate'));
+  for (const [day, problem] of [
+    ['2027-01-07', 'tooLate'],
+    ['1970-01-01', 'tooEarly'],
   ]) {
     await dateField(page).fill(day);
-    await tap(page, 'Save');
-    await expect(page.getByRole('alert')).toContainText(error);
+    await tap(page, SAVE);
+    await expect(page.getByRole('alert')).toContainText(t(`record.${problem}`));
   }
-  expect(await stored(page, 'records')).toBeUndefined();
+  expect(await stored(page, 'records')).toEqual([]);
   await dateField(page).pressSequentially('03152019');
-  await control(page, 'Save').dblclick();
+  await taps(page, SAVE, HISTORY);
   await expect(control(page, 'March 15, 2019')).toContainText('<b>left</b> {{date}}');
   expect(await stored(page, 'records')).toHaveLength(1);
 });
 
-test('a record can be changed and deleted', async ({ page }) => {
+test('a record can be changed, settled with its mark kept, deleted and put back', async ({
+  page,
+}) => {
   await launch(page, { profile: person(), records: [lastYear] });
-  await tap(page, 'Breast screening');
-  await tap(page, /^January\s6, 2026/);
-  await tap(page, 'I was told I need more tests', 'checkbox');
-  await tap(page, 'Save');
-  await expect(shown(page, 'First contact whoever ordered the test')).toBeInViewport();
-  await tap(page, 'I was told to return to routine screening');
-  await tap(page, 'Yes, my follow-up is over');
+  await taps(page, t('check.breast'), HISTORY, 'January 6, 2026');
+  await choose(page, t('record.results.abnormal.label'));
+  await tap(page, SAVE);
+  await expect(title(page)).toHaveText(t('record.history'));
+  await tap(page, BACK);
+  await expect(shown(page, /^First contact whoever ordered/)).toBeInViewport();
+  await taps(page, t('record.backToRoutine'), t('record.backToRoutineYes'));
   await expect(shown(page, 'Next due January 6, 2028')).toBeInViewport();
-  await tap(page, /^January\s6, 2026/);
-  await tap(page, 'Delete this record');
-  await tap(page, /^Delete$/);
-  await expect(shown(page, 'No test recorded yet.')).toBeVisible();
+
+  await tap(page, HISTORY);
+  await expect(control(page, 'January 6, 2026')).toContainText(t('record.results.abnormal.short'));
+  const settled = [{ ...lastYear, result: 'abnormal', backToRoutine: true }];
+  expect(await stored(page, 'records')).toEqual(settled);
+  await taps(page, 'January 6, 2026', t('record.delete'), whole('common.delete'));
+  await expect(shown(page, t('record.noneYet'))).toBeVisible();
+  await tap(page, UNDO);
+  await expect.poll(() => stored(page, 'records')).toEqual(settled);
+});
+
+test('an old record leaves the booking and the letter', async ({ page }) => {
+  await launch(page, { profile: person() });
+  await tap(page, t('check.breast'));
+  await choose(page, whole('answers.yes'));
+  await tap(page, whole('where.booked'));
+  await field(page, 'booking.day').fill('2027-03-18');
+  await tap(page, SAVE);
+  await tap(page, t('record.add'));
+  await choose(page, t('record.otherYear'));
+  await field(page, 'record.year').fill('2023');
+  await saveNormal(page);
+  await expect(control(page, 'Booked for March 18, 2027', 'heading')).toBeVisible();
+  expect(await stored(page, 'records')).toMatchObject([{ doneOn: '2023' }]);
+  expect((await stored(page, 'progress')).checks.breast).toMatchObject({
+    hasLetter: true,
+    booking: booking('2027-03-18'),
+  });
+});
+
+test('a year alone never becomes a day, in the script or anywhere else', async ({ page }) => {
+  await openForm(page);
+  await choose(page, '2024');
+  await saveNormal(page);
+  await tap(page, whole('handOff.copy'));
+  await expect(shown(page, t('handOff.copied'))).toBeVisible();
+  expect(await clipboard(page)).toContain('My last mammogram was in 2024.');
+  await expect(shown(page, /January/)).toHaveCount(0);
+});
+
+test('the same test entered twice is questioned', async ({ page }) => {
+  await openForm(page, { records: [lastYear] });
+  await dateField(page).fill(lastYear.doneOn);
+  await saveNormal(page);
+  await expect(control(page, t('record.duplicate.title'), 'dialog')).toBeVisible();
+  expect(await stored(page, 'records')).toEqual([lastYear]);
+  await tap(page, t('record.duplicate.action'));
+  await expect.poll(() => stored(page, 'records')).toHaveLength(2);
+});
+
+test("two windows that edit one record keep each other's change", async ({ page, context }) => {
+  const other = await context.newPage();
+  await launch(page, { profile: person(), records: [lastYear] });
+  await launch(other);
+  for (const window of [page, other]) {
+    await taps(window, t('record.allHistory'), 'January 6, 2026');
+  }
+  await noteField(other).fill('Left side');
+  await choose(page, t('record.results.abnormal.label'));
+  await tap(page, SAVE);
+  await expect.poll(() => stored(other, 'records')).toMatchObject([{ result: 'abnormal' }]);
+  await tap(other, SAVE);
+  await expect(control(page, 'January 6, 2026')).toContainText('Left side');
+  expect(await stored(page, 'records')).toEqual([
+    { ...lastYear, result: 'abnormal', note: 'Left side' },
+  ]);
 });
 
 test('typed text is not lost without a question', async ({ page }) => {
   await openForm(page);
-  await page.getByLabel('Note').fill('half a thought');
+  await noteField(page).fill('half a thought');
   await page.goBack();
-  await tap(page, 'Cancel');
-  await expect(page.getByLabel('Note')).toHaveValue('half a thought');
-  await tap(page, 'Back');
-  await tap(page, 'Leave');
-  await expect(control(page, 'Where to go', 'heading')).toBeVisible();
+  await tap(page, CANCEL);
+  await expect(noteField(page)).toHaveValue('half a thought');
+  await taps(page, BACK, whole('common.discard.action'));
+  await expect(control(page, t('where.title'), 'heading')).toBeVisible();
 });
 
 test('a failed save says so, keeps the form, and can be tried again', async ({ page }) => {
   await openForm(page);
-  await tap(page, 'Today', 'radio');
+  await choose(page, t('record.today'));
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;
     Storage.prototype.setItem = () => {
-      Storage.prototype.setItem = setItem;
       throw new DOMException('full', 'QuotaExceededError');
     };
+    window.makeRoom = () => void (Storage.prototype.setItem = setItem);
   });
-  await tap(page, 'Save');
-  await expect(page.getByRole('alert')).toContainText('That was not saved');
+  await saveNormal(page);
+  await expect(page.getByRole('alert')).toContainText(t('storage.failures.full'));
   await expect(dateField(page)).toHaveValue('2027-01-06');
-  await tap(page, 'Save');
+  await page.evaluate(() => window.makeRoom());
+  await tap(page, SAVE);
   await expect(shown(page, 'Next due January 6, 2029')).toBeVisible();
-  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(shown(page, t('storage.failures.full'))).toHaveCount(0);
 });
 
-test('truncated records are kept aside, and the person is told', async ({ page }) => {
-  await launch(page, { profile: person(), records: '{"format":1,"data":[{"id":"trunc' });
-  await expect(page.getByRole('alert')).toContainText('could not be read (your past tests)');
-  await expect(shown(page, 'Based on age 52')).toBeVisible();
-  await tap(page, 'Close');
+test('a truncated record is kept aside, and the person is told once', async ({ page }) => {
+  const [[key, text]] = Object.entries(toStored({ profile: person(), records: [lastYear] }));
+  await seedValues(page, { [key]: text.slice(0, text.indexOf('"mammogram"')) });
+  await launch(page);
+  await expect(page.getByRole('alert')).toContainText(/could not be read \(a past test/);
+  await expect(shown(page, /^Age 52/)).toBeVisible();
+  await tap(page, t('common.close'));
   await page.reload();
-  await expect(shown(page, 'Based on age 52')).toBeVisible();
+  await expect(shown(page, /^Age 52/)).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
-  expect(await page.evaluate(() => localStorage['checkup-guide/kept-aside'])).toContain('trunc');
+  expect(JSON.stringify(await valuesIn(page))).toContain(lastYear.id);
 });
 
 test('data from a newer release is not opened or touched', async ({ page }) => {
-  await launch(page, { profile: '{"format":2,"data":"new"}' });
-  await expect(shown(page, 'A newer version of this app saved it')).toBeVisible();
-  expect(await stored(page, 'profile')).toBe('new');
+  const newer = { 'checkup-guide/records': '{"format":3,"data":"new"}' };
+  await seedValues(page, newer);
+  await launch(page);
+  await expect(shown(page, t('storage.newerFormat'))).toBeVisible();
+  expect(await valuesIn(page)).toEqual(newer);
+});
+
+test.describe('at 320 by 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test('each error is scrolled into view, and a long note is not cut', async ({ page }) => {
+    await openForm(page);
+    await choose(page, '2025');
+    await tap(page, SAVE);
+    await expect(shown(page, t('record.noResult'))).toBeInViewport(WHOLLY);
+    const note = 'word '.repeat(120);
+    await noteField(page).fill(note);
+    await saveNormal(page);
+    await expect(shown(page, t('record.longNote', { max: 500 }))).toBeInViewport(WHOLLY);
+    await expect(noteField(page)).toHaveValue(note);
+    expect(await stored(page, 'records')).toEqual([]);
+  });
 });

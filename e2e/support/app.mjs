@@ -134,7 +134,12 @@ export async function doubleTap(page, target, position) {
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-export const stored = async (page, part) => (await dataIn(page))[part];
+/** What is on the device once the saves under way have had their turn: one part, or all of it. */
+export async function stored(page, part) {
+  await page.evaluate(() => navigator.locks.request('checkup-guide/turn', () => undefined));
+  const data = await dataIn(page);
+  return part ? data[part] : data;
+}
 
 export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 

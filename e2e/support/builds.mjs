@@ -13,7 +13,7 @@ export async function serveBuild(name, { endpoint = '', facilities, content, roo
 
   rmSync(folder, { recursive: true, force: true });
   // The tests' own sample holds only a few clinics.
-  if (facilities) npm('places:import', '--', facilities, '--partial');
+  if (facilities) npm('places:import', '--', '--partial', facilities, '--partial');
   npm('build', '--', root, '--config', 'vite.config.mts', '--outDir', outDir);
   const server = await serve(outDir, 0);
   return { url: `http://127.0.0.1:${server.address().port}/`, outDir, close: () => server.close() };

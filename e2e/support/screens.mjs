@@ -1,0 +1,101 @@
+import { expect } from '@playwright/test';
+import { contentOf, control, drawn, exactly, readyToTap, tap, wordsIn } from './app.mjs';
+
+export const t = wordsIn('en');
+
+export const whole = (key, words = t) => exactly(words(key));
+
+export const [BACK, NEXT, SAVE, CANCEL, UNDO] = ['back', 'next', 'save', 'cancel', 'undo'].map(
+  (name) => whole(`common.${name}`),
+);
+
+export const WHOLLY = { ratio: 1 };
+
+export const MAN = { hasBreasts: 'no', hasCervix: 'no', hasProstate: 'yes' };
+
+export const smoker = (years) => ({
+  everSmoked: true,
+  smoking: { years, perDay: 20, quitYear: null, answeredOn: '2027-01-06' },
+});
+
+export const booking = (day) => ({ day, time: null, place: null, phone: null });
+
+/** The name of a jurisdiction's own choice on the Region screen. */
+export const offered = (id, language = 'en') =>
+  contentOf(id, 'jurisdiction').offered.hint[language];
+
+export const exceptionLabel = (id) =>
+  contentOf('quebec', 'jurisdiction').exceptions.find((it) => it.id === id).label.en;
+
+/** Taps buttons in turn. */
+export async function taps(page, ...names) {
+  for (const name of names) await tap(page, name);
+}
+
+export const choose = (page, name) => tap(page, name, 'radio');
+
+export const openTab = (page, name) => tap(page, t(`tabs.${name}`), 'tab');
+
+export const title = (page) => page.getByRole('heading', { level: 1 });
+
+/** A check's card or row on My checks. */
+export const card = (page, checkId, words = t) => control(page, words(`check.${checkId}`));
+
+export const field = (page, key, words = t) =>
+  page.getByLabel(words(key), { exact: true }).and(page.locator('input:visible, textarea:visible'));
+
+/** The heading of the one thing to do now. */
+export const mainRoute = (page, words = t) =>
+  ['startHere', 'tryNext', 'lastResort']
+    .map((key) => page.getByRole('heading', { name: words(`where.${key}`) }))
+    .reduce((either, or) => either.or(or));
+
+export const mainButton = (page, words = t) =>
+  mainRoute(page, words).locator('..').locator('button, [role=link]').first();
+
+/** All that the screen says, once it is drawn whole. */
+export async function screenText(page) {
+  await title(page).waitFor();
+  await drawn(page);
+  return (await page.locator('body').innerText()).replace(/\s+/g, ' ');
+}
+
+/** A tap where the control already is: Playwright's own click would scroll to it first. */
+export async function tapInView(page, target, how = WHOLLY) {
+  await expect(target).toBeInViewport(how);
+  await readyToTap(target);
+  await target.click({ position: { x: 24, y: 24 } });
+}
+
+/** Notes the numbers that the page hands to the dialler, in `window.dialled`, and dials none. */
+export const catchCalls = (page) =>
+  page.addInitScript(() => {
+    window.dialled = [];
+    navigation.addEventListener('navigate', (event) => {
+      if (!/^(tel|mailto):/.test(event.destination.url)) return;
+      window.dialled.push(event.destination.url);
+      event.preventDefault();
+    });
+  });
+
+export async function confirmException(page, label) {
+  await tap(page, t('where.exceptions'));
+  await page.getByRole('dialog').waitFor();
+  const row = page.getByRole('dialog').getByRole('button', { name: label });
+  await readyToTap(row);
+  await row.click();
+  await tap(page, t('where.confirmException'));
+}
+
+export async function pickArea(page, typed, name) {
+  await field(page, 'areas.search').fill(typed);
+  await drawn(page);
+  await choose(page, name);
+}
+
+export async function pickCountry(page, typed, name, words = t) {
+  await tap(page, RegExp(`^${words('picker.country')}`));
+  await field(page, 'picker.searchCountries', words).fill(typed);
+  await drawn(page);
+  await choose(page, name);
+}
