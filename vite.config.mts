@@ -10,6 +10,10 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 const { GENERATED_DIR } = process.env;
 const alias = [
   { find: /^react-native$/, replacement: 'react-native-web' },
+  {
+    find: /^react-native-svg$/,
+    replacement: fileURLToPath(new URL('web/svg.ts', import.meta.url)),
+  },
   ...(GENERATED_DIR ? [{ find: /^.*\/generated(?=\/)/, replacement: GENERATED_DIR }] : []),
 ];
 
