@@ -8,9 +8,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 import { useWords } from '../../shared/i18n';
-import type { CheckStatus } from '../../shared/screening';
+import { groupOf, isUpToDate, type CheckStatus } from '../../shared/screening';
 import { Icon, space, Text, useColors, type Glyph, type Tone } from '../../shared/ui';
-import { groupOf, isUpToDate } from './list/groups';
 
 /** An icon, the words' colour and the ground. */
 const LOOKS = {

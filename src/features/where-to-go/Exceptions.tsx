@@ -5,7 +5,7 @@ import { save } from '../../services/storage';
 import type { Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import { editProfile, editProgress, including } from '../../shared/stored/changes';
-import { Button, Card, Confirm, Dialog, Row, Text, Wrap } from '../../shared/ui';
+import { Button, Card, ConfirmBody, Dialog, Row, Text, Wrap } from '../../shared/ui';
 
 /** What would make the usual routes refuse this person: the disease itself, and the place's own cases. */
 function useExceptions({ status: { checkId }, exceptions }: Situation) {
@@ -62,30 +62,32 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
         detail={second ? t('where.exceptionsHint', { label: first.label }) : first.label}
         onPress={() => setShown(second ? 'list' : first)}
       />
-      {shown === 'list' && (
-        <Dialog title={t('where.exceptions')} onClose={close}>
-          <Card kind="list">
-            {offered.map((it) => (
-              <Row
-                small
-                key={it.label}
-                first={it === first}
-                title={it.label}
-                onPress={() => setShown(it)}
-              />
-            ))}
-          </Card>
-          <Button label={t('where.noException')} onPress={close} />
+      {shown && (
+        <Dialog title={shown === 'list' ? t('where.exceptions') : shown.label} onClose={close}>
+          {shown === 'list' ? (
+            <>
+              <Card kind="list">
+                {offered.map((it) => (
+                  <Row
+                    small
+                    key={it.label}
+                    first={it === first}
+                    title={it.label}
+                    onPress={() => setShown(it)}
+                  />
+                ))}
+              </Card>
+              <Button label={t('where.noException')} onPress={close} />
+            </>
+          ) : (
+            <ConfirmBody
+              text={shown.effect}
+              action={t('where.confirmException')}
+              onConfirm={() => save(shown.change(true))}
+              onClose={close}
+            />
+          )}
         </Dialog>
-      )}
-      {typeof shown === 'object' && (
-        <Confirm
-          title={shown.label}
-          text={shown.effect}
-          action={t('where.confirmException')}
-          onConfirm={() => save(shown.change(true))}
-          onClose={close}
-        />
       )}
     </>
   );

@@ -8,6 +8,8 @@ import {
   MapSearchButton,
   noteHandOff,
 } from '../../services/hand-off';
+import { useGuidance } from '../../services/person';
+import { useDirectory } from '../../services/places';
 import type { Way } from '../../shared/access';
 import type { PhoneLine } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
@@ -42,6 +44,14 @@ const Line = ({ line, kind, ...rest }: Props & { line: PhoneLine }) => (
   </Stack>
 );
 
+function PlacesButton({ way, errand, kind, label }: Props & { label: string }) {
+  const { navigate } = useNavigation();
+  // Read while the person reads, so that the list opens at once.
+  useDirectory(useGuidance().id);
+  const open = () => navigate('Places', { checkId: errand.checkId, routeId: way.id });
+  return <Button kind={kind} icon={MapPin} label={label} onPress={open} />;
+}
+
 /** The one button that takes a way. */
 export function MainButton(props: Props) {
   const { t } = useWords();
@@ -50,10 +60,7 @@ export function MainButton(props: Props) {
   const { id: routeId, line, link, lists, mapSearch } = way;
 
   if (way.needsArea) return <ChooseAreaButton kind={kind} />;
-  if (lists) {
-    const open = () => navigate('Places', { checkId: errand.checkId, routeId });
-    return <Button kind={kind} icon={MapPin} label={lists.label} onPress={open} />;
-  }
+  if (lists) return <PlacesButton {...props} label={lists.label} />;
   if (line) return <Line {...props} line={line} />;
   if (link) return <LinkButton kind={kind} {...link} onOpened={leaving(props)} />;
   if (mapSearch) return <MapSearchButton kind={kind} what={mapSearch} />;

@@ -2,7 +2,7 @@ import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { Day } from '../dates';
 import type { Words } from '../i18n/words';
-import { buildPlan, type PlanInput } from '../screening';
+import { buildPlan, groupOf, GROUPS, isUpToDate, type PlanInput } from '../screening';
 import { progressOf } from '../stored/changes';
 import type { Progress } from '../stored/schemas';
 import { bookingInWords } from '../wording/answers';
@@ -13,23 +13,21 @@ import type { Entry, Section, Summary } from './document';
 import { lastTestsOf } from './lastTests';
 import { questionsOf, type Item } from './questions';
 
-const STATES = ['due_now', 'due_soon', 'discuss', 'later', 'done', 'not_recommended'] as const;
-const LAST_DUE = STATES.indexOf('discuss');
+const LAST_DUE = GROUPS.indexOf('discuss');
 
-const rankOf = ({ status }: Item) => STATES.indexOf(status.state);
+const rankOf = ({ status }: Item) => GROUPS.indexOf(status.state);
 
 const sectionOf = (item: Item): Section['id'] =>
   item.status.purpose === 'follow_up' ? 'followUps' : rankOf(item) <= LAST_DUE ? 'due' : 'notDue';
 
 function statusEntry({ status, check, progress }: Item, today: Day, words: Words): Entry {
   const { t } = words;
-  const { state, reason, nextDue, record, relative } = status;
+  const { reason, record, relative } = status;
   const { booking, folded } = progress;
   const isFollowUp = status.purpose === 'follow_up';
-  const chip = state === 'done' || (state === 'later' && nextDue) ? 'upToDate' : state;
   return {
     title: check.name,
-    tag: t(`chips.${reason === 'followUp' ? 'follow_up' : chip}`),
+    tag: t(`chips.${isUpToDate(status) ? 'upToDate' : groupOf(status)}`),
     lines: [
       headlineOf(status, today, words),
       reason === 'followUp' && record && recordLines(record, check, words).join(' · '),

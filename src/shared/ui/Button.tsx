@@ -48,7 +48,7 @@ export function Button({
         grow && styles.grow,
         tight && styles.tight,
         Boolean(number) && styles.wraps,
-        rest.disabled && styles.disabled,
+        rest.disabled && kind !== 'link' && styles.disabled,
         pressed && styles.pressed,
       ]}
     >

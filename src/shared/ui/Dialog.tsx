@@ -16,7 +16,13 @@ export function Dialog({ title, onClose, tall, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent visible aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      visible
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       {/* A modal is a window of its own, which the app's keyboard avoidance does not reach. */}
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
@@ -28,7 +34,7 @@ export function Dialog({ title, onClose, tall, children }: Props) {
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {tall && <Button kind="link" icon={X} label={t('common.close')} onPress={onClose} />}
-            <Heading level={2} focusOn>
+            <Heading level={2} focusOn={title}>
               {title}
             </Heading>
             <InBar value={false}>{children}</InBar>
@@ -45,18 +51,25 @@ type ConfirmProps = Pick<Props, 'title' | 'onClose'> & {
   onConfirm: () => unknown;
 };
 
-export function Confirm({ title, text, action, onConfirm, onClose }: ConfirmProps) {
+export const Confirm = ({ title, ...question }: ConfirmProps) => (
+  <Dialog title={title} onClose={question.onClose}>
+    <ConfirmBody {...question} />
+  </Dialog>
+);
+
+/** For a dialog that is already open: iOS cannot present one while another is closing. */
+export function ConfirmBody({ text, action, onConfirm, onClose }: Omit<ConfirmProps, 'title'>) {
   const { t } = useWords();
   const confirm = () => {
     onClose();
     onConfirm();
   };
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <Text>{text}</Text>
       <Button label={t('common.cancel')} onPress={onClose} />
       <Button kind="primary" label={action} onPress={confirm} />
-    </Dialog>
+    </>
   );
 }
 

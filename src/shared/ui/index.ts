@@ -4,7 +4,7 @@ export { Chips } from './Chips';
 export { Disclaimers } from './Disclaimers';
 export { Checkbox, LANGUAGE_OPTIONS, Radios, Segments } from './Choice';
 export { DateInput } from './DateInput';
-export { Confirm, ConfirmedButton, Dialog } from './Dialog';
+export { Confirm, ConfirmBody, ConfirmedButton, Dialog } from './Dialog';
 export { Heading } from './Heading';
 export { Icon, type Glyph } from './Icon';
 export { AfterFirstPaint, Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';

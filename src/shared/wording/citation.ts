@@ -20,7 +20,7 @@ export function citationOf(rule: Rule, guidance: Guidance, words: Words) {
   const quoted = (phrase: string) =>
     rule.quote?.language === 'fr' ? `«\u00a0${phrase}\u00a0»` : `“${phrase}”`;
   return {
-    plain: ruleInWords(rule, byId(guidance.checks, rule.checkId), words),
+    plain: ruleInWords(rule, byId(guidance.checks, rule.checkId), words, guidance.rules),
     note: rule.note,
     quotes: rule.quote?.value.map(quoted) ?? [],
     quoteLanguage: rule.quote?.language,

@@ -33,6 +33,20 @@ function whom({ when }: Rule, { requires }: Check, words: Words): string {
   return clauses.length > 0 ? `, ${clauses.join(words.t('rule.and'))}` : '';
 }
 
+/** Sources split one run of advice into bands, and a band's last age must not read as the end. */
+function wholeRun(rule: Rule, all: readonly Rule[]): Rule {
+  const advice = (it: Rule) =>
+    JSON.stringify([it.checkId, it.recommendation, it.schedule, it.when]);
+  const alike = all.filter((other) => advice(other) === advice(rule));
+  const before = alike.find(({ maxAge }) => maxAge === rule.minAge - 1);
+  const after = alike.find(({ minAge }) => minAge - 1 === rule.maxAge);
+  if (!before && !after) return rule;
+  return wholeRun(
+    { ...rule, minAge: (before ?? rule).minAge, maxAge: (after ?? rule).maxAge },
+    all,
+  );
+}
+
 function agesInWords({ minAge, maxAge }: Rule, { t }: Words) {
   if (minAge === maxAge) return t('rule.ages.at', { minAge });
   const from = minAge > ADULT_AGE ? 'from' : 'adults';
@@ -45,7 +59,12 @@ const span = (months: number, kind: 'every' | 'later', { t }: Words) =>
     : t(`rule.${kind}.months`, { count: months });
 
 /** A rule in plain words, composed from its own figures so that the two cannot disagree. */
-export function ruleInWords(rule: Rule, check: Check, words: Words): string {
+export function ruleInWords(
+  rule: Rule,
+  check: Check,
+  words: Words,
+  all: readonly Rule[] = [],
+): string {
   const { t, language } = words;
   const intervals = Object.entries(intervalsOf(rule) ?? {}).map(([id, months]) => ({
     ...byId(check.tests, id),
@@ -60,7 +79,7 @@ export function ruleInWords(rule: Rule, check: Check, words: Words): string {
     : rule.schedule === 'once'
       ? t('rule.once', { test: check.tests[0].phrase })
       : (main?.phrase ?? screening);
-  const ages = agesInWords(rule, words);
+  const ages = agesInWords(wholeRun(rule, all), words);
 
   return [
     t(`rule.advice.${rule.recommendation}`, {

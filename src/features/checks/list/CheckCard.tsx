@@ -6,7 +6,7 @@ import { useToday } from '../../../services/clock';
 import { useCheck, useGuidance, useJourney, useProgress } from '../../../services/person';
 import { usageCounts } from '../../../services/usage-counts';
 import { useWords } from '../../../shared/i18n';
-import type { CheckStatus } from '../../../shared/screening';
+import { groupOf, isUpToDate, type CheckStatus } from '../../../shared/screening';
 import {
   CheckIcon,
   Icon,
@@ -22,7 +22,6 @@ import { sourceOf } from '../../../shared/wording/citation';
 import { headlineOf } from '../../../shared/wording/explain';
 import { useDecidingQuestion } from '../questions/useQuestions';
 import { StatusChips } from '../StatusChip';
-import { groupOf, isUpToDate } from './groups';
 
 function useCard(status: CheckStatus) {
   const words = useWords();

@@ -1,26 +1,8 @@
 import { byId } from '../../../shared/content/lookup';
 import type { Check } from '../../../shared/content/schemas/check';
-import type { CheckStatus } from '../../../shared/screening';
+import { groupOf, GROUPS, isUpToDate, type CheckStatus } from '../../../shared/screening';
 import { progressOf } from '../../../shared/stored/changes';
 import type { Progress } from '../../../shared/stored/schemas';
-
-const GROUPS = [
-  'follow_up',
-  'due_now',
-  'due_soon',
-  'discuss',
-  'later',
-  'done',
-  'not_recommended',
-] as const;
-type Group = (typeof GROUPS)[number];
-
-export const groupOf = ({ reason, state }: CheckStatus): Group =>
-  reason === 'followUp' ? 'follow_up' : state;
-
-/** Later, or finished, because the test was done. */
-export const isUpToDate = ({ state, nextDue }: CheckStatus): boolean =>
-  state === 'done' || (state === 'later' && nextDue !== null);
 
 /** A follow-up is never folded away, whatever was chosen before it came. */
 export const canFold = ({ purpose }: CheckStatus): boolean => purpose !== 'follow_up';

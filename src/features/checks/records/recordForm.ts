@@ -63,7 +63,7 @@ export const fieldsOf = ({
 export const recordLimits = ({ doneOn }: RecordValues, profile: Profile, today: Day) => ({
   doneOn: { min: earliestBirthDay(profile, today), max: today },
   returnOn: {
-    min: isRoughDate(doneOn) ? earliestDay(doneOn) : today,
+    min: isRoughDate(doneOn) && doneOn <= today ? earliestDay(doneOn) : today,
     max: addMonths(today, FURTHEST_RETURN_MONTHS),
   },
 });
