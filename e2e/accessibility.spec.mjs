@@ -4,7 +4,7 @@ import readability from 'text-readability';
 import { DATA_KEY, toStored } from '../src/services/storage/testing/storedValues.mjs';
 import { drawn, launch, person, record, shown, tap, wordsIn } from './support/app.mjs';
 import { MAN, t, title } from './support/screens.mjs';
-import { take, tour } from './support/tour.mjs';
+import { activate, take, tour } from './support/tour.mjs';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -28,7 +28,7 @@ const OTHER_SCREENS = [
 ];
 
 /** Runs `inspect` on every screen, and gives what it found as "screen: fault". */
-async function onEveryScreen(page, language, inspect) {
+async function onEveryScreen(page, language, inspect, press = activate) {
   const found = [];
   const look = async (screen) => {
     await page.getByRole('heading').first().waitFor();
@@ -37,7 +37,7 @@ async function onEveryScreen(page, language, inspect) {
   };
   await launch(page);
   for (const step of tour(language)) {
-    await take(page, step);
+    await take(page, step, press);
     if (step.screen) await look(step.screen);
   }
   for (const [screen, values, ...keys] of OTHER_SCREENS) {
@@ -60,6 +60,8 @@ function clipped() {
     const box = leaf.getBoundingClientRect();
     let cut = leaf.matches('[dir]:not(input)') && leaf.scrollWidth > leaf.clientWidth + 1;
     let scrolls = false;
+    // A tight link reaches into the gap beneath it on purpose.
+    const slack = 1 - Math.min(0, parseFloat(getComputedStyle(leaf.parentElement).marginBottom));
     for (let outer = leaf.parentElement; outer && !cut; outer = outer.parentElement) {
       const around = outer.getBoundingClientRect();
       if (!around.height) continue;
@@ -67,7 +69,7 @@ function clipped() {
       cut =
         box.left < around.left - 1 ||
         box.right > around.right + 1 ||
-        (!scrolls && box.bottom > around.bottom + 1);
+        (!scrolls && box.bottom > around.bottom + slack);
     }
     return cut ? [leaf.textContent || leaf.tagName] : [];
   });
@@ -90,14 +92,26 @@ function brokenNumbers() {
   });
 }
 
-async function violations(page, colorScheme) {
+/** In the scheme that is showing and then in the other, which stays for the next screen. */
+async function violations(page) {
   const textColour = () => getComputedStyle(document.querySelector('h1')).color;
+  async function run() {
+    // Loading axe takes longer than running it, so each page loads it once.
+    const loaded = await page.evaluate(() => 'axe' in window);
+    const axe = new AxeBuilder({ page, ...(loaded && { axeSource: ';' }) }).setLegacyMode();
+    return (await axe.options({ resultTypes: ['violations'], runOnly: WCAG }).analyze()).violations;
+  }
+  const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [first, second] = dark ? ['dark', 'light'] : ['light', 'dark'];
   const before = await page.evaluate(textColour);
-  await page.emulateMedia({ colorScheme });
+  const found = { [first]: await run() };
+  await page.emulateMedia({ colorScheme: second });
   await page.waitForFunction(`(${textColour})() !== '${before}'`);
   await drawn(page);
-  const found = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
-  return found.violations.map(({ id, nodes }) => `${colorScheme} ${id} ${nodes[0].html}`);
+  found[second] = await run();
+  return Object.entries(found).flatMap(([scheme, all]) =>
+    all.map(({ id, nodes }) => `${scheme} ${id} ${nodes[0].html}`),
+  );
 }
 
 test.describe.configure({ timeout: 360_000 });
@@ -107,8 +121,7 @@ for (const language of ['en', 'fr']) {
     test.use({ locale: `${language}-CA` });
     test('no screen has an axe violation, dark or light, or a small target', async ({ page }) => {
       const faults = await onEveryScreen(page, language, async () => [
-        ...(await violations(page, 'dark')),
-        ...(await violations(page, 'light')),
+        ...(await violations(page)),
         ...(await page.evaluate(tooSmall)),
       ]);
       expect(faults).toEqual([]);
@@ -120,10 +133,12 @@ for (const language of ['en', 'fr']) {
     test('with text at 200%, nothing is clipped and no number is broken', async ({ page }) => {
       const devTools = await page.context().newCDPSession(page);
       await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-      const faults = await onEveryScreen(page, language, async () => [
+      const inspect = async () => [
         ...(await page.evaluate(clipped)),
         ...(await page.evaluate(brokenNumbers)),
-      ]);
+      ];
+      // Real clicks, which fail on a control that large text has covered.
+      const faults = await onEveryScreen(page, language, inspect, (it) => it.click());
       await expect(title(page)).toHaveCSS('font-size', '52px');
       expect(faults).toEqual([]);
     });

@@ -8,7 +8,6 @@ import {
   inOneInstant,
   launch,
   person,
-  readyToTap,
   record,
   stored,
   tap,
@@ -30,29 +29,32 @@ import {
   whole,
 } from './support/screens.mjs';
 
-test.describe('at 360 by 740', () => {
-  test.use({ viewport: { width: 360, height: 740 } });
-
-  test('a double tap on Delete all leaves the question standing', async ({ page }) => {
+for (const height of [740, 420]) {
+  test(`at 360 by ${height}, a double tap on Delete all leaves the question standing`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 360, height });
     await launch(page, { profile: person() });
     await openTab(page, 'Settings');
-    const [button, yes] = ['deleteAll', 'deleteYes'].map((it) =>
-      control(page, t(`settings.${it}`)),
-    );
+    const button = control(page, t('settings.deleteAll'));
+    const yes = control(page, t('settings.deleteYes'));
     await tap(page, t('settings.deleteAll'));
     const answer = await yes.boundingBox();
     await tap(page, whole('common.cancel'));
-    // The worst place for it: as near as the page scrolls to where Yes is about to be.
+    // As near as the page scrolls to where Yes is about to be. In the short window, that is on it.
     await button.evaluate((it, { y }) => {
       let scroller = it;
       while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
       scroller.scrollTop += it.getBoundingClientRect().top - y;
     }, answer);
-    await readyToTap(button);
-    await doubleTap(page, button, { x: 160, y: 6 });
+    await doubleTap(page, button, { x: 160, y: 12 });
     await expect(yes).toBeVisible();
     expect(await stored(page, 'profile')).toEqual(person());
   });
+}
+
+test.describe('at 360 by 740', () => {
+  test.use({ viewport: { width: 360, height: 740 } });
 
   test('each double tap through the first questions is one step', async ({ page }) => {
     await launch(page);

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { control, launch, person, shown, stored } from './support/app.mjs';
 import { openTab, t, taps, whole } from './support/screens.mjs';
-import { take, tour } from './support/tour.mjs';
+import { activate, take, tour } from './support/tour.mjs';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -17,7 +17,7 @@ test("a whole journey fetches only the app's own files, and no address or title 
   await launch(page);
   const seen = new Set();
   for (const step of tour('en')) {
-    await take(page, step);
+    await take(page, step, activate);
     seen.add(`${page.url().replace(/\?step=\d+$/, '')} ${await page.title()}`);
   }
   const own = new RegExp(`^GET ${process.env.FRESH_URL}[\\w./-]*(\\?__WB_REVISION__=\\w+)?$`);

@@ -164,3 +164,6 @@ export async function take(page, { tap, role, fill, value, shows }, press = (it)
   }
   if (shows) await shown(page, shows).waitFor();
 }
+
+/** A press with no place, as from a screen reader. It is never a double tap, so nothing waits. */
+export const activate = (target) => target.dispatchEvent('click');
