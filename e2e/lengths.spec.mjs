@@ -1,0 +1,152 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import {
+  contentOf,
+  control,
+  drawn,
+  launch,
+  person,
+  record,
+  shown,
+  wordsIn,
+} from './support/app.mjs';
+import { PHONE } from './support/browser.mjs';
+import { card, mainButton, MAN, smoker, t, title, whole } from './support/screens.mjs';
+import { activate } from './support/tour.mjs';
+
+const DATA = 'src/shared/content/data';
+const MOST_SCREENS = 2.5;
+const PARTS = ['HowTo', 'Expect', 'Rule', 'History', 'Symptoms'];
+const LONGEST_PACKS = 2;
+
+const checks = readdirSync(`${DATA}/checks`).map((file) => ({
+  id: file.replace('.json', ''),
+  ...JSON.parse(readFileSync(`${DATA}/checks/${file}`, 'utf8')),
+}));
+const packs = readdirSync(`${DATA}/jurisdictions`);
+const sizeOf = (id) => JSON.stringify([contentOf(id, 'rules'), contentOf(id, 'routes')]).length;
+const longest = packs
+  .filter((id) => id !== 'quebec')
+  .sort((a, b) => sizeOf(b) - sizeOf(a))
+  .slice(0, LONGEST_PACKS);
+
+const livingIn = (jurisdiction) => ({
+  jurisdiction,
+  countryCode: contentOf(jurisdiction, 'jurisdiction').country ?? 'KE',
+  area: jurisdiction === 'quebec' ? '06' : null,
+});
+
+/** At 65, with every organ, all the checks apply. */
+const everyCheck = { age: 65, hasProstate: 'yes', everSmoked: true };
+const oneOfEach = (doneOn, more) => checks.map((it) => record(it.id, it.tests[0].id, doneOn, more));
+
+const SITUATIONS = {
+  'with no details given': { answers: { familyCancer: 'yes' }, parts: PARTS },
+  'with a family warning, a record and the other call language': {
+    answers: {
+      ...smoker(40),
+      familyCancer: 'yes',
+      relativesHad: ['breast', 'colorectal', 'lung', 'prostate'],
+    },
+    records: oneOfEach('2016-03'),
+    otherLanguage: true,
+    parts: ['Rule'],
+  },
+  'with a follow-up': {
+    records: oneOfEach('2026-11-02', { result: 'abnormal' }),
+    otherLanguage: true,
+    parts: [],
+  },
+};
+
+/** In the page: how many windows the screen would fill, bars and all, if nothing scrolled. */
+function screensLong() {
+  let page = [...document.querySelectorAll('h1')].find((it) => it.checkVisibility());
+  while (getComputedStyle(page).overflowY !== 'auto') page = page.parentElement;
+  return 1 + (page.scrollHeight - page.clientHeight) / innerHeight;
+}
+
+const isWhollyInView = (it) =>
+  new Promise((resolve) =>
+    new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio > 0.99)).observe(it),
+  );
+
+/** Opens each check and its parts, and gives the length of each and the buttons out of view. */
+async function measure(page, words, parts) {
+  const lengths = [];
+  const outOfView = [];
+  async function go(target) {
+    const from = await title(page).textContent();
+    await activate(target);
+    await title(page).filter({ hasNotText: from }).waitFor();
+  }
+  const back = () => go(control(page, whole('common.back', words)));
+  async function note(name) {
+    await drawn(page);
+    lengths.push({ name, screens: Number((await page.evaluate(screensLong)).toFixed(3)) });
+  }
+
+  await control(page, words('record.allHistory')).waitFor();
+  for (const { id } of checks) {
+    if ((await card(page, id, words).count()) === 0) continue;
+    await go(card(page, id, words));
+    await note(id);
+    const chip = (name) => shown(page, whole(`chips.${name}`, words));
+    const isDue = await chip('due_now').or(chip('follow_up')).count();
+    if (isDue && !(await mainButton(page, words).evaluate(isWhollyInView))) outOfView.push(id);
+    for (const part of parts) {
+      await go(control(page, whole(`test.parts.${part}`, words)));
+      await note(`${id} ${part}`);
+      await back();
+    }
+    await back();
+  }
+  return { lengths, outOfView };
+}
+
+for (const language of ['en', 'fr']) {
+  for (const jurisdiction of ['quebec', ...longest]) {
+    for (const [name, { answers, records, otherLanguage, parts }] of Object.entries(SITUATIONS)) {
+      test(`${jurisdiction} in ${language}, ${name}: no part is too long, and Start here is in view`, async ({
+        page,
+      }) => {
+        test.slow();
+        const callLanguage = otherLanguage ? { en: 'fr', fr: 'en' }[language] : null;
+        await launch(page, {
+          profile: person({ ...everyCheck, ...livingIn(jurisdiction), ...answers }),
+          records,
+          settings: { language, callLanguage },
+        });
+        // Of the parts, only the rule is a pack's own.
+        const own = parts.filter((part) => jurisdiction === 'quebec' || part === 'Rule');
+        const { lengths, outOfView } = await measure(page, wordsIn(language), own);
+        expect(lengths.length / (own.length + 1)).toBeGreaterThanOrEqual(
+          jurisdiction === 'quebec' ? checks.length : 4,
+        );
+        expect({
+          tooLong: lengths.filter(({ screens }) => screens > MOST_SCREENS),
+          outOfView,
+        }).toEqual({ tooLong: [], outOfView: [] });
+      });
+    }
+  }
+}
+
+for (const [name, answers] of [
+  ['a woman of 52', {}],
+  ['a man of 66', { ...MAN, age: 66, sex: 'male', overweight: 'yes' }],
+  ['a woman of 40 in England', { ...livingIn('gb-eng'), age: 40 }],
+  ['a man of 46 in Australia', { ...MAN, ...livingIn('au'), age: 46 }],
+]) {
+  test(`the checks beyond cancer come after every cancer check, for ${name}`, async ({ page }) => {
+    await launch(page, { profile: person(answers) });
+    await control(page, t('groups.others'), 'heading').waitFor();
+    const tops = { cancer: [], other: [] };
+    for (const { id, group } of checks) {
+      if (await card(page, id).count()) tops[group].push((await card(page, id).boundingBox()).y);
+    }
+    expect(Math.min(...tops.cancer)).toBeLessThan(PHONE.viewport.height - 160);
+    expect(tops.other.length).toBeGreaterThan(1);
+    expect(Math.max(...tops.cancer)).toBeLessThan(Math.min(...tops.other));
+  });
+}
