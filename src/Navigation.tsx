@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useMemo, useReducer, type ComponentType } from 'react';
+import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
 import { useLastHandOff } from './services/hand-off/lastHandOff';
 import { linking } from './services/history';
@@ -12,9 +12,10 @@ import { MessageBar } from './services/MessageBar';
 import { screenChanged } from './services/messages';
 import { onDemand } from './services/onDemand';
 import { storage } from './services/storage';
+import { ScreenData } from './services/storage/ScreenData';
 import { useWords } from './shared/i18n';
 import type { StackParams, TabParams } from './shared/navigation';
-import { ScreenNotices, TabBar, useColors } from './shared/ui';
+import { afterPaint, ScreenNotices, TabBar, useColors } from './shared/ui';
 import { QUESTIONS } from './shared/vocabulary';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -23,9 +24,6 @@ const Tab = createBottomTabNavigator<TabParams>();
 // Start-up loads My checks or the first questions, and no other screen.
 const onboarding = onDemand(() => import('./features/onboarding'));
 const rest = onDemand(() => import('./screens'));
-
-/** Long enough for the first screen to be painted, and shorter than anyone takes to read it. */
-const PRELOAD_MS = 40;
 
 type Name = keyof (typeof import('./screens'))['screens'];
 const screen = (name: Name) => rest.screen(({ screens }) => screens[name] as ComponentType);
@@ -42,6 +40,8 @@ const OutcomePrompt = rest.screen((module) => module.OutcomePrompt);
 
 // `Screen` draws its own header, which wraps when the text is large.
 const screenOptions = { headerShown: false };
+
+const screenLayout = ({ children }: { children: ReactNode }) => <ScreenData>{children}</ScreenData>;
 
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
@@ -61,10 +61,7 @@ export function Navigation({ answered }: { answered: boolean }) {
     [background],
   );
   const first = onboarding.useModule(!answered);
-  useEffect(() => {
-    const afterFirstPaint = setTimeout(rest.preload, PRELOAD_MS);
-    return () => clearTimeout(afterFirstPaint);
-  }, []);
+  useEffect(() => afterPaint(rest.preload), []);
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
@@ -85,6 +82,7 @@ export function Navigation({ answered }: { answered: boolean }) {
       >
         <Stack.Navigator
           screenOptions={screenOptions}
+          screenLayout={screenLayout}
           layout={({ children }) =>
             first ? <first.OnboardingForm>{children}</first.OnboardingForm> : <>{children}</>
           }
@@ -115,6 +113,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={screenLayout}
       screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
       tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
     >

@@ -3,10 +3,11 @@ import {
   createContext,
   use,
   useEffect,
-  useEffectEvent,
+  useRef,
   useState,
   type ComponentProps,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { useWords } from '../../shared/i18n';
@@ -35,20 +36,21 @@ export function EditForm<T extends object>({ validate, onSave, children, ...prop
   const navigation = useNavigation();
   // Another window's save must not reset what is being typed.
   const [initialValues] = useState(props.initialValues);
-  const [finished, setFinished] = useState(false);
-  const leave = useEffectEvent(() => (props.onFinished ?? navigation.goBack)());
-  useEffect(() => {
-    if (finished) leave();
-  }, [finished]);
+  // Not state, so that the screen closes in the same frame as the save.
+  const finished = useRef(false);
+  function close() {
+    finished.current = true;
+    (props.onFinished ?? navigation.goBack)();
+  }
   return (
     <Form<T>
       initialValues={initialValues}
       validate={validate}
-      onSubmit={async (values) => setFinished(await onSave(values, initialValues))}
+      onSubmit={async (values) => void ((await onSave(values, initialValues)) && close())}
       subscription={{}}
     >
       {() => (
-        <Controlled onClose={() => setFinished(true)}>
+        <Controlled onClose={close}>
           {children}
           <Guard finished={finished} />
         </Controlled>
@@ -71,11 +73,13 @@ function Controlled({ onClose, children }: { onClose: () => void; children: Reac
   );
 }
 
-function Guard({ finished }: { finished: boolean }) {
+function Guard({ finished }: { finished: RefObject<boolean> }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(useValues().changed && !finished, ({ data }) => setLeaving(data.action));
+  usePreventRemove(useValues().changed, ({ data: { action } }) =>
+    finished.current ? navigation.dispatch(action) : setLeaving(action),
+  );
   useEffect(holdUpdates, []);
   return (
     leaving && (

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { create, useStore } from 'zustand';
 import { createStore, type StoreState } from './createStore';
 import { askToKeep, device, onChangeElsewhere } from './device';
@@ -5,8 +6,11 @@ import { askToKeep, device, onChangeElsewhere } from './device';
 export const storage = createStore(device);
 export const { save } = storage;
 
+/** Within a screen, its `ScreenData`. */
+export const ShownData = createContext(storage.store);
+
 export const useStored = <T>(select: (state: StoreState) => T): T =>
-  useStore(storage.store, select);
+  useStore(use(ShownData), select);
 
 export const dismissSaveFailure = () => storage.store.setState({ failure: null });
 

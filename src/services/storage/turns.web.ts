@@ -38,19 +38,23 @@ export function alone<T>(task: () => Promise<T>): Promise<T> {
   // A page served over plain http, other than from loopback, has no locks.
   if (!navigator.locks) return task();
   const signal = AbortSignal.timeout(TURN_TIMEOUT_MS);
-  return navigator.locks.request(TURN, { signal }, async () => {
-    let notice = await latestNotice();
-    const turn = (notice?.turn ?? 0) + 1;
-    const stale = () => notice && notice.window !== THIS_WINDOW && notice.wrote !== fingerprint();
-    for (let ms = 0; stale() && ms < NOTICE_MS; ms += POLL_MS) {
-      await pause(POLL_MS);
-      notice = await latestNotice();
-    }
-    const before = everything();
-    try {
-      return await task();
-    } finally {
-      if (!shallow(before, everything())) await postNotice(turn).catch(() => undefined);
-    }
+  return new Promise((done, failed) => {
+    navigator.locks
+      .request(TURN, { signal }, () => takeTurn(() => task().then(done, failed)))
+      .catch(failed);
   });
+}
+
+/** The caller hears of its result at once. The turn is kept until the notice is posted. */
+async function takeTurn(task: () => Promise<void>) {
+  let notice = await latestNotice();
+  const turn = (notice?.turn ?? 0) + 1;
+  const stale = () => notice && notice.window !== THIS_WINDOW && notice.wrote !== fingerprint();
+  for (let ms = 0; stale() && ms < NOTICE_MS; ms += POLL_MS) {
+    await pause(POLL_MS);
+    notice = await latestNotice();
+  }
+  const before = everything();
+  await task();
+  if (!shallow(before, everything())) await postNotice(turn).catch(() => undefined);
 }

@@ -14,10 +14,17 @@ export type Words = {
   time: (time: string) => string;
 };
 
+/** Most strings have no blanks, and i18next's full look-up is the dearest part of drawing a label. */
+const quick = (t: TFunction, language: Language) =>
+  ((key: string, values?: object) =>
+    values
+      ? (t as (key: string, values: object) => string)(key, values)
+      : (i18n.getResource(language, 'translation', key) ?? key)) as TFunction;
+
 /** The language's strings must have been loaded. */
 export const wordsIn = (language: Language, t: TFunction = i18n.getFixedT(language)): Words => ({
   language,
-  t,
+  t: quick(t, language),
   date: (date) => formatDate(date, language),
   when: (date) => formatWhen(date, language),
   time: (time) => formatTime(time, language),

@@ -1,3 +1,4 @@
+import { factNamed } from '../conditions';
 import type { Guidance } from '../content/guidance';
 import type { Day } from '../dates';
 import { progressOf } from '../stored/changes';
@@ -33,6 +34,23 @@ function extremes(detail: Detail, profile: Profile, today: Day): Partial<Profile
   }
 }
 
+const FACTS_OF = {
+  smoking: ['yearsSmoked', 'packYears', 'yearsSinceQuit'],
+  sex: ['sex'],
+  overweight: ['overweight'],
+};
+
+/** The checks that a detail has any way to change, so that no other is worked out again. */
+function checksOn(detail: Detail, { checks, rules }: Pick<Guidance, 'checks' | 'rules'>) {
+  if (detail === 'bornIn' || detail === 'relativesHad') return checks;
+  const asks = (when = {}) =>
+    Object.keys(when).some((key) => FACTS_OF[detail].includes(factNamed(key)));
+  return checks.filter(
+    ({ id, requires }) =>
+      asks(requires) || rules.some(({ checkId, when }) => checkId === id && asks(when)),
+  );
+}
+
 function outcomeOf({ statuses }: Plan, checkId: CheckId): string {
   const status = statuses.find((other) => other.checkId === checkId);
   return status ? [status.state, status.reason, status.nextDue, status.relative].join() : '';
@@ -54,10 +72,14 @@ export function openQuestions(
 ): OpenQuestion[] {
   const { profile, today } = input;
   const details = DETAILS.filter((detail) => profile[detail] === null).flatMap((detail) => {
+    const checks = checksOn(detail, guidance);
     const plans = extremes(detail, profile, today).map((answer) =>
-      buildPlan({ ...input, profile: { ...profile, ...answer } }, guidance),
+      buildPlan(
+        { ...input, profile: { ...profile, ...answer } },
+        { checks, rules: guidance.rules },
+      ),
     );
-    const checkIds = guidance.checks
+    const checkIds = checks
       .map(({ id }) => id)
       .filter((id) => plans.some((other) => outcomeOf(other, id) !== outcomeOf(plan, id)));
     return checkIds.length ? { key: keyOf(detail, input), about: detail, checkIds } : [];

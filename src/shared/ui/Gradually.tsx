@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { afterPaint } from './AfterFirstPaint';
 
 type Props = { first: number; step: number; children: ReactNode[] };
 
@@ -6,13 +7,9 @@ type Props = { first: number; step: number; children: ReactNode[] };
 export function Gradually({ first, step, children }: Props) {
   const [count, setCount] = useState(first);
   const isDone = count >= children.length;
-  useEffect(() => {
-    if (isDone) return;
-    // The second frame begins only once the first, with what is drawn so far, has been painted.
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => startTransition(() => setCount(count + step)));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [count, isDone, step]);
+  useEffect(
+    () => (isDone ? undefined : afterPaint(() => startTransition(() => setCount(count + step)))),
+    [count, isDone, step],
+  );
   return children.slice(0, count);
 }

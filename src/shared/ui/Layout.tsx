@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Heading } from './Heading';
 import { radius, space, themedStyles } from './theme';
@@ -76,7 +76,3 @@ export function Card({ kind, style, ...rest }: StackProps & { kind?: 'main' | 'l
     />
   );
 }
-
-/** Draws what is below the fold, and each change to it, after the top of the screen. */
-export const AfterFirstPaint = ({ children }: { children: ReactNode }) =>
-  useDeferredValue(children, null);

@@ -1,5 +1,5 @@
 import { byId } from '../content/lookup';
-import { intervalsOf } from '../screening';
+import { intervalsOf, yearsOutside } from '../screening';
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
 import { wordsFor } from '../testing/words';
 import { ruleAsText } from './citation';
@@ -10,9 +10,18 @@ const inWords = (language, words = wordsFor(language)) =>
     const guidance = guidanceFor(jurisdiction, language);
     return guidance.rules.map((rule) => {
       const check = byId(guidance.checks, rule.checkId);
-      const text = ruleInWords(rule, check, words);
+      const text = ruleInWords(rule, check, words, guidance.rules);
       const { url } = byId(guidance.sources, rule.sourceId);
-      return { jurisdiction, rule, check, text, url, shared: ruleAsText(rule, guidance, words) };
+      const alone = ruleInWords(rule, check, words, [rule]);
+      return {
+        jurisdiction,
+        rule,
+        check,
+        text,
+        alone,
+        url,
+        shared: ruleAsText(rule, guidance, words),
+      };
     });
   });
 const ALL = { en: inWords('en'), fr: inWords('fr') };
@@ -48,9 +57,22 @@ describe.each([
     expect(
       breaking(
         ({ recommendation }) => recommendation !== 'not_offered',
-        ({ rule, text }) => given(rule).every((figure) => figures(text).includes(figure)),
+        ({ rule, alone }) => given(rule).every((figure) => figures(alone).includes(figure)),
       ),
     ).toEqual([]);
+  });
+
+  test.each([
+    ['us', 'colorectal', 47, [45, 75]],
+    ['au', 'colorectal', 46, [45, 74]],
+    ['gb-eng', 'cervix', 30, [25, 64]],
+    ['quebec', 'cholesterol', 50, [40, 75]],
+  ])('in %s, %s at %i gives the ages of the whole run of that advice', (id, checkId, age, run) => {
+    const { text } = ALL[language].find(
+      ({ jurisdiction, rule }) =>
+        jurisdiction === id && rule.checkId === checkId && !rule.when && !yearsOutside(rule, age),
+    );
+    expect(figures(text).slice(0, 2)).toEqual(run);
   });
 
   test('gives each interval of more than a year', () => {

@@ -35,6 +35,8 @@ function whom({ when }: Rule, { requires }: Check, words: Words): string {
 
 /** Sources split one run of advice into bands, and a band's last age must not read as the end. */
 function wholeRun(rule: Rule, all: readonly Rule[]): Rule {
+  // Two bands that are only "to discuss" may differ in all that their notes say.
+  if (rule.recommendation === 'discuss' && !rule.schedule) return rule;
   const advice = (it: Rule) =>
     JSON.stringify([it.checkId, it.recommendation, it.schedule, it.when]);
   const alike = all.filter((other) => advice(other) === advice(rule));
@@ -59,12 +61,7 @@ const span = (months: number, kind: 'every' | 'later', { t }: Words) =>
     : t(`rule.${kind}.months`, { count: months });
 
 /** A rule in plain words, composed from its own figures so that the two cannot disagree. */
-export function ruleInWords(
-  rule: Rule,
-  check: Check,
-  words: Words,
-  all: readonly Rule[] = [],
-): string {
+export function ruleInWords(rule: Rule, check: Check, words: Words, all: readonly Rule[]): string {
   const { t, language } = words;
   const intervals = Object.entries(intervalsOf(rule) ?? {}).map(([id, months]) => ({
     ...byId(check.tests, id),

@@ -30,18 +30,18 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
 
   // A page stays until it has finished, though saving it takes its question off the list.
   const [current, setCurrent] = useState(single ?? left[0]);
-  if (current && past.includes(current)) setCurrent(single ? undefined : left[0]);
+  if (current && past.includes(current)) setCurrent(left[0]);
 
   useEffect(() => {
-    if (current) return;
-    navigation.goBack();
+    if (!current) navigation.goBack();
   }, [current, navigation]);
   if (!current) return null;
 
   const ahead = left.filter((key) => key !== current).length;
   const onAnswered = () => {
     if (single || ahead === 0) tell(t('details.done'));
-    setPast([...past, current]);
+    if (single) navigation.goBack();
+    else setPast([...past, current]);
   };
   const onSkip = async () => {
     const skip = editProgress((before) => ({ skipped: including(before.skipped, current, true) }));

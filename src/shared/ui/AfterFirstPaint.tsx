@@ -1,0 +1,18 @@
+import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+
+/** Runs a task once the next frame is on screen. Returns how to call it off. */
+export function afterPaint(task: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(task)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
+/** Draws what is below the fold, and each change to it, after the top of the screen. */
+export function AfterFirstPaint({ children }: { children: ReactNode }) {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
+  return useDeferredValue(painted ? children : null);
+}
