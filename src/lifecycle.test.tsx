@@ -98,9 +98,9 @@ describe('a return from the background', () => {
 
   test('works the plan out again', async () => {
     await launch({ ...LAVAL, age: 49 });
-    expect(screen.queryByRole('heading', { name: 'Due now' })).toBeNull();
+    expect(control(/^Breast screening/)).not.toHaveTextContent(/Due now/);
     await returnOn('2028-01-06T10:00:00');
-    expect(screen.getByRole('heading', { name: 'Due now' })).toBeOnTheScreen();
+    expect(control(/^Breast screening/)).toHaveTextContent(/Due now/);
   });
 
   test('keeps the form that was open, and takes the new day for today', async () => {

@@ -89,6 +89,10 @@ function packFaults(pack: Pack, common: Common): string[] {
   const inert = routes.filter(
     (it) => !(it.line ?? it.areaLines ?? it.lists ?? it.link ?? it.mapSearch ?? it.takesScript),
   );
+  const unsourced = routes.filter(({ source, line, otherLines = [], variants = [] }) => {
+    const inVariants = variants.flatMap((it) => (it.source ? [] : (it.otherLines ?? [])));
+    return !source && [line, ...otherLines, ...inVariants].some((it) => it && !it.source);
+  });
 
   return [
     ...repeated.map((id) => `"${id}" stands twice`),
@@ -118,6 +122,7 @@ function packFaults(pack: Pack, common: Common): string[] {
     ),
     ...missing('check', Object.keys(nearby), ids(common.checks)),
     ...inert.map(({ id }) => `route "${id}" has nothing to act on`),
+    ...unsourced.map(({ id }) => `route "${id}" has a number with no source`),
     ...(Object.keys(orders.at(-1)?.when ?? { none: true }).length > 0
       ? ['the last order must have no condition']
       : []),

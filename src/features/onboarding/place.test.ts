@@ -19,9 +19,10 @@ test.each([
   ['en-CA', undefined, 'noPart'],
   ['en-GB', undefined, 'noPart'],
   ['fr-FR', 'fr', undefined],
-  ['en-US', 'us', undefined],
-  ['fr-BE', 'international', undefined],
-  ['zh-Hant-TW', 'international', undefined],
+  ['en-IE', 'ie', undefined],
+  // Places that will never have guidance of their own.
+  ['fr-TF', 'international', undefined],
+  ['zh-Hant-AQ', 'international', undefined],
   ['fr', undefined, 'unanswered'],
   [undefined, undefined, 'unanswered'],
 ])('locale %s preselects %s', (tag, id, problem) => {
@@ -50,7 +51,7 @@ test('a part chosen in one country means nothing in another', () => {
 });
 
 test.each(all)('$id, opened and saved untouched, stays as it was', ({ id, country }) => {
-  const place = { jurisdiction: id, countryCode: country ?? 'BR', area: null };
+  const place = { jurisdiction: id, countryCode: country ?? 'AQ', area: null };
   const opened = placeFromProfile(profileOf(place), all);
   expect([placeProblem(opened, all), placeOf(opened, all)]).toEqual([undefined, place]);
 });

@@ -29,7 +29,7 @@ const CLAIMS = [
   [/and I have one/, ({ reason }) => reason !== 'organUnspecified'],
 ];
 
-function situations({ id, tests }, { rules, exceptions }) {
+function situations({ id, tests, requires, shownFromAge = 0 }, { rules, exceptions }) {
   const done = (on, more, test = tests[0].id) => ({ records: [recordOf(id, test, on, more)] });
   const relative = { familyCancer: 'yes', relativesHad: FAMILY_CANCERS };
   const unspecified = {
@@ -38,14 +38,18 @@ function situations({ id, tests }, { rules, exceptions }) {
     hasProstate: 'unspecified',
   };
   const smoker = (years) => ({ smoking: { years, perDay: 20, quitYear: null, answeredOn: TODAY } });
-  const ages = rules
-    .filter(({ checkId }) => checkId === id)
-    .flatMap(({ minAge, maxAge }) => [minAge, (maxAge ?? 84) + 1]);
+  const own = rules.filter(({ checkId }) => checkId === id);
+  const ages = own.flatMap(({ minAge, maxAge }) => [
+    Math.max(minAge, shownFromAge),
+    (maxAge ?? 84) + 1,
+  ]);
+  const dependsOnSex = requires?.sex ?? own.some(({ when }) => when?.sex);
   const asked = { ...smoker(35), sex: 'male', overweight: 'yes', age: 65 };
   const typical = { ...asked, age: id === 'bone' ? 70 : id === 'aneurysm' ? 65 : 60 };
   return [
     ...[...new Set([20, ...ages])].flatMap((age) => [
       [{ ...asked, age }],
+      ...(dependsOnSex ? [[{ ...asked, age, sex: 'female' }]] : []),
       [{ ...asked, ...relative, age }],
     ]),
     [typical],
@@ -190,7 +194,7 @@ test.each(PLACES)(
     const guidance = guidanceFor(jurisdiction);
     const foreign = foreignNumbers(guidance);
     const faults = {};
-    let walked = 0;
+    const due = new Set();
     for (const check of guidance.checks) {
       for (const [answers, more] of situations(check, guidance)) {
         for (const hasFamilyDoctor of [false, true]) {
@@ -198,7 +202,7 @@ test.each(PLACES)(
             const person = { ...answers, jurisdiction, area, hasFamilyDoctor };
             const situation = situationFor(check.id, person, { ...more, language });
             if (!situation) continue;
-            walked++;
+            if (situation.status.state === 'due_now' && situation.status.rule) due.add(check.id);
             const { age, reason, relative } = situation.facts;
             for (const fault of faultsOf(situation, foreign)) {
               faults[fault] ??=
@@ -209,6 +213,8 @@ test.each(PLACES)(
       }
     }
     expect(faults).toEqual({});
-    expect(walked).toBeGreaterThan(300);
+    // The walk must reach each recommended check as due, however few a jurisdiction has.
+    const recommended = guidance.rules.filter((rule) => rule.recommendation === 'recommended');
+    expect(recommended.filter(({ checkId }) => !due.has(checkId))).toEqual([]);
   },
 );

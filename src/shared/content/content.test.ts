@@ -71,7 +71,8 @@ describe.each(PARTS)('%s*', (part) => {
   test('English and French give the same figures', () => {
     const french = Object.fromEntries(wordsIn(part, 'fr'));
     const pairs = wordsIn(part, 'en').map(([path, en]) => ({ path, en, fr: french[path] }));
-    expect(pairs.length).toBeGreaterThan(50);
+    expect(pairs.map(({ path }) => path)).toEqual(Object.keys(french));
+    expect(pairs).not.toEqual([]);
     expect(pairs.filter(({ en, fr }) => figures(en) !== figures(fr))).toEqual([]);
   });
 

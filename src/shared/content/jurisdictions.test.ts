@@ -27,7 +27,7 @@ test.each(['CA', 'GB'])(
 );
 
 test('a country with none: nothing to tell', () => {
-  const profile = profileOf({ countryCode: 'BR' });
+  const profile = profileOf({ countryCode: 'AQ' });
   expect(offered(profile)).toEqual([profile, null]);
 });
 

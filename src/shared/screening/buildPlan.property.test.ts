@@ -94,8 +94,9 @@ test('a date comes after its record and agrees with the state', () => {
   });
 });
 
-test('an unspecified organ is never hidden', () => {
+test('an unspecified organ is never hidden, where the guidance has a rule for it', () => {
   forAll((profile, done) => {
+    fc.pre(guidanceFor(profile.jurisdiction).rules.some(({ checkId }) => checkId === 'cervix'));
     const { state, reason } = find(plan({ ...profile, hasCervix: 'unspecified' }, done), 'cervix');
     expect(state === 'discuss' || reason === 'toldDate').toBe(true);
   });

@@ -3,17 +3,24 @@ import { NOTHING_STORED } from '../stored/schemas';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
 import { FAMILY_CANCERS } from '../vocabulary';
-import { openQuestions } from '.';
+import { buildPlan, openQuestions } from '.';
 
-function questionsFor(answers, records = [], progress = NOTHING_STORED.progress) {
+/** Named, so that a new check changes none of the examples. */
+const EXAMPLES = [
+  ...['breast', 'cervix', 'colorectal', 'lung', 'prostate'],
+  ...['blood_pressure', 'diabetes', 'cholesterol', 'aneurysm', 'bone'],
+];
+
+function questionsOf(profile, guidance, records = [], progress = NOTHING_STORED.progress) {
+  const input = { profile, records, today: TODAY };
+  return openQuestions(input, buildPlan(input, guidance), progress, guidance);
+}
+
+function questionsFor(answers, records, progress) {
   const profile = profileOf({ jurisdiction: 'quebec', ...answers });
-  const guidance = guidanceFor(profile.jurisdiction);
-  return openQuestions(
-    { profile, records, today: TODAY },
-    planOf(profile, records),
-    progress,
-    guidance,
-  );
+  const { checks, rules } = guidanceFor(profile.jurisdiction);
+  const guidance = { checks: checks.filter(({ id }) => EXAMPLES.includes(id)), rules };
+  return questionsOf(profile, guidance, records, progress);
 }
 const checksFor = (key, ...person) =>
   questionsFor(...person).find((question) => question.key === key)?.checkIds;
@@ -79,6 +86,7 @@ test.each(JURISDICTIONS)('in %s, an answer that would change a state is asked fo
         values.some((value) => states({ ...profile, [key]: value }) !== states(profile)),
       )
       .map(([key]) => key);
-    expect(questionsFor(profile).map(({ key }) => key)).toEqual(expect.arrayContaining(matter));
+    const asked = questionsOf(profile, guidanceFor(id));
+    expect(asked.map(({ key }) => key)).toEqual(expect.arrayContaining(matter));
   }
 });

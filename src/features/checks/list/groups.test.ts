@@ -5,7 +5,9 @@ import { arrange, standingOf } from './groups';
 
 const { checks } = guidanceFor('international');
 const ids = (statuses) => statuses.map(({ checkId }) => checkId);
-const isCancer = ({ checkId }) => checks.find(({ id }) => id === checkId).group === 'cancer';
+/** Named, so that a new check changes none of these examples. */
+const CANCERS = ['breast', 'cervix', 'colorectal', 'lung', 'prostate'];
+const isCancer = ({ checkId }) => CANCERS.includes(checkId);
 
 function laidOut(answers, records = [], { progress: given = {}, keep = isCancer } = {}) {
   const statuses = planOf(profileOf(answers), records).statuses.filter(keep);
