@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { MIN_TARGET, radius, space, themedStyles } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 export type Option<T> = { value: T; label: string; hint?: string; language?: Language };
 
@@ -70,45 +70,6 @@ export const Checkbox = ({ onChange, ...box }: CheckboxProps) => (
   <Box {...box} role="checkbox" onPress={() => onChange(!box.checked)} />
 );
 
-/** Two or three short choices on one line. */
-export function Segments<T>({ label, options, value, onChange }: GroupProps<T>) {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map((option) => {
-        const checked = option.value === value;
-        return (
-          <Tappable
-            key={option.label}
-            role="radio"
-            aria-checked={checked}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.segment,
-              checked && styles.checked,
-              pressed && styles.pressed,
-            ]}
-          >
-            <Text
-              preset={checked ? 'smallStrong' : 'small'}
-              tone={checked ? 'accent' : 'text'}
-              language={option.language}
-            >
-              {option.label}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </View>
-  );
-}
-
-/** Each language under its own name, so that it can be found from the other. */
-export const LANGUAGE_OPTIONS: Option<Language>[] = [
-  { value: 'fr', label: 'Français', language: 'fr' },
-  { value: 'en', label: 'English', language: 'en' },
-];
-
 const useStyles = themedStyles((colors) => ({
   box: {
     flexDirection: 'row',
@@ -135,23 +96,4 @@ const useStyles = themedStyles((colors) => ({
   },
   round: { borderRadius: radius.round },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
-  segments: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    maxWidth: '100%',
-    borderRadius: radius.control,
-    backgroundColor: colors.neutralSoft,
-  },
-  segment: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: MIN_TARGET,
-    minWidth: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.m,
-    borderRadius: radius.control,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
 }));
