@@ -108,8 +108,8 @@ for (const [language, tenYears] of [
 }
 
 for (const [name, checkId, answers, wanted] of [
-  ['the prostate rule at 72', 'prostate', { ...ABROAD, age: 72 }, [/against .* from age 70/]],
-  ["Quebec's at 72", 'prostate', { age: 72 }, [/To discuss .* from age 55 to 69/]],
+  ['the prostate rule at 72', 'prostate', { ...ABROAD, age: 72 }, [/against .*from age 70/]],
+  ["Quebec's at 72", 'prostate', { age: 72 }, [/To discuss .*from age 55 to 69/]],
   [
     "Quebec's lung rule",
     'lung',
