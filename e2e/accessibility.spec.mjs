@@ -173,7 +173,8 @@ test('the whole journey works by keyboard, with a focus ring and focus on each n
     const before = await title(page).textContent();
     await take(page, step, tabTo);
     await drawn(page);
-    if ((await title(page).textContent()) !== before) await expect(title(page)).toBeFocused();
+    if ((await title(page).textContent()) !== before)
+      await expect(title(page), String(step.tap)).toBeFocused();
   }
   await expect(shown(page, t('disclaimers.advice.title'))).toBeVisible();
 });

@@ -215,7 +215,7 @@ test.describe('a booking and a letter', () => {
 });
 
 test('an English speaker gets the French script with its meaning', async ({ page }) => {
-  await launch(page, { profile: person({ age: 61, everSmoked: true, area: '06' }) });
+  await launch(page, { profile: person({ age: 61, ...smoker(30), area: '06' }) });
   await tap(page, t('check.lung'));
   await choose(page, 'Français');
   await expect(shown(page, /^Bonjour/)).toHaveAttribute('lang', 'fr');

@@ -7,7 +7,7 @@ export type Message = { text: string; undo?: Change };
 /** A message that cannot be undone has nothing to wait for. */
 const SHOWN_MS = 8000;
 /** A save often closes its own screen, and its message belongs to the one beneath. */
-const OWN_NAVIGATION_MS = 800;
+const OWN_NAVIGATION_MS = 400;
 
 export const useMessage = create<Message | null>(() => null);
 

@@ -22,7 +22,8 @@ export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
     Way: Errand & { routeId?: string };
     Places: OfCheck & { routeId: string };
     ReadAloud: Errand & { routeId: string; place?: Callee };
-    Booking: OfCheck & { place?: Callee };
+    /** `kit` asks only for the day on which they mean to use a home kit. */
+    Booking: OfCheck & { place?: Callee; kit?: boolean };
     Calendar: OfCheck & { event: 'booking' | 'due' | 'start' };
     Summary: undefined;
     OtherSources: { jurisdiction: string };

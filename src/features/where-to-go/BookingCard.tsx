@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { removeBooking } from '../../services/bookings';
 import { useToday } from '../../services/clock';
 import { CallButton } from '../../services/hand-off';
-import { saveAndTell } from '../../services/messages';
 import { useWords } from '../../shared/i18n';
-import { setProgress } from '../../shared/stored/changes';
 import type { Booking } from '../../shared/stored/schemas';
 import { Button, Card, Heading, Text, Wrap } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
@@ -16,12 +15,6 @@ export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: B
   const { navigate } = useNavigation();
   const today = useToday();
   const come = booking.day <= today;
-  const remove = () =>
-    saveAndTell(
-      setProgress(checkId, { booking: null }),
-      t('booking.removed'),
-      setProgress(checkId, { booking }),
-    );
   return (
     <Card kind="main">
       <Heading level={2} preset="strong">
@@ -50,7 +43,11 @@ export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: B
           label={t('booking.change')}
           onPress={() => navigate('Booking', { checkId })}
         />
-        <Button kind="link" label={t('booking.remove')} onPress={remove} />
+        <Button
+          kind="link"
+          label={t('booking.remove')}
+          onPress={() => removeBooking(checkId, booking, words)}
+        />
       </Wrap>
     </Card>
   );

@@ -18,14 +18,14 @@ import {
 export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   const words = useWords();
   const { t } = words;
-  const { checkId, place } = route.params;
+  const { checkId, place, kit } = route.params;
   const today = useToday();
   const { name } = useCheck(checkId);
   const { booking } = useProgress(checkId);
   const initialValues: BookingValues = {
     day: booking && booking.day >= today ? booking.day : '',
     time: booking?.time ? words.time(booking.time) : '',
-    place: place?.name ?? booking?.place ?? '',
+    place: (kit ? t('booking.kit.place') : place?.name) ?? booking?.place ?? '',
     phone: place?.phone ?? booking?.phone ?? '',
   };
 
@@ -34,7 +34,8 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
     const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, typed[key]]));
     // Fields that were left alone keep what another window saved meanwhile.
     const change = setProgress(checkId, (before) => ({
-      booking: before.booking && !place ? { ...before.booking, ...own } : typed,
+      folded: false,
+      booking: before.booking && !place && !kit ? { ...before.booking, ...own } : typed,
     }));
     return saveAndTell(change, t('booking.saved'));
   }
@@ -46,14 +47,14 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
       onSave={onSave}
       onFinished={() => navigation.popTo('Check', { checkId })}
     >
-      <FormScreen title={t('booking.title')} about={name}>
-        <Fields />
+      <FormScreen title={t(kit ? 'booking.kit.title' : 'booking.title')} about={name}>
+        <Fields kit={kit} />
       </FormScreen>
     </EditForm>
   );
 }
 
-function Fields() {
+function Fields({ kit }: { kit?: boolean }) {
   const { t, date } = useWords();
   const today = useToday();
   const limits = bookingLimits(today);
@@ -70,7 +71,11 @@ function Fields() {
   });
   return (
     <>
-      <Field label={t('booking.day')} hint={t('booking.hint')} error={errorOf('day')}>
+      <Field
+        label={t('booking.day')}
+        hint={t(kit ? 'booking.kit.hint' : 'booking.hint')}
+        error={errorOf('day')}
+      >
         <DateInput
           label={t('booking.day')}
           value={values.day}
@@ -79,9 +84,13 @@ function Fields() {
           onChange={(day) => set({ day })}
         />
       </Field>
-      <TextField {...text('time')} hint={t('booking.timeHint')} />
-      <TextField {...text('place')} />
-      <TextField {...text('phone')} inputMode="tel" />
+      {!kit && (
+        <>
+          <TextField {...text('time')} hint={t('booking.timeHint')} />
+          <TextField {...text('place')} />
+          <TextField {...text('phone')} inputMode="tel" />
+        </>
+      )}
     </>
   );
 }

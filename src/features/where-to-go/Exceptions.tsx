@@ -59,7 +59,7 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
       <Row
         small
         title={t('where.exceptions')}
-        detail={second ? t('where.exceptionsHint', { label: first.label }) : first.label}
+        detail={t(second ? 'where.exceptionsHint' : 'where.hadBeforeHint', { label: first.label })}
         onPress={() => setShown(second ? 'list' : first)}
       />
       {shown && (

@@ -3,13 +3,20 @@ import Users from 'lucide-react-native/icons/users';
 import { useJourney, useProfile } from '../../services/person';
 import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
-import { Button, Notice, Text } from '../../shared/ui';
+import { Button, Fact, Notice } from '../../shared/ui';
+
+/** What the guidance itself says about this cancer in the family. */
+export function FamilyRuleNote({ status: { familyRule, purpose } }: { status: CheckStatus }) {
+  const { t } = useWords();
+  if (!familyRule?.note || purpose === 'follow_up' || purpose === 'history') return null;
+  return <Fact label={t('where.family.rule')}>{familyRule.note}</Fact>;
+}
 
 /** Only for a relative's cancer that concerns this check. It leads to an assessment, at any age. */
 export function FamilyWarning({ status }: { status: CheckStatus }) {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const { checkId, relative, familyRule, purpose } = status;
+  const { checkId, relative, purpose } = status;
   const asked = useProfile().relativesHad !== null;
   const firstStep = useJourney(status).journey.main;
   const assessment = useJourney(status, true).journey.main;
@@ -23,7 +30,6 @@ export function FamilyWarning({ status }: { status: CheckStatus }) {
       icon={Users}
       text={t(relative === 'had' ? 'where.family.related' : 'where.family.maybe')}
     >
-      {familyRule?.note && <Text preset="small">{familyRule.note}</Text>}
       {(!sure || status.waiting || assessment.id !== firstStep.id) && (
         <Button
           kind="link"

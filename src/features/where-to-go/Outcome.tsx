@@ -25,14 +25,20 @@ const noLuckWith = (way: Way, checkId: CheckId, { t }: Words) =>
     markTried(checkId, way.key, false),
   );
 
-type ButtonsProps = { checkId: CheckId; place?: Callee; label: string; onNoLuck: () => unknown };
+type ButtonsProps = {
+  checkId: CheckId;
+  place?: Callee;
+  kit?: boolean;
+  label: string;
+  onNoLuck: () => unknown;
+};
 
-function Buttons({ checkId, place, label, onNoLuck }: ButtonsProps) {
+function Buttons({ checkId, place, kit, label, onNoLuck }: ButtonsProps) {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const booked = () => {
     forgetHandOff();
-    navigate('Booking', { checkId, place });
+    navigate('Booking', { checkId, place, kit });
   };
   const noLuck = () => {
     forgetHandOff();
@@ -40,7 +46,12 @@ function Buttons({ checkId, place, label, onNoLuck }: ButtonsProps) {
   };
   return (
     <Wrap style={{ columnGap: 8 }}>
-      <Button grow icon={CalendarCheck} label={t('where.booked')} onPress={booked} />
+      <Button
+        grow
+        icon={CalendarCheck}
+        label={t(kit ? 'where.kitOrdered' : 'where.booked')}
+        onPress={booked}
+      />
       <Button grow label={label} onPress={noLuck} />
     </Wrap>
   );
@@ -60,10 +71,11 @@ export function Outcome({ status }: { status: CheckStatus }) {
       setProgress(checkId, { tried }),
     );
   return (
-    <Stack>
+    <Stack gap="xs">
       <Heading level={3}>{t('where.outcome')}</Heading>
       <Buttons
         checkId={checkId}
+        kit={main.byPost}
         label={t(exhausted ? 'where.startOver' : 'where.noLuck')}
         onNoLuck={exhausted ? startOver : () => noLuckWith(main, checkId, words)}
       />
@@ -104,7 +116,13 @@ function PromptBar({ status, checkId, place, routeId }: PromptProps & { status: 
     <NoticeBar
       onClose={forgetHandOff}
       actions={
-        <Buttons checkId={checkId} place={place} label={t('where.noLuck')} onNoLuck={noLuck} />
+        <Buttons
+          checkId={checkId}
+          place={place}
+          kit={way?.byPost}
+          label={t('where.noLuck')}
+          onNoLuck={noLuck}
+        />
       }
     >
       <Heading level={2} preset="strong">

@@ -36,6 +36,7 @@ type Props = {
   situation: Situation;
   errand: Errand;
   routeId: string;
+  /** Makes it a second choice, in less room. Read aloud still gives its meaning. */
   title?: string;
   /** Whom the words are for, when that is not the way just above. */
   children?: ReactNode;
@@ -59,11 +60,11 @@ export function Script({ situation, errand, routeId, title, children }: Props) {
         </Heading>
         <CallLanguageSwitch />
       </Wrap>
-      <Text language={language} selectable>
+      <Text preset={title ? 'small' : 'body'} language={language} selectable>
         {text}
       </Text>
-      {language !== appLanguage && (
-        <Text preset="small" tone="muted">
+      {language !== appLanguage && !title && (
+        <Text preset="caption" tone="muted">
           {t('script.meaning', { text: spoken(appLanguage) })}
         </Text>
       )}

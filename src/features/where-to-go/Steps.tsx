@@ -21,18 +21,18 @@ import {
 } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 import { ExceptionsRow } from './Exceptions';
+import { FamilyRuleNote } from './FamilyWarning';
 import { markTried, Outcome } from './Outcome';
 import { Script } from './Script';
 import { MainButton, SecondaryActions } from './WayActions';
 import { WayFacts, WaySources } from './WayFacts';
-import { FoldedWays, WayList } from './WayList';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
 export function Steps({ situation, journey }: { situation: Situation; journey: Journey }) {
   const { t } = useWords();
   const { status } = situation;
   const errand = { checkId: status.checkId };
-  const { main, exhausted, next, lastTried, needsLetter, also, lead } = journey;
+  const { main, exhausted, next, lastTried, lead } = journey;
   const moved = useMoved(`${main.key} ${main.needsArea} ${exhausted}`);
   const call = [main, ...next].find((way) => way.takesScript);
   const heading = exhausted ? 'where.lastResort' : lastTried ? 'where.tryNext' : 'where.startHere';
@@ -56,7 +56,7 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
         <MainButton way={main} errand={errand} kind="primary" />
         <AfterFirstPaint>
           <SecondaryActions way={main} errand={errand} />
-          <WayFacts way={main} kinds={['hours', 'ready']} />
+          <WayFacts way={main} kinds={main.steps ? [] : ['hours', 'ready']} />
           {lastTried && (
             <Button
               kind="link"
@@ -67,7 +67,10 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
           )}
           <Stack gap="none" style={{ marginBottom: -space.m }}>
             <Disclosure small title={t('where.moreFacts')}>
-              <WayFacts way={main} kinds={['cost', 'next']} />
+              <WayFacts
+                way={main}
+                kinds={main.steps ? ['ready', 'cost', 'hours', 'next'] : ['cost', 'next']}
+              />
               <WaySources way={main} />
             </Disclosure>
             <ExceptionsRow situation={situation} />
@@ -76,6 +79,7 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
       </Card>
 
       <AfterFirstPaint>
+        <FamilyRuleNote status={status} />
         {call === main && <Script situation={situation} errand={errand} routeId={main.id} />}
         <Outcome status={status} />
         {call && call !== main && (
@@ -89,9 +93,6 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
             <MainButton way={call} errand={errand} kind="secondary" />
           </Script>
         )}
-        <WayList title={t('where.onceLetter')} ways={needsLetter} errand={errand} />
-        <WayList title={t('where.ifNot')} ways={next} errand={errand} />
-        <FoldedWays title={t('where.also')} ways={also} errand={errand} />
       </AfterFirstPaint>
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Way } from '../../shared/access';
+import type { Journey, Way } from '../../shared/access';
+import { useWords } from '../../shared/i18n';
 import { Card, Disclosure, Heading, Row, Stack } from '../../shared/ui';
 import type { Errand } from './WayActions';
 
@@ -33,20 +34,24 @@ export const WayList = ({ title, ways, errand }: Props) =>
     </Stack>
   );
 
-/** The same behind one row, which names them all. */
-export const FoldedWays = ({ title, ways, errand }: Props) =>
-  ways.length > 0 && (
-    <Card kind="list">
-      <Disclosure
-        small
-        first
-        flush
-        title={title}
-        detail={ways
-          .map((way) => [way.name, way.line?.phone].filter(Boolean).join('\u00a0'))
-          .join(' · ')}
-      >
-        <Rows ruled ways={ways} errand={errand} />
-      </Disclosure>
-    </Card>
-  );
+/** The ways after the first, behind rows that name them all. */
+export function OtherWays({ journey, errand }: { journey: Journey; errand: Errand }) {
+  const { t } = useWords();
+  const groups = [
+    { title: t('where.onceLetter'), ways: journey.needsLetter },
+    { title: t('where.ifNot'), ways: journey.next },
+    { title: t('where.also'), ways: journey.also },
+  ].filter(({ ways }) => ways.length > 0);
+  return groups.map(({ title, ways }, index) => (
+    <Disclosure
+      key={title}
+      small
+      flush
+      first={index === 0}
+      title={title}
+      detail={ways.map((way) => [way.name, numberOf(way)].filter(Boolean).join(' ')).join(' · ')}
+    >
+      <Rows ruled ways={ways} errand={errand} />
+    </Disclosure>
+  ));
+}

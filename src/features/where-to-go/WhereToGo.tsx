@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useJourney, useProgress } from '../../services/person';
+import { useDecidingQuestion } from '../../services/questions';
 import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
 import { AfterFirstPaint, Card, Heading, Notice, Row, ScrollToTop, Text } from '../../shared/ui';
@@ -8,9 +9,9 @@ import { safetyLine } from '../../shared/wording/safety';
 import { AreaRow } from './Area';
 import { BookingCard } from './BookingCard';
 import { ConfirmedExceptions, ExceptionsRow } from './Exceptions';
-import { FamilyWarning } from './FamilyWarning';
+import { FamilyRuleNote, FamilyWarning } from './FamilyWarning';
 import { Steps } from './Steps';
-import { WayList } from './WayList';
+import { OtherWays, WayList } from './WayList';
 
 export function WhereToGo({ status }: { status: CheckStatus }) {
   const words = useWords();
@@ -19,10 +20,19 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
   const { checkId, waiting, purpose, rule } = status;
   const { situation, journey } = useJourney(status);
   const { booking } = useProgress(checkId);
-  const stepping = !booking && !waiting;
+  // While one answer would settle whether it applies, that answer is the main action.
+  const undecided = Boolean(useDecidingQuestion(status));
+  const stepping = !booking && !waiting && !undecided;
   const nothingAhead = purpose === 'ask' && status.state !== 'later';
+  // An invitation is to routine screening, and the letter has a question of its own.
+  const routine = purpose === 'screen' || status.reason === 'startsLater';
   const invitation =
-    !nothingAhead && rule?.recommendation === 'recommended' ? rule.invited : undefined;
+    routine &&
+    rule?.recommendation === 'recommended' &&
+    status.relative !== 'had' &&
+    !journey.asksLetter
+      ? rule.invited
+      : undefined;
 
   return (
     <>
@@ -33,12 +43,15 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
       <FamilyWarning status={status} />
       {!stepping ? (
         <>
-          {!booking && <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>}
+          {!booking && !undecided && (
+            <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>
+          )}
+          <FamilyRuleNote status={status} />
           <WayList
             title={t(
               booking
                 ? 'where.bookAgain'
-                : purpose === 'ask'
+                : purpose === 'ask' || purpose === 'discuss'
                   ? 'where.whomToAsk'
                   : 'where.whenTime',
             )}
@@ -50,13 +63,14 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
         <Steps situation={situation} journey={journey} />
       )}
       <AfterFirstPaint>
-        {invitation !== undefined && !journey.asksLetter && purpose !== 'follow_up' && (
+        {invitation !== undefined && (
           <Text preset="small">{t(invitation ? 'where.invited' : 'where.notInvited')}</Text>
         )}
         <Card kind="list">
+          {stepping && <OtherWays journey={journey} errand={{ checkId }} />}
           <Row
             small
-            first
+            first={!stepping}
             title={t('where.nearby')}
             onPress={() => navigate('Nearby', { checkId })}
           />

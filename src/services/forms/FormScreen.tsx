@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -10,16 +10,23 @@ import {
   type RefObject,
 } from 'react';
 import { Form, useForm } from 'react-final-form';
+import { required } from '../../shared/content/lookup';
 import { useWords } from '../../shared/i18n';
 import { Attempts, Button, Confirm, Screen } from '../../shared/ui';
 import { holdUpdates } from '../updates';
-import { useValues } from './useValues';
+import { changedFields, useValues } from './useValues';
 
-type Controls = { submit: () => void; /** Leaves without asking. */ close: () => void };
+type Controls = {
+  submit: () => void;
+  /** Leaves without asking. */
+  close: () => void;
+  /** Does something that drops the input, after asking if there is any. */
+  abandon: (then: () => void) => void;
+};
 
-const FormControls = createContext<Controls>({ submit: () => undefined, close: () => undefined });
+const FormControls = createContext<Controls | undefined>(undefined);
 
-export const useFormControls = (): Controls => use(FormControls);
+export const useFormControls = (): Controls => required(use(FormControls), 'form');
 
 type Props<T> = {
   initialValues: T;
@@ -60,38 +67,45 @@ export function EditForm<T extends object>({ validate, onSave, children, ...prop
 }
 
 function Controlled({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+  const { t } = useWords();
   const form = useForm();
   const [attempts, setAttempts] = useState(0);
-  const submit = () => {
+  const [asked, setAsked] = useState<{ action: () => void }>();
+  function submit() {
     if (form.getState().hasValidationErrors) setAttempts(attempts + 1);
     else if (!form.getState().submitting) void form.submit();
-  };
+  }
+  function abandon(then: () => void) {
+    const { values, initialValues } = form.getState();
+    if (changedFields(values, initialValues).length > 0) setAsked({ action: then });
+    else then();
+  }
   return (
-    <FormControls value={{ submit, close: onClose }}>
+    <FormControls value={{ submit, abandon, close: onClose }}>
       <Attempts value={attempts}>{children}</Attempts>
+      {asked && (
+        <Confirm
+          title={t('common.discard.title')}
+          text={t('common.discard.text')}
+          action={t('common.discard.action')}
+          onConfirm={asked.action}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
     </FormControls>
   );
 }
 
 function Guard({ finished }: { finished: RefObject<boolean> }) {
-  const { t } = useWords();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(useValues().changed, ({ data: { action } }) =>
-    finished.current ? navigation.dispatch(action) : setLeaving(action),
-  );
+  const { abandon } = useFormControls();
+  usePreventRemove(useValues().changed, ({ data: { action } }) => {
+    const leave = () => navigation.dispatch(action);
+    if (finished.current) leave();
+    else abandon(leave);
+  });
   useEffect(holdUpdates, []);
-  return (
-    leaving && (
-      <Confirm
-        title={t('common.discard.title')}
-        text={t('common.discard.text')}
-        action={t('common.discard.action')}
-        onConfirm={() => navigation.dispatch(leaving)}
-        onClose={() => setLeaving(undefined)}
-      />
-    )
-  );
+  return null;
 }
 
 /** The screen of an `EditForm`, with Save as its main action. */

@@ -2,8 +2,9 @@ import { truthOf, type Facts } from '../conditions';
 import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
+import { asRoughAs, earliestDay, yearOf } from '../dates';
 import type { CheckRecord } from '../stored/schemas';
-import { ADULT_AGE, currentAge, oldestOn } from './age';
+import { ADULT_AGE, currentAge, dayOfTurning, oldestOn } from './age';
 import { decide, type Standing } from './decide';
 import { intervalsOf } from './dueDate';
 import { historyOf } from './history';
@@ -42,17 +43,25 @@ function statusOf(decision: Decision, standing: Standing): CheckStatus {
   const rule = decision.rule ?? inForce ?? rules.nearestTo(age) ?? null;
   const familyRule = rules.familyRuleNear(age) ?? null;
   const purpose = purposeOf(decision, standing, inForce);
-  const { state, reason, nextDue = null } = decision;
+  const { state, reason, nextDue = null, startsAtAge = null } = decision;
+  const testedOn = history.newest && earliestDay(history.newest.doneOn);
+  // With no interval to go by, a test this year or last is no reason to push another.
+  const justTested =
+    reason === 'noInterval' && purpose === 'discuss' && yearOf(testedOn ?? '') >= yearOf(today) - 1;
   return {
     checkId: check.id,
     state,
     reason,
     purpose,
-    waiting: purpose === 'ask' || (state === 'later' && purpose !== 'relative'),
+    waiting: purpose === 'ask' || justTested || (state === 'later' && purpose !== 'relative'),
     ageToday: age,
     nextDue,
     dueAs: decision.dueAs ?? null,
-    startsAtAge: decision.startsAtAge ?? null,
+    startsAtAge,
+    startsIn:
+      startsAtAge && profile.bornIn
+        ? asRoughAs(dayOfTurning(profile, startsAtAge), profile.bornIn)
+        : null,
     rule,
     ownRules: rules.possible,
     routineAge: inForce?.recommendation === 'recommended',
@@ -60,6 +69,7 @@ function statusOf(decision: Decision, standing: Standing): CheckStatus {
     newestRecord: history.newest ?? null,
     relative,
     familyRule: familyRule === rule ? null : familyRule,
+    doneEarly: reason === 'done' && oldestOn(profile, testedOn ?? today) < (rule?.minAge ?? 0),
     mayBePastAges:
       reason === 'dated' &&
       nextDue !== null &&

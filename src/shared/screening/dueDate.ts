@@ -8,6 +8,7 @@ import {
   type Day,
   type RoughDate,
 } from '../dates';
+import type { CheckRecord } from '../stored/schemas';
 import { UNSURE_TEST } from '../vocabulary';
 import type { PastTest } from './history';
 import type { Decision } from './status';
@@ -28,23 +29,33 @@ function monthsAfter({ record, day }: PastTest, rule: Rule | undefined): number 
 }
 
 /** Orders as the due date would, without working it out. Of two on one day, the more precise wins. */
-const rankOf = ({ day, record }: PastTest, months: number): number =>
-  ((monthNumber(day) + months) * 32 + Number(day.slice(8))) * 16 + record.doneOn.length;
+const rankOf = (day: Day, from: RoughDate, months: number): number =>
+  ((monthNumber(day) + months) * 32 + Number(day.slice(8))) * 16 + from.length;
 
 /** The latest date that any record gives, each by the shorter of this rule and the rule of its day. */
 export function latestDate(tests: PastTest[], rule: Rule, ruleOn: (day: Day) => Rule | undefined) {
-  let best: (PastTest & { months: number; rank: number }) | undefined;
+  let best: { from: RoughDate; record: CheckRecord; months: number; rank: number } | undefined;
   for (const test of tests) {
+    const { day, record } = test;
+    const { doneOn, returnOn } = record;
     const own = monthsAfter(test, rule);
     // The rule of its day can only shorten the wait, so most records lose without it.
-    if (own === undefined || (best && rankOf(test, own) <= best.rank)) continue;
-    const months = Math.min(own, monthsAfter(test, ruleOn(test.day)) ?? own);
-    const rank = rankOf(test, months);
-    if (!best || rank > best.rank) best = { day: test.day, record: test.record, months, rank };
+    if (own === undefined || (best && rankOf(day, doneOn, own) <= best.rank)) continue;
+    const months = Math.min(own, monthsAfter(test, ruleOn(day)) ?? own);
+    const routine = { from: doneOn, record, months, rank: rankOf(day, doneOn, months) };
+    // A test covers no longer than the person was told that it would.
+    const told = returnOn && {
+      from: returnOn,
+      record,
+      months: 0,
+      rank: rankOf(earliestDay(returnOn), returnOn, 0),
+    };
+    const cover = told && told.rank < routine.rank ? told : routine;
+    if (!best || cover.rank > best.rank) best = cover;
   }
   if (!best) return undefined;
-  const nextDue = addMonths(best.day, best.months);
-  return { nextDue, dueAs: asRoughAs(nextDue, best.record.doneOn), record: best.record };
+  const nextDue = addMonths(earliestDay(best.from), best.months);
+  return { nextDue, dueAs: asRoughAs(nextDue, best.from), record: best.record };
 }
 
 export function stateOn(today: Day, due: RoughDate): Decision['state'] {

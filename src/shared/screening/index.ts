@@ -8,7 +8,7 @@ export {
 } from './age';
 export { buildPlan } from './buildPlan';
 export { intervalsOf } from './dueDate';
-export { groupOf, GROUPS, isUpToDate } from './groups';
+export { awaitsFollowUp, groupOf, GROUPS, isUpToDate } from './groups';
 export { openQuestions, type OpenQuestion } from './openQuestions';
 export { CIGARETTES_IN_A_PACK, personFacts } from './personFacts';
 export { isFamilyRule, yearsOutside } from './ruleBook';

@@ -43,6 +43,8 @@ export type CheckStatus = {
   /** `nextDue`, only as precise as the date that it came from. */
   dueAs: RoughDate | null;
   startsAtAge: number | null;
+  /** The month of turning that age, where it is known. */
+  startsIn: RoughDate | null;
   /** The rule in force, or else the one that explains the status. Null if the check has none. */
   rule: Rule | null;
   /** The rules that are or could be this person's at some age. */
@@ -58,6 +60,8 @@ export type CheckStatus = {
   familyRule: Rule | null;
   /** At the oldest that they could be on `nextDue`, routine screening has ended. */
   mayBePastAges: boolean;
+  /** A test that is needed once was had before the rule's ages. */
+  doneEarly: boolean;
 };
 
 export type Plan = { statuses: CheckStatus[] };

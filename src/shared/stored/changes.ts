@@ -80,6 +80,7 @@ export const putRecord = (record: CheckRecord): Change =>
 export const recordTest = (record: CheckRecord, wasBooked = false): Change =>
   together(
     putRecord(record),
+    setProgress(record.checkId, { folded: false }),
     setProgress(record.checkId, ({ booking, searchedOn }) => {
       const over = { tried: [], hasLetter: false, searchedOn: null };
       if (booking && (wasBooked || booking.day === record.doneOn))

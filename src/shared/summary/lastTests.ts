@@ -57,7 +57,7 @@ export function lastTestsOf(
       const label = t(note?.cut ? 'summary.noteCut' : 'summary.note');
       return [recordInWords(record, check, words), ...(note ? [`${label} ${note.text}`] : [])];
     });
-    if (lines.length === 0 && status && lastTest) lines.push(t(`summary.lastTest.${lastTest}`));
+    if (lines.length === 0 && status && lastTest) lines.push(t(`why.lastTest.${lastTest}`));
     const smallPrint = others > 0 ? [t('summary.otherTests', { count: others })] : [];
     return lines.length > 0 ? { title: check.name, lines, smallPrint } : [];
   });

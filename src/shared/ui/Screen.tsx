@@ -19,6 +19,8 @@ type Props = {
   title: string;
   /** A tab or first screen, which has no Back button. */
   root?: boolean;
+  /** Replaces what the Back button does. */
+  onBack?: () => void;
   /** Stands across from the Back button, or from the title of a root screen. */
   corner?: ReactNode;
   /** What the screen is about, in a line above the title. */
@@ -34,7 +36,18 @@ type Props = {
   children: ReactNode;
 };
 
-export function Screen({ title, about, root, corner, lead, icon, footer, bar, children }: Props) {
+export function Screen({
+  title,
+  about,
+  root,
+  onBack,
+  corner,
+  lead,
+  icon,
+  footer,
+  bar,
+  children,
+}: Props) {
   const scroll = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = (footer ?? bar) ? space.l : bottom + space.xl;
@@ -43,7 +56,7 @@ export function Screen({ title, about, root, corner, lead, icon, footer, bar, ch
       {!root && (
         <InBar value>
           <Wrap gap="none" style={[styles.column, styles.apart]}>
-            <BackButton />
+            <BackButton onPress={onBack} />
             {corner}
           </Wrap>
         </InBar>
@@ -88,7 +101,7 @@ function Notices() {
   return useIsFocused() && notices;
 }
 
-function BackButton() {
+function BackButton({ onPress }: { onPress?: () => void }) {
   const { t } = useWords();
   const navigation = useNavigation();
   return (
@@ -96,7 +109,7 @@ function BackButton() {
       kind="link"
       icon={ChevronLeft}
       label={t('common.back')}
-      onPress={() => navigation.goBack()}
+      onPress={onPress ?? (() => navigation.goBack())}
     />
   );
 }

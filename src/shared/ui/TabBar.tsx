@@ -5,7 +5,7 @@ import { Icon, type Glyph } from './Icon';
 import { TAB_ROLE } from './platform';
 import { Tappable } from './Tappable';
 import { InBar, Text } from './Text';
-import { column, radius, space, themedStyles } from './theme';
+import { column, MIN_TARGET, radius, space, themedStyles } from './theme';
 
 type Item = { label: string; icon?: Glyph; selected?: boolean; onPress: () => void };
 
@@ -31,10 +31,10 @@ export function BottomBar({ items, tabs }: { items: Item[]; tabs?: boolean }) {
                   pressed && styles.pressed,
                 ]}
               >
-                <View style={[styles.pill, selected && styles.pressed]}>
+                <View style={[styles.pill, tabs && styles.wide, selected && styles.pressed]}>
                   {icon && <Icon glyph={icon} tone={tone} />}
                 </View>
-                <Text preset="captionStrong" tone={tone} style={styles.label}>
+                <Text preset={tabs ? 'captionStrong' : 'barLabel'} tone={tone} style={styles.label}>
                   {label}
                 </Text>
               </Tappable>
@@ -63,9 +63,16 @@ export const TabBar = ({ state, descriptors, navigation, icons }: Props) => (
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   items: { flexDirection: 'row', flexWrap: 'wrap', ...column },
-  item: { flexGrow: 1, minWidth: 56, minHeight: 60, alignItems: 'center', paddingVertical: 6 },
+  item: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET,
+    minHeight: 60,
+    alignItems: 'center',
+    paddingVertical: 6,
+  },
   tab: { flexBasis: 0 },
-  pill: { paddingHorizontal: space.l, paddingVertical: 3, borderRadius: radius.round },
-  label: { textAlign: 'center', paddingHorizontal: 2 },
+  wide: { paddingHorizontal: space.l },
+  pill: { paddingVertical: 3, borderRadius: radius.round },
+  label: { textAlign: 'center', paddingHorizontal: 1 },
   pressed: { backgroundColor: colors.accentSoft },
 }));

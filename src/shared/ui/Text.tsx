@@ -24,6 +24,7 @@ function presetsUpTo(mostScale?: number) {
     small: type(fonts.regular, 16, 22),
     captionStrong: type(fonts.bold, 14, 17),
     caption: type(fonts.regular, 14, 19),
+    barLabel: type(fonts.bold, 13, 16),
     readAloud: type(fonts.bold, 28, 38),
   });
 }

@@ -13,11 +13,12 @@ export const oneLine = { numberOfLines: 1 };
 
 export const TAB_ROLE = 'tab';
 
-export const tapOf = ({ nativeEvent }: { nativeEvent: MouseEvent }): Tap => ({
-  at: nativeEvent.timeStamp,
-  x: nativeEvent.clientX,
-  y: nativeEvent.clientY,
-  count: nativeEvent.detail,
+/** A key press comes as the browser's own event, with no `nativeEvent`. */
+export const tapOf = ({ nativeEvent }: { nativeEvent?: MouseEvent }): Tap => ({
+  at: nativeEvent?.timeStamp ?? 0,
+  x: nativeEvent?.clientX,
+  y: nativeEvent?.clientY,
+  count: nativeEvent?.detail,
 });
 
 /** After the next paint, since taking focus makes the browser lay the page out at once. */

@@ -1,7 +1,7 @@
 import type { Check } from '../content/schemas/check';
 import { daysBetween, precisionOf, type Day } from '../dates';
 import type { Words } from '../i18n/words';
-import type { CheckStatus } from '../screening';
+import { awaitsFollowUp, type CheckStatus } from '../screening';
 import type { CheckRecord } from '../stored/schemas';
 
 export const testName = (
@@ -11,7 +11,9 @@ export const testName = (
 ): string => check?.tests.find(({ id }) => id === test)?.name ?? t('record.unsureTest');
 
 /** The date of a status, only as precisely as it is known. */
-function dateLine({ state, reason, nextDue, dueAs }: CheckStatus, today: Day, words: Words) {
+function dateLine(status: CheckStatus, today: Day, words: Words) {
+  const { state, reason, nextDue, dueAs } = status;
+  const isFollowUp = awaitsFollowUp(status);
   if (!nextDue || !dueAs) return undefined;
   const { t } = words;
   const values = {
@@ -19,7 +21,7 @@ function dateLine({ state, reason, nextDue, dueAs }: CheckStatus, today: Day, wo
     when: words.when(dueAs),
     count: daysBetween(today, nextDue),
   };
-  if (reason === 'toldDate') return t('why.toldDate', values);
+  if (reason === 'toldDate') return t(isFollowUp ? 'why.followUpBy' : 'why.toldDate', values);
   if (!today.startsWith(dueAs) && nextDue < today)
     return t(`why.overdue.${precisionOf(dueAs)}`, values);
   if (state === 'due_now') return t('why.due', values);
@@ -43,6 +45,10 @@ export function headlineOf(
       if (status.purpose === 'relative') return words.t('why.familyRule');
       if (state === 'discuss') return words.t('why.personalChoice');
       return words.t(record ? 'why.oldRecord' : 'why.noRecord', values);
+    case 'startsLater':
+      return status.startsIn
+        ? words.t('why.startsIn', { ...values, when: words.when(status.startsIn) })
+        : words.t('why.startsLater', values);
     case 'needsAnswer':
       return words.t(canAnswer ? 'why.needsAnswer' : 'why.dependsOnUnknown');
     case 'notEligible':
@@ -56,10 +62,12 @@ export function headlineOf(
 export function notesOf(status: CheckStatus, check: Check, words: Words): string[] {
   const { t } = words;
   const { reason, record, rule, state } = status;
-  if (!record || !status.nextDue) return [];
-  const ahead = reason === 'dated' && state !== 'due_now';
+  if (!record || !(status.nextDue || reason === 'done')) return [];
+  const ahead = reason === 'done' || (reason === 'dated' && state !== 'due_now');
   return [
     t('why.countedFrom', { test: testName(record, check, words), date: words.date(record.doneOn) }),
+    awaitsFollowUp(status) && t('why.isFollowUp'),
+    status.doneEarly && t('why.doneEarly'),
     ahead && record.result === 'unknown' && t('why.assumesNormal'),
     ahead && check.assumes,
     reason === 'dated' && rule?.dateNote,

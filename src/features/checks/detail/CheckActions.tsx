@@ -9,7 +9,7 @@ import { editRecord, setProgress } from '../../../shared/stored/changes';
 import { Button, Card, ConfirmedButton, Notice, Row } from '../../../shared/ui';
 import type { CheckId } from '../../../shared/vocabulary';
 import { canFold } from '../list/groups';
-import { useDecidingQuestion, useQuestionsOf } from '../questions/useQuestions';
+import { useDecidingQuestion, useQuestionsOf } from '../../../services/questions';
 
 type Props = { status: CheckStatus };
 
@@ -60,7 +60,7 @@ export function FoldButton({ status }: Props) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { checkId } = status;
-  const { folded } = useProgress(checkId);
+  const { folded, booking } = useProgress(checkId);
   async function foldAway() {
     if (await saveAndTell(fold(checkId, true), t('checks.folded'), fold(checkId, false))) {
       navigation.goBack();
@@ -68,7 +68,11 @@ export function FoldButton({ status }: Props) {
   }
   return (
     canFold(status) &&
-    !folded && <Button kind="link" icon={EyeOff} label={t('checks.fold')} onPress={foldAway} />
+    !folded &&
+    !booking &&
+    status.state !== 'not_recommended' && (
+      <Button tight kind="link" icon={EyeOff} label={t('checks.fold')} onPress={foldAway} />
+    )
   );
 }
 

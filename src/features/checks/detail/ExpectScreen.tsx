@@ -25,7 +25,7 @@ const STAGES = ['before', 'during', 'after'] as const;
 export const ExpectScreen = withStatus<ScreenProps<'Expect'>>(function Expect({ status }) {
   const { t } = useWords();
   const { check, own } = usePart(status);
-  const [shown, setShown] = useState(0);
+  const [shown, setShown] = useState(status.purpose === 'follow_up' ? check.expect.length - 1 : 0);
   const [opened, setOpened] = useState<number>();
   const test = check.expect[shown];
 

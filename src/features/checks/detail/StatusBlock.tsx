@@ -7,7 +7,7 @@ import type { CheckStatus } from '../../../shared/screening';
 import { Button, Stack, Text, Wrap } from '../../../shared/ui';
 import { headlineOf, notesOf } from '../../../shared/wording/explain';
 import { StatusChips } from '../StatusChip';
-import { useDecidingQuestion, useQuestionsOf } from '../questions/useQuestions';
+import { useDecidingQuestion, useQuestionsOf } from '../../../services/questions';
 
 /** The status, why, and the one thing to do when that is not a call or a booking. */
 export function StatusBlock({ status }: { status: CheckStatus }) {
@@ -15,11 +15,15 @@ export function StatusBlock({ status }: { status: CheckStatus }) {
   const { t } = words;
   const { navigate } = useNavigation();
   const { checkId, state, nextDue } = status;
-  const { booking } = useProgress(checkId);
+  const { booking, lastTest: undated } = useProgress(checkId);
   const notes = notesOf(status, useCheck(checkId), words);
   const lastTest = useQuestionsOf(checkId).find(({ about }) => about === 'lastTest');
   const deciding = useDecidingQuestion(status);
-  const headline = headlineOf(status, useToday(), words, Boolean(deciding));
+  const today = useToday();
+  const headline =
+    undated && state === 'due_now' && !status.record
+      ? t(`why.lastTest.${undated}`)
+      : headlineOf(status, today, words, Boolean(deciding));
   const ahead = (state === 'later' || state === 'due_soon') && !booking;
 
   return (

@@ -20,7 +20,7 @@ import {
 import { bookingLine } from '../../../shared/wording/answers';
 import { sourceOf } from '../../../shared/wording/citation';
 import { headlineOf } from '../../../shared/wording/explain';
-import { useDecidingQuestion } from '../questions/useQuestions';
+import { useDecidingQuestion } from '../../../services/questions';
 import { StatusChips } from '../StatusChip';
 
 function useCard(status: CheckStatus) {
@@ -96,7 +96,9 @@ export function CheckRow({ status, first }: { status: CheckStatus; first: boolea
       first={first}
       lead={<CheckIcon check={check} size={40} />}
       title={check.name}
-      detail={[chip, action ?? why].filter(Boolean).join(' · ')}
+      detail={[chip, status.reason === 'noInterval' ? why : (action ?? why)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={open}
     />
   );

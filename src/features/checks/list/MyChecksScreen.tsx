@@ -20,7 +20,13 @@ import {
 } from '../../../shared/ui';
 import { CheckCard, CheckRow } from './CheckCard';
 import { arrange, standingOf } from './groups';
-import { AgePrompt, KeepAdvice, NewGuidancePrompt, QuestionsCard } from './Prompts';
+import {
+  AgePrompt,
+  KeepAdvice,
+  LeftOutBookings,
+  NewGuidancePrompt,
+  QuestionsCard,
+} from './Prompts';
 import { Standing } from './Standing';
 
 const FIRST_PAINT_CARDS = 3;
@@ -79,6 +85,7 @@ export function MyChecksScreen() {
       {cards.slice(pinned, inView)}
       <AfterFirstPaint>
         {cards.slice(inView)}
+        <LeftOutBookings />
         <Rows title={t('groups.others')} statuses={others} />
         {forYounger.map(
           ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,

@@ -1,21 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import { removeBooking } from '../../../services/bookings';
 import { now, useToday } from '../../../services/clock';
 import { useCommon } from '../../../services/content/loaded';
-import { useGuidance, useOpenQuestions, useProfile } from '../../../services/person';
+import { useGuidance, useProfile, useStatuses } from '../../../services/person';
+import { useOfferedQuestions } from '../../../services/questions';
 import { save, useStorageMayBeCleared, useStored } from '../../../services/storage';
 import { fallbackOf, inCountry } from '../../../shared/content/jurisdictions';
 import { useWords } from '../../../shared/i18n';
 import { ageIsStale } from '../../../shared/screening';
-import { editProfile, editProgress, setSettings, together } from '../../../shared/stored/changes';
+import {
+  editProfile,
+  editProgress,
+  progressOf,
+  setSettings,
+  together,
+} from '../../../shared/stored/changes';
 import { Button, Card, Icon, Notice, Row, Wrap } from '../../../shared/ui';
+import { bookingInWords } from '../../../shared/wording/answers';
 
 /** The few questions that would change this plan. */
 export function QuestionsCard() {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const skipped = useStored(({ progress }) => progress.skipped);
-  const count = useOpenQuestions().filter(({ key }) => !skipped.includes(key)).length;
+  const count = useOfferedQuestions().length;
   return (
     count > 0 && (
       <Card kind="invite">
@@ -77,6 +85,32 @@ export function NewGuidancePrompt() {
       </Wrap>
     </Notice>
   );
+}
+
+/** A booking outlasts its check's place in the plan. Only the person ends it. */
+export function LeftOutBookings() {
+  const words = useWords();
+  const { t } = words;
+  const statuses = useStatuses();
+  const progress = useStored((state) => state.progress);
+  return useGuidance().checks.map(({ id, name }) => {
+    const { booking } = progressOf(progress, id);
+    if (!booking || statuses.some(({ checkId }) => checkId === id)) return null;
+    return (
+      <Notice
+        key={id}
+        text={t('checks.leftOutBooking', { name, date: bookingInWords(booking, words) })}
+      >
+        <Button
+          tight
+          kind="link"
+          label={t('booking.remove')}
+          about={name}
+          onPress={() => removeBooking(id, booking, words)}
+        />
+      </Notice>
+    );
+  });
 }
 
 /** For a browser that may clear its storage after some idle days. */

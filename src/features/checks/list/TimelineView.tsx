@@ -1,22 +1,48 @@
-import { View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../../services/clock';
 import { useGuidance } from '../../../services/person';
 import { byId } from '../../../shared/content/lookup';
 import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
-import { CheckIcon, InBar, radius, Text, themedStyles } from '../../../shared/ui';
+import { CheckIcon, column, radius, space, Text, themedStyles } from '../../../shared/ui';
 import type { Stop } from './timeline';
 
 const ICON = 36;
 const OVERLAP = 10;
-/** More than this many in all would not fit a narrow phone, so a crowded stop says how many more. */
-const MOST_AT_A_STOP = 3;
+const MORE_WIDTH = 20;
+const NOW_WIDTH = 76;
+/** The page's and the hero's padding, and a little air between the stops. */
+const MARGINS = 4 * space.l + 8;
+
+/** How many icons a stop can show before it has to say how many more there are. */
+function mostIcons(stops: Stop[], room: number): number {
+  const widthOf = ({ year, checkIds: { length } }: Stop, most: number) =>
+    Math.max(
+      year === null ? NOW_WIDTH : ICON,
+      OVERLAP + Math.min(length, most) * (ICON - OVERLAP) + (length > most ? MORE_WIDTH : 0),
+    );
+  return (
+    [4, 3, 2].find((most) => stops.reduce((sum, stop) => sum + widthOf(stop, most), 0) <= room) ?? 1
+  );
+}
+
+/** It is a picture, whose label grows with the text size in its place. */
+const Label = (props: ComponentProps<typeof Text>) => (
+  <Text
+    tone="onHero"
+    allowFontScaling={false}
+    style={{ fontSize: 14, lineHeight: 18 }}
+    {...props}
+  />
+);
 
 /** The coming years as a line, with each check above its year. The label says the same in words. */
 export function TimelineView({ stops }: { stops: Stop[] }) {
   const { t } = useWords();
   const { checks } = useGuidance();
   const styles = useStyles();
+  const most = mostIcons(stops, Math.min(useWindowDimensions().width, column.maxWidth) - MARGINS);
   const thisYear = yearOf(useToday());
   const nameOf = ({ year, andLater }: Stop) =>
     year === null ? t('checks.timeline.now') : `${year}${andLater ? '+' : ''}`;
@@ -30,37 +56,33 @@ export function TimelineView({ stops }: { stops: Stop[] }) {
     );
 
   return (
-    <InBar value>
-      <View
-        role="img"
-        aria-label={[t('checks.timeline.label'), ...inWords].join(' ')}
-        style={styles.stops}
-      >
-        <View style={styles.line} />
-        {stops.flatMap((stop, position) => {
-          const skipsYears = (stop.year ?? 0) > (stops[position - 1]?.year ?? thisYear) + 1;
-          const more = stop.checkIds.length - MOST_AT_A_STOP;
-          const busy = stop.checkIds.length > 0;
-          return [
-            skipsYears && <View key={`before ${stop.year}`} style={styles.gap} />,
-            <View key={stop.year} style={styles.stop}>
-              <View style={styles.icons}>
-                {stop.checkIds.slice(0, MOST_AT_A_STOP).map((id, index) => (
-                  <View key={id} style={index > 0 && styles.overlapping}>
-                    <CheckIcon check={byId(checks, id)} size={ICON} ringed />
-                  </View>
-                ))}
-                {more > 0 && <Text preset="captionStrong" tone="onHero">{`+${more}`}</Text>}
-              </View>
-              <View style={[styles.dot, busy && styles.busy, stop.year === null && styles.now]} />
-              <Text preset={busy ? 'captionStrong' : 'caption'} tone="onHero">
-                {nameOf(stop)}
-              </Text>
-            </View>,
-          ];
-        })}
-      </View>
-    </InBar>
+    <View
+      role="img"
+      aria-label={[t('checks.timeline.label'), ...inWords].join(' ')}
+      style={styles.stops}
+    >
+      <View style={styles.line} />
+      {stops.flatMap((stop, position) => {
+        const skipsYears = (stop.year ?? 0) > (stops[position - 1]?.year ?? thisYear) + 1;
+        const more = stop.checkIds.length - most;
+        const busy = stop.checkIds.length > 0;
+        return [
+          skipsYears && <View key={`before ${stop.year}`} style={styles.gap} />,
+          <View key={stop.year} style={styles.stop}>
+            <View style={styles.icons}>
+              {stop.checkIds.slice(0, most).map((id, index) => (
+                <View key={id} style={index > 0 && styles.overlapping}>
+                  <CheckIcon check={byId(checks, id)} size={ICON} ringed />
+                </View>
+              ))}
+              {more > 0 && <Label preset="captionStrong">{`+${more}`}</Label>}
+            </View>
+            <View style={[styles.dot, busy && styles.busy, stop.year === null && styles.now]} />
+            <Label preset={busy ? 'captionStrong' : 'caption'}>{nameOf(stop)}</Label>
+          </View>,
+        ];
+      })}
+    </View>
   );
 }
 
@@ -88,7 +110,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.hero,
     transform: [{ skewX: '-20deg' }],
   },
-  stop: { alignItems: 'center', gap: GAP, flexShrink: 1 },
+  stop: { alignItems: 'center', gap: GAP },
   icons: { flexDirection: 'row', alignItems: 'center', height: ICON },
   overlapping: { marginLeft: -OVERLAP },
   dot: {

@@ -1,6 +1,12 @@
 import { byId } from '../../../shared/content/lookup';
 import type { Check } from '../../../shared/content/schemas/check';
-import { groupOf, GROUPS, isUpToDate, type CheckStatus } from '../../../shared/screening';
+import {
+  awaitsFollowUp,
+  groupOf,
+  GROUPS,
+  isUpToDate,
+  type CheckStatus,
+} from '../../../shared/screening';
 import { progressOf } from '../../../shared/stored/changes';
 import type { Progress } from '../../../shared/stored/schemas';
 
@@ -41,7 +47,9 @@ export function standingOf(statuses: CheckStatus[], shown: CheckStatus[], progre
   const booked = shown.filter(isBooked).length;
   const open = shown.filter((status) => !isBooked(status));
   const toDo = open.filter(pending).length;
-  const toDiscuss = open.filter((status) => groupOf(status) === 'discuss').length;
+  const toDiscuss = open.filter(
+    (status) => groupOf(status) === 'discuss' && !status.waiting,
+  ).length;
   const upToDate = shown.filter(isUpToDate).length;
   const ages = statuses.flatMap(({ startsAtAge }) => startsAtAge ?? []);
 
@@ -53,7 +61,9 @@ export function standingOf(statuses: CheckStatus[], shown: CheckStatus[], progre
       return 'empty';
     }
     // Something booked or folded away is still due.
-    return upToDate > 0 && !statuses.some(pending) ? 'upToDate' : 'nothingNow';
+    return upToDate > 0 && !statuses.some(pending) && !statuses.some(awaitsFollowUp)
+      ? 'upToDate'
+      : 'nothingNow';
   }
   const firstAge = ages.length > 0 ? Math.min(...ages) : null;
   return { kind: kind(), toDo, booked, toDiscuss, upToDate, firstAge } as const;

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
+import { newId } from '../../../services/ids';
 import { tell } from '../../../services/messages';
-import { useOpenQuestions } from '../../../services/person';
-import { save, useStored } from '../../../services/storage';
+import { useOfferedQuestions } from '../../../services/questions';
+import { save } from '../../../services/storage';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { editProgress, including } from '../../../shared/stored/changes';
@@ -23,10 +24,10 @@ function pageOf(key: string) {
 export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
   const { t } = useWords();
   const single = route.params?.key;
-  const skipped = useStored(({ progress }) => progress.skipped);
-  const open = useOpenQuestions().map(({ key }) => key);
+  const offered = useOfferedQuestions();
+  const [id] = useState(newId);
   const [past, setPast] = useState<string[]>([]);
-  const left = open.filter((key) => !skipped.includes(key) && !past.includes(key));
+  const left = offered.map(({ key }) => key).filter((key) => !past.includes(key));
 
   // A page stays until it has finished, though saving it takes its question off the list.
   const [current, setCurrent] = useState(single ?? left[0]);
@@ -48,5 +49,13 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
     if (await save(skip)) setPast([...past, current]);
   };
   const step = single ? undefined : { number: past.length + 1, total: past.length + 1 + ahead };
-  return <RunContext value={{ step, onSkip, onAnswered }}>{pageOf(current)}</RunContext>;
+  const previous = past.at(-1);
+  const goBack = () => {
+    setPast(past.slice(0, -1));
+    setCurrent(previous);
+  };
+  const onBack = previous ? goBack : undefined;
+  return (
+    <RunContext value={{ id, step, onBack, onSkip, onAnswered }}>{pageOf(current)}</RunContext>
+  );
 }

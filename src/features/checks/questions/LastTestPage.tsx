@@ -1,18 +1,24 @@
 import { useState } from 'react';
 import { now, useToday } from '../../../services/clock';
 import { useValues } from '../../../services/forms';
-import { newId } from '../../../services/ids';
 import { useCheck, useProfile, useProgress } from '../../../services/person';
+import { useStored } from '../../../services/storage';
 import type { Check } from '../../../shared/content/schemas/check';
 import { isRoughDate } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
-import { recordTest, setProgress } from '../../../shared/stored/changes';
+import { deleteRecord, recordTest, setProgress, together } from '../../../shared/stored/changes';
 import type { CheckProgress } from '../../../shared/stored/schemas';
 import { Chips, Field, Revealed } from '../../../shared/ui';
 import type { CheckId } from '../../../shared/vocabulary';
 import { DoneOnField, ResultField, TestField } from '../records/RecordFields';
-import { blankRecord, fieldsOf, recordProblems, type RecordValues } from '../records/recordForm';
-import { Page } from './Page';
+import {
+  blankRecord,
+  fieldsOf,
+  recordProblems,
+  valuesOf,
+  type RecordValues,
+} from '../records/recordForm';
+import { Page, useRun } from './Page';
 
 const NO_DATE = ['never', 'long_ago', 'unknown'] as const;
 
@@ -26,17 +32,21 @@ export function LastTestPage({ checkId }: { checkId: CheckId }) {
   const check = useCheck(checkId);
   const profile = useProfile();
   const today = useToday();
-  const [id] = useState(newId);
+  const id = `${useRun().id}/${checkId}`;
+  const given = useStored(({ records }) => records.find((record) => record.id === id));
   return (
     <Page<Values>
       title={t('details.lastTest.title')}
       about={check.name}
       why={check.summary}
-      initialValues={{ ...blankRecord(check), noDate: useProgress(checkId).lastTest }}
+      initialValues={{
+        ...(given ? valuesOf(given) : blankRecord(check)),
+        noDate: useProgress(checkId).lastTest,
+      }}
       validate={(values) => (hasNoDate(values) ? {} : recordProblems(values, profile, today))}
       toChange={(values) =>
         hasNoDate(values)
-          ? setProgress(checkId, { lastTest: values.noDate })
+          ? together(deleteRecord(id), setProgress(checkId, { lastTest: values.noDate }))
           : recordTest({ ...fieldsOf(values), id, checkId, createdAt: now() })
       }
     >

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { EditForm, FormScreen, useValues } from '../../../services/forms';
+import { EditForm, FormScreen, useFormControls, useValues } from '../../../services/forms';
 import { save } from '../../../services/storage';
 import { required } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
@@ -9,11 +9,16 @@ import { Button, FieldError, ProgressBar, Text } from '../../../shared/ui';
 /** Where a question stands in its run. With no `step`, it was opened by itself. */
 export type Run = {
   step?: { number: number; total: number };
+  /** Begins the id of each record made in this run, so that answering again replaces it. */
+  id: string;
+  onBack?: () => void;
   onSkip: () => void;
   onAnswered: () => void;
 };
 
 export const RunContext = createContext<Run | undefined>(undefined);
+
+export const useRun = (): Run => required(use(RunContext), 'run of questions');
 
 type Props<T> = {
   title: string;
@@ -26,29 +31,40 @@ type Props<T> = {
 };
 
 /** One follow-up question on one page. */
-export function Page<T extends object>({
-  title,
-  about,
-  why,
-  toChange,
-  children,
-  ...form
-}: Props<T>) {
-  const { t } = useWords();
-  const { step, onSkip, onAnswered } = required(use(RunContext), 'run of questions');
+export function Page<T extends object>({ initialValues, validate, toChange, ...page }: Props<T>) {
   return (
-    <EditForm {...form} onSave={(values) => save(toChange(values))} onFinished={onAnswered}>
-      <FormScreen
-        title={title}
-        about={about}
-        lead={step && <ProgressBar {...step} />}
-        corner={step && <Button kind="link" label={t('details.skip')} onPress={onSkip} />}
-        action={step && t(step.number < step.total ? 'common.next' : 'questions.finish')}
-      >
-        <Text tone="muted">{why}</Text>
-        {children}
-      </FormScreen>
+    <EditForm
+      initialValues={initialValues}
+      validate={validate}
+      onSave={(values) => save(toChange(values))}
+      onFinished={useRun().onAnswered}
+    >
+      <PageScreen {...page} />
     </EditForm>
+  );
+}
+
+function PageScreen({
+  why,
+  children,
+  ...screen
+}: Pick<Props<never>, 'title' | 'about' | 'why' | 'children'>) {
+  const { t } = useWords();
+  const { step, onBack, onSkip } = useRun();
+  const { abandon } = useFormControls();
+  return (
+    <FormScreen
+      {...screen}
+      onBack={onBack && (() => abandon(onBack))}
+      lead={step && <ProgressBar {...step} />}
+      corner={
+        step && <Button kind="link" label={t('details.skip')} onPress={() => abandon(onSkip)} />
+      }
+      action={step && t(step.number < step.total ? 'common.next' : 'questions.finish')}
+    >
+      <Text tone="muted">{why}</Text>
+      {children}
+    </FormScreen>
   );
 }
 

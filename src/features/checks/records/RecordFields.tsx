@@ -6,7 +6,7 @@ import type { Check } from '../../../shared/content/schemas/check';
 import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { intervalsOf } from '../../../shared/screening';
-import { Button, Checkbox, Field, Radios, TextField } from '../../../shared/ui';
+import { Button, Checkbox, Chips, Field, Radios, TextField } from '../../../shared/ui';
 import { UNSURE_TEST } from '../../../shared/vocabulary';
 import { MAX_NOTE_LENGTH, recordLimits, type RecordProblem, type RecordValues } from './recordForm';
 import { RoughDateInput } from './RoughDateInput';
@@ -62,7 +62,7 @@ export function TestField({ check }: { check: Check }) {
   );
   return (
     <Field label={t('record.which')} error={errorOf('test')}>
-      <Radios
+      <Chips
         label={t('record.which')}
         options={[
           ...tests.map(({ id, name }) => ({ value: id, label: name })),

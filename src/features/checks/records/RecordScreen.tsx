@@ -1,16 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { now, useToday } from '../../../services/clock';
-import { changedFields, EditForm, FormScreen, useFormControls } from '../../../services/forms';
+import {
+  changedFields,
+  EditForm,
+  FormScreen,
+  useFormControls,
+  useValues,
+} from '../../../services/forms';
 import { newId } from '../../../services/ids';
 import { saveAndTell } from '../../../services/messages';
 import { useCheck, useProfile, useProgress } from '../../../services/person';
 import { useStored } from '../../../services/storage';
+import { isRoughDate, overlap, type Day } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { deleteRecord, editRecord, putRecord, recordTest } from '../../../shared/stored/changes';
 import type { CheckRecord } from '../../../shared/stored/schemas';
-import { AfterFirstPaint, Confirm, ConfirmedButton } from '../../../shared/ui';
+import { AfterFirstPaint, Checkbox, Confirm, ConfirmedButton } from '../../../shared/ui';
 import { testName } from '../../../shared/wording/explain';
 import { DoneOnField, NoteField, ResultField, ReturnField, TestField } from './RecordFields';
 import {
@@ -18,6 +25,7 @@ import {
   fieldsOf,
   recordProblems,
   twinOf,
+  unorderedWith,
   valuesOf,
   type RecordValues,
 } from './recordForm';
@@ -34,24 +42,40 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   const [stored] = useState(() => records.find(({ id }) => id === recordId));
   // One id for the life of the form, so that saving twice adds no second record.
   const [id] = useState(newId);
-  const [questioned, setQuestioned] = useState<{ record: CheckRecord; twin: CheckRecord }>();
+  const [wasBooked, setWasBooked] = useState(true);
+  const [doubt, setDoubt] = useState<Doubt>();
 
-  const saved = (record: Pick<CheckRecord, 'doneOn' | 'test'>) =>
-    t('record.saved', { test: testName(record, check, words), date: words.date(record.doneOn) });
-  const add = (record: CheckRecord) => saveAndTell(recordTest(record, booked), saved(record));
+  /** Whether a test on this date can be the visit that they booked. */
+  const fitsBooking = (doneOn: string) =>
+    !stored &&
+    booking !== null &&
+    booking.day <= today &&
+    isRoughDate(doneOn) &&
+    overlap(doneOn, booking.day);
 
   function onSave(values: RecordValues, initial: RecordValues) {
     const fields = fieldsOf(values);
-    if (stored) {
-      const own = Object.fromEntries(
-        changedFields(values, initial).map((key) => [key, fields[key]]),
+    const record = { id, checkId, createdAt: now(), ...stored, ...fields };
+    const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, fields[key]]));
+    const change = stored
+      ? editRecord(stored.id, own)
+      : recordTest(record, fitsBooking(record.doneOn) ? wasBooked : booked);
+    const nameOf = (it: CheckRecord) => testName(it, check, words);
+    const commit = () =>
+      saveAndTell(
+        change,
+        t('record.saved', { test: nameOf(record), date: words.date(record.doneOn) }),
       );
-      return saveAndTell(editRecord(stored.id, own), saved(fields));
-    }
-    const record = { ...fields, id, checkId, createdAt: now() };
-    const twin = twinOf(record, records);
-    if (!twin) return add(record);
-    setQuestioned({ record, twin });
+
+    const unordered = unorderedWith(record, records, check);
+    const other = unordered ?? (stored ? undefined : twinOf(record, records));
+    if (!other) return commit();
+    const [first, second] =
+      unordered?.result === 'abnormal' && record.result !== 'abnormal'
+        ? [other, record]
+        : [record, other];
+    const blanks = { when: words.when(other.doneOn), first: nameOf(first), second: nameOf(second) };
+    setDoubt({ kind: unordered ? 'order' : 'duplicate', blanks, commit });
     return false;
   }
 
@@ -63,6 +87,14 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
     >
       <FormScreen title={t(stored ? 'record.edit' : 'record.add')} about={check.name}>
         <DoneOnField exact label={t('record.date')} />
+        {booking && (
+          <BookedVisit
+            day={booking.day}
+            fits={fitsBooking}
+            checked={wasBooked}
+            onChange={setWasBooked}
+          />
+        )}
         <AfterFirstPaint>
           <TestField check={check} />
           <ResultField />
@@ -70,31 +102,47 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
           <NoteField />
           {stored && <DeleteRecord id={stored.id} />}
         </AfterFirstPaint>
-        {questioned && (
-          <Duplicate
-            twin={questioned.twin}
-            onSave={() => add(questioned.record)}
-            onClose={() => setQuestioned(undefined)}
-          />
-        )}
+        {doubt && <Question {...doubt} onClose={() => setDoubt(undefined)} />}
       </FormScreen>
     </EditForm>
   );
 }
 
-type DuplicateProps = { twin: CheckRecord; onSave: () => Promise<boolean>; onClose: () => void };
+/** Something to ask before a record is saved. */
+type Doubt = {
+  kind: 'duplicate' | 'order';
+  blanks: Record<'when' | 'first' | 'second', string>;
+  commit: () => Promise<boolean>;
+};
 
-function Duplicate({ twin, onSave, onClose }: DuplicateProps) {
-  const { t, when } = useWords();
+function Question({ kind, blanks, commit, onClose }: Doubt & { onClose: () => void }) {
+  const { t } = useWords();
   const { close } = useFormControls();
   return (
     <Confirm
-      title={t('record.duplicate.title')}
-      text={t('record.duplicate.text', { when: when(twin.doneOn) })}
-      action={t('record.duplicate.action')}
-      onConfirm={async () => (await onSave()) && close()}
+      title={t(`record.${kind}.title`)}
+      text={t(`record.${kind}.text`, blanks)}
+      action={t(`record.${kind}.action`)}
+      onConfirm={async () => (await commit()) && close()}
       onClose={onClose}
     />
+  );
+}
+
+type VisitProps = {
+  day: Day;
+  fits: (doneOn: string) => boolean;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+};
+
+/** A rough date cannot tell by itself whether this was the booked visit. */
+function BookedVisit({ day, fits, ...box }: VisitProps) {
+  const { t, date } = useWords();
+  const { doneOn } = useValues<RecordValues>().values;
+  return (
+    fits(doneOn) &&
+    doneOn !== day && <Checkbox label={t('record.wasBooked', { date: date(day) })} {...box} />
   );
 }
 

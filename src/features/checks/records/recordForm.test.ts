@@ -7,6 +7,7 @@ import {
   recordLimits,
   recordProblems,
   twinOf,
+  unorderedWith,
   valuesOf,
 } from './recordForm';
 
@@ -31,7 +32,8 @@ test.each([
   ['doneOn', '2027-02', 'tooLate'],
   ['doneOn', '2026-02-31', 'notADate'],
   ['doneOn', '25', 'notADate'],
-  ['returnOn', '2025', undefined],
+  ['returnOn', '2026', undefined],
+  ['returnOn', '2025', 'return.tooRough'],
   ['returnOn', '2025-02', 'return.tooEarly'],
   ['returnOn', '2048', 'return.tooLate'],
   ['returnOn', 'soon', 'return.notADate'],
@@ -75,3 +77,24 @@ test.each([
 );
 
 test('a record is not its own twin', () => expect(twinOf(record, [record])).toBeUndefined());
+
+test.each([
+  ['2026', '2026', true],
+  ['2026', '2026-02-01', true],
+  ['2026-09', '2026', false],
+  ['2026-03-10', '2026-06-01', false],
+  ['2025', '2026', false],
+])(
+  'an abnormal stool test in %s and a colonoscopy in %s: order in doubt is %s',
+  (stool, scope, doubt) => {
+    const check = byId(guidanceFor('quebec').checks, 'colorectal');
+    const records = [
+      recordOf('colorectal', 'fit', stool, { result: 'abnormal' }),
+      recordOf('colorectal', 'colonoscopy', scope),
+    ];
+    expect(records.map((record) => Boolean(unorderedWith(record, records, check)))).toEqual([
+      doubt,
+      doubt,
+    ]);
+  },
+);

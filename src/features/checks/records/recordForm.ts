@@ -3,6 +3,7 @@ import {
   addMonths,
   dateProblem,
   earliestDay,
+  isDay,
   isRoughDate,
   overlap,
   type Day,
@@ -76,7 +77,13 @@ export function recordProblems(
   stored?: CheckRecord,
 ) {
   const limits = recordLimits(values, profile, today);
-  const returnOn = values.returnOn && dateProblem(values.returnOn, limits.returnOn);
+  // "2027" counts from January 1, so after a test in 2027 it would be due at once.
+  const returnOn =
+    values.returnOn &&
+    (dateProblem(values.returnOn, limits.returnOn) ??
+      (!isDay(values.returnOn) &&
+        earliestDay(values.returnOn) <= limits.returnOn.min &&
+        'tooRough'));
   return {
     doneOn:
       values.doneOn === stored?.doneOn ? undefined : dateProblem(values.doneOn, limits.doneOn),
@@ -90,6 +97,33 @@ export function recordProblems(
 export type RecordProblem = NonNullable<
   ReturnType<typeof recordProblems>[keyof ReturnType<typeof recordProblems>]
 >;
+
+/**
+ * A record that, with this one, makes an abnormal result count as settled by a test whose rough
+ * date may in truth have come before it.
+ */
+export function unorderedWith(
+  record: CheckRecord,
+  records: readonly CheckRecord[],
+  { tests }: Check,
+) {
+  const settles = ({ test }: CheckRecord) =>
+    tests.some((it) => it.id === test && it.settlesFollowUp);
+  const inDoubt = (abnormal: CheckRecord, other: CheckRecord) =>
+    abnormal.result === 'abnormal' &&
+    !abnormal.backToRoutine &&
+    !settles(abnormal) &&
+    settles(other) &&
+    !isDay(abnormal.doneOn) &&
+    overlap(abnormal.doneOn, other.doneOn) &&
+    earliestDay(other.doneOn) >= earliestDay(abnormal.doneOn);
+  return records.find(
+    (other) =>
+      other.id !== record.id &&
+      other.checkId === record.checkId &&
+      (inDoubt(record, other) || inDoubt(other, record)),
+  );
+}
 
 /** Another record of the same test on what may be the same day. */
 export const twinOf = (record: CheckRecord, records: readonly CheckRecord[]) =>

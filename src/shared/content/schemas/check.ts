@@ -65,7 +65,7 @@ export const CheckSchema = v.strictObject({
   assumes: v.optional(Localized),
 
   howTo: Lines,
-  /** One entry for each test that is described. The first is shown first. */
+  /** One entry for each test that is described. The first is shown first, or in a follow-up the last. */
   expect: v.pipe(
     v.array(v.strictObject({ title: Localized, before: Lines, during: Lines, after: Lines })),
     v.nonEmpty(),
