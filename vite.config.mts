@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { HOST, PORT } from './bin/address.mjs';
+import { compileAhead } from './tools/vite/compileAhead.mts';
 import { preloadContent } from './tools/vite/preloadContent.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -36,6 +37,7 @@ export default defineConfig({
     react(),
     retireServiceWorker,
     preloadContent,
+    compileAhead,
     VitePWA({
       strategies: 'injectManifest',
       srcDir: fileURLToPath(new URL('web', import.meta.url)),

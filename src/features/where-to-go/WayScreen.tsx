@@ -21,8 +21,8 @@ export const WayScreen = withStatus<ScreenProps<'Way'>>(function Way({ route, st
       <Text>{way.why}</Text>
       <MainButton way={way} errand={errand} kind="primary" />
       <SecondaryActions way={way} errand={errand} />
+      {way.takesScript && <Script situation={situation} errand={errand} routeId={way.id} />}
       <AfterFirstPaint>
-        {way.takesScript && <Script situation={situation} errand={errand} routeId={way.id} />}
         <Card>
           <WayFacts way={way} kinds={['cost', 'hours', 'ready', 'next']} />
           <WaySources way={way} />
