@@ -68,7 +68,11 @@ export function tour(language) {
     step(t('where.family.assess'), t('script.title'), 'Assessment'),
     back(where),
     step(t('where.moreFacts'), t('where.cost'), 'Cost and sources'),
-    radio(language === 'en' ? 'Français' : 'English', undefined, 'Script in the other language'),
+    radio(
+      language === 'en' ? 'Français' : 'English',
+      language === 'en' ? 'Bonjour' : 'Hello',
+      'Script in the other language',
+    ),
     step(whole('handOff.copy'), t('handOff.copied')),
     step(t('script.readAloud'), t('script.readAloud'), 'Read aloud'),
     back(where),

@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Journey, Way } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
+import { fold } from '../../shared/text/fold';
 import { Card, Disclosure, Heading, Row, Stack } from '../../shared/ui';
 import type { Errand } from './WayActions';
 
 const numberOf = ({ line }: Way) =>
   line && [line.phone, line.afterDialling].filter(Boolean).join(', ');
+
+/** Some services are named after their number. */
+const inOneLine = (way: Way) => {
+  const number = numberOf(way);
+  return number && !fold(way.name).includes(fold(number)) ? `${way.name} ${number}` : way.name;
+};
 
 type Props = { title: string; ways: Way[]; errand: Errand };
 
@@ -49,7 +56,7 @@ export function OtherWays({ journey, errand }: { journey: Journey; errand: Erran
       flush
       first={index === 0}
       title={title}
-      detail={ways.map((way) => [way.name, numberOf(way)].filter(Boolean).join(' ')).join(' · ')}
+      detail={ways.map(inOneLine).join(' · ')}
     >
       <Rows ruled ways={ways} errand={errand} />
     </Disclosure>

@@ -9,7 +9,7 @@ export {
 export { buildPlan } from './buildPlan';
 export { intervalsOf } from './dueDate';
 export { awaitsFollowUp, groupOf, GROUPS, isUpToDate } from './groups';
-export { openQuestions, type OpenQuestion } from './openQuestions';
+export { openQuestions } from './openQuestions';
 export { CIGARETTES_IN_A_PACK, personFacts } from './personFacts';
 export { isFamilyRule, yearsOutside } from './ruleBook';
-export { PURPOSES, REASONS, type CheckStatus, type Plan, type PlanInput } from './status';
+export { PURPOSES, REASONS, type CheckStatus, type PlanInput } from './status';

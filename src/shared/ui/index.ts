@@ -23,6 +23,6 @@ export { Attempts, Revealed, ScrollToTop } from './scrolling';
 export { Chips, LANGUAGE_OPTIONS, Segments } from './ShortChoices';
 export { BottomBar, TabBar } from './TabBar';
 export { Tappable } from './Tappable';
-export { InBar, Text } from './Text';
+export { Text } from './Text';
 export { Field, TextField } from './TextField';
 export { column, radius, space, themedStyles, ThemeProvider, useColors, type Tone } from './theme';

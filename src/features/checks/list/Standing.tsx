@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useToday } from '../../../services/clock';
-import { useProfile } from '../../../services/person';
+import { useGuidance, useProfile } from '../../../services/person';
+import { byId } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
 import type { CheckStatus } from '../../../shared/screening';
 import { Heading, radius, space, Text, themedStyles } from '../../../shared/ui';
@@ -25,6 +26,10 @@ export function Standing({ standing, shown }: Props) {
           .filter((part) => standing[part] > 0)
           .map((part) => t(`checks.counts.${part}`, { count: standing[part] }))
           .join(' · ');
+  // Those beyond cancer are listed far down, so the count alone would point at nothing in view.
+  const { checks } = useGuidance();
+  const toDos = standing.toDos.map(({ checkId }) => byId(checks, checkId));
+  const named = toDos.every(({ group }) => group === 'other') ? toDos.map(({ name }) => name) : [];
   const Picture = kind === 'upToDate' ? AllDonePicture : kind === 'empty' && NothingYetPicture;
 
   return (
@@ -34,6 +39,11 @@ export function Standing({ standing, shown }: Props) {
           <Heading level={2} tone="onHero" preset={kind === 'empty' ? 'strong' : 'title'}>
             {t(`checks.standing.${kind}`, { count: toDo })}
           </Heading>
+          {named.length > 0 && (
+            <Text preset="smallStrong" tone="onHero">
+              {named.join(' · ')}
+            </Text>
+          )}
           {rest ? (
             <Text preset="small" tone="onHero">
               {rest}

@@ -46,7 +46,8 @@ export function standingOf(statuses: CheckStatus[], shown: CheckStatus[], progre
   const isBooked = ({ checkId }: CheckStatus) => progressOf(progress, checkId).booking !== null;
   const booked = shown.filter(isBooked).length;
   const open = shown.filter((status) => !isBooked(status));
-  const toDo = open.filter(pending).length;
+  const toDos = open.filter(pending);
+  const toDo = toDos.length;
   const toDiscuss = open.filter(
     (status) => groupOf(status) === 'discuss' && !status.waiting,
   ).length;
@@ -66,5 +67,5 @@ export function standingOf(statuses: CheckStatus[], shown: CheckStatus[], progre
       : 'nothingNow';
   }
   const firstAge = ages.length > 0 ? Math.min(...ages) : null;
-  return { kind: kind(), toDo, booked, toDiscuss, upToDate, firstAge } as const;
+  return { kind: kind(), toDo, toDos, booked, toDiscuss, upToDate, firstAge } as const;
 }

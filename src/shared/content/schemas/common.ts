@@ -66,4 +66,3 @@ export const Line = v.pipe(
 export type Line = v.InferOutput<typeof Line>;
 
 export const LinkSchema = v.strictObject({ url: PublishedUrl, label: Localized });
-export type Link = v.InferOutput<typeof LinkSchema>;
