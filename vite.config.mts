@@ -59,5 +59,13 @@ export default defineConfig({
   resolve: { alias, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: { host: HOST, port: PORT, strictPort: true },
-  build: { outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 1200 },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1200,
+    // So that the interface parts which the first screen does not use are left out of its script.
+    rolldownOptions: {
+      treeshake: { moduleSideEffects: [{ test: /src.shared.ui/, sideEffects: false }] },
+    },
+  },
 });

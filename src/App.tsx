@@ -2,15 +2,20 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CannotOpen, StorageNotices } from './features/settings/StorageTrouble';
+import { StorageNotices } from './features/settings/StorageNotices';
 import { Navigation } from './Navigation';
 import { useContent } from './services/content/loaded';
 import { startServices } from './services/lifecycle';
 import { declareLanguage } from './services/locale';
+import { onDemand } from './services/onDemand';
 import { recover } from './services/recover';
 import { useStored } from './services/storage';
 import { WordsProvider } from './shared/i18n';
 import { Mishap, ThemeProvider, useColors } from './shared/ui';
+
+const CannotOpen = onDemand(() => import('./features/settings/CannotOpen')).screen(
+  (it) => it.CannotOpen,
+);
 
 export function App() {
   useEffect(startServices, []);

@@ -4,13 +4,13 @@ import french from '../i18n/strings/fr/mishap.json';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { Text } from './Text';
-import { column, space } from './theme';
+import { paddedColumn } from './theme';
 
 type Props = { kind: 'crashed' | 'notLoaded'; onRetry: () => void };
 
 /** Stands in for the whole app. It is in both languages, since the strings may be what failed. */
 export const Mishap = ({ kind, onRetry }: Props) => (
-  <ScrollView contentContainerStyle={[column, { padding: space.l, gap: space.m }]}>
+  <ScrollView contentContainerStyle={paddedColumn}>
     <Heading level={1} language="en" focusOn>
       {english.title}
     </Heading>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Stack } from './Layout';
 import { FieldError } from './Notice';
-import { presets, Text } from './Text';
-import { radius, space, themedStyles } from './theme';
+import { Text, textStyle } from './Text';
+import { radius, space, themedStyles, useColors } from './theme';
 
 type FieldProps = { label: string; hint?: string; error?: string };
 
@@ -33,7 +33,7 @@ export function TextField({ label, hint, error, ...input }: FieldProps & TextInp
         spellCheck={false}
         {...input}
         style={[
-          presets.body,
+          textStyle('body', useColors().text),
           styles.input,
           input.multiline && styles.tall,
           Boolean(error) && styles.invalid,
@@ -51,7 +51,6 @@ export const useInputStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     borderColor: colors.outline,
     backgroundColor: colors.card,
-    color: colors.text,
   },
   tall: { minHeight: 96, textAlignVertical: 'top' },
   invalid: { borderColor: colors.error },

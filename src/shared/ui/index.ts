@@ -25,4 +25,13 @@ export { BottomBar, TabBar } from './TabBar';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { Field, TextField } from './TextField';
-export { column, radius, space, themedStyles, ThemeProvider, useColors, type Tone } from './theme';
+export {
+  column,
+  paddedColumn,
+  radius,
+  space,
+  themedStyles,
+  ThemeProvider,
+  useColors,
+  type Tone,
+} from './theme';

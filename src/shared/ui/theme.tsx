@@ -62,6 +62,7 @@ export const fonts = {
 export const MIN_TARGET = 48;
 /** In a wide window, the app is a centred column. */
 export const column = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+export const paddedColumn = { ...column, padding: space.l, gap: space.m };
 
 const ColorsContext = createContext(light);
 

@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { dismissSaveFailure, storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
-import { Button, column, Heading, Notice, space, Text } from '../../shared/ui';
-import { DeleteAll } from './DeleteAll';
+import { Button, Notice, paddedColumn } from '../../shared/ui';
 
 /** Stands above every screen while a save has failed or a stored value could not be read. */
 export function StorageNotices() {
@@ -13,7 +12,10 @@ export function StorageNotices() {
   if (!failure && damaged.length === 0) return null;
   const what = damaged.map((part) => t(`storage.parts.${part}`)).join(', ');
   return (
-    <ScrollView style={styles.banner} contentContainerStyle={styles.column}>
+    <ScrollView
+      style={{ flexGrow: 0, flexShrink: 0, maxHeight: '45%' }}
+      contentContainerStyle={paddedColumn}
+    >
       <Notice
         announced
         tone={failure ? 'error' : 'attention'}
@@ -29,27 +31,3 @@ export function StorageNotices() {
     </ScrollView>
   );
 }
-
-/** Stands in place of the app, so that nothing is written over data that was not read. */
-export function CannotOpen({ why }: { why: 'readFailed' | 'newerFormat' }) {
-  const { t } = useWords();
-  return (
-    <ScrollView contentContainerStyle={styles.column}>
-      <Heading level={1} focusOn>
-        {t('storage.cannotOpen')}
-      </Heading>
-      <Text>{t(`storage.${why}`)}</Text>
-      <Button kind="primary" label={t('common.tryAgain')} onPress={storage.load} />
-      <DeleteAll />
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  column: {
-    ...column,
-    padding: space.l,
-    gap: space.m,
-  },
-});
