@@ -111,3 +111,8 @@ test('ordering a kit has an outcome of its own', async ({ page }) => {
   await tap(page, SAVE);
   await expect(shown(page, t('booking.kit.place'))).toBeVisible();
 });
+
+test('an age of one is singular in French', async ({ page }) => {
+  await launch(page, { profile: person({ age: 1 }), settings: { language: 'fr' } });
+  await expect(shown(page, /^1 an · /)).toBeVisible();
+});

@@ -1,8 +1,10 @@
+import { createElement } from 'react';
+
 /**
  * Stands in for react-native-svg in a browser. The app and its icons only draw plain shapes, which
  * the page does itself, at a fraction of the size and the rendering time.
  */
-export const Svg = 'svg';
+export const Svg = ({ testID, ...props }: { testID?: string }) => createElement('svg', props);
 export const Circle = 'circle';
 export const Ellipse = 'ellipse';
 export const G = 'g';

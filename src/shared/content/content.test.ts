@@ -122,3 +122,14 @@ test("every one of Quebec's regions outside the north has a designated centre wi
 test('every country has a name in both languages', () => {
   expect(countries.filter(({ en, fr }) => en && fr)).toHaveLength(249);
 });
+
+test.each(LANGUAGES)(
+  "in %s, a check's references can be told apart by their labels",
+  (language) => {
+    for (const { references } of guidanceFor(JURISDICTIONS[0], language).checks) {
+      const labels = references.map(({ label }) => label);
+      expect(labels).toEqual([...new Set(labels)]);
+      expect(labels.filter((label) => !label.includes(' '))).toEqual([]);
+    }
+  },
+);

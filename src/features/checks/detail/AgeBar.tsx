@@ -27,7 +27,7 @@ export function AgeBar({ status }: { status: CheckStatus }) {
     <Card>
       <View style={styles.labelRow}>
         <View style={{ flexGrow: you - first }} />
-        <Text preset="smallStrong">{t('ages.you', { age })}</Text>
+        <Text preset="smallStrong">{t('ages.you', { count: age })}</Text>
         <View style={{ flexGrow: last - you }} />
       </View>
       <View style={styles.track} aria-hidden>
