@@ -86,7 +86,7 @@ const PEOPLE = [
     due: 'breast',
     step: /radiologue agréé/,
     button: /Trouver un radiologue/,
-    numbers: ['3646', '112'],
+    numbers: ['36 46', '112'],
     again: [undefined, 2028],
   },
   {
