@@ -4,9 +4,11 @@ const tsx = require('tsx/cjs/api');
 // Gradle and Xcode start Metro themselves, so no npm script can refresh the build configuration.
 tsx.require('./tools/generate/index.ts', __filename);
 
-// Metro drops no unused code, so the two libraries of which the app uses least are cut down.
+// Metro drops no unused code, so the libraries of which the app uses least are cut down.
+const { trim } = tsx.require('./tools/metro/trim.ts', __filename);
 const trimmed = new Map([
-  ['valibot', tsx.require('./tools/metro/valibot.ts', __filename).trimmedValibot()],
+  ['valibot', trim('valibot')],
+  ['react-i18next', trim('react-i18next')],
   ['react-native-svg', require.resolve('./tools/metro/svg.js')],
 ]);
 
