@@ -188,6 +188,7 @@ test('a truncated record is kept aside, and the person is told once', async ({ p
   await expect(page.getByRole('alert')).toContainText(/could not be read \(a past test/);
   await expect(shown(page, /^Age 52/)).toBeVisible();
   await tap(page, t('common.close'));
+  await stored(page);
   await page.reload();
   await expect(shown(page, /^Age 52/)).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
