@@ -5,22 +5,31 @@ import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
 import { Button, Fact, Notice } from '../../shared/ui';
 
+type Props = { status: CheckStatus };
+
+/** A follow-up or past disease comes before any family history. */
+const familyMatters = ({ relative, purpose }: CheckStatus) =>
+  relative !== 'no' && purpose !== 'follow_up' && purpose !== 'history';
+
 /** What the guidance itself says about this cancer in the family. */
-export function FamilyRuleNote({ status: { familyRule, purpose } }: { status: CheckStatus }) {
+export function FamilyRuleNote({ status }: Props) {
   const { t } = useWords();
-  if (!familyRule?.note || purpose === 'follow_up' || purpose === 'history') return null;
+  const { familyRule } = status;
+  if (!familyRule?.note || !familyMatters(status)) return null;
   return <Fact label={t('where.family.rule')}>{familyRule.note}</Fact>;
 }
 
 /** Only for a relative's cancer that concerns this check. It leads to an assessment, at any age. */
-export function FamilyWarning({ status }: { status: CheckStatus }) {
+export const FamilyWarning = ({ status }: Props) =>
+  familyMatters(status) && <Warning status={status} />;
+
+function Warning({ status }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const { checkId, relative, purpose } = status;
+  const { checkId, relative } = status;
   const asked = useProfile().relativesHad !== null;
   const firstStep = useJourney(status).journey.main;
   const assessment = useJourney(status, true).journey.main;
-  if (relative === 'no' || purpose === 'follow_up' || purpose === 'history') return null;
 
   const assess = { checkId, assessment: true };
   const sure = relative === 'had' || asked;

@@ -23,8 +23,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const addStrings = (language: Language, strings: Strings): void =>
-  void i18n.addResourceBundle(language, 'translation', strings);
+/** Once for each language, since i18next copies the whole bundle as it adds it. */
+export function addStrings(language: Language, strings: Strings): void {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', strings);
+}
 
 /** Fills the `{{blanks}}` of a piece of content. */
 export const interpolate = (text: string, values: object, language: Language): string =>
