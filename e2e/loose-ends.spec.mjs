@@ -116,3 +116,11 @@ test('an age of one is singular in French', async ({ page }) => {
   await launch(page, { profile: person({ age: 1 }), settings: { language: 'fr' } });
   await expect(shown(page, /^1 an · /)).toBeVisible();
 });
+
+test('once past disease is confirmed, the exceptions row names the case that is left', async ({
+  page,
+}) => {
+  await launch(page, { profile: person({ hadBefore: ['cervix'] }) });
+  await tap(page, t('check.cervix'));
+  await expect(control(page, t('where.exceptions'))).toContainText('I have no RAMQ card');
+});

@@ -13,11 +13,13 @@ function useExceptions({ status: { checkId }, exceptions }: Situation) {
   return [
     ...exceptions.map((exception) => ({
       ...exception,
+      hint: t('where.exceptionsHint', { label: exception.label }),
       change: (on: boolean) =>
         editProgress((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
     })),
     {
       label: useCheck(checkId).hadBefore,
+      hint: t('where.hadBeforeHint'),
       effect: t('where.hadBeforeEffect'),
       confirmed: useProfile().hadBefore.includes(checkId),
       change: (on: boolean) =>
@@ -59,7 +61,7 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
       <Row
         small
         title={t('where.exceptions')}
-        detail={t(second ? 'where.exceptionsHint' : 'where.hadBeforeHint', { label: first.label })}
+        detail={first.hint}
         onPress={() => setShown(second ? 'list' : first)}
       />
       {shown && (
