@@ -3,7 +3,6 @@ process.env.TZ = 'America/Toronto';
 const phone = {
   preset: '@react-native/jest-preset',
   setupFiles: ['./jest.setup.js'],
-  moduleNameMapper: { '^react-native-svg$': '<rootDir>/tools/metro/svg.js' },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|lucide-react-native|intl-pluralrules))',
