@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/hand-off';
+import { useGuidance } from '../../services/person';
+import { noteAbout } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import type { Directory, Place } from '../../shared/places';
@@ -19,7 +21,7 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
   const { navigate } = useNavigation();
   const { name, address, city, postalCode, phone, distanceM = null } = place;
   const afterDialling = place.afterDialling?.[language];
-  const note = place.note && directory.notes[place.note]?.[language];
+  const note = noteAbout(place, checkId, directory, useGuidance())?.[language];
   return (
     <Card gap="xs" style={{ paddingBottom: space.xs }}>
       <Stack gap="none" style={{ marginBottom: space.xs }}>

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
+import { routeToPlace } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Place } from '../../shared/places';
@@ -13,7 +14,7 @@ const CARDS_AT_A_TIME = 3;
 
 type Props = Pick<ComponentProps<typeof PlaceCard>, 'directory' | 'checkId'> & {
   places: Place[];
-  /** A place takes the script of the first of these that lists its kind. */
+  /** A place takes the script of the first of these that lists its kind for this check. */
   routes: AccessRoute[];
 };
 
@@ -34,7 +35,7 @@ export function PlaceList({ places, routes, directory, checkId }: Props) {
         <PlaceCard
           key={keyOf(place)}
           {...{ place, directory, checkId }}
-          route={routes.find(({ lists }) => lists?.kinds.includes(place.kind))}
+          route={routeToPlace(routes, checkId, place.kind)}
         />
       )),
     [search, filter, directory, checkId, routes],

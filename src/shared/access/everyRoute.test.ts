@@ -1,8 +1,6 @@
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
-import { recordOf, TODAY } from '../testing/people';
-import { situationFor } from '../testing/situations';
+import { everySituation, PLACES } from '../testing/situations';
 import { dialDigits } from '../text/phone';
-import { FAMILY_CANCERS, LANGUAGES } from '../vocabulary';
 import { callScript, journeyOf } from '.';
 
 const QUEBEC_WIDE = ['811', '1-877-644-4545', '1-866-527-7383'];
@@ -28,51 +26,6 @@ const CLAIMS = [
   [/history of smoking|I (have )?smoked/, ({ checkId }) => checkId === 'lung'],
   [/and I have one/, ({ reason }) => reason !== 'organUnspecified'],
 ];
-
-function situations({ id, tests, requires, shownFromAge = 0 }, { rules, exceptions }) {
-  const done = (on, more, test = tests[0].id) => ({ records: [recordOf(id, test, on, more)] });
-  const relative = { familyCancer: 'yes', relativesHad: FAMILY_CANCERS };
-  const unspecified = {
-    hasBreasts: 'unspecified',
-    hasCervix: 'unspecified',
-    hasProstate: 'unspecified',
-  };
-  const smoker = (years) => ({ smoking: { years, perDay: 20, quitYear: null, answeredOn: TODAY } });
-  const own = rules.filter(({ checkId }) => checkId === id);
-  const ages = own.flatMap(({ minAge, maxAge }) => [
-    Math.max(minAge, shownFromAge),
-    (maxAge ?? 84) + 1,
-  ]);
-  const dependsOnSex = requires?.sex ?? own.some(({ when }) => when?.sex);
-  const asked = { ...smoker(35), sex: 'male', overweight: 'yes', age: 65 };
-  const typical = { ...asked, age: id === 'bone' ? 70 : id === 'aneurysm' ? 65 : 60 };
-  return [
-    ...[...new Set([20, ...ages])].flatMap((age) => [
-      [{ ...asked, age }],
-      ...(dependsOnSex ? [[{ ...asked, age, sex: 'female' }]] : []),
-      [{ ...asked, ...relative, age }],
-    ]),
-    [typical],
-    [{ ...typical, ...relative }],
-    [{ ...typical, ...unspecified }],
-    [{ ...typical, hadBefore: [id] }],
-    [{ ...smoker(5), age: 66, sex: 'female' }],
-    [{ age: 66 }],
-    [{ age: 45, familyCancer: 'unsure' }],
-    [typical, { hasLetter: true, ...done('2015-03') }],
-    [typical, done('2026', {}, 'unsure')],
-    [typical, done('2026-03-01', { result: 'abnormal' })],
-    [typical, done('2026-03-01', { returnOn: '2027-02' })],
-    [{ ...typical, familyCancer: 'unsure' }, done('2026', {}, (tests[1] ?? tests[0]).id)],
-    ...exceptions.flatMap((exception) => [
-      [typical, { exceptions: [exception.id] }],
-      [
-        { ...typical, ...relative },
-        { exceptions: [exception.id], ...done('2026', { result: 'abnormal' }) },
-      ],
-    ]),
-  ];
-}
 
 const areaNumbers = ({ lines }) =>
   Object.values(lines)
@@ -184,10 +137,6 @@ function faultsOf(situation, foreign) {
   return found;
 }
 
-const PLACES = JURISDICTIONS.flatMap((id) =>
-  [null, ...(guidanceFor(id).areas?.list.map(({ code }) => code) ?? [])].map((area) => [id, area]),
-);
-
 test.each(PLACES)(
   'every check, situation, doctor and language in %s, area %s',
   (jurisdiction, area) => {
@@ -195,21 +144,12 @@ test.each(PLACES)(
     const foreign = foreignNumbers(guidance);
     const faults = {};
     const due = new Set();
-    for (const check of guidance.checks) {
-      for (const [answers, more] of situations(check, guidance)) {
-        for (const hasFamilyDoctor of [false, true]) {
-          for (const language of LANGUAGES) {
-            const person = { ...answers, jurisdiction, area, hasFamilyDoctor };
-            const situation = situationFor(check.id, person, { ...more, language });
-            if (!situation) continue;
-            if (situation.status.state === 'due_now' && situation.status.rule) due.add(check.id);
-            const { age, reason, relative } = situation.facts;
-            for (const fault of faultsOf(situation, foreign)) {
-              faults[fault] ??=
-                `${check.id} at ${age}, ${reason}, relative ${relative}, doctor ${hasFamilyDoctor}, ${language}`;
-            }
-          }
-        }
+    for (const situation of everySituation(jurisdiction, area)) {
+      const { checkId, age, reason, relative, hasDoctor } = situation.facts;
+      if (situation.status.state === 'due_now' && situation.status.rule) due.add(checkId);
+      for (const fault of faultsOf(situation, foreign)) {
+        faults[fault] ??=
+          `${checkId} at ${age}, ${reason}, relative ${relative}, doctor ${hasDoctor}, ${situation.guidance.language}`;
       }
     }
     expect(faults).toEqual({});

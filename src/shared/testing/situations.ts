@@ -1,9 +1,10 @@
 import { situationOf } from '../access';
 import { progressOf } from '../stored/changes';
 import { NOTHING_STORED } from '../stored/schemas';
-import { guidanceFor } from './guidance';
+import { guidanceFor, JURISDICTIONS } from './guidance';
 import { buildPlan } from '../screening';
-import { EVERYTHING, profileOf, TODAY } from './people';
+import { EVERYTHING, profileOf, recordOf, TODAY } from './people';
+import { FAMILY_CANCERS, LANGUAGES } from '../vocabulary';
 
 /** A Quebecer of 60 whom every check concerns, unless told otherwise. Undefined if it is left out. */
 export function situationFor(checkId, answers = {}, more = {}) {
@@ -18,4 +19,70 @@ export function situationFor(checkId, answers = {}, more = {}) {
     checks: { [checkId]: { ...progressOf(NOTHING_STORED.progress, checkId), hasLetter } },
   };
   return status && situationOf(status, { profile, progress }, guidance);
+}
+
+/** The answers and records that change a check's routes or words. */
+function peopleFor({ id, tests, requires, shownFromAge = 0 }, { rules, exceptions }) {
+  const done = (on, more, test = tests[0].id) => ({ records: [recordOf(id, test, on, more)] });
+  const relative = { familyCancer: 'yes', relativesHad: FAMILY_CANCERS };
+  const unspecified = {
+    hasBreasts: 'unspecified',
+    hasCervix: 'unspecified',
+    hasProstate: 'unspecified',
+  };
+  const smoker = (years) => ({ smoking: { years, perDay: 20, quitYear: null, answeredOn: TODAY } });
+  const own = rules.filter(({ checkId }) => checkId === id);
+  const ages = own.flatMap(({ minAge, maxAge }) => [
+    Math.max(minAge, shownFromAge),
+    (maxAge ?? 84) + 1,
+  ]);
+  const dependsOnSex = requires?.sex ?? own.some(({ when }) => when?.sex);
+  const asked = { ...smoker(35), sex: 'male', overweight: 'yes', age: 65 };
+  const typical = { ...asked, age: id === 'bone' ? 70 : id === 'aneurysm' ? 65 : 60 };
+  return [
+    ...[...new Set([20, ...ages])].flatMap((age) => [
+      [{ ...asked, age }],
+      ...(dependsOnSex ? [[{ ...asked, age, sex: 'female' }]] : []),
+      [{ ...asked, ...relative, age }],
+    ]),
+    [typical],
+    [{ ...typical, ...relative }],
+    [{ ...typical, ...unspecified }],
+    [{ ...typical, hadBefore: [id] }],
+    [{ ...smoker(5), age: 66, sex: 'female' }],
+    [{ age: 66 }],
+    [{ age: 45, familyCancer: 'unsure' }],
+    [typical, { hasLetter: true, ...done('2015-03') }],
+    [typical, done('2026', {}, 'unsure')],
+    [typical, done('2026-03-01', { result: 'abnormal' })],
+    [typical, done('2026-03-01', { returnOn: '2027-02' })],
+    [{ ...typical, familyCancer: 'unsure' }, done('2026', {}, (tests[1] ?? tests[0]).id)],
+    ...exceptions.flatMap((exception) => [
+      [typical, { exceptions: [exception.id] }],
+      [
+        { ...typical, ...relative },
+        { exceptions: [exception.id], ...done('2026', { result: 'abnormal' }) },
+      ],
+    ]),
+  ];
+}
+
+/** Each jurisdiction with no area, and with each of its areas. */
+export const PLACES = JURISDICTIONS.flatMap((id) =>
+  [null, ...(guidanceFor(id).areas?.list.map(({ code }) => code) ?? [])].map((area) => [id, area]),
+);
+
+/** Every check in one place, for each of those people, with and without a doctor, in each language. */
+export function everySituation(jurisdiction, area) {
+  const guidance = guidanceFor(jurisdiction);
+  return guidance.checks.flatMap((check) =>
+    peopleFor(check, guidance).flatMap(([answers, more]) =>
+      [false, true].flatMap((hasFamilyDoctor) => {
+        const person = { ...answers, jurisdiction, area, hasFamilyDoctor };
+        return LANGUAGES.flatMap(
+          (language) => situationFor(check.id, person, { ...more, language }) ?? [],
+        );
+      }),
+    ),
+  );
 }

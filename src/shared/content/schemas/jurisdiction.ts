@@ -92,5 +92,13 @@ export const AreasSchema = v.strictObject({
 export type Areas = v.InferOutput<typeof AreasSchema>;
 
 /** `nearby.json`, for a jurisdiction with `places.json`: what Nearby lists for each check. */
-export const NearbySchema = v.record(Id, v.strictObject({ kinds: v.array(Id), note: Localized }));
+export const NearbySchema = v.record(
+  Id,
+  v.strictObject({
+    kinds: v.array(Id),
+    note: Localized,
+    /** The `notes` of `places.json` that are about this check, and so show for no other. */
+    ownNotes: v.optional(v.array(Id)),
+  }),
+);
 export type Nearby = v.InferOutput<typeof NearbySchema>;
