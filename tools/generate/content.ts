@@ -65,7 +65,7 @@ export function readContent(language: Language, folder = contentFolder, only?: s
   return { common, packs };
 }
 
-/** Takes the other jurisdiction's rules, and their sources, for each check that has none here. */
+/** Takes the other jurisdiction's rules for each check that has none here, and its sources that are cited. */
 function withFallback(pack: Pack, other: Pack): Pack {
   const lacking = <T extends { id: string }>(own: T[], theirs: T[], ids: string[]) => [
     ...own,
@@ -75,12 +75,13 @@ function withFallback(pack: Pack, other: Pack): Pack {
     .filter(({ checkId }) => !pack.rules.some((rule) => rule.checkId === checkId))
     // Whether invitations are sent is the programme's own affair.
     .map(({ invited, ...rule }) => rule);
-  const cited = borrowed.flatMap(({ sourceId, alsoSee = [] }) => [sourceId, ...alsoSee]);
+  const rules = [...pack.rules, ...borrowed];
+  const cited = rules.flatMap(({ sourceId, alsoSee = [] }) => [sourceId, ...alsoSee]);
   const sources = lacking(pack.sources, other.sources, cited);
   const publisherIds = sources.map(({ publisherId }) => publisherId);
   return {
     ...pack,
-    rules: [...pack.rules, ...borrowed],
+    rules,
     sources,
     publishers: lacking(pack.publishers, other.publishers, publisherIds),
   };

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
+import { guidanceFor, JURISDICTIONS, statusOf } from '../testing/guidance';
+import { recordOf } from '../testing/people';
 import { dialDigits } from '../text/phone';
 import { LANGUAGES } from '../vocabulary';
 import countries from './data/countries.json';
@@ -133,3 +134,25 @@ test.each(LANGUAGES)(
     }
   },
 );
+
+test.each(LANGUAGES)("in %s, Carnet santé's delay is not given as the result's", (language) => {
+  const texts = PARTS.flatMap((part) => wordsIn(part, language)).map(([, text]) => text);
+  const claims = texts.filter((text) => /Carnet santé|month or more|mois ou plus/.test(text));
+  expect(claims).not.toEqual([]);
+  expect(claims.filter((text) => !/(sometimes|parfois).*Carnet santé/i.test(text))).toEqual([]);
+});
+
+test("a rule's notes, which everyone under it reads, never say where one person stands", () => {
+  const STATUS =
+    /(?:^|[.,] )you(?: are|'re)(?: not)? (?:due|overdue|up to date)|due now|il est temps/i;
+  const rules = JURISDICTIONS.flatMap((id) => LANGUAGES.flatMap((it) => guidanceFor(id, it).rules));
+  const notes = rules.flatMap(({ note, dateNote }) => [note ?? '', dateNote ?? '']);
+  expect(notes.filter((note) => STATUS.test(note))).toEqual([]);
+});
+
+test("New Zealand's last free mammogram is not hidden by a later date", () => {
+  const records = [recordOf('breast', 'mammogram', '2025-10-01')];
+  const { nextDue, rule } = statusOf('breast', { jurisdiction: 'nz', age: 74 }, records);
+  expect(nextDue).toBe('2027-10-01');
+  expect(rule.dateNote).toContain('end when you turn 75');
+});
