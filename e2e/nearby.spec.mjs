@@ -150,3 +150,14 @@ test('the ministry is credited only in a build that bundles its list', async ({ 
     await expect(page.getByText('Fichiers cartographiques M02')).toHaveCount(count);
   }
 });
+
+test("a man's call to a CLSC asks for his own test", async ({ page }) => {
+  const man = { age: 61, area: '06', hasBreasts: 'no', hasCervix: 'no', hasProstate: 'yes' };
+  await launch(page, { profile: person(man) });
+  await openNearby(page, 'Colorectal screening');
+  await search(page, 'Gaspé');
+  await tap(page, 'What to say, CLSC de Gaspé');
+  await expect(shown(page, /can I book the stool test|faire le test de selles/)).toBeVisible();
+  await expect(shown(page, /There is a fee|Il y a des frais/)).toBeVisible();
+  await expect(page.getByText(/\bPap\b/)).toHaveCount(0);
+});
