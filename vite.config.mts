@@ -56,6 +56,8 @@ export default defineConfig({
       },
     }),
   ],
+  // react-native-web's Animated names Node's global.
+  define: { global: 'globalThis' },
   resolve: { alias, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: { host: HOST, port: PORT, strictPort: true },

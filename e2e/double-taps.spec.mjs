@@ -29,30 +29,6 @@ import {
   whole,
 } from './support/screens.mjs';
 
-for (const height of [740, 420]) {
-  test(`at 360 by ${height}, a double tap on Delete all leaves the question standing`, async ({
-    page,
-  }) => {
-    await page.setViewportSize({ width: 360, height });
-    await launch(page, { profile: person() });
-    await openTab(page, 'Settings');
-    const button = control(page, t('settings.deleteAll'));
-    const yes = control(page, t('settings.deleteYes'));
-    await tap(page, t('settings.deleteAll'));
-    const answer = await yes.boundingBox();
-    await tap(page, whole('common.cancel'));
-    // As near as the page scrolls to where Yes is about to be. In the short window, that is on it.
-    await button.evaluate((it, { y }) => {
-      let scroller = it;
-      while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
-      scroller.scrollTop += it.getBoundingClientRect().top - y;
-    }, answer);
-    await doubleTap(page, button, { x: 160, y: 12 });
-    await expect(yes).toBeVisible();
-    expect(await stored(page, 'profile')).toEqual(person());
-  });
-}
-
 test.describe('at 360 by 740', () => {
   test.use({ viewport: { width: 360, height: 740 } });
 
@@ -195,6 +171,8 @@ for (const [seed, width, height] of [
         await stored(page);
         await title(page).waitFor({ state: 'attached' });
         await drawn(page);
+        // Else the clock would decide whether a confirmation's Yes can be picked.
+        await expect(page.getByRole('dialog').locator('button:disabled')).toHaveCount(0);
         return { data: await stored(page), view: await page.evaluate(view) };
       }
       const shares = fc.noBias(fc.integer({ min: 0, max: 999 })).map((it) => it / 1000);

@@ -1,5 +1,6 @@
 import {
   control,
+  enabled,
   launch,
   LAVAL,
   openCheck,
@@ -9,7 +10,7 @@ import {
   title,
   wait,
 } from './testing/phone';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const SPOT = { pageX: 180, pageY: 600 };
 const ELSEWHERE = { pageX: 180, pageY: 520 };
@@ -41,14 +42,29 @@ async function openSettings() {
   await pressTab('Settings');
 }
 
-test('a double tap on "Delete all my data" leaves the question open, and a later tap answers it', async () => {
+test('"Yes, delete everything" takes no answer in its first second, and then does', async () => {
   await openSettings();
   await touch(control('Delete all my data'), SPOT);
-  await touch(control('Yes, delete everything'), { pageX: 184, pageY: 597 }, 150);
+  for (const ms of [370, 500]) {
+    await wait(ms);
+    fireEvent.press(control('Yes, delete everything'));
+  }
+  await wait();
   expect(screen.getByText('Delete all your data?')).toBeOnTheScreen();
   expect((await stored()).profile).toMatchObject(LAVAL);
-  await touch(control('Yes, delete everything'), SPOT, 600);
+  await wait();
+  await touch(control('Yes, delete everything'), SPOT, 1020);
   expect((await stored()).profile).toBeNull();
+});
+
+test('Cancel works at once, and asking again waits again', async () => {
+  await openSettings();
+  await press('Delete all my data');
+  await touch(control('Cancel'), ELSEWHERE);
+  expect(screen.queryByText('Delete all your data?')).toBeNull();
+  await wait(1000);
+  await press('Delete all my data');
+  expect(control('Yes, delete everything')).toBeDisabled();
 });
 
 test('a double tap on Continue does not skip the region, and a quick tap elsewhere counts', async () => {
@@ -81,6 +97,7 @@ test('a double tap on No luck gives up one way', async () => {
 test("a screen reader's presses are never taken for a double tap", async () => {
   await openSettings();
   await click(control('Delete all my data'));
+  await enabled(control('Yes, delete everything'));
   await click(control('Yes, delete everything'));
   expect((await stored()).profile).toBeNull();
 });

@@ -75,9 +75,12 @@ export async function launch(page, data = {}, { url = process.env.FRESH_URL, now
 
 export const control = (page, name, role = 'button') => page.getByRole(role, { name }).first();
 
-/** Waits only while a tap on `target` would be taken for the second half of a double tap. */
+/**
+ * Waits only while a tap on `target` would be lost: it is disabled, as a confirmation's Yes is at
+ * first, or the tap would be taken for the second half of a double tap.
+ */
 export const readyToTap = (target) =>
-  target.evaluate(async (element) => {
+  target.and(target.page().locator(':not(:disabled)')).evaluate(async (element) => {
     const SAME_TAP = { ms: 360, points: 32 };
     if (!window.lastTap) {
       window.lastTap = { at: -Infinity };

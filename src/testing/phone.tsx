@@ -1,6 +1,6 @@
 import { native } from './native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import { useContent } from '../services/content/loaded';
@@ -53,9 +53,14 @@ export const stored = async () => (await opened(device)).data();
 
 export const control = (name, role = 'button') => screen.getAllByRole(role, { name })[0];
 
+/** A confirmation's Yes is disabled at first. */
+export const enabled = (target) => waitFor(() => expect(target).toBeEnabled(), { timeout: 2000 });
+
 /** Takes a control, or its name. */
 export async function press(what, role) {
-  fireEvent.press(what.props ? what : control(what, role));
+  const target = what.props ? what : control(what, role);
+  if (target.props.accessibilityState?.disabled) await enabled(target);
+  fireEvent.press(target);
   await wait();
 }
 

@@ -5,7 +5,7 @@ import { save } from '../../services/storage';
 import type { Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import { editProfile, editProgress, including } from '../../shared/stored/changes';
-import { Button, Card, ConfirmBody, Dialog, Row, Text, Wrap } from '../../shared/ui';
+import { Button, Card, Dialog, Row, Text, Wrap } from '../../shared/ui';
 
 /** What would make the usual routes refuse this person: the disease itself, and the place's own cases. */
 function useExceptions({ status: { checkId }, exceptions }: Situation) {
@@ -54,6 +54,7 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
   const offered = useExceptions(situation).filter(({ confirmed }) => !confirmed);
   const [shown, setShown] = useState<'list' | (typeof offered)[number]>();
   const close = () => setShown(undefined);
+  const chosen = shown === 'list' ? undefined : shown;
   const [first, second] = offered;
   if (!first) return null;
   return (
@@ -65,30 +66,29 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
         onPress={() => setShown(second ? 'list' : first)}
       />
       {shown && (
-        <Dialog title={shown === 'list' ? t('where.exceptions') : shown.label} onClose={close}>
-          {shown === 'list' ? (
-            <>
-              <Card kind="list">
-                {offered.map((it) => (
-                  <Row
-                    small
-                    key={it.label}
-                    first={it === first}
-                    title={it.label}
-                    onPress={() => setShown(it)}
-                  />
-                ))}
-              </Card>
-              <Button label={t('where.noException')} onPress={close} />
-            </>
-          ) : (
-            <ConfirmBody
-              text={shown.effect}
-              action={t('where.confirmException')}
-              onConfirm={() => save(shown.change(true))}
-              onClose={close}
-            />
-          )}
+        <Dialog
+          title={chosen?.label ?? t('where.exceptions')}
+          onClose={close}
+          question={
+            chosen && {
+              text: chosen.effect,
+              action: t('where.confirmException'),
+              onConfirm: () => save(chosen.change(true)),
+            }
+          }
+        >
+          <Card kind="list">
+            {offered.map((it) => (
+              <Row
+                small
+                key={it.label}
+                first={it === first}
+                title={it.label}
+                onPress={() => setShown(it)}
+              />
+            ))}
+          </Card>
+          <Button label={t('where.noException')} onPress={close} />
         </Dialog>
       )}
     </>

@@ -1,64 +1,89 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { Button } from './Button';
+import { DelayedButton } from './DelayedButton';
 import { Heading } from './Heading';
+import { lastTapY } from './Tappable';
 import { InBar, Text } from './Text';
 import { column, radius, space, themedStyles } from './theme';
 
-type Props = { title: string; onClose: () => void; tall?: boolean; children: ReactNode };
+type Question = { text: string; action: string; onConfirm: () => unknown };
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  tall?: boolean;
+  /** Takes the children's place. iOS cannot present one dialog while another is closing. */
+  question?: Question;
+  children?: ReactNode;
+};
 
 /** Drawn by the app, because `Alert.alert` does nothing in a browser. Mount it to show it. */
-export function Dialog({ title, onClose, tall, children }: Props) {
-  const { t } = useWords();
+export function Dialog(props: Props) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       supportedOrientations={['portrait', 'landscape']}
       transparent
       visible
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
       {/* A modal is a window of its own, which the app's keyboard avoidance does not reach. */}
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.panel,
-            tall && styles.tall,
-            { marginTop: top + space.m, marginBottom: bottom + space.m },
-          ]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {tall && <Button kind="link" icon={X} label={t('common.close')} onPress={onClose} />}
-            <Heading level={2} focusOn={title}>
-              {title}
-            </Heading>
-            <InBar value={false}>{children}</InBar>
-          </ScrollView>
-        </View>
+        <Panel key={props.question ? 'question' : 'children'} {...props} />
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-type ConfirmProps = Pick<Props, 'title' | 'onClose'> & {
-  text: string;
-  action: string;
-  onConfirm: () => unknown;
-};
+function Panel({ title, onClose, tall, question, children }: Props) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [finger] = useState(() => question && lastTapY());
+  const { atFoot, lift } = clearOf(finger, height);
+  return (
+    <View
+      style={[
+        styles.room,
+        atFoot && styles.atFoot,
+        { marginTop: top + space.m, marginBottom: Math.max(bottom, lift) + space.m },
+      ]}
+    >
+      <View style={[styles.panel, tall && styles.tall]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {tall && <Button kind="link" icon={X} label={t('common.close')} onPress={onClose} />}
+          <Heading level={2} focusOn={title}>
+            {title}
+          </Heading>
+          <InBar value={false}>
+            {question ? <Answers {...question} onClose={onClose} /> : children}
+          </InBar>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
 
-export const Confirm = ({ title, ...question }: ConfirmProps) => (
-  <Dialog title={title} onClose={question.onClose}>
-    <ConfirmBody {...question} />
-  </Dialog>
-);
+/**
+ * Where a question stands, so that its last button is not under the finger that asked for it.
+ * Centred, that button is in the window's lower half. At the foot, it is in the lowest third.
+ * A finger lower than that has the whole panel lifted above it.
+ */
+function clearOf(finger = 0, windowHeight: number) {
+  const isLow = finger > (windowHeight * 2) / 3;
+  return {
+    atFoot: !isLow && finger > windowHeight / 2,
+    lift: isLow ? windowHeight - finger + space.m : 0,
+  };
+}
 
-/** For a dialog that is already open: iOS cannot present one while another is closing. */
-export function ConfirmBody({ text, action, onConfirm, onClose }: Omit<ConfirmProps, 'title'>) {
+function Answers({ text, action, onConfirm, onClose }: Question & Pick<Props, 'onClose'>) {
   const { t } = useWords();
   const confirm = () => {
     onClose();
@@ -68,10 +93,16 @@ export function ConfirmBody({ text, action, onConfirm, onClose }: Omit<ConfirmPr
     <>
       <Text>{text}</Text>
       <Button label={t('common.cancel')} onPress={onClose} />
-      <Button kind="primary" label={action} onPress={confirm} />
+      <DelayedButton label={action} onPress={confirm} />
     </>
   );
 }
+
+type ConfirmProps = Pick<Props, 'title' | 'onClose'> & Question;
+
+export const Confirm = ({ title, onClose, ...question }: ConfirmProps) => (
+  <Dialog title={title} onClose={onClose} question={question} />
+);
 
 type ConfirmedProps = Omit<ComponentProps<typeof Button>, 'onPress'> &
   Omit<ConfirmProps, 'onClose'>;
@@ -96,13 +127,9 @@ export function ConfirmedButton({ title, text, action, onConfirm, ...button }: C
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.m,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { flex: 1, paddingHorizontal: space.m, backgroundColor: colors.scrim },
+  room: { flex: 1, justifyContent: 'center' },
+  atFoot: { justifyContent: 'flex-end' },
   panel: {
     ...column,
     flexShrink: 1,

@@ -3,7 +3,7 @@ export { Button, type ButtonKind } from './Button';
 export { CheckIcon } from './CheckIcon';
 export { Checkbox, Radios } from './Choice';
 export { DateInput } from './DateInput';
-export { Confirm, ConfirmBody, ConfirmedButton, Dialog } from './Dialog';
+export { Confirm, ConfirmedButton, Dialog } from './Dialog';
 export { Disclaimers } from './Disclaimers';
 export { Heading } from './Heading';
 export { Icon, type Glyph } from './Icon';
