@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { storage } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
-import { Button, Heading, paddedColumn, Text } from '../../shared/ui';
+import { Button, Heading, HomeBarRoom, paddedColumn, Text } from '../../shared/ui';
 import { DeleteAll } from './DeleteAll';
 
 /** Stands in place of the app, so that nothing is written over data that was not read. */
@@ -15,6 +15,7 @@ export function CannotOpen({ why }: { why: 'readFailed' | 'newerFormat' }) {
       <Text>{t(`storage.${why}`)}</Text>
       <Button kind="primary" label={t('common.tryAgain')} onPress={storage.load} />
       <DeleteAll />
+      <HomeBarRoom />
     </ScrollView>
   );
 }

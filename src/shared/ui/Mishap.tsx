@@ -3,6 +3,7 @@ import english from '../i18n/strings/en/mishap.json';
 import french from '../i18n/strings/fr/mishap.json';
 import { Button } from './Button';
 import { Heading } from './Heading';
+import { HomeBarRoom } from './HomeBarRoom';
 import { Text } from './Text';
 import { paddedColumn } from './theme';
 
@@ -20,5 +21,6 @@ export const Mishap = ({ kind, onRetry }: Props) => (
     </Heading>
     <Text language="fr">{french[kind]}</Text>
     <Button kind="primary" label={`${english.retry} · ${french.retry}`} onPress={onRetry} />
+    <HomeBarRoom />
   </ScrollView>
 );

@@ -2,10 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n';
 import { Button } from './Button';
 import { Heading } from './Heading';
+import { HomeBarRoom } from './HomeBarRoom';
 import { Wrap } from './Layout';
 import { textWidth } from './platform';
 import { Scroll } from './scrolling';
@@ -49,8 +49,7 @@ export function Screen({
   children,
 }: Props) {
   const scroll = useRef<ScrollView>(null);
-  const { bottom } = useSafeAreaInsets();
-  const paddingBottom = (footer ?? bar) ? space.l : bottom + space.xl;
+  const paddingBottom = (footer ?? bar) ? space.l : space.xl;
   return (
     <Scroll value={scroll}>
       {!root && (
@@ -81,10 +80,8 @@ export function Screen({
       </ScrollView>
       <InBar value>
         <Notices />
-        {footer && (
-          <View style={[styles.column, styles.footer, { marginBottom: bottom }]}>{footer}</View>
-        )}
-        {bar}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {bar ?? <HomeBarRoom />}
       </InBar>
     </Scroll>
   );

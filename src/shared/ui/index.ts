@@ -6,6 +6,7 @@ export { DateInput } from './DateInput';
 export { Confirm, ConfirmedButton, Dialog } from './Dialog';
 export { Disclaimers } from './Disclaimers';
 export { Heading } from './Heading';
+export { HomeBarRoom } from './HomeBarRoom';
 export { Icon, type Glyph } from './Icon';
 export { Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';
 export { Fact, List } from './Lists';
