@@ -95,6 +95,10 @@ export default defineConfig(
         'error',
         { name: 'globalThis', message: 'It would hide a global from this check.' },
         { name: 'Intl', message: 'Hermes has only part of it.' },
+        ...['Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'].map((name) => ({
+          name,
+          message: 'The types allow it, but Hermes may lack it.',
+        })),
       ],
     },
   },

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import ts from 'typescript';
 
 const [feature, other] = readdirSync('src/features');
 const otherFile = readdirSync(`src/features/${other}`).find((file) => file.endsWith('.tsx'));
@@ -21,6 +22,12 @@ const cases = [
   [IN_SHARED, use('typeof window'), ['no-undef']],
   [IN_SHARED, use('globalThis.location'), ['no-restricted-globals']],
   [IN_SHARED, use('Intl.ListFormat'), ['no-restricted-globals']],
+  [IN_SHARED, use('structuredClone({})'), ['no-undef']],
+  ...['Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'].map((name) => [
+    IN_SHARED,
+    use(name),
+    ['no-restricted-globals'],
+  ]),
   [IN_SHARED, "export * from 'node:fs';", ['import-x/no-nodejs-modules']],
   [IN_SHARED, use('[setTimeout, Map, Promise]'), []],
   [IN_CONTROL, use('document.activeElement as HTMLElement'), []],
@@ -46,4 +53,25 @@ const LINT = `const eslint = new (require('eslint').ESLint)();
 test('lint refuses platform globals and imports against the layout, and nothing else', () => {
   const broken = JSON.parse(execFileSync(process.execPath, ['-e', LINT, JSON.stringify(cases)]));
   expect(cases.map(([file, code], index) => [file, code, broken[index]])).toEqual(cases);
+});
+
+const NOT_ON_A_PHONE = [
+  ...['[1].toSorted', '[1].toReversed', '[1].toSpliced', '[1].with', 'new Uint8Array().toSorted'],
+  ...['Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'Promise.withResolvers', 'Iterator.from'],
+  ...['new Set().union', '[1].values().map', "''.isWellFormed", 'RegExp.escape'],
+];
+const ON_A_PHONE = ['[1].at', '[1].findLast', '[1].flatMap', "''.replaceAll", 'Object.hasOwn'];
+
+// Among all the app's files, since one library's types could bring newer built-ins in.
+test('types refuse the built-ins that a phone may lack', () => {
+  const { config } = ts.readConfigFile('tsconfig.json', ts.sys.readFile);
+  const { options, fileNames } = ts.parseJsonConfigFileContent(config, ts.sys, process.cwd());
+  const lines = [...NOT_ON_A_PHONE, ...ON_A_PHONE];
+  const host = ts.createCompilerHost(options);
+  host.readFile = (file) => (file === IN_SHARED ? lines.join(';\n') : ts.sys.readFile(file));
+  const program = ts.createProgram([...fileNames, IN_SHARED], options, host);
+  const refused = program
+    .getSemanticDiagnostics(program.getSourceFile(IN_SHARED))
+    .map(({ file, start }) => lines[file.getLineAndCharacterOfPosition(start).line]);
+  expect(refused).toEqual(NOT_ON_A_PHONE);
 });
