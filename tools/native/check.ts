@@ -3,20 +3,20 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import path from 'node:path';
 import { devDependencies } from '../../package.json';
 import { runCommand } from '../command';
+import { compile, runUnderHermes } from './hermes';
+import { unnoticedPlants } from './planted';
 
 const OUT = 'build/native';
 const MAX_BYTECODE_MB = 3.6;
-const HERMESC = path.join(
-  'node_modules/hermes-compiler/hermesc',
-  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
-  'hermesc',
-);
+const JOURNEY = { script: 'tools/native/journey.ts', locale: 'fr-CA' };
 
 type Config = { dependencies: Record<string, { platforms: Record<string, unknown> }> };
 
-const run = (command: string, args: string) =>
-  execFileSync(command, args.split(' '), { encoding: 'utf8', maxBuffer: 1e8 });
-const reactNative = (args: string) => run('node_modules/.bin/react-native', args);
+const reactNative = (args: string) =>
+  execFileSync('node_modules/.bin/react-native', args.split(' '), {
+    encoding: 'utf8',
+    maxBuffer: 1e8,
+  });
 
 /** Found apart from the tools under test: each library with a podspec, and its codegen spec. */
 const nativeModules = Object.keys(devDependencies)
@@ -46,7 +46,7 @@ runCommand(async () => {
   mkdirSync(OUT, { recursive: true });
   const { dependencies } = JSON.parse(reactNative('config')) as Config;
 
-  for (const platform of ['android', 'ios']) {
+  for (const platform of ['android', 'ios'] as const) {
     const out = path.join(OUT, platform);
     reportMissing(
       nativeModules.filter(({ name }) => !dependencies[name]?.platforms[platform]),
@@ -62,10 +62,22 @@ runCommand(async () => {
       `${platform}: codegen`,
     );
 
+    // Gradle and Xcode give Hermes a bundle that is not minified.
+    const bundle = `${out}.js`;
     reactNative(
-      `bundle --platform ${platform} --dev false --entry-file index.js --bundle-output ${out}.js`,
+      `bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle}`,
     );
-    run(HERMESC, `-O -w -emit-binary -output-source-map -out ${out}.hbc ${out}.js`);
+
+    const run = { ...JOURNEY, platform, bundle };
+    runUnderHermes(run);
+    console.log(`${platform}: under Hermes, the journey reaches a call, the summary and a backup`);
+    const unnoticed = unnoticedPlants(run).join(', ');
+    report(
+      !unnoticed,
+      `${platform}: the run ${unnoticed ? `misses ${unnoticed}` : 'fails on each planted toSorted'}`,
+    );
+
+    compile(bundle, `${out}.hbc`);
     const megabytes = statSync(`${out}.hbc`).size / 1e6;
     report(
       megabytes <= MAX_BYTECODE_MB,

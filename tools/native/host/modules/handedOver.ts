@@ -1,0 +1,6 @@
+/** What left the app for the system or another app, oldest first. */
+export const handedOver = {
+  links: [] as string[],
+  sharedTexts: [] as string[],
+  savedFiles: [] as { name: string; text: string }[],
+};
