@@ -32,7 +32,7 @@ function hostWith(script: string, phone: Phone): string {
       contents: `import { start } from './host/start';
         import script from ${JSON.stringify(path.resolve(script))};
         start(script);`,
-      resolveDir: __dirname,
+      resolveDir: path.resolve('tools/native'),
     },
     define: { PHONE: JSON.stringify(phone) },
     bundle: true,
@@ -73,7 +73,7 @@ export function runUnderHermes({ bundle, script, ...phone }: Run): unknown {
     const { result, failures, missing, onScreen } = JSON.parse(stdout) as Outcome;
     if (failures.length === 0) return result;
     const lines = [
-      ...failures,
+      ...new Set(failures),
       `Not in the host: ${missing.join(', ')}`,
       'On screen:',
       ...onScreen.map((text) => `  ${text}`),
