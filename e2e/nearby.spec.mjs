@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { ABROAD, catchLinks, control, launch, person, shown, tap } from './support/app.mjs';
+import { ABROAD, catchLinks, control, launch, person, shown, stored, tap } from './support/app.mjs';
+
+const firstPlace = (page) => page.getByRole('heading', { level: 2 }).first();
 
 async function openNearby(page, check = 'Breast screening') {
   await tap(page, check);
@@ -10,16 +12,23 @@ async function search(page, query) {
   await page.keyboard.press('Enter');
 }
 
-test('after a refusal and a restart, location is not asked for again', async ({ page }) => {
+test('after a refusal and a restart, location is asked for only on a tap', async ({
+  page,
+  context,
+}) => {
   await launch(page, { profile: person() });
   await openNearby(page);
   await tap(page, 'Use my location');
-  await expect(shown(page, 'we will not ask again')).toBeVisible();
+  await expect(shown(page, 'Location is off for this app')).toBeVisible();
   await page.reload();
   await openNearby(page);
   await search(page, 'Beloeil');
   await expect(control(page, 'Radiologie PB Belœil', 'heading')).toBeVisible();
   await expect(control(page, 'Use my location')).toHaveCount(0);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48.85, longitude: -67.53 });
+  await tap(page, 'Try my location again');
+  await expect(firstPlace(page)).toHaveText('Hôpital de Matane');
 });
 
 test('a position that never comes leaves the postal code field working', async ({ page }) => {
@@ -55,11 +64,11 @@ test.describe('with location allowed', () => {
 
 test('a search that finds nothing names the cause and hands over to maps', async ({ page }) => {
   await catchLinks(page);
-  await launch(page, { profile: person() });
+  await launch(page, { profile: person({ area: '09' }) });
   await openNearby(page);
   for (const [query, cause] of [
     ['90210', 'That postal code is not in Quebec'],
-    ['Kuujjuaq', 'no place for this check within 100 km'],
+    ['Blanc-Sablon', 'no place for this check within 100 km'],
     ['Atlantis & co', 'That town is not in our list'],
   ]) {
     await search(page, query);
@@ -69,8 +78,6 @@ test('a search that finds nothing names the cause and hands over to maps', async
   const [url] = await page.evaluate(() => window.opened);
   expect(new URL(url).searchParams.get('query')).toBe('pharmacy Atlantis & co');
 });
-
-const firstPlace = (page) => page.getByRole('heading', { level: 2 }).first();
 
 test('a CLSC found by its town has a number and a script, and no made-up distance', async ({
   page,
@@ -88,17 +95,56 @@ test('a CLSC found by its town has a number and a script, and no made-up distanc
   await expect(control(page, /418-368-2572/)).toBeVisible();
 });
 
-test('a shared name says which town was used, and a rural code offers towns', async ({ page }) => {
-  await launch(page, { profile: person() });
+test('a shared name asks, and a town that is used offers its namesakes', async ({ page }) => {
+  await launch(page, { profile: person({ area: '02' }) });
   await openNearby(page, 'Cervical screening');
   await search(page, 'Saint-Bruno');
-  await expect(shown(page, 'Near Saint-Bruno-de-Montarville (Montérégie)')).toBeVisible();
-  await tap(page, /Saint-Bruno ?Saguenay/);
   await expect(firstPlace(page)).toContainText('Alma');
-  await expect(control(page, /^Saint-Bruno-de-Montarville/)).toBeVisible();
-  await search(page, 'G0C 2L0');
-  await tap(page, /^Caplan/);
-  await expect(firstPlace(page)).toHaveText('CLSC de Caplan');
+  await tap(page, /^Saint-Bruno-de-Montarville/);
+  await expect(shown(page, 'Near Saint-Bruno-de-Montarville (Montérégie)')).toBeVisible();
+  await expect(control(page, /Saint-Bruno ?Saguenay/)).toBeVisible();
+});
+
+test("part of a name asks, and leads to her region's places by town", async ({ page }) => {
+  await launch(page, { profile: person({ area: '01' }) });
+  await openNearby(page, 'Cervical screening');
+  await search(page, 'Saint-Fabien');
+  await expect(shown(page, 'not sure which town you mean')).toBeVisible();
+  await expect(firstPlace(page)).toHaveText('Bas-Saint-Laurent: places by town');
+  await tap(page, /^Rimouski/);
+  await expect(control(page, /Rimouski/, 'heading')).toBeVisible();
+  await tap(page, 'Look in another region');
+  await tap(page, /^Estrie/, 'radio');
+  await expect(firstPlace(page)).toHaveText('Estrie: places by town');
+  expect((await stored(page, 'profile')).area).toBe('01');
+});
+
+test('a rural code offers no town, and asks for a region when she has none', async ({ page }) => {
+  await launch(page, { profile: person({ area: null }) });
+  await openNearby(page, 'Cervical screening');
+  await search(page, 'G0A 2M0');
+  await expect(shown(page, 'cannot tell where that postal code is')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Capitale-Nationale/ })).toHaveCount(0);
+  await tap(page, 'Choose my health region');
+  await tap(page, /^Capitale-Nationale/, 'radio');
+  await expect(control(page, /^Baie-Saint-Paul/)).toBeVisible();
+  expect((await stored(page, 'profile')).area).toBe('03');
+});
+
+test("an imported village's code leads to its MRC's places, then its region's", async ({
+  page,
+}) => {
+  const [code, village] = process.env.MUNICIPALITIES_CSV
+    ? ['G0A 2M0', /^Les Éboulements/]
+    : ['G0A 9Z9', /^Anse-à-l'Essai/];
+  await launch(page, { profile: person() }, { url: process.env.FULL_URL });
+  await openNearby(page, 'Cervical screening');
+  await search(page, code);
+  await tap(page, village);
+  await expect(shown(page, 'in the same area (MRC Charlevoix)')).toBeVisible();
+  await expect(firstPlace(page)).toContainText(/Baie-Saint-Paul|Isle-aux-Coudres/);
+  await expect(control(page, 'More in this region', 'heading')).toBeVisible();
+  await expect(page.getByText('in a straight line')).toHaveCount(0);
 });
 
 test("a region's centres can be filtered, and sorted by distance", async ({ page }) => {
@@ -139,7 +185,7 @@ test('outside Quebec, maps search is the whole answer', async ({ page }) => {
   await expect(page.getByRole('button')).toHaveText(['Back', /for clinics/, /for pharmacies/]);
 });
 
-test('the ministry is credited only in a build that bundles its list', async ({ page }) => {
+test('the ministries are credited only in a build that bundles their lists', async ({ page }) => {
   for (const [url, count] of [
     [process.env.FRESH_URL, 0],
     [process.env.FULL_URL, 1],
@@ -148,6 +194,7 @@ test('the ministry is credited only in a build that bundles its list', async ({ 
     await tap(page, 'Sources', 'tab');
     await expect(shown(page, 'GeoNames')).toBeVisible();
     await expect(page.getByText('Fichiers cartographiques M02')).toHaveCount(count);
+    await expect(page.getByText('Répertoire des municipalités')).toHaveCount(count);
   }
 });
 

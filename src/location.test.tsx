@@ -37,7 +37,7 @@ test('a prompt that is read slowly still gives places, and the position is not s
 
 test('a refusal outlasts a restart, and a typed search still works', async () => {
   await reply({ code: 1 });
-  expect(screen.getByText(/we will not ask again/)).toBeOnTheScreen();
+  expect(screen.getByText(/Location is off for this app/)).toBeOnTheScreen();
   await restart();
   await press(/^Breast screening/);
   await press('Find places nearby');
@@ -45,6 +45,15 @@ test('a refusal outlasts a restart, and a typed search still works', async () =>
   await search('matane');
   expect(screen.getByText('Hôpital de Matane')).toBeOnTheScreen();
   expect(Geolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
+});
+
+test('after a refusal, a tap in Nearby asks again, and a yes is remembered', async () => {
+  await reply({ code: 1 });
+  await press('Try my location again');
+  await reply(MONTREAL);
+  expect(screen.getByText('Near you')).toBeOnTheScreen();
+  expect(offer()).toBeOnTheScreen();
+  expect((await stored()).settings.locationRefused).toBe(false);
 });
 
 test.each([

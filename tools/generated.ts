@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { LiveChecks } from '../src/shared/content/schemas/generated';
-import type { LocatedPlace } from '../src/shared/content/schemas/places';
+import type { LocatedPlace, Municipality } from '../src/shared/content/schemas/places';
 import type { Day } from '../src/shared/dates';
 
 /** The git-ignored files that the build bundles. Tests point `GENERATED_DIR` elsewhere. */
@@ -47,4 +47,5 @@ function keptFile<T>(name: string, empty: T) {
 }
 
 export const ministryList = keptFile<MinistryList | null>('ministry-list.json', null);
+export const municipalList = keptFile<Municipality[]>('municipal-list.json', []);
 export const liveChecks = keptFile<LiveChecks>('live-checks.json', {});

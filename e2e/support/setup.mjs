@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { serveBuild } from './builds.mjs';
 
-/** Two builds: a fresh clone's, and one with imported CLSCs and a real counts receiver. */
+/** Two builds: a fresh clone's, and one with both imports and a real counts receiver. */
 export default async function setUp() {
   const receiver = spawn(
     process.execPath,
@@ -12,8 +12,10 @@ export default async function setUp() {
   process.on('exit', () => receiver.kill());
   const [endpoint] = /http\S+/.exec(await once(receiver.stdout, 'data'));
   const facilities = process.env.FACILITIES_CSV ?? 'tools/places-import/testing/facilities.csv';
+  const municipalities =
+    process.env.MUNICIPALITIES_CSV ?? 'tools/places-import/testing/municipalities.csv';
   const fresh = await serveBuild('fresh');
-  const full = await serveBuild('full', { endpoint, facilities });
+  const full = await serveBuild('full', { endpoint, facilities, municipalities });
   Object.assign(process.env, { FRESH_URL: fresh.url, FULL_URL: full.url, RECEIVER_URL: endpoint });
   return () => {
     fresh.close();

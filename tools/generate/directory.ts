@@ -1,10 +1,21 @@
-import type { LocatedPlace, PlacesFile, Site } from '../../src/shared/content/schemas/places';
+import type {
+  LocatedPlace,
+  Municipality,
+  PlacesFile,
+  Position,
+  Site,
+} from '../../src/shared/content/schemas/places';
 import type { Contents, Located, Place } from '../../src/shared/places/directory';
+import { metresBetween } from '../../src/shared/places/distance';
 import { isRural, prefixOf } from '../../src/shared/places/postalCode';
 import { sameBuilding, sameSite } from '../places-import/sameSite';
-import { gazetteerOf, townKey } from './placesGazetteer';
+import { gazetteerOf, townAt, townKey } from './placesGazetteer';
+import { addMunicipalities, addRuralCode, districtAt } from './placesVillages';
 
 type Entry = Partial<Site> & Pick<Site, 'name' | 'kind' | 'city' | 'area'> & { at?: Located };
+
+/** A town whose sites lie farther apart than this is not at any one of them. */
+const WIDEST_TOWN_M = 50_000;
 
 const isClinic = ({ kind }: Site) => kind !== 'mammography_centre';
 const positionOf = ({ lat, lon }: LocatedPlace) => ({ lat, lon });
@@ -25,38 +36,49 @@ function merged(sites: Site[], imported: LocatedPlace[]): Entry[] {
 }
 
 /** Places the committed sites on the map, adds the imported ones, and indexes what can be typed. */
-export function buildDirectory(file: PlacesFile, imported: LocatedPlace[]): Contents {
-  const { towns, postalCodes } = gazetteerOf(file);
+export function buildDirectory(
+  file: PlacesFile,
+  imported: LocatedPlace[],
+  municipalities: Municipality[] = [],
+): Contents {
+  const gazetteer = gazetteerOf(file);
+  const { towns, postalCodes } = gazetteer;
+  addMunicipalities(gazetteer, municipalities);
   const respelled = new Set<string>();
 
-  /** A town takes the spelling of its first site, and one that is missing takes its position too. */
-  function townOf({ city: name, area, at }: Entry) {
+  /** A town takes the spelling of its first site, and one with no position takes that too. */
+  function townOf({ city: name, area }: Entry, position?: Position) {
     const key = townKey(name, area);
-    const town = towns.get(key) ?? { name, area, position: null, rough: true };
+    const town = towns.get(key) ?? townAt(name, area);
     if (!respelled.has(key)) town.name = name;
-    if (!town.position && at) town.position = at.position;
+    if (position && !town.position) {
+      const sites = imported.filter((site) => townKey(site.city, site.area) === key);
+      if (sites.every((site) => metresBetween(position, site) < WIDEST_TOWN_M)) {
+        town.position = position;
+      }
+    }
     respelled.add(key);
     towns.set(key, town);
     return town;
   }
 
   const entries = merged(file.places, imported);
-  entries.forEach(townOf);
+  for (const entry of entries) townOf(entry, entry.at?.position ?? undefined);
   const places = entries.map((entry): Place => {
     const { name, kind, area, neighbourhood, note, postalCode = '' } = entry;
-    const town = townOf(entry);
-    const part = neighbourhood ? towns.get(townKey(neighbourhood, area)) : town;
+    const part = neighbourhood ? towns.get(townKey(neighbourhood, area)) : townOf(entry);
     if (!part) throw new Error(`${name} is in "${neighbourhood}", which area ${area} lacks.`);
     if (note && !file.notes[note]) throw new Error(`${name} has the unknown note "${note}".`);
     const prefix = postalCodes.find(({ code }) => code === prefixOf(postalCode) && !isRural(code));
     const { position, rough } = entry.at ?? prefix ?? { position: part.position, rough: true };
+    // A search from the person's position would pass over it, even from next door.
+    if (!position) throw new Error(`${name} has no position. Give "${part.name}" one in "towns".`);
 
-    const code = postalCode.replace(' ', '');
-    if (position && isRural(code) && !postalCodes.some((known) => known.code === code)) {
-      postalCodes.push({ code, areas: [area], position, rough: true });
-    }
+    const town = townOf(entry, position);
+    if (isRural(postalCode)) addRuralCode(part, postalCode.replace(' ', ''), postalCodes);
     return {
       ...{ name, kind, area, position, rough },
+      district: town.district ?? districtAt(position, area, gazetteer),
       city: town.name,
       neighbourhood: neighbourhood ? part.name : null,
       address: entry.address ?? null,

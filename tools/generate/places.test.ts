@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createPlacesProvider } from '../../src/services/places/provider';
-import { pack, unpack } from '../../src/shared/places';
+import { lookUp, pack, placesBeside, unpack } from '../../src/shared/places';
 import { contentFolder } from '../generated';
 import { parseFacilities } from '../places-import/parseFacilities';
+import { parseMunicipalities } from '../places-import/parseMunicipalities';
 import { buildDirectory } from './directory';
 import { readPlacesFiles } from './placesFiles';
 
@@ -11,6 +12,9 @@ const files = readPlacesFiles();
 const [, file] = files.find(([, { importCredit }]) => importCredit);
 const { places: imported } = parseFacilities(
   readFileSync(require.resolve('../places-import/testing/facilities.csv'), 'utf8'),
+);
+const villages = parseMunicipalities(
+  readFileSync(require.resolve('../places-import/testing/municipalities.csv'), 'utf8'),
 );
 
 describe.each(files)('%s', (id, own) => {
@@ -48,6 +52,7 @@ describe.each(files)('%s', (id, own) => {
 
 test.each([
   [{ neighbourhood: 'Atlantis' }, /"Atlantis", which area 01 lacks/],
+  [{ city: 'Atlantis', postalCode: undefined }, /no position. Give "Atlantis" one/],
   [{ note: 'typo' }, /unknown note "typo"/],
 ])('a site with %j stops the build', (mistake, cause) => {
   const places = [{ ...file.places[0], ...mistake }];
@@ -57,10 +62,28 @@ test.each([
 test('an import adds CLSCs with their towns and rural codes', () => {
   const directory = unpack(pack(buildDirectory(file, imported)));
   expect(directory.places).toHaveLength(file.places.length + imported.length);
-  for (const query of ['essaiville', 'G0C 1Z9']) {
-    const [first] = createPlacesProvider(directory, ['clsc']).searchByText(query);
-    expect(first).toMatchObject({ name: "Centre Multiservices d'Essai", phone: null });
-  }
+  const [first] = createPlacesProvider(directory, ['clsc'], '11').searchByText('essaiville');
+  expect(first).toMatchObject({ name: "Centre Multiservices d'Essai", phone: null });
+  expect(() => lookUp('G0C 1Z9', directory)).toThrow(
+    expect.objectContaining({ choices: [expect.objectContaining({ name: 'Essaiville' })] }),
+  );
+});
+
+test('a town whose imported sites lie far apart is at none of them', () => {
+  const far = { ...imported[1], name: 'CLSC du Bout', address: '9, rue du Bout', lat: 50 };
+  const { towns } = buildDirectory(file, [...imported, far]);
+  expect(towns.find(({ name }) => name === 'Essaiville').position).toBeNull();
+});
+
+test("an imported village leads to its MRC's places, and a known town keeps its position", () => {
+  const directory = unpack(pack(buildDirectory(file, [], villages)));
+  const clscs = directory.places.filter(({ kind }) => kind === 'clsc');
+  const { close, others } = placesBeside(clscs, lookUp('anse a l essai', directory).spot);
+  // The sample lacks the island, which takes the MRC of the town beside it.
+  expect(close.map(({ city }) => city).sort()).toEqual(['Baie-Saint-Paul', "L'Isle-aux-Coudres"]);
+  expect(others.map(({ city }) => city)).toContain('Québec');
+  expect(lookUp('Baie-Saint-Paul', directory).spot.position).not.toBeNull();
+  expect(directory.postalCodes.find(({ code }) => code === 'J0M').areas).toContain('18');
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { formatDate } from '../../src/shared/dates/format';
 import { pack } from '../../src/shared/places';
 import { LANGUAGES } from '../../src/shared/vocabulary';
-import { ministryList, writeGenerated, writeLoaders } from '../generated';
+import { ministryList, municipalList, writeGenerated, writeLoaders } from '../generated';
 import { buildDirectory } from './directory';
 import { readPlacesFiles } from './placesFiles';
 
@@ -10,10 +10,11 @@ export function generatePlaces(): void {
   const loaders: Record<string, string> = {};
   const credits: Record<string, Record<string, string[]>> = {};
   for (const [id, file] of readPlacesFiles()) {
-    const { importCredit } = file;
+    const { importCredit, municipalCredit } = file;
     const list = importCredit ? ministryList.read() : null;
+    const villages = municipalCredit ? municipalList.read() : [];
     loaders[id] = `places/${id}.json`;
-    writeGenerated(loaders[id], pack(buildDirectory(file, list?.places ?? [])));
+    writeGenerated(loaders[id], pack(buildDirectory(file, list?.places ?? [], villages)));
     credits[id] = Object.fromEntries(
       LANGUAGES.map((language) => [
         language,
@@ -21,6 +22,7 @@ export function generatePlaces(): void {
           ...(list && importCredit
             ? [importCredit[language].replace('{{date}}', formatDate(list.updatedOn, language))]
             : []),
+          ...(villages.length && municipalCredit ? [municipalCredit[language]] : []),
           ...file.credits.map((credit) => credit[language]),
         ],
       ]),

@@ -13,6 +13,12 @@ const REACH_M = { urban: 6_000, rural: 70_000 };
 /** The package puts H0H, for letters to Santa Claus, at the Pole. */
 const NORTHMOST = 85;
 
+/** A town before the municipal directory has added to it. */
+export const townAt = (name: string, area: string, located?: Located): Town => ({
+  ...{ name, area, position: null, rough: true, district: null, ruralCodes: null },
+  ...located,
+});
+
 export const townKey = (name: string, area: string) => `${area} ${fold(name)}`;
 
 function geoNamesTowns({ geoNames }: PlacesFile): Town[] {
@@ -22,18 +28,21 @@ function geoNamesTowns({ geoNames }: PlacesFile): Town[] {
     cities
       // "Ct 0001" and the like are census tracts.
       .filter((city) => city.country === country && city.admin1 === admin1 && !/\d/.test(city.name))
-      .map(({ name, lat, lng, admin2 }) => ({
-        name: spellings.find((spelling) => fold(spelling) === fold(name)) ?? name,
-        area: areaByTown[name] ?? areaByAdmin2[admin2] ?? admin2,
-        position: { lat: Number(lat), lon: Number(lng) },
-        rough: false,
-      }))
+      .map(({ name, lat, lng, admin2 }) =>
+        townAt(
+          spellings.find((spelling) => fold(spelling) === fold(name)) ?? name,
+          areaByTown[name] ?? areaByAdmin2[admin2] ?? admin2,
+          { position: { lat: Number(lat), lon: Number(lng) }, rough: false },
+        ),
+      )
       .filter(({ name, area }) => !leaveOut[area]?.includes(name))
   );
 }
 
-/** The towns by `townKey`, and the postal prefixes, of one `places.json`. */
-export function gazetteerOf(file: PlacesFile) {
+/** The towns by `townKey`, and the postal prefixes. */
+export type Gazetteer = { towns: Map<string, Town>; postalCodes: PostalCode[] };
+
+export function gazetteerOf(file: PlacesFile): Gazetteer {
   const { letters, at } = file.postalCodes;
   const prefixes = new Map<string, Located & { position: Position }>(
     Object.values(codes)
@@ -46,12 +55,17 @@ export function gazetteerOf(file: PlacesFile) {
 
   const known = geoNamesTowns(file);
   const towns = new Map(known.map((town) => [townKey(town.name, town.area), town]));
-  for (const { name, area, at: anchor } of file.towns) {
-    const prefix = anchor && prefixes.get(anchor);
-    const found = anchor && (prefix || towns.get(townKey(anchor, area)));
-    if (anchor && !found) throw new Error(`${name} is at "${anchor}", which area ${area} lacks.`);
-    const position = found ? found.position : null;
-    towns.set(townKey(name, area), { name, area, position, rough: !prefix });
+  function locate({ name, area, at: anchor }: PlacesFile['towns'][number]): Located | undefined {
+    if (!anchor) return undefined;
+    if (typeof anchor !== 'string') {
+      return { position: { lat: anchor[0], lon: anchor[1] }, rough: true };
+    }
+    const found = prefixes.get(anchor) ?? towns.get(townKey(anchor, area));
+    if (!found) throw new Error(`${name} is at "${anchor}", which area ${area} lacks.`);
+    return { position: found.position, rough: !prefixes.has(anchor) };
+  }
+  for (const town of file.towns) {
+    towns.set(townKey(town.name, town.area), townAt(town.name, town.area, locate(town)));
   }
 
   for (const [code, name] of Object.entries(at)) {

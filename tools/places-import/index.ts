@@ -4,10 +4,11 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { messageOf, runCommand } from '../command';
 import { readPlacesFiles } from '../generate/placesFiles';
-import { ministryList } from '../generated';
+import { ministryList, municipalList } from '../generated';
 import { readUpTo } from '../readUpTo';
-import { refuseIfCutShort } from './completeness';
-import { parseFacilities } from './parseFacilities';
+import { refuseIfCutShort, refuseIfFewMunicipalities } from './completeness';
+import { FACILITY_LIST, isFacilityList, parseFacilities } from './parseFacilities';
+import { isMunicipalList, MUNICIPAL_LIST, parseMunicipalities } from './parseMunicipalities';
 
 const MAX_MEGABYTES = 20;
 const TIMEOUT_MS = 60_000;
@@ -34,6 +35,28 @@ async function readText(source: string): Promise<string> {
   return new TextDecoder().decode(bytes);
 }
 
+function importFacilities(text: string, partial = false): string {
+  const committed = readPlacesFiles().flatMap(([, file]) => (file.importCredit ? file.places : []));
+  const list = parseFacilities(text, committed);
+  if (!partial) refuseIfCutShort(list.places, committed, ministryList.read()?.places.length);
+  ministryList.write(list);
+  const clinics = list.places.filter(({ onlyLocates }) => !onlyLocates);
+  return `${clinics.length} CLSCs from the list of ${list.updatedOn}`;
+}
+
+function importMunicipalities(text: string, partial = false): string {
+  const list = parseMunicipalities(text);
+  if (!partial) refuseIfFewMunicipalities(list.length);
+  municipalList.write(list);
+  return `${list.length} towns and villages from ${MUNICIPAL_LIST}`;
+}
+
+function importerOf(text: string) {
+  if (isFacilityList(text)) return importFacilities;
+  if (isMunicipalList(text)) return importMunicipalities;
+  throw new Error(`it has the columns of neither ${FACILITY_LIST} nor ${MUNICIPAL_LIST}`);
+}
+
 runCommand(async () => {
   const options = { partial: { type: 'boolean' } } as const;
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
@@ -41,16 +64,8 @@ runCommand(async () => {
   if (!source || extra.length)
     throw new Error('usage: npm run places:import -- [--partial] FILE_OR_URL');
   try {
-    const committed = readPlacesFiles().flatMap(([, file]) =>
-      file.importCredit ? file.places : [],
-    );
-    const list = parseFacilities(await readText(source), committed);
-    if (!values.partial) {
-      refuseIfCutShort(list.places, committed, ministryList.read()?.places.length);
-    }
-    ministryList.write(list);
-    const clinics = list.places.filter(({ onlyLocates }) => !onlyLocates);
-    console.log(`Imported ${clinics.length} CLSCs from the list of ${list.updatedOn}.`);
+    const text = await readText(source);
+    console.log(`Imported ${importerOf(text)(text, values.partial)}.`);
     console.log('The next build bundles them.');
   } catch (error) {
     throw new Error(`cannot import ${source}: ${messageOf(error)}. The last import is unchanged.`);

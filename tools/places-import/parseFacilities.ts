@@ -2,10 +2,11 @@ import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import type { LocatedPlace, Site } from '../../src/shared/content/schemas/places';
 import { toDay } from '../../src/shared/dates/days';
+import { spaced } from '../../src/shared/places/postalCode';
 import { fold } from '../../src/shared/text/fold';
 import type { MinistryList } from '../generated';
 import { sameBuilding } from './sameSite';
-import { readTable, type Row } from './table';
+import { findHeading, postalCodeOf, readTable, refuse, type Row } from './table';
 
 dayjs.extend(customParseFormat);
 
@@ -23,11 +24,10 @@ const COLUMNS = [
 type Column = (typeof COLUMNS)[number];
 type Facility = Row<Column>;
 
-const NORTHERN_REGIONS = ['17', '18'];
+export const FACILITY_LIST = "the ministry's list of facilities";
+export const isFacilityList = (text: string) => findHeading(text, COLUMNS) !== undefined;
 
-function refuse(row: Facility, column: Column, wanted: string): never {
-  throw new Error(`line ${row.line} has "${row[column]}" for ${column}, where ${wanted} is needed`);
-}
+const NORTHERN_REGIONS = ['17', '18'];
 
 function regionOf(row: Facility): string {
   const code = Number(row.RSS_CODE);
@@ -52,13 +52,6 @@ function degrees(row: Facility, column: Column, min: number, max: number): numbe
   if (!(value >= min && value <= max))
     refuse(row, column, `a position in Quebec, ${min} to ${max},`);
   return Number(value.toFixed(4));
-}
-
-function postalCodeOf(row: Facility): string | undefined {
-  const code = fold(row.CODE_POSTA).toUpperCase();
-  if (!code) return undefined;
-  if (!/^[A-Z]\d[A-Z]\d[A-Z]\d$/.test(code)) refuse(row, 'CODE_POSTA', 'a postal code');
-  return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
 
 const DATE_SPELLINGS = ['YYYY-M-D', 'D-M-YYYY', 'M-D-YYYY', 'D-MMM-YYYY', 'MMM-D-YYYY'];
@@ -92,7 +85,7 @@ const toPlace = (row: Facility): LocatedPlace => ({
   kind: 'clsc',
   address: row.ADRESSE || refuse(row, 'ADRESSE', 'an address'),
   city: row.MUN_NOM || refuse(row, 'MUN_NOM', 'a town'),
-  postalCode: postalCodeOf(row),
+  postalCode: spaced(postalCodeOf(row, 'CODE_POSTA')) || undefined,
   area: regionOf(row),
   lat: degrees(row, 'LATITUDE', 44, 63),
   lon: degrees(row, 'LONGITUDE', -80, -57),
@@ -108,7 +101,7 @@ function houses(row: Facility, site: Site): boolean {
  * hospitals and other buildings that house a `committed` site.
  */
 export function parseFacilities(text: string, committed: Site[] = []): MinistryList {
-  const rows = readTable(text, COLUMNS);
+  const rows = readTable(text, COLUMNS, FACILITY_LIST);
   const clinics = rows.filter(isClinic);
   const buildings = rows
     .filter((row) => !isClinic(row) && committed.some((site) => houses(row, site)))

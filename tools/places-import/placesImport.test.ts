@@ -77,7 +77,8 @@ describe('the command', () => {
         (error, stdout, stderr) => resolve([error?.code ?? 0, stdout + stderr]),
       ),
     );
-  const saved = () => JSON.parse(readFileSync(path.join(folder, 'ministry-list.json'), 'utf8'));
+  const saved = (name = 'ministry-list.json') =>
+    JSON.parse(readFileSync(path.join(folder, name), 'utf8'));
 
   test('imports from a URL, and keeps that import through later failures', async () => {
     expect(await run('--partial', address('/list.csv'))).toEqual([
@@ -95,5 +96,18 @@ describe('the command', () => {
       expect(await run(source)).toEqual([1, expect.stringMatching(cause)]);
     }
     expect(saved()).toEqual(parseFacilities(csv));
+  });
+
+  test('tells the two lists apart by their columns, and each leaves the other alone', async () => {
+    const villages = path.join(__dirname, 'testing/municipalities.csv');
+    const neither = path.join(folder, 'neither.csv');
+    writeFileSync(neither, 'name,town\nA,B\n');
+    await run('--partial', address('/list.csv'));
+    expect(await run(villages)).toEqual([1, expect.stringMatching(/cut short, with 8 of about/)]);
+    expect(await run('--partial', villages)).toEqual([0, expect.stringContaining('8 towns')]);
+    expect(saved()).toEqual(parseFacilities(csv));
+    await run('--partial', address('/list.csv'));
+    expect(await run(neither)).toEqual([1, expect.stringMatching(/columns of neither/)]);
+    expect(saved('municipal-list.json')).toHaveLength(8);
   });
 });

@@ -5,10 +5,15 @@ import { useGuidance } from '../../services/person';
 import { hasDirectory, useDirectory } from '../../services/places';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
+import type { QueryProblem } from '../../shared/places';
 import { Notice, Screen, Section, Text } from '../../shared/ui';
+import { RegionPlaces } from './RegionPlaces';
 import { Results } from './Results';
 import { SpotForm, SpotUsed } from './SpotForm';
 import { useSpot } from './useSpot';
+
+/** The person may well be in the jurisdiction, at a place that the directory cannot tell. */
+const UNPLACED: (QueryProblem | undefined)[] = ['unknownTown', 'unsureName', 'wideCode'];
 
 export function NearbyScreen({ route: { params } }: ScreenProps<'Nearby'>) {
   const { t } = useWords();
@@ -33,6 +38,9 @@ export function NearbyScreen({ route: { params } }: ScreenProps<'Nearby'>) {
       <SpotUsed search={search} />
       {listed && search.found && typeof directory === 'object' && (
         <Results {...params} kinds={listed.kinds} directory={directory} found={search.found} />
+      )}
+      {listed && UNPLACED.includes(search.error?.problem) && typeof directory === 'object' && (
+        <RegionPlaces {...params} kinds={listed.kinds} directory={directory} />
       )}
       <Section title={t('nearby.maps')}>
         <MapSearchButton what="clinics" near={search.near} />

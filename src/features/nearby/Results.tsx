@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { useGuidance, useProfile } from '../../services/person';
+import { useGuidance } from '../../services/person';
 import { createPlacesProvider } from '../../services/places';
 import { useWords } from '../../shared/i18n';
-import { NEARBY_KM, placesAround, unmeasuredAround, type Directory } from '../../shared/places';
-import { Announced, Disclosure, Text } from '../../shared/ui';
+import { NEARBY_KM, placesAround, placesBeside, type Directory } from '../../shared/places';
+import { Announced, Heading, Text } from '../../shared/ui';
 import { PlaceList } from './PlaceList';
+import { TownList } from './TownList';
 import type { SpotSearch } from './useSpot';
 
 type Props = {
@@ -14,49 +15,54 @@ type Props = {
   found: NonNullable<SpotSearch['found']>;
 };
 
-export function Results({ checkId, kinds, directory, found }: Props) {
+export const Results = (props: Props) =>
+  props.found.spot.position ? <Nearest {...props} /> : <Beside {...props} />;
+
+function Nearest({ checkId, kinds, directory, found }: Props) {
   const { t } = useWords();
   const { routes } = useGuidance();
-  const { area } = useProfile();
-  const { nearest, unmeasured } = useMemo(() => {
-    const { spot, query } = found;
-    const provider = createPlacesProvider(directory, kinds, area);
-    const places = directory.places.filter(({ kind }) => kinds.includes(kind));
-    const here = spot.name === null && spot.position;
-    const typed = query === undefined ? undefined : provider.searchByText(query);
-    return {
-      nearest: here ? provider.search(here.lat, here.lon) : (typed ?? placesAround(places, spot)),
-      unmeasured: unmeasuredAround(places, spot),
-    };
-  }, [found, directory, kinds, area]);
+  const places = useMemo(() => {
+    const { spot, query, home } = found;
+    const provider = createPlacesProvider(directory, kinds, home);
+    if (query !== undefined) return provider.searchByText(query);
+    if (spot.name === null && spot.position) {
+      return provider.search(spot.position.lat, spot.position.lon);
+    }
+    return placesAround(ofKinds(directory, kinds), spot);
+  }, [found, directory, kinds]);
 
-  const list = { checkId, directory, routes };
-  const rest = <PlaceList {...list} places={unmeasured} />;
-  if (nearest.length === 0) {
-    if (unmeasured.length === 0)
-      return <Announced>{t('nearby.none', { km: NEARBY_KM })}</Announced>;
-    return (
-      <>
-        <Text>{t('nearby.onlyArea')}</Text>
-        {rest}
-      </>
-    );
-  }
+  if (places.length === 0) return <Announced>{t('nearby.none', { km: NEARBY_KM })}</Announced>;
   return (
     <>
       <Text preset="small" tone="muted">
-        {t('nearby.found', { count: nearest.length })}
+        {t('nearby.found', { count: places.length })}
       </Text>
-      <PlaceList key={found.spot.name} {...list} places={nearest} />
-      {unmeasured.length > 0 && (
-        <Disclosure
-          first
-          title={t('nearby.alsoIn')}
-          detail={t('nearby.alsoWhy', { count: unmeasured.length })}
-        >
-          {rest}
-        </Disclosure>
-      )}
+      <PlaceList key={found.spot.name} {...{ places, checkId, directory, routes }} />
     </>
   );
 }
+
+/** A village with no position: its district's places, then the rest of its region's by town. */
+function Beside({ checkId, kinds, directory, found: { spot } }: Props) {
+  const { t } = useWords();
+  const { routes } = useGuidance();
+  const { close, others } = useMemo(
+    () => placesBeside(ofKinds(directory, kinds), spot),
+    [directory, kinds, spot],
+  );
+  if (close.length + others.length === 0) return <Announced>{t('nearby.noneInRegion')}</Announced>;
+
+  const list = { checkId, directory, routes };
+  const district = close.length > 0 && spot.district;
+  return (
+    <>
+      <Text>{district ? t('nearby.onlyDistrict', { district }) : t('nearby.onlyArea')}</Text>
+      <PlaceList key={spot.name} {...list} places={close} />
+      {close.length > 0 && others.length > 0 && <Heading level={2}>{t('nearby.alsoIn')}</Heading>}
+      {others.length > 0 && <TownList key={`${spot.name} others`} {...list} places={others} />}
+    </>
+  );
+}
+
+const ofKinds = ({ places }: Directory, kinds: string[]) =>
+  places.filter(({ kind }) => kinds.includes(kind));

@@ -2,7 +2,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useGuidance } from '../../services/person';
-import { useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Spot } from '../../shared/places';
 import { Announced, Button, Card, Row, Stack, Text, TextField } from '../../shared/ui';
@@ -12,11 +11,11 @@ import type { SpotSearch } from './useSpot';
 export function SpotForm({ search }: { search: SpotSearch }) {
   const { t } = useWords();
   const { name } = useGuidance();
-  const refused = useStored(({ settings }) => settings.locationRefused);
   const [query, setQuery] = useState('');
-  const { error, message } = search;
-  const problem = error && t(`nearby.problems.${error.problem}`, { max: MAX_QUERY_LENGTH, name });
+  const { error, message, refused } = search;
   const choices = error?.choices ?? [];
+  const cause = error?.problem === 'wideCode' && choices.length ? 'villageCode' : error?.problem;
+  const problem = cause && t(`nearby.problems.${cause}`, { max: MAX_QUERY_LENGTH, name });
 
   function submit() {
     Keyboard.dismiss();
@@ -25,7 +24,14 @@ export function SpotForm({ search }: { search: SpotSearch }) {
 
   return (
     <>
-      {!refused && (
+      {refused ? (
+        <Button
+          kind="link"
+          icon={LocateFixed}
+          label={t('nearby.retryLocation')}
+          onPress={search.searchHere}
+        />
+      ) : (
         <Stack>
           <Button icon={LocateFixed} label={t('nearby.useLocation')} onPress={search.searchHere} />
           <Text preset="small" tone="muted">
@@ -64,7 +70,7 @@ export function SpotUsed({ search: { found, choose } }: { search: SpotSearch }) 
   return (
     <>
       <Announced preset="heading">
-        {place ? t('nearby.near', { place }) : t('nearby.nearYou')}
+        {!place ? t('nearby.nearYou') : spot.position ? t('nearby.near', { place }) : place}
       </Announced>
       {namesakes.length > 0 && (
         <Stack>
@@ -85,7 +91,7 @@ function Towns({ towns, onChoose }: { towns: Spot[]; onChoose: (town: Spot) => v
           key={`${town.area} ${town.name}`}
           first={index === 0}
           title={town.name ?? ''}
-          detail={areaName(town.area)}
+          detail={[town.district, areaName(town.area)].filter(Boolean).join(', ')}
           onPress={() => onChoose(town)}
         />
       ))}

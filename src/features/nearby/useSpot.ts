@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { locate } from '../../services/location';
 import { useGuidance, useProfile } from '../../services/person';
 import { loadDirectory } from '../../services/places';
-import { save } from '../../services/storage';
+import { save, useStored } from '../../services/storage';
 import { lookUp, QueryError, type Found, type Spot } from '../../shared/places';
 import { setSettings } from '../../shared/stored/changes';
 
 type Outcome = {
-  /** `query` is what was typed, when that alone led to the spot. */
-  found?: Found & { query?: string };
+  /** `query` is what was typed, when that and the person's area at the time led to the spot. */
+  found?: Found & { query?: string; home?: string | null };
   error?: QueryError;
   message?: 'nearby.locating' | 'nearby.refused' | 'nearby.unavailable' | 'common.loadFailed';
   /** What a maps app should search near. Never the person's position. */
@@ -21,6 +21,7 @@ export type SpotSearch = ReturnType<typeof useSpot>;
 export function useSpot() {
   const { id } = useGuidance();
   const { area } = useProfile();
+  const refused = useStored(({ settings }) => settings.locationRefused);
   const [outcome, setOutcome] = useState<Outcome>({});
   const searches = useRef(0);
 
@@ -38,7 +39,7 @@ export function useSpot() {
     try {
       const found = lookUp(query, directory, area);
       return {
-        found: { ...found, query },
+        found: { ...found, query, home: area },
         near: found.namesakes.length ? nameOf(found.spot) : near,
       };
     } catch (error) {
@@ -50,8 +51,11 @@ export function useSpot() {
   async function here(): Promise<Outcome> {
     setOutcome({ message: 'nearby.locating' });
     const position = await locate();
-    // Android would prompt again on every call, so the refusal is the app's to remember.
-    if (position === 'refused') await save(setSettings({ locationRefused: true }));
+    // The library cannot tell the permission without asking for it, so the last answer is kept.
+    const locationRefused = position === 'refused';
+    if (position !== 'unavailable' && locationRefused !== refused) {
+      await save(setSettings({ locationRefused }));
+    }
     if (typeof position === 'string') return { message: `nearby.${position}` };
     if ((await loadDirectory(id)) === 'failed') return { message: 'common.loadFailed' };
     return { found: { spot: { name: null, area: null, position, rough: false }, namesakes: [] } };
@@ -66,6 +70,7 @@ export function useSpot() {
 
   return {
     ...outcome,
+    refused,
     choose,
     searchByText: (query: string) => show(() => byText(query)),
     searchHere: () => show(here),

@@ -1,6 +1,7 @@
 import type { Spoken } from '../content/schemas/common';
 import type { PlacesFile, Position } from '../content/schemas/places';
 import { foldWords } from '../text/fold';
+import { isRural } from './postalCode';
 
 export type Located = {
   position: Position | null;
@@ -9,9 +10,11 @@ export type Located = {
 };
 
 export type Place = Located & {
+  position: Position;
   name: string;
   kind: string;
   area: string;
+  district: string | null;
   city: string;
   address: string | null;
   phone: string | null;
@@ -22,9 +25,16 @@ export type Place = Located & {
   offers: string[] | null;
 };
 
-export type Town = Located & { name: string; area: string };
+export type Town = Located & {
+  name: string;
+  area: string;
+  /** Its part of the area, such as an MRC. Only the imported municipal directory gives one. */
+  district: string | null;
+  /** The rural postal codes that are known to serve it, with a space between two. */
+  ruralCodes: string | null;
+};
 
-/** A postal prefix, or a whole code whose prefix is rural. `areas` are those it may lie in. */
+/** A postal prefix. `areas` are those it may lie in. */
 export type PostalCode = Located & { code: string; areas: string[]; position: Position };
 
 type Details = Pick<PlacesFile, 'language' | 'addressEndings' | 'notes' | 'areaNames'> & {
@@ -33,15 +43,20 @@ type Details = Pick<PlacesFile, 'language' | 'addressEndings' | 'notes' | 'areaN
 
 export type Contents = Details & { places: Place[]; towns: Town[]; postalCodes: PostalCode[] };
 
-export type IndexedTown = Town & { words: string[]; hasPlace: boolean };
+export type IndexedTown = Town & {
+  words: string[];
+  hasPlace: boolean;
+  /** A village that the directory lacks may go by the same name. */
+  mayHaveNamesake: boolean;
+};
 export type Directory = Omit<Contents, 'towns'> & { towns: IndexedTown[] };
 
 const COLUMNS = {
   places: [
-    ...['name', 'kind', 'area', 'city', 'address', 'phone', 'postalCode', 'neighbourhood'],
-    ...['afterDialling', 'note', 'offers'],
+    ...['name', 'kind', 'area', 'city', 'address', 'phone', 'district', 'postalCode'],
+    ...['neighbourhood', 'afterDialling', 'note', 'offers'],
   ],
-  towns: ['name', 'area'],
+  towns: ['name', 'area', 'district', 'ruralCodes'],
   postalCodes: ['code', 'areas'],
 };
 type Table = keyof typeof COLUMNS;
@@ -80,10 +95,19 @@ export function unpack(packed: PackedDirectory): Directory {
 
   const places = items('places');
   const served = new Set(places.flatMap((p) => [p.area + p.city, p.area + p.neighbourhood]));
-  const towns = items('towns').map((town) => ({
-    ...town,
-    words: foldWords(town.name),
-    hasPlace: served.has(town.area + town.name),
-  }));
+  const cities = new Set(
+    places.flatMap((p) => (p.postalCode && !isRural(p.postalCode) ? [p.area + p.city] : [])),
+  );
+  const towns = items('towns').map((town) => {
+    const words = foldWords(town.name);
+    // No village takes a city's name, unless it is a saint's: Sainte-Thérèse is also in Gaspésie.
+    const isOwnName = cities.has(town.area + town.name) && words[0] !== 'saint';
+    return {
+      ...town,
+      words,
+      hasPlace: served.has(town.area + town.name),
+      mayHaveNamesake: !isOwnName && town.district === null,
+    };
+  });
   return { ...packed, places, towns, postalCodes: items('postalCodes') };
 }

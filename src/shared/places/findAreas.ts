@@ -14,18 +14,22 @@ export type AreaSearch = {
   doubt: 'none' | 'foreignCode' | 'code' | 'name' | null;
 };
 
-type Hit = { code: string; fit: number; town?: string };
+type Hit = { code: string; fit: number; town?: string; mayHaveNamesake?: boolean };
 
 /** The areas that a name, town, borough or postal code may mean. With no directory, names only. */
 export function findAreas(query: string, areas: Named[], directory: Directory | null): AreaSearch {
   const reading = directory && readQuery(query, directory);
   if (reading?.as === 'foreignCode') return { matches: [], doubt: 'foreignCode' };
   if (reading?.as === 'code' || reading?.as === 'wideCode') {
-    const codes = reading.as === 'code' ? [reading.code] : reading.around;
-    const found = [...new Set(codes.flatMap((code) => code.areas))];
+    const codes = reading.as === 'code' ? reading.code.areas : reading.areas;
+    const towns = reading.as === 'code' ? [] : reading.towns;
+    const isPlaced = reading.as === 'code' || towns.length > 0;
     return {
-      matches: found.map((code) => ({ code, towns: [] })),
-      doubt: reading.as === 'code' && found.length === 1 ? null : 'code',
+      matches: codes.map((code) => ({
+        code,
+        towns: towns.filter(({ area }) => area === code).map(({ name }) => name),
+      })),
+      doubt: isPlaced && codes.length === 1 ? null : 'code',
     };
   }
 
@@ -41,6 +45,7 @@ export function findAreas(query: string, areas: Named[], directory: Directory | 
       code: match.town.area,
       town: match.town.name,
       fit: match.fit,
+      mayHaveNamesake: match.town.mayHaveNamesake,
     })),
   ];
   const best = Math.min(...hits.map((hit) => hit.fit));
@@ -56,6 +61,8 @@ export function findAreas(query: string, areas: Named[], directory: Directory | 
     code,
     towns: [...new Set(kept.flatMap((hit) => (hit.code === code && hit.town ? [hit.town] : [])))],
   }));
-  // Part of a name proves nothing: Saint-Martin is far from Sainte-Martine.
-  return { matches, doubt: matches.length === 1 && best === FIT.whole ? null : 'name' };
+  // Part of a name proves nothing (Saint-Martin is far from Sainte-Martine), nor does a name that
+  // an unlisted village may share.
+  const isCertain = kept.some((hit) => hit.fit === FIT.whole && !hit.mayHaveNamesake);
+  return { matches, doubt: matches.length === 1 && isCertain ? null : 'name' };
 }

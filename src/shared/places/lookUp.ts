@@ -1,19 +1,17 @@
-import { FIT, sortedByName } from '../text/fold';
-import type { Directory, Located, PostalCode } from './directory';
-import { metresBetween, sortedBy } from './distance';
+import { FIT } from '../text/fold';
+import type { Directory, Located } from './directory';
+import { sortedBy } from './distance';
 import { spaced } from './postalCode';
 import { readQuery } from './readQuery';
 import type { TownMatch } from './towns';
 
 const MOST_CHOICES = 8;
-/** A town with a place to call is a better landmark than a village that is twice as close. */
-const LANDMARK_WEIGHT = 0.4;
 
 /** Where a search is centred: a town, a postal code, or the person's position, which has no name. */
-export type Spot = Located & { name: string | null; area: string | null };
+export type Spot = Located & { name: string | null; area: string | null; district?: string | null };
 
 export type QueryProblem =
-  'empty' | 'tooLong' | 'foreignCode' | 'unknownTown' | 'wideCode' | 'sharedName';
+  'empty' | 'tooLong' | 'foreignCode' | 'unknownTown' | 'wideCode' | 'unsureName';
 
 export class QueryError extends Error {
   constructor(
@@ -27,7 +25,7 @@ export class QueryError extends Error {
 
 export type Found = { spot: Spot; namesakes: Spot[] };
 
-/** Throws `QueryError` when the query cannot be placed. Among namesakes, `home` is preferred. */
+/** Never guesses: it throws `QueryError` when in doubt. `home` is the person's area. */
 export function lookUp(query: string, directory: Directory, home: string | null = null): Found {
   const reading = readQuery(query, directory);
   switch (reading.as) {
@@ -37,34 +35,28 @@ export function lookUp(query: string, directory: Directory, home: string | null 
       return { spot: { name: spaced(reading.typed), area, position, rough }, namesakes: [] };
     }
     case 'wideCode':
-      throw new QueryError('wideCode', landmarksAround(reading.around, directory));
+      // A rural code also serves villages that no list ties to it, so even one town is a question.
+      throw new QueryError('wideCode', reading.towns);
     case 'towns':
-      return likeliest(reading.towns, home);
+      return townMeant(reading.towns, reading.areas ?? [home]);
     default:
       throw new QueryError(reading.as);
   }
 }
 
-function likeliest(matches: TownMatch[], home: string | null): Found {
-  const doubt = ({ town, fit }: TownMatch) =>
-    (town.area === home ? 0 : 4) + (town.hasPlace ? 0 : 2) + (fit === FIT.whole ? 0 : 1);
-  const ranked = sortedBy(matches, doubt).slice(0, MOST_CHOICES);
-  const [first, second] = ranked;
-  const towns = ranked.map(({ town }) => town);
-  const isFragment = first && first.fit > FIT.laterWords;
-  if (!first || (second && (isFragment || doubt(first) === doubt(second)))) {
-    throw new QueryError('sharedName', towns);
-  }
-  return { spot: first.town, namesakes: towns.slice(1) };
-}
-
-function landmarksAround(codes: PostalCode[], { towns }: Directory): Spot[] {
-  const areas = new Set(codes.flatMap((code) => code.areas));
-  const nearest = sortedBy(
-    towns.filter(({ area, position, rough }) => position && !rough && areas.has(area)),
-    ({ position, hasPlace }) =>
-      Math.min(...codes.map((code) => metresBetween(code.position, position))) *
-      (hasPlace ? LANDMARK_WEIGHT : 1),
+/** A whole name is taken where it is expected, and elsewhere only if no other town can have it. */
+function townMeant(matches: TownMatch[], expected: (string | null)[]): Found {
+  const isExpected = ({ town }: TownMatch) => expected.includes(town.area);
+  const [meant, rival] = matches.filter(
+    (match) =>
+      match.fit === FIT.whole &&
+      (isExpected(match) || (matches.length === 1 && !match.town.mayHaveNamesake)),
   );
-  return sortedByName(nearest.slice(0, MOST_CHOICES), ({ name }) => name);
+  const doubt = (match: TownMatch) =>
+    (isExpected(match) ? 0 : 4) + (match.fit === FIT.whole ? 0 : 2) + (match.town.hasPlace ? 0 : 1);
+  const towns = sortedBy(matches, doubt)
+    .slice(0, MOST_CHOICES)
+    .map(({ town }) => town);
+  if (!meant || rival) throw new QueryError('unsureName', towns);
+  return { spot: meant.town, namesakes: towns.filter((town) => town !== meant.town) };
 }

@@ -1,35 +1,48 @@
+import { sortedByName } from '../text/fold';
 import type { Place } from './directory';
 import { metresBetween, sortedBy } from './distance';
 import type { Spot } from './lookUp';
 
 export const NEARBY_KM = 100;
 const MOST_RESULTS = 10;
+/** How far off a rough position may be. */
+const ROUGH_KM = 15;
 
 /** `distanceM` is null unless both ends have a position of their own. */
 export type PlaceResult = Place & { distanceM: number | null };
 
+/** A town can be vast: Parent is part of La Tuque, and 150 km from it. */
 const isIn = (spot: Spot, place: Place) =>
   place.area === spot.area &&
   spot.name !== null &&
-  (place.city === spot.name || place.neighbourhood === spot.name);
+  (place.city === spot.name || place.neighbourhood === spot.name) &&
+  (!spot.position || metresBetween(spot.position, place.position) < NEARBY_KM * 1000);
+
+const sharesDistrict = (spot: Spot, place: Place) =>
+  place.area === spot.area && place.district !== null && place.district === spot.district;
 
 const measured = (spot: Spot, place: Place): PlaceResult => ({
   ...place,
   distanceM:
-    spot.position && place.position && !spot.rough && !place.rough
+    spot.position && !spot.rough && !place.rough
       ? metresBetween(spot.position, place.position)
       : null,
 });
 
-/** All of them: those in the spot's own town first, and those with no position after the rest. */
+/** All of them: those in the spot's own town first, and with no position to go by, its district's next. */
 export function byDistance(places: readonly Place[], spot: Spot): PlaceResult[] {
   const sorted = sortedBy(places, ({ position }) => metresBetween(spot.position, position));
   // Another area may lie across a wide river, and with no distance shown nothing would hint at it.
   const isDoubtful = ({ area, distanceM }: PlaceResult) =>
     spot.area !== null && area !== spot.area && distanceM === null;
+  const rank = (place: PlaceResult) => {
+    if (isIn(spot, place)) return 0;
+    if (!spot.position && sharesDistrict(spot, place)) return 1;
+    return isDoubtful(place) ? 3 : 2;
+  };
   return sortedBy(
     sorted.map((place) => measured(spot, place)),
-    (place) => (isIn(spot, place) ? 0 : isDoubtful(place) ? 2 : 1),
+    rank,
   );
 }
 
@@ -48,14 +61,31 @@ export function placesAround(places: readonly Place[], spot: Spot): PlaceResult[
       limit = nearest[MOST_RESULTS - 1]?.metres ?? limit;
     }
   }
-  const others = nearest.slice(0, Math.max(0, MOST_RESULTS - inTown.length));
+  // With no distance to show, a place at the limit could lie beyond it, and nothing would say so.
+  const others = nearest
+    .slice(0, Math.max(0, MOST_RESULTS - inTown.length))
+    .filter(
+      ({ place, metres }, index) =>
+        !(spot.rough || place.rough) ||
+        metres < (NEARBY_KM - ROUGH_KM) * 1000 ||
+        index + inTown.length === 0,
+    );
   return byDistance([...inTown, ...others.map(({ place }) => place)], spot);
 }
 
-/** The rest of the area's places that may be close, but that no position can show to be. */
-export function unmeasuredAround(places: readonly Place[], spot: Spot): Place[] {
-  const area = spot.area ?? placesAround(places, spot)[0]?.area;
-  return places.filter(
-    (place) => place.area === area && !isIn(spot, place) && !(spot.position && place.position),
+/** For a village with no position: the places of its own town and district, and its area's others. */
+export function placesBeside(places: readonly Place[], spot: Spot) {
+  const inArea = byDistance(
+    places.filter(({ area }) => area === spot.area),
+    spot,
   );
+  const isClose = (place: Place) => isIn(spot, place) || sharesDistrict(spot, place);
+  return { close: inArea.filter(isClose), others: inArea.filter((place) => !isClose(place)) };
 }
+
+/** In the order of the towns' names. */
+export const byTown = (places: readonly Place[]): { town: string; places: Place[] }[] =>
+  sortedByName([...new Set(places.map(({ city }) => city))], (town) => town).map((town) => ({
+    town,
+    places: places.filter(({ city }) => city === town),
+  }));

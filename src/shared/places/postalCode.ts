@@ -1,5 +1,3 @@
-import type { Directory, PostalCode } from './directory';
-
 const SHAPE = /^[a-z][\doil][a-z]([\doil]([a-z][\doil]?)?)?$/;
 const PREFIX_LENGTH = 3;
 const CODE_LENGTH = 6;
@@ -27,22 +25,3 @@ export function postalCodeIn(words: string[]): { code: string; rest: string[] } 
     }
   }
 }
-
-/** The entry that places a code closely enough to search around it. */
-export const placeOfCode = (code: string, { postalCodes }: Directory): PostalCode | undefined =>
-  postalCodes.find((known) =>
-    isRural(code)
-      ? known.code === code && code.length === CODE_LENGTH
-      : known.code === prefixOf(code),
-  );
-
-/** For a code that cannot be placed: its prefix, or else those that start most like it. */
-export const codesLike = (code: string, { postalCodes }: Directory): PostalCode[] =>
-  [3, 2, 1]
-    .map((length) =>
-      postalCodes.filter(
-        (known) =>
-          known.code.length === PREFIX_LENGTH && known.code.startsWith(code.slice(0, length)),
-      ),
-    )
-    .find((found) => found.length > 0) ?? [];

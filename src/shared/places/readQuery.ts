@@ -1,15 +1,16 @@
-import { fold, foldWords } from '../text/fold';
-import type { Directory, PostalCode } from './directory';
-import { codesLike, placeOfCode, postalCodeIn } from './postalCode';
+import { FIT, fold, foldWords } from '../text/fold';
+import type { Directory, IndexedTown, PostalCode } from './directory';
+import { isRural, postalCodeIn, prefixOf } from './postalCode';
 import { townsInAddress, townsNamed, type TownMatch } from './towns';
 
 export const MAX_QUERY_LENGTH = 80;
 
 export type Reading =
   | { as: 'code'; typed: string; code: PostalCode }
-  /** A rural or unknown code, which lies somewhere around these. */
-  | { as: 'wideCode'; around: PostalCode[] }
-  | { as: 'towns'; towns: TownMatch[] }
+  /** A rural or unknown code, the towns that it is known to serve, and the areas it may lie in. */
+  | { as: 'wideCode'; towns: IndexedTown[]; areas: string[] }
+  /** `areas` are those of a code that was typed with the name. */
+  | { as: 'towns'; towns: TownMatch[]; areas?: string[] }
   | { as: 'empty' | 'tooLong' | 'foreignCode' | 'unknownTown' };
 
 /** What a person means by a postal code, a town, or an address with either. */
@@ -22,9 +23,10 @@ export function readQuery(query: string, directory: Directory): Reading {
   const { code: typed, rest = words } = postalCodeIn(words) ?? {};
   if (typed) {
     if (!directory.postalLetters.includes(typed.charAt(0))) return { as: 'foreignCode' };
-    const code = placeOfCode(typed, directory);
-    if (code) return { as: 'code', typed, code };
+    const code = directory.postalCodes.find((known) => known.code === prefixOf(typed));
+    if (code && !isRural(typed)) return { as: 'code', typed, code };
   }
+  const wide = typed ? readWideCode(typed, directory) : undefined;
 
   const isOnlyEndings = rest.every((word) =>
     directory.addressEndings.some((e) => fold(e) === word),
@@ -32,7 +34,22 @@ export function readQuery(query: string, directory: Directory): Reading {
   if (!typed || !isOnlyEndings) {
     const named = townsNamed(rest, directory);
     const towns = named.length > 0 ? named : townsInAddress(query, directory);
-    if (towns.length > 0) return { as: 'towns', towns };
+    const [best] = towns;
+    // A code that names its villages says more than part of a name does.
+    if (best && (best.fit === FIT.whole || !wide?.towns.length)) {
+      return { as: 'towns', towns, areas: wide?.areas };
+    }
   }
-  return typed ? { as: 'wideCode', around: codesLike(typed, directory) } : { as: 'unknownTown' };
+  return wide ? { as: 'wideCode', ...wide } : { as: 'unknownTown' };
+}
+
+function readWideCode(typed: string, directory: Directory) {
+  const towns = directory.towns.filter(({ ruralCodes }) => ruralCodes?.split(' ').includes(typed));
+  const alike = [3, 2, 1]
+    .map((length) =>
+      directory.postalCodes.filter(({ code }) => code.startsWith(typed.slice(0, length))),
+    )
+    .find((found) => found.length > 0);
+  const areas = towns.length ? towns.map(({ area }) => area) : alike?.flatMap(({ areas }) => areas);
+  return { towns, areas: [...new Set(areas)] };
 }

@@ -31,6 +31,16 @@ export type LocatedPlace = Pick<Site, 'name' | 'kind' | 'city' | 'postalCode' | 
     onlyLocates?: true;
   };
 
+/** A town or village from `npm run places:import`, which has no position. */
+export type Municipality = {
+  name: string;
+  area: string;
+  /** Its MRC, or the territory that stands for one. */
+  district: string | null;
+  /** Those of its town hall, with no space. */
+  ruralCodes: string[];
+};
+
 /** `places.json`. One directory serves both languages. */
 export const PlacesSchema = v.strictObject({
   checkedOn: DaySchema,
@@ -41,6 +51,8 @@ export const PlacesSchema = v.strictObject({
   credits: v.array(Spoken),
   /** Marks the directory that `places:import` adds to. `{{date}}` is the list's date. */
   importCredit: v.optional(Spoken),
+  /** Shown in a build that bundles the municipal directory. */
+  municipalCredit: v.optional(Spoken),
   notes: v.record(Id, Spoken),
   /** Other names for each area. */
   areaNames: v.record(Id, v.array(Phrase)),
@@ -63,8 +75,15 @@ export const PlacesSchema = v.strictObject({
     /** The town for each prefix that the `zipcodes` package lacks or misplaces. */
     at: v.record(Id, Phrase),
   }),
-  /** Towns that GeoNames lacks. `at` is a postal prefix, or an earlier town in the same area. */
-  towns: v.array(v.strictObject({ name: Phrase, area: Id, at: v.optional(Phrase) })),
+  /** Towns that GeoNames lacks. */
+  towns: v.array(
+    v.strictObject({
+      name: Phrase,
+      area: Id,
+      /** A postal prefix, an earlier town in the same area, or a rough latitude and longitude. */
+      at: v.optional(v.union([Phrase, v.strictTuple([v.number(), v.number()])])),
+    }),
+  ),
   places: v.array(SiteSchema),
 });
 export type PlacesFile = v.InferOutput<typeof PlacesSchema>;
