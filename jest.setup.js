@@ -16,17 +16,29 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
 }));
-jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
-// Only the native half is replaced.
+// Of these three, only the native half is replaced.
 require('./node_modules/@react-native-documents/picker/jest/build/jest/setup');
+jest.mock(
+  './node_modules/@react-native-documents/viewer/lib/module/spec/NativeDocumentViewer',
+  () => ({
+    // It resolves once another app is started, and says nothing of what that app did.
+    NativeDocumentViewer: { viewDocument: jest.fn(async () => null) },
+  }),
+);
+jest.mock('./src/services/calendar/NativeEventEditor', () => ({
+  __esModule: true,
+  default: { open: jest.fn(async () => true) },
+}));
 jest.mock('react-native-file-access', () => {
   const { Dirs, FileSystem } = require('./node_modules/react-native-file-access/jest/mock');
-  // The library's mock has no folders. On both platforms, unlink removes one with its files.
+  // The library's mock has no folders. On both platforms, unlink removes one with its files, and
+  // rejects when nothing is there.
   FileSystem.mkdir = jest.fn(async (path) => path);
   FileSystem.unlink = jest.fn(async (path) => {
-    for (const file of FileSystem.filesystem.keys()) {
-      if (`${file}/`.startsWith(`${path}/`)) FileSystem.filesystem.delete(file);
-    }
+    const files = [...FileSystem.filesystem.keys()].filter((it) => `${it}/`.startsWith(`${path}/`));
+    if (files.length === 0) throw new Error(`Failed to unlink '${path}'.`);
+    for (const file of files) FileSystem.filesystem.delete(file);
+    return null;
   });
   return { Dirs, FileSystem };
 });

@@ -171,3 +171,15 @@ test('the browser is asked to keep the data, once there is some', async ({ page,
   await expect(myChecks(page)).toBeVisible();
   expect(await page.evaluate(() => window.asked)).toBe(1);
 });
+
+test('the Home Screen, which has its own storage, is advised only after a backup', async ({
+  page,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => false));
+  await open(page, toStored({ profile }));
+  await expect(
+    shown(page, /backup first\. Then .*Home Screen.* restore your backup/),
+  ).toBeVisible();
+  await control(page, t('checks.keep.backUp')).click();
+  await expect(control(page, t('backup.save'))).toBeVisible();
+});

@@ -50,12 +50,18 @@ async function addEvent(page, check) {
   return new ICAL.Event(ICAL.Component.fromString(text).getFirstSubcomponent('vevent'));
 }
 
-for (const timezoneId of ['Pacific/Auckland', 'Europe/Paris', 'America/Vancouver']) {
+// 23:30 on April 4. The first three zones have changed their clocks since the day of the test.
+for (const [timezoneId, start] of [
+  ['Pacific/Auckland', '2027-04-04T11:30:00Z'],
+  ['Europe/Paris', '2027-04-04T21:30:00Z'],
+  ['America/St_Johns', '2027-04-05T02:00:00Z'],
+  ['Pacific/Honolulu', '2027-04-05T09:30:00Z'],
+]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
     test('each kind of event is read back on its own day', async ({ page }) => {
-      const booking = { day: '2027-03-14', time: '23:30', place: TYPED, phone: '450 555-0100' };
+      const booking = { day: '2027-04-04', time: '23:30', place: TYPED, phone: '450 555-0100' };
       const requests = await open(page, {
         profile: { ...profile, age: 46, bornIn: '1980-05' },
         records: [
@@ -68,13 +74,15 @@ for (const timezoneId of ['Pacific/Auckland', 'Europe/Paris', 'America/Vancouver
       for (const check of [/^Breast/, /^Cervical/, /^Blood pressure/, /^Colorectal/]) {
         events.push(await addEvent(page, check));
       }
-      // A date or time with no zone is the same on every calendar's own clock.
-      expect(events.map(({ startDate }) => `${startDate} ${startDate.zone}`)).toEqual([
-        '2027-03-14T23:30:00 floating',
-        '2031-03-31 floating',
-        '2027-09-01 floating',
-        '2030-05-01 floating',
+      expect(events.map(({ startDate }) => `${startDate}`)).toEqual([
+        start,
+        '2031-02-03',
+        '2027-07-07',
+        '2030-03-06',
       ]);
+      for (const { component } of events) {
+        expect(component.getAllSubcomponents('valarm')).toHaveLength(1);
+      }
       expect(events[0]).toMatchObject({ location: TYPED, description: 'Phone: 450 555-0100' });
       expect(new Set(events.map(({ uid }) => uid)).size).toBe(4);
       expect(requests).toEqual([]);

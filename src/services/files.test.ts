@@ -1,10 +1,9 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
-import Share from 'react-native-share';
 import { NativeDocumentPicker as picker } from '../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
-import { forgetFiles, pickTextFile, saveFile, saveFileAs } from './files';
+import { forgetFiles, handOver, pickTextFile, saveFileAs } from './files';
 
 const file = { name: 'a visit.ics', mimeType: 'text/calendar', text: 'Côté; <b>\n' };
-const url = `file://${Dirs.CacheDir}/outgoing/a%20visit.ics`;
+const url = expect.stringMatching(`^file://${Dirs.CacheDir}/outgoing/[\\w-]+/a%20visit.ics$`);
 const disk = FileSystem.filesystem;
 const cancelled = Object.assign(new Error('cancelled'), { code: 'OPERATION_CANCELED' });
 
@@ -13,23 +12,30 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-test('a shared file stays for the other app to read, until the next one or until forgotten', async () => {
-  await saveFile({ ...file, name: 'earlier.ics' });
-  expect(await saveFile(file)).toBe('saved');
-  expect(Share.open).toHaveBeenLastCalledWith({ url, type: file.mimeType, failOnCancel: false });
-  expect([...disk.values()]).toEqual([file.text]);
-  await forgetFiles();
-  expect(disk.size).toBe(0);
+test.each(['saved', 'cancelled'])(
+  'a file handed over as %s outlasts later files, until it is forgotten',
+  async (outcome) => {
+    const send = jest.fn(async () => outcome);
+    expect(await handOver(file, send)).toBe(outcome);
+    expect(send).toHaveBeenCalledWith(url);
+    await handOver({ ...file, text: 'the next' }, send);
+    await handOver(file, () => Promise.reject(new Error('no app')));
+    await saveFileAs(file);
+    expect([...disk.values()]).toEqual([file.text, 'the next']);
+    await forgetFiles();
+    expect(disk.size).toBe(0);
+  },
+);
+
+test('a file that cannot be written is not sent', async () => {
+  const send = jest.fn();
+  FileSystem.writeFile.mockRejectedValueOnce(new Error('no room'));
+  expect(await handOver(file, send)).toBe('failed');
+  expect(send).not.toHaveBeenCalled();
 });
 
-test.each([
-  ['cancelled', () => Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true })],
-  ['failed', () => Share.open.mockRejectedValueOnce(new Error('no app'))],
-  ['failed', () => FileSystem.writeFile.mockRejectedValueOnce(new Error('no room'))],
-])('sharing that %s leaves no copy', async (outcome, arrange) => {
-  arrange();
-  expect([await saveFile(file), disk.size]).toEqual([outcome, 0]);
-});
+test('forgetting files when there are none is no failure', () =>
+  expect(forgetFiles()).resolves.toBeUndefined());
 
 test.each([
   ['saved', async () => [{ uri: 'file:///chosen', error: null }]],

@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import Share from 'react-native-share';
+import { newId } from './ids';
 
 export type TextFile = { name: string; mimeType: string; text: string };
 export type SaveOutcome = 'saved' | 'cancelled' | 'failed';
@@ -10,35 +10,44 @@ const folder = () => `${Dirs.CacheDir}/outgoing`;
 
 const remove = (path: string) => FileSystem.unlink(path).catch(() => undefined);
 
-/** Removes the app's own copy of the last file that it handed over. */
+/** Removes the app's own copies of the files that it handed over. */
 export const forgetFiles = (): Promise<void> => remove(folder());
 
 const whyNot = (error: unknown) =>
   isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED ? 'cancelled' : 'failed';
 
-async function inCache({ name, text }: TextFile): Promise<string> {
-  await forgetFiles();
-  await FileSystem.mkdir(folder());
-  await FileSystem.writeFile(`${folder()}/${name}`, text);
-  return encodeURI(`file://${folder()}/${name}`);
+/** In a folder of its own, so that it replaces no file that another app has yet to read. */
+async function inCache({ name, text }: TextFile, own: string): Promise<string> {
+  await FileSystem.mkdir(own);
+  await FileSystem.writeFile(`${own}/${name}`, text);
+  return encodeURI(`file://${own}/${name}`);
 }
 
-/** Hands a file to the app that the person chooses, through the share sheet. */
-export async function saveFile(file: TextFile): Promise<SaveOutcome> {
-  const outcome = await inCache(file)
-    .then((url) => Share.open({ url, type: file.mimeType, failOnCancel: false }))
-    .then(({ success }) => (success ? 'saved' : 'cancelled'), whyNot);
-  // Android answers once an app is chosen, before it has read the file. So a shared file stays
-  // until the next one, or "Delete all my data".
-  if (outcome !== 'saved') await forgetFiles();
-  return outcome;
+const newFolder = () => `${folder()}/${newId()}`;
+
+/**
+ * Gives a file's address to `send`, which passes it to another app. No answer tells when that app
+ * has read it, so the file stays until the next launch, unless `send` fails.
+ */
+export async function handOver(
+  file: TextFile,
+  send: (url: string) => Promise<SaveOutcome>,
+): Promise<SaveOutcome> {
+  const own = newFolder();
+  try {
+    return await send(await inCache(file, own));
+  } catch {
+    await remove(own);
+    return 'failed';
+  }
 }
 
 /** Puts a file in the folder that the person chooses. Android's share sheet offers no folder. */
 export async function saveFileAs(file: TextFile): Promise<SaveOutcome> {
+  const own = newFolder();
   try {
     const [{ error }] = await saveDocuments({
-      sourceUris: [await inCache(file)],
+      sourceUris: [await inCache(file, own)],
       fileName: file.name,
       mimeType: file.mimeType,
       copy: true,
@@ -47,7 +56,7 @@ export async function saveFileAs(file: TextFile): Promise<SaveOutcome> {
   } catch (error) {
     return whyNot(error);
   } finally {
-    await forgetFiles();
+    await remove(own);
   }
 }
 

@@ -6,14 +6,12 @@ const KEEP_ADDRESS_MS = 60_000;
 export const forgetFiles = async (): Promise<void> => undefined;
 
 /** A browser does not say what became of a download. */
-export async function saveFile({ name, mimeType, text }: TextFile): Promise<SaveOutcome> {
+export async function saveFileAs({ name, mimeType, text }: TextFile): Promise<SaveOutcome> {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS_MS);
   return 'saved';
 }
-
-export const saveFileAs = saveFile;
 
 export async function pickTextFile(maxBytes: number): Promise<Picked> {
   // Safari sends no change event to an input that is outside the page.

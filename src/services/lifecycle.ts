@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { refreshToday } from './clock';
 import { showWantedContent } from './content/loaded';
+import { forgetFiles } from './files';
 import { storage } from './storage';
 import { watchForUpdates } from './updates';
 import { usageCounts } from './usage-counts';
@@ -17,6 +18,7 @@ export function startServices(): () => void {
   const unfollow = storage.store.subscribe(showWantedContent);
   const unwatch = watchForUpdates();
   wake();
+  void forgetFiles();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
   const clock = setInterval(refreshToday, CLOCK_CHECK_MS);
   return () => {

@@ -70,7 +70,9 @@ runCommand(async () => {
 
     const run = { ...JOURNEY, platform, bundle };
     runUnderHermes(run);
-    console.log(`${platform}: under Hermes, the journey reaches a call, the summary and a backup`);
+    console.log(
+      `${platform}: under Hermes, the journey reaches a call, the summary, the calendar and a backup`,
+    );
     const unnoticed = unnoticedPlants(run).join(', ');
     report(
       !unnoticed,

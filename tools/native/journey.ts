@@ -3,10 +3,12 @@ import quebec from '../../src/shared/content/data/jurisdictions/quebec/areas.jso
 import answers from '../../src/shared/i18n/strings/fr/answers.json';
 import areas from '../../src/shared/i18n/strings/fr/areas.json';
 import backup from '../../src/shared/i18n/strings/fr/backup.json';
+import calendar from '../../src/shared/i18n/strings/fr/calendar.json';
 import checks from '../../src/shared/i18n/strings/fr/checks.json';
 import common from '../../src/shared/i18n/strings/fr/common.json';
 import handOff from '../../src/shared/i18n/strings/fr/handOff.json';
 import questions from '../../src/shared/i18n/strings/fr/questions.json';
+import record from '../../src/shared/i18n/strings/fr/record.json';
 import script from '../../src/shared/i18n/strings/fr/script.json';
 import settings from '../../src/shared/i18n/strings/fr/settings.json';
 import summary from '../../src/shared/i18n/strings/fr/summary.json';
@@ -62,6 +64,21 @@ async function shareTheSummary() {
   await tap(common.back);
 }
 
+async function addAReminder() {
+  const year = new Date().getFullYear();
+  await tap(breast.name.fr);
+  await tap(record.add);
+  await tap(String(year), 'radio');
+  await tap(record.results.normal.label, 'radio');
+  await tap(common.save);
+  await tap(checks.addToCalendar);
+  await tap(calendar.add);
+  const event = await until('the calendar', () => handedOver.events[0]);
+  for (const words of [calendar.titles.due.plain, `en ${year + 2}`]) expectIn(event, words);
+  await tap(common.done);
+  await tap(common.back);
+}
+
 async function saveABackup() {
   await tap(tabs.Settings, 'tab');
   await tap(settings.backUp);
@@ -79,5 +96,6 @@ export default async function journey() {
   await answerTheQuestions();
   await callWithTheScript();
   await shareTheSummary();
+  await addAReminder();
   await saveABackup();
 }

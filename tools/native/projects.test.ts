@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { version } from '../../package.json';
+import { codegenConfig, devDependencies, version } from '../../package.json';
 import en from '../../src/shared/i18n/strings/en/app.json';
 import fr from '../../src/shared/i18n/strings/fr/app.json';
 
@@ -17,6 +17,14 @@ describe('Android', () => {
       'INTERNET',
       'ACCESS_COARSE_LOCATION',
     ]);
+  });
+
+  test('takes no calendar permission from a library', () => {
+    const manifests = Object.keys(devDependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter(existsSync);
+    expect(manifests).not.toEqual([]);
+    expect(manifests.filter((file) => /permission\.\w+_CALENDAR/.test(read(file)))).toEqual([]);
   });
 
   test('keeps everything out of backups and phone-to-phone transfer', () => {
@@ -68,9 +76,9 @@ describe('iOS', () => {
     expect(read('ios/CheckupGuide/AppDelegate.swift')).not.toMatch(/UIWindow\(|startReactNative/);
   });
 
-  test('compiles every Swift file, and defines each object once', () => {
-    expect(all(project, /(\w+\.swift) in Sources \*\/,/g)).toEqual(
-      readdirSync('ios/CheckupGuide').filter((file) => file.endsWith('.swift')),
+  test('compiles every source file, and defines each object once', () => {
+    expect(all(project, /(\w+\.\w+) in Sources \*\/,/g).sort()).toEqual(
+      readdirSync('ios/CheckupGuide').filter((file) => /\.(swift|mm)$/.test(file)),
     );
     const defined = all(project, /^\t\t([\dA-F]{24}) .*= \{/gm);
     expect(defined.sort()).toEqual([...new Set(all(project, /\b([\dA-F]{24})\b/g))].sort());
@@ -83,14 +91,24 @@ describe('iOS', () => {
   });
 
   test('asks only for an approximate location, while in use', () => {
-    // Libraries want the first and last texts, but nothing in the app asks for either.
+    // A library wants the first text, but nothing in the app asks for it.
     expect(permissions).toEqual([
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
-      'NSPhotoLibraryUsageDescription',
     ]);
     expect(plist).not.toContain('UIBackgroundModes');
     expect(plist).toMatch(/NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
+  });
+
+  test("links the calendar's editor, and asks for no access to the calendar", () => {
+    const editor = read('ios/CheckupGuide/EventEditor.mm');
+    expect(all(editor, /@implementation (\w+)/g)).toEqual(
+      Object.values(codegenConfig.ios.modulesProvider),
+    );
+    expect(editor).not.toMatch(/request\w*Access/);
+    const frameworks = all(editor, /#import <(EventKit\w*)\//g);
+    // Once for debug, and once for release.
+    expect(all(project, /"-framework",\s+(\w+),/g)).toEqual([...frameworks, ...frameworks]);
   });
 
   test('keeps storage out of iCloud', () => {

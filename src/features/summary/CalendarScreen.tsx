@@ -2,8 +2,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { addToCalendar } from '../../services/calendar';
-import { useToday } from '../../services/clock';
+import { addToCalendar, calendarWay } from '../../services/calendar';
+import { now } from '../../services/clock';
 import type { SaveOutcome } from '../../services/files';
 import { useCheck, useProfile, useProgress } from '../../services/person';
 import { withStatus } from '../../services/withStatus';
@@ -24,10 +24,13 @@ function Calendar({
   const { checkId, event: kind } = route.params;
   const check = useCheck(checkId);
   const { booking } = useProgress(checkId);
-  const subject = { kind, check, status, booking, profile: useProfile(), today: useToday() };
+  const subject = { kind, check, status, booking, profile: useProfile() };
   const [choices, setChoices] = useState({ named: false, withPlace: true });
-  const [outcome, setOutcome] = useState<SaveOutcome | 'saving'>();
-  const event = eventOf(subject, choices, words);
+  const [outcome, setOutcome] = useState<SaveOutcome>();
+  const [asOf, setAsOf] = useState(now);
+  const eventAt = (instant: string) => eventOf({ ...subject, now: instant }, choices, words);
+  const event = eventAt(asOf);
+  const way = calendarWay();
 
   if (!event) {
     return (
@@ -42,23 +45,26 @@ function Calendar({
     setOutcome(undefined);
   };
   const add = async () => {
-    if (outcome === 'saving') return;
-    setOutcome('saving');
-    setOutcome(await addToCalendar(event, t('calendar.fileName', { day: event.day })));
+    // The alert that was shown may have passed while the screen stayed open.
+    const instant = now();
+    const current = eventAt(instant);
+    setAsOf(instant);
+    if (!current) return;
+    setOutcome(await addToCalendar(current, t('calendar.fileName', { day: current.day })));
   };
 
   const footer =
     outcome === 'saved' ? (
       <Stack>
-        <Notice announced icon={CircleCheck} text={t('calendar.saved')}>
-          <Button kind="link" tight label={t('calendar.again')} onPress={add} />
+        <Notice announced icon={CircleCheck} text={t(`calendar.saved.${way}`)}>
+          <Button kind="link" tight label={t(`calendar.again.${way}`)} onPress={add} />
         </Notice>
         <Button kind="primary" label={t('common.done')} onPress={() => navigation.goBack()} />
       </Stack>
     ) : (
       <Stack>
         {outcome === 'failed' && (
-          <Notice announced tone="error" icon={CircleAlert} text={t('calendar.failed')} />
+          <Notice announced tone="error" icon={CircleAlert} text={t(`calendar.failed.${way}`)} />
         )}
         <Button kind="primary" icon={CalendarPlus} label={t('calendar.add')} onPress={add} />
       </Stack>
@@ -82,7 +88,7 @@ function Calendar({
         />
       ) : null}
       <Text preset="small" tone="muted">
-        {t('calendar.how')}
+        {`${t(`calendar.how.${way}`)} ${t('calendar.ifChanged')}`}
       </Text>
     </Screen>
   );

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Notes from 'lucide-react-native/icons/text-align-start';
-import type { CalendarEvent } from '../../shared/calendar';
+import { clockAt, type CalendarEvent, type When } from '../../shared/calendar';
 import { useWords } from '../../shared/i18n';
 import { Beside, Card, Heading, Icon, Text, type Glyph } from '../../shared/ui';
 import { bookingInWords } from '../../shared/wording/answers';
@@ -22,21 +22,16 @@ const Detail = ({ icon, lines }: { icon: Glyph; lines: string[] }) =>
 export function EventPreview({ event }: { event: CalendarEvent }) {
   const words = useWords();
   const { t } = words;
-  const { title, day, time, place, lines, alertDays, alertHoursBefore } = event;
-  const when = time
-    ? bookingInWords({ day, time, place, phone: null }, words)
-    : t('calendar.allDay', { date: words.date(day) });
-  const alerts = [
-    ...alertDays.map((morning) => t('calendar.alertOn', { when: words.when(morning) })),
-    ...(alertHoursBefore ? [t('calendar.alertBefore', { hours: alertHoursBefore })] : []),
-  ];
+  const { title, day, time, place, lines, alert } = event;
+  const inWords = (when: When) => bookingInWords({ ...when, place: null, phone: null }, words);
+  const when = time ? inWords({ day, time }) : t('calendar.allDay', { date: words.date(day) });
   return (
     <Card kind="main" gap="m">
       <Heading level={2}>{title}</Heading>
       <Detail icon={Calendar} lines={[when]} />
       <Detail icon={MapPin} lines={place ? [place] : []} />
       <Detail icon={Notes} lines={lines} />
-      <Detail icon={Bell} lines={alerts} />
+      <Detail icon={Bell} lines={[t('calendar.alert', { date: inWords(clockAt(alert)) })]} />
     </Card>
   );
 }

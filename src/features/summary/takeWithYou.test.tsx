@@ -1,10 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import ICAL from 'ical.js';
 import { Share as TextShare } from 'react-native';
-import { FileSystem } from 'react-native-file-access';
-import Share from 'react-native-share';
 import { refreshToday } from '../../services/clock';
 import { loadGuidance } from '../../services/content';
 import { useContent } from '../../services/content/loaded';
@@ -44,11 +41,6 @@ async function open(component, params) {
   await settle();
 }
 
-const sharedEvent = () => {
-  const [text] = FileSystem.filesystem.values();
-  return new ICAL.Event(ICAL.Component.fromString(text).getFirstSubcomponent('vevent'));
-};
-
 beforeAll(removeIntlThatHermesLacks);
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00') });
@@ -57,34 +49,6 @@ beforeEach(() => {
   global.fetch = global.XMLHttpRequest = jest.fn();
 });
 afterEach(() => expect(global.fetch).not.toHaveBeenCalled());
-
-test('a phone shows the event, then shares it as a file that names no check', async () => {
-  await open(CalendarScreen, { checkId: 'breast', event: 'booking' });
-  expect(screen.getByText(PLACE)).toBeTruthy();
-  expect(Share.open).not.toHaveBeenCalled();
-  await press('Add this event');
-  expect(Share.open).toHaveBeenCalledWith(
-    expect.objectContaining({
-      type: 'text/calendar',
-      url: expect.stringMatching(/\/reminder-2027-02-01\.ics$/),
-    }),
-  );
-  expect(sharedEvent()).toMatchObject({ summary: 'Appointment', location: PLACE });
-  expect(sharedEvent().toString()).not.toMatch(/breast|mammo/i);
-
-  await press(/Name the check/, 'checkbox');
-  await press('Add this event');
-  expect(sharedEvent().summary).toBe('Appointment: Breast screening');
-});
-
-test('a cancelled share claims nothing, and a failed one says so', async () => {
-  await open(CalendarScreen, { checkId: 'colorectal', event: 'due' });
-  Share.open.mockResolvedValueOnce({ success: false }).mockRejectedValueOnce(new Error('no app'));
-  await press('Add this event');
-  expect(screen.queryByText(/The file (is ready|was not made)/)).toBeNull();
-  await press('Add this event');
-  expect(screen.getByText(/The file was not made/)).toBeTruthy();
-});
 
 test('with no date ahead, there is nothing to add', async () => {
   await open(CalendarScreen, { checkId: 'breast', event: 'due' });

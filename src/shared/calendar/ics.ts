@@ -1,9 +1,7 @@
-import { addDays, daysBetween, twoDigits, type Day } from '../dates';
+import { addDays } from '../dates';
 import type { CalendarEvent } from './event';
+import { endOf, MINUTE, startOf, type Instant } from './times';
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
-const MORNING = 9 * HOUR;
 const LINE_OCTETS = 75;
 
 /** RFC 5545, 3.3.11. It allows no control character but the tab. */
@@ -29,24 +27,15 @@ function folded(line: string): string {
 
 const digits = (text: string) => text.replace(/[-:]|\.\d+/g, '');
 
-/** With no zone, so that 9:30 stays 9:30 wherever the calendar is. */
-const floating = (day: Day, minutes: number): string =>
-  `${digits(addDays(day, Math.floor(minutes / DAY)))}T${twoDigits(Math.floor(minutes / HOUR) % 24)}${twoDigits(minutes % HOUR)}00`;
+/** Exchange and others read a time with no zone as UTC, so every time is given in UTC. */
+const utc = (instant: Instant): string => digits(new Date(instant).toISOString());
 
-function trigger(minutesBefore: number): string {
-  const minutes = Math.abs(minutesBefore);
-  const [days, hours] = [Math.floor(minutes / DAY), Math.floor(minutes / HOUR) % 24];
-  return `${minutesBefore > 0 ? '-' : ''}P${days}DT${hours}H${minutes % HOUR}M`;
-}
+/** In minutes, since a duration's day is not 24 hours when the clocks change. */
+const duration = (ms: number): string => `${ms < 0 ? '-' : ''}PT${Math.abs(ms) / MINUTE}M`;
 
 /** An iCalendar file of one event. `madeAt` is an ISO instant in UTC. */
 export function icsOf(event: CalendarEvent, uid: string, madeAt: string): string {
-  const { title, day, time, place, lines, alertDays, alertHoursBefore } = event;
-  const start = time ? Number(time.slice(0, 2)) * HOUR + Number(time.slice(3)) : 0;
-  const alerts = [
-    ...alertDays.map((morning) => daysBetween(morning, day) * DAY + start - MORNING),
-    ...(alertHoursBefore ? [alertHoursBefore * HOUR] : []),
-  ];
+  const { title, day, time, place, lines, alert } = event;
   return [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
@@ -55,7 +44,7 @@ export function icsOf(event: CalendarEvent, uid: string, madeAt: string): string
     `UID:${uid}`,
     `DTSTAMP:${digits(madeAt)}`,
     ...(time
-      ? [`DTSTART:${floating(day, start)}`, `DTEND:${floating(day, start + HOUR)}`]
+      ? [`DTSTART:${utc(startOf(event))}`, `DTEND:${utc(endOf(event))}`]
       : [
           `DTSTART;VALUE=DATE:${digits(day)}`,
           `DTEND;VALUE=DATE:${digits(addDays(day, 1))}`,
@@ -65,13 +54,11 @@ export function icsOf(event: CalendarEvent, uid: string, madeAt: string): string
     ...(place ? [`LOCATION:${escaped(place)}`] : []),
     ...(lines.length > 0 ? [`DESCRIPTION:${escaped(lines.join('\n'))}`] : []),
     'CLASS:PRIVATE',
-    ...alerts.flatMap((minutes) => [
-      'BEGIN:VALARM',
-      'ACTION:DISPLAY',
-      `DESCRIPTION:${escaped(title)}`,
-      `TRIGGER:${trigger(minutes)}`,
-      'END:VALARM',
-    ]),
+    'BEGIN:VALARM',
+    'ACTION:DISPLAY',
+    `DESCRIPTION:${escaped(title)}`,
+    `TRIGGER:${duration(alert - startOf(event))}`,
+    'END:VALARM',
     'END:VEVENT',
     'END:VCALENDAR',
   ]

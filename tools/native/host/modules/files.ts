@@ -40,11 +40,15 @@ export const FileAccess = {
     }),
 };
 
+export function textAt(uri: string): string {
+  const text = files.get(pathOf(uri));
+  if (text === undefined) throw new Error(`${uri}: no such file`);
+  return text;
+}
+
 /** The file is read only once the person has chosen where it goes. */
 function saveCopy(source: string, name: string, uri: string) {
-  const text = files.get(pathOf(source));
-  if (text === undefined) throw new Error(`${source}: no such file`);
-  handedOver.savedFiles.push({ name, text });
+  handedOver.savedFiles.push({ name, text: textAt(source) });
   return [{ uri, name, error: null }];
 }
 

@@ -1,5 +1,6 @@
 import { reply } from '../clock';
 import { isIos, phone } from '../engine';
+import { calendar } from './calendar';
 import { FileAccess, RNDocumentPicker } from './files';
 import { constants, emitter, ignore } from './reactNative';
 
@@ -19,7 +20,7 @@ export const libraries = {
       reply(() => pairs.forEach(([key, value]) => stored.set(key, value))),
     legacy_multiRemove: (keys: string[]) => reply(() => keys.forEach((key) => stored.delete(key))),
   },
-  RNShare: constants({}),
+  ...calendar,
   RNLocalize: {
     getLocales: () => [{ languageCode, countryCode, languageTag: phone.locale, isRTL: false }],
   },
