@@ -9,7 +9,7 @@ import { withLiveChecks } from './liveChecks';
 describe('content with a fault', () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'content-'));
   const fileOf = (name) => path.join(folder, 'jurisdictions/ie', `${name}.json`);
-  const read = (language = 'en') => readContent(language, folder, ['ie', 'quebec']);
+  const read = (language = 'en') => readContent(language, folder, ['ie']);
 
   beforeEach(() => cpSync(contentFolder, folder, { recursive: true }));
   afterAll(() => rmSync(folder, { recursive: true }));
@@ -53,7 +53,7 @@ describe('content with a fault', () => {
 });
 
 test("a province takes Canada's rules and sources only for the checks that it lacks", () => {
-  const [province, canada] = readContent('en', contentFolder, ['ca-nb', 'ca', 'quebec']).packs;
+  const [province, canada] = readContent('en', contentFolder, ['ca-nb', 'ca']).packs;
   const borrowed = province.rules.filter(({ id }) => canada.rules.some((rule) => rule.id === id));
   const checkIds = borrowed.map(({ checkId }) => checkId);
   expect(checkIds).toContain('prostate');

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import type { Common, Pack } from '../../src/shared/content/guidance';
-import { CheckSchema } from '../../src/shared/content/schemas/check';
+import { CheckChangesSchema, CheckSchema } from '../../src/shared/content/schemas/check';
 import {
   AreasSchema,
   JurisdictionSchema,
@@ -12,7 +12,12 @@ import { OrdersSchema, RoutesSchema, ScriptsSchema } from '../../src/shared/cont
 import { RulesSchema, SourcesSchema } from '../../src/shared/content/schemas/rules';
 import type { Language } from '../../src/shared/vocabulary';
 import { contentFolder } from '../generated';
+import { changedFields, faultsOfChanges } from './checkChanges';
 import { brokenReferences } from './references';
+
+function refuse(faults: string[]): void {
+  if (faults.length > 0) throw new Error(faults.join('\n'));
+}
 
 /** Reads the content in one language. Throws, naming each fault, unless all of it is sound. */
 export function readContent(language: Language, folder = contentFolder, only?: string[]) {
@@ -30,6 +35,27 @@ export function readContent(language: Language, folder = contentFolder, only?: s
     throw new Error(faults.join('\n'));
   }
 
+  const list = (name: string) =>
+    readdirSync(path.join(folder, name)).filter((entry) => !entry.startsWith('.'));
+
+  const checks = list('checks')
+    .map((name) => ({ id: path.parse(name).name, ...read(`checks/${name}`, CheckSchema) }))
+    .sort((a, b) => a.position - b.position);
+
+  function readCheckFields(own: string): Pack['checkFields'] {
+    const names = existsSync(path.join(folder, own)) ? list(own) : [];
+    return Object.fromEntries(
+      names.map((name) => {
+        const file = `${own}/${name}`;
+        const check = checks.find(({ id }) => id === path.parse(name).name);
+        if (!check) throw new Error(`${file}: there is no such check`);
+        const changes = read(file, CheckChangesSchema);
+        refuse(faultsOfChanges(check, changes).map((fault) => `${file}: ${fault}`));
+        return [check.id, changedFields(check, changes)];
+      }),
+    );
+  }
+
   function readPack(id: string): Pack {
     const file = (name: string) => `jurisdictions/${id}/${name}.json`;
     const pack = {
@@ -42,26 +68,22 @@ export function readContent(language: Language, folder = contentFolder, only?: s
       scripts: read(file('scripts'), ScriptsSchema, {}),
       areas: read(file('areas'), v.nullable(AreasSchema), null),
       nearby: read(file('nearby'), NearbySchema, {}),
+      checkFields: readCheckFields(`jurisdictions/${id}/checks`),
     };
     return pack.fallsBackOn ? withFallback(pack, readPack(pack.fallsBackOn)) : pack;
   }
 
-  const list = (name: string) =>
-    readdirSync(path.join(folder, name)).filter((entry) => !entry.startsWith('.'));
   const packs = (only ?? list('jurisdictions')).map(readPack);
   const common: Common = {
     jurisdictions: packs.map(({ id, name, guidanceName, country, partName, offered }) => {
       return { id, name, guidanceName, country, partName, offered };
     }),
-    checks: list('checks')
-      .map((name) => ({ id: path.parse(name).name, ...read(`checks/${name}`, CheckSchema) }))
-      .sort((a, b) => a.position - b.position),
+    checks,
     routes: read('common/routes.json', RoutesSchema),
     scripts: read('common/scripts.json', ScriptsSchema),
   };
 
-  const faults = brokenReferences(common, packs);
-  if (faults.length > 0) throw new Error(faults.join('\n'));
+  refuse(brokenReferences(common, packs));
   return { common, packs };
 }
 

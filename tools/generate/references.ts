@@ -4,12 +4,14 @@ import type { Common, Pack } from '../../src/shared/content/guidance';
 import { PURPOSES, REASONS, type personFacts } from '../../src/shared/screening';
 import { isWorded } from '../../src/shared/wording/ruleInWords';
 import { FAMILY_CANCERS, UNSURE_TEST } from '../../src/shared/vocabulary';
+import { lineIdsIn } from './checkChanges';
 
 /** The values that each fact can take. Null allows any. */
 type Vocabulary = Record<string, readonly unknown[] | null>;
 
 const YES_NO = [true, false];
 const ids = (items: { id: string }[]) => items.map(({ id }) => id);
+const repeatedIn = (all: string[]) => all.filter((id, index) => all.indexOf(id) !== index);
 
 const PERSON: Record<keyof ReturnType<typeof personFacts>, Vocabulary[string]> = {
   hasBreasts: YES_NO,
@@ -24,37 +26,52 @@ const PERSON: Record<keyof ReturnType<typeof personFacts>, Vocabulary[string]> =
   sex: ['female', 'male'],
 };
 
-/** For one jurisdiction's content, or for the common content and all of them. */
-function situationVocabulary(common: Common, packs: Pack[], own: boolean): Vocabulary {
-  const core: Record<CoreFact | 'routeId', Vocabulary[string]> = {
-    jurisdiction: own ? ids(packs) : null,
-    area: [null, ...packs.flatMap(({ areas }) => areas?.list.map(({ code }) => code) ?? [])],
-    checkId: ids(common.checks),
-    group: ['cancer', 'other'],
-    ruleId: own ? packs.flatMap(({ rules }) => ids(rules)) : null,
-    routeId: own ? ids([...common.routes, ...packs.flatMap(({ routes }) => routes)]) : null,
-    reason: REASONS,
-    purpose: PURPOSES,
-    relative: ['had', 'maybe', 'no'],
-    routineAge: YES_NO,
-    due: YES_NO,
-    age: null,
-    lastTest: [null, UNSURE_TEST, ...common.checks.flatMap(({ tests }) => ids(tests))],
-    hasDoctor: YES_NO,
-    hasLetter: YES_NO,
+/** The facts that only a pack may name, since their values belong to one jurisdiction. */
+const LOCAL_FACTS = ['jurisdiction', 'area', 'ruleId'] as const satisfies CoreFact[];
+type LocalFact = (typeof LOCAL_FACTS)[number];
+
+const sharedVocabulary = (
+  common: Common,
+): Record<Exclude<CoreFact, LocalFact> | 'routeId', Vocabulary[string]> => ({
+  checkId: ids(common.checks),
+  group: ['cancer', 'other'],
+  routeId: ids(common.routes),
+  reason: REASONS,
+  purpose: PURPOSES,
+  relative: ['had', 'maybe', 'no'],
+  routineAge: YES_NO,
+  due: YES_NO,
+  age: null,
+  lastTest: [null, UNSURE_TEST, ...common.checks.flatMap(({ tests }) => ids(tests))],
+  hasDoctor: YES_NO,
+  hasLetter: YES_NO,
+});
+
+function packVocabulary(common: Common, pack: Pack): Vocabulary {
+  const { areas, exceptions } = pack;
+  const local: Record<LocalFact, Vocabulary[string]> = {
+    jurisdiction: [pack.id],
+    area: [null, ...(areas?.list.map(({ code }) => code) ?? [])],
+    ruleId: ids(pack.rules),
   };
-  const local = packs.flatMap(({ exceptions, areas }) => [
-    ...ids(exceptions),
-    ...Object.keys(areas?.facts ?? {}),
-  ]);
-  return { ...core, ...Object.fromEntries(local.map((fact) => [fact, null])) };
+  const own = [...ids(exceptions), ...Object.keys(areas?.facts ?? {})];
+  return {
+    ...sharedVocabulary(common),
+    ...local,
+    routeId: ids([...common.routes, ...pack.routes]),
+    ...Object.fromEntries(own.map((fact) => [fact, null])),
+  };
 }
 
 function unknownIn(when: When, vocabulary: Vocabulary): string[] {
   return Object.entries(when).flatMap(([key, wanted]) => {
     if (key === 'not') return unknownIn(wanted as When, vocabulary);
     const values = vocabulary[typeof wanted === 'number' ? factNamed(key) : key];
-    if (values === undefined) return `a condition names the unknown fact "${key}"`;
+    if (values === undefined) {
+      return LOCAL_FACTS.some((fact) => fact === key)
+        ? `a condition names "${key}", but what one jurisdiction adds belongs in its pack`
+        : `a condition names the unknown fact "${key}"`;
+    }
     const strange = [wanted].flat().filter((value) => values && !values.includes(value));
     return strange.map((value) => `a condition names the unknown ${key} "${value}"`);
   });
@@ -79,11 +96,10 @@ function faultsIn(content: unknown, vocabulary: Vocabulary): string[] {
 
 function packFaults(pack: Pack, common: Common): string[] {
   const { rules, sources, publishers, routes, orders, areas, nearby } = pack;
+  const vocabulary = packVocabulary(common, pack);
   const missing = (kind: string, wanted: string[], known: string[]) =>
     wanted.filter((id) => !known.includes(id)).map((id) => `there is no ${kind} "${id}"`);
-  const repeated = [rules, sources, publishers, routes, orders].flatMap((items) =>
-    ids(items).filter((id, index, all) => all.indexOf(id) !== index),
-  );
+  const repeated = [rules, sources, publishers, routes, orders].map(ids).flatMap(repeatedIn);
   const named = orders.flatMap(({ steps, also = [] }) => [...steps, ...also]);
   const lineNames = areas?.list.flatMap(({ lines }) => Object.keys(lines)) ?? [];
   const inert = routes.filter(
@@ -131,14 +147,18 @@ function packFaults(pack: Pack, common: Common): string[] {
       .flatMap(({ when }) => Object.keys(when ?? {}))
       .filter((key) => !isWorded(key))
       .map((key) => `a rule's condition "${key}" cannot be put in words`),
-    ...faultsIn({ ...pack, rules: [] }, situationVocabulary(common, [pack], true)),
+    ...faultsIn({ ...pack, rules: [], checkFields: {} }, vocabulary),
+    ...faultsIn(pack.checkFields, { ...PERSON, ...vocabulary }),
   ];
 }
 
 /** What a schema cannot see: ids that lead nowhere, and conditions on facts that do not exist. */
 export const brokenReferences = (common: Common, packs: Pack[]): string[] => [
-  ...faultsIn(common, { ...PERSON, ...situationVocabulary(common, packs, false) }).map(
+  ...faultsIn(common, { ...PERSON, ...sharedVocabulary(common) }).map(
     (fault) => `checks or common: ${fault}`,
+  ),
+  ...common.checks.flatMap((check) =>
+    repeatedIn(lineIdsIn(check)).map((id) => `checks/${check.id}.json: "${id}" stands twice`),
   ),
   ...packs.flatMap((pack) => packFaults(pack, common).map((fault) => `${pack.id}: ${fault}`)),
 ];

@@ -57,6 +57,7 @@ function inPlaces({ id }: Pack): Citation[] {
 const inPack = (pack: Pack, language: Language): Citation[] => [
   ...inSources(pack, language),
   ...pack.routes.flatMap((route) => inRoute(route, pack)),
+  ...Object.values(pack.checkFields).flatMap(({ references = [] }) => references),
   ...inAreas(pack),
   ...inPlaces(pack),
 ];

@@ -14,6 +14,8 @@ export type Pack = Jurisdiction & {
   scripts: Scripts;
   areas: Areas | null;
   nearby: Nearby;
+  /** By check, the fields that differ here from the shared ones. */
+  checkFields: Record<string, Partial<Check>>;
 };
 
 /** Enough of a jurisdiction to choose it without loading it. */
@@ -36,7 +38,7 @@ export type Guidance = Pack & { language: Language; checks: Check[] };
 export const guidanceOf = (pack: Pack, common: Common, language: Language): Guidance => ({
   ...pack,
   language,
-  checks: common.checks,
+  checks: common.checks.map((check) => ({ ...check, ...pack.checkFields[check.id] })),
   routes: [...pack.routes, ...common.routes],
   scripts: Object.fromEntries(
     Object.entries(pack.scripts).map(([part, own]) => [

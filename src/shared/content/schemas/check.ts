@@ -91,3 +91,21 @@ export const CheckSchema = v.strictObject({
   reviewedBy: v.nullable(Phrase),
 });
 export type Check = v.InferOutput<typeof CheckSchema> & { id: string };
+
+/** `jurisdictions/<id>/checks/<id>.json`. A field that is given replaces the shared one, whole. */
+export const CheckChangesSchema = v.strictObject({
+  ...v.partial(v.omit(CheckSchema, ['position', 'group'])).entries,
+  /** By the `id` of a shared line. An empty `instead` leaves that line out. */
+  lines: v.optional(
+    v.record(
+      Id,
+      v.strictObject({
+        before: v.optional(Lines),
+        instead: v.optional(v.array(Line)),
+        after: v.optional(Lines),
+      }),
+    ),
+    {},
+  ),
+});
+export type CheckChanges = v.InferOutput<typeof CheckChangesSchema>;

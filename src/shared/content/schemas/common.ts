@@ -55,11 +55,12 @@ export const WhenSchema: v.GenericSchema<When> = v.record(
   v.union([Value, v.array(Value), v.lazy(() => WhenSchema)]),
 );
 
-/** `{ en, fr }`, with a `when` if it is not for everyone. */
+/** `{ en, fr }`, with a `when` if it is not for everyone, and an `id` if a jurisdiction changes it. */
 export const Line = v.pipe(
-  v.strictObject({ ...Spoken.entries, when: v.optional(WhenSchema) }),
+  v.strictObject({ ...Spoken.entries, id: v.optional(Id), when: v.optional(WhenSchema) }),
   v.rawTransform(({ dataset: { value }, config }) => ({
     text: value[languageOf(config)],
+    ...(value.id && { id: value.id }),
     ...(value.when && { when: value.when }),
   })),
 );
