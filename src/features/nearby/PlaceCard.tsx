@@ -47,7 +47,7 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
           phone={phone}
           afterDialling={afterDialling}
           about={name}
-          onOpened={() => noteHandOff(checkId, { name, phone }, route?.id)}
+          onOpened={() => noteHandOff(checkId, { name, phone, afterDialling }, route?.id)}
         />
       )}
       {note ? <Text preset="small">{note}</Text> : null}

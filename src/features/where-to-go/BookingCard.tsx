@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { removeBooking } from '../../services/bookings';
 import { useToday } from '../../services/clock';
-import { CallButton } from '../../services/hand-off';
 import { useWords } from '../../shared/i18n';
 import type { Booking } from '../../shared/stored/schemas';
 import { Button, Card, Heading, Text, Wrap } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 import { bookingLine } from '../../shared/wording/answers';
+import { BookingPhone } from './BookingPhone';
 
 export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: Booking }) {
   const words = useWords();
@@ -36,7 +36,7 @@ export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: B
           onPress={() => navigate('Calendar', { checkId, event: 'booking' })}
         />
       )}
-      {booking.phone && <CallButton phone={booking.phone} />}
+      {booking.phone && <BookingPhone typed={booking.phone} />}
       <Wrap gap="none" style={{ justifyContent: 'space-between' }}>
         <Button
           kind="link"

@@ -10,10 +10,12 @@ import {
   bookingLimits,
   bookingProblems,
   MAX_PLACE_LENGTH,
+  phoneValues,
   toBooking,
   type BookingProblem,
   type BookingValues,
 } from './bookingForm';
+import { usePhoneReader } from './usePhoneReader';
 
 export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   const words = useWords();
@@ -26,12 +28,17 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
     day: booking && booking.day >= today ? booking.day : '',
     time: booking?.time ? words.time(booking.time) : '',
     place: (kit ? t('booking.kit.place') : place?.name) ?? booking?.place ?? '',
-    phone: place?.phone ?? booking?.phone ?? '',
+    ...(place ? phoneValues(place.phone, place.afterDialling) : phoneValues(booking?.phone)),
   };
+  // A number that is let through unread is never dialled unread: the booking shows it as text.
+  const readPhone = usePhoneReader();
+  const canDial = (phone: string) =>
+    phone === initialValues.phone || !readPhone || readPhone(phone) !== null;
 
   function onSave(values: BookingValues, initial: BookingValues) {
     const typed = toBooking(values);
-    const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, typed[key]]));
+    const changed = changedFields(typed, toBooking(initial));
+    const own = Object.fromEntries(changed.map((key) => [key, typed[key]]));
     // Fields that were left alone keep what another window saved meanwhile.
     const change = setProgress(checkId, (before) => ({
       folded: false,
@@ -43,7 +50,7 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   return (
     <EditForm
       initialValues={initialValues}
-      validate={(values) => bookingProblems(values, today)}
+      validate={(values) => bookingProblems(values, today, canDial)}
       onSave={onSave}
       onFinished={() => navigation.popTo('Check', { checkId })}
     >
@@ -63,7 +70,7 @@ function Fields({ kit }: { kit?: boolean }) {
     const problem = attempted ? problems[field] : undefined;
     return problem && t(`booking.${problem}`, { last: date(limits.max), max: MAX_PLACE_LENGTH });
   };
-  const text = (field: 'time' | 'place' | 'phone') => ({
+  const text = (field: Exclude<keyof BookingValues, 'day'>) => ({
     label: t(`booking.${field}`),
     value: values[field],
     error: errorOf(field),
@@ -89,6 +96,7 @@ function Fields({ kit }: { kit?: boolean }) {
           <TextField {...text('time')} hint={t('booking.timeHint')} />
           <TextField {...text('place')} />
           <TextField {...text('phone')} inputMode="tel" />
+          <TextField {...text('extension')} />
         </>
       )}
     </>

@@ -45,6 +45,7 @@ function HandOff({ url, fallback, onOpened, ...button }: Props) {
 
 type CallProps = Shared & { phone: string; afterDialling?: string | null };
 
+/** `phone` is a number and nothing else: one from the content, or from `readTypedPhone`. */
 export function CallButton({ phone, afterDialling, ...button }: CallProps) {
   const { t } = useWords();
   return (

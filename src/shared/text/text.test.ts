@@ -1,14 +1,6 @@
 import { fold } from './fold';
 import { hostOf } from './host';
 import { typedNumber } from './numbers';
-import { dialDigits } from './phone';
-
-test.each([
-  ['811, option 3', '811'],
-  ['514 555-0100, poste 234', '5145550100'],
-  ['1-877-644-4545', '18776444545'],
-  ['+44 (28) 9032.1313', '+442890321313'],
-])('%s dials %s', (phone, digits) => expect(dialDigits(phone)).toBe(digits));
 
 test.each([
   ['20', 20],
