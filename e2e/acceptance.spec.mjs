@@ -48,6 +48,7 @@ for (const locale of ['en-CA', 'en-US']) {
       await catchLinks(page);
       await launch(page);
       await tap(page, t('common.continue'));
+      await pickCountry(page, locale === 'en-US' ? 'USA' : 'Toronto', /^(United States|Ontario)/);
       await choose(page, offered('international'));
       await tap(page, NEXT);
       await answerQuestions(page, '35', ['no', 'yes', 'no', 'no', 'no', 'no']);

@@ -41,7 +41,7 @@ const PEOPLE = [
   {
     who: '47 in Toronto',
     locale: 'en-CA',
-    place: (page) => pickPart(page, 'Ontario'),
+    place: (page) => pickCountry(page, 'Toronto', 'Ontario'),
     answers: ['47', WOMAN],
     due: 'colorectal',
     step: /Health811/,
@@ -235,7 +235,8 @@ test("a first load fetches one jurisdiction's content, in one language", async (
   page.on('request', (it) => packs.push(...(/[\w-]+\.(?:en|fr)(?=-)/.exec(it.url()) ?? [])));
   await launch(page);
   await tap(page, t('common.continue'));
-  await pickPart(page, 'Ontario');
+  await choose(page, /^Canada/);
+  await choose(page, 'Ontario');
   await tap(page, whole('common.next'));
   await answerQuestions(page, '47', WOMAN);
   await tap(page, t('check.colorectal'));
@@ -255,7 +256,6 @@ test.describe('once the service worker has installed', () => {
     await context.setOffline(true);
     await openTab(page, 'Settings');
     await tap(page, /^Region/);
-    await choose(page, offered('international'));
     await pickCountry(page, 'australia', /^Australia/);
     await tap(page, SAVE);
     await choose(page, 'Français');

@@ -186,12 +186,12 @@ for (const year of [2037, 2100]) {
   });
 }
 
-for (const [locale, choice] of [
+for (const [locale, ...choices] of [
   ['fr-CA', /^Québec/],
-  ['fr-FR', /^France/],
-  ['fr-SN', /^Ailleurs/],
-  ['en-CA', /^Canada/],
-  ['en-US', /^United States/],
+  ['fr-FR', /^France/, /de la France/],
+  ['fr-SN', /^Sénégal/],
+  ['en-CA'],
+  ['en-US', /^United States/, /^United States guidance/],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });
@@ -199,7 +199,7 @@ for (const [locale, choice] of [
       await launch(page);
       await tap(page, exactly(wordsIn(locale.slice(0, 2))('common.continue')));
       await expect(control(page, /^Qu[eé]bec/, 'radio')).toBeVisible();
-      await expect(chosen(page)).toHaveText([choice]);
+      await expect(chosen(page)).toHaveText(choices);
     });
   });
 }
@@ -223,6 +223,9 @@ test.describe('at 320 by 568', () => {
   test('what is missing from the region or an answer is scrolled into view', async ({ page }) => {
     await launch(page);
     await taps(page, t('common.continue'), NEXT);
+    await expect(shown(page, t('problems.unanswered'))).toBeInViewport(WHOLLY);
+    await choose(page, /^Canada/);
+    await taps(page, whole('common.close'), NEXT);
     await expect(shown(page, t('problems.noPart'))).toBeInViewport(WHOLLY);
     await choose(page, offered('quebec'));
     await tap(page, NEXT);

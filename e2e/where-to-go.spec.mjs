@@ -26,6 +26,7 @@ import {
   MAN,
   openTab,
   pickArea,
+  pickCountry,
   SAVE,
   screenText,
   smoker,
@@ -197,7 +198,7 @@ test.describe('a booking and a letter', () => {
     await tap(page, BACK);
     await openTab(page, 'Settings');
     await tap(page, /^Region/);
-    await choose(page, /^Elsewhere/);
+    await pickCountry(page, 'Kenya', 'Kenya');
     await tap(page, SAVE);
     await openTab(page, 'MyChecks');
     await expect(shown(page, 'International guidance')).toBeVisible();

@@ -130,7 +130,7 @@ describe('the keyboard', () => {
   test("does not cover a dialog's list, and the first tap on a row picks it", async () => {
     await launch();
     await press('Continue');
-    await press(/^Country/);
+    await press(/^Elsewhere/, 'radio');
     const dialog = screen.UNSAFE_getByType(Modal);
     expect(await roomMadeBy(dialog.findByType(KeyboardAvoidingView))).toBe(300);
     expect(dialog.findByType('RCTScrollView').props.keyboardShouldPersistTaps).toBe('handled');

@@ -20,7 +20,7 @@ export const smoker = (years) => ({
 
 export const booking = (day) => ({ day, time: null, place: null, phone: null });
 
-/** The name of a jurisdiction's own choice on the Region screen. */
+/** A jurisdiction's own choice on the Region screen. The international one follows the country. */
 export const offered = (id, language = 'en') =>
   contentOf(id, 'jurisdiction').offered.hint[language];
 
@@ -93,9 +93,11 @@ export async function pickArea(page, typed, name) {
   await choose(page, name);
 }
 
+/** From the Region screen, through Elsewhere. It finds a country, or a part of one. */
 export async function pickCountry(page, typed, name, words = t) {
-  await tap(page, RegExp(`^${words('picker.country')}`));
-  await field(page, 'picker.searchCountries', words).fill(typed);
+  await choose(page, words('region.anotherCountry'));
+  await field(page, 'region.search', words).fill(typed);
   await drawn(page);
-  await choose(page, name);
+  await readyToTap(control(page.getByRole('dialog'), name, 'radio'));
+  await control(page.getByRole('dialog'), name, 'radio').click();
 }

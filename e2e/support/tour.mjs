@@ -30,19 +30,16 @@ export function tour(language) {
   const areas = contentOf('quebec', 'areas').label[language];
   const routes = contentOf('quebec', 'routes');
   const centres = routes.find(({ id }) => id === 'mammography-centre').lists.label[language];
-  const elsewhere = contentOf('international', 'jurisdiction').offered.label[language];
   const [where, home, answers] = ['where.title', 'checks.banner', 'settings.answers'].map((key) =>
     t(key),
   );
 
   const onboarding = [
     step(t('common.continue'), t('region.title'), 'Region'),
-    radio(elsewhere),
-    step(RegExp(`^${t('picker.country')}`), t('picker.searchCountries'), 'Country picker'),
+    radio(t('region.anotherCountry'), t('region.search'), 'Country picker'),
     step(whole('common.close')),
-    radio(/^Canada/, t('region.part')),
-    step(t('region.part'), t('region.searchParts'), 'Part picker'),
-    step(whole('common.close')),
+    radio(/^Canada/, t('region.search'), 'Part picker'),
+    radio(/^Ontario/, t('region.guidance'), 'Region, with a choice of guidance'),
     radio(quebec.offered.hint[language], areas),
     step(areas, t('areas.search'), 'Health region picker'),
     { fill: t('areas.search'), value: 'H2X' },
@@ -130,7 +127,7 @@ export function tour(language) {
 
   const tabs = [
     tab('Sources', t('tabs.Sources')),
-    step(t('sources.others'), t('region.searchParts'), 'Place picker'),
+    step(t('sources.others'), t('region.search'), 'Place picker'),
     radio('Alberta', contentOf('ca-ab', 'jurisdiction').guidanceName[language], 'Other sources'),
     back(t('sources.credits')),
     tab('Settings', answers),

@@ -75,9 +75,11 @@ export function readContent(language: Language, folder = contentFolder, only?: s
 
   const packs = (only ?? list('jurisdictions')).map(readPack);
   const common: Common = {
-    jurisdictions: packs.map(({ id, name, guidanceName, country, partName, offered }) => {
-      return { id, name, guidanceName, country, partName, offered };
-    }),
+    jurisdictions: packs.map(
+      ({ id, name, guidanceName, country, partName, otherNames, offered }) => {
+        return { id, name, guidanceName, country, partName, otherNames, offered };
+      },
+    ),
     checks,
     routes: read('common/routes.json', RoutesSchema),
     scripts: read('common/scripts.json', ScriptsSchema),

@@ -51,7 +51,7 @@ export function RegionPlaces({ checkId, kinds, directory }: Props) {
         <AreaPicker
           jurisdiction={id}
           areas={areas}
-          value={area?.code ?? null}
+          value={area?.code}
           onPick={pick}
           onClose={() => setPicking(false)}
         />

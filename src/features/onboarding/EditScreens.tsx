@@ -9,7 +9,7 @@ import { ageAnswer, currentAge } from '../../shared/screening';
 import { editProfile, editProgress, together } from '../../shared/stored/changes';
 import type { Question } from '../../shared/vocabulary';
 import { parseAge, problemOf, type Answers } from './answers';
-import { OWN_COUNTRY, placeFromProfile, placeOf, placeProblem, type PlaceAnswers } from './place';
+import { placeFromProfile, placeOf, placeProblem, type PlaceAnswers } from './place';
 import { QuestionFields } from './QuestionFields';
 import { RegionFields } from './RegionFields';
 
@@ -61,7 +61,7 @@ export function EditRegion({ route }: ScreenProps<'EditRegion'>) {
 
   return (
     <EditForm
-      initialValues={route.params?.ownCountry ? { ...stored, place: OWN_COUNTRY } : stored}
+      initialValues={route.params?.ownCountry ? { ...stored, international: false } : stored}
       validate={(answers) => ({ place: placeProblem(answers, jurisdictions) })}
       onSave={onSave}
     >

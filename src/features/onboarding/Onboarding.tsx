@@ -16,12 +16,12 @@ import { NO_DETAILS } from '../../shared/stored/schemas';
 import { Attempts, Button, ProgressBar, Screen } from '../../shared/ui';
 import { QUESTIONS, type Question } from '../../shared/vocabulary';
 import { parseAge, problemOf, type FirstAnswers } from './answers';
-import { chosenJurisdiction, placeFromLocale, placeOf, placeProblem } from './place';
+import { chosenJurisdiction, placeFromLocale, placeOf, placeProblem, withAreaIn } from './place';
 import { QuestionFields } from './QuestionFields';
 import { RegionFields } from './RegionFields';
 
 async function finish(answers: FirstAnswers, jurisdictions: Listing[]) {
-  const { place, part, ...given } = answers;
+  const { place, part, international, areaIn, ...given } = answers;
   const profile = {
     ...NO_DETAILS,
     ...given,
@@ -38,7 +38,7 @@ export function OnboardingForm({ children }: { children: ReactNode }) {
   const { jurisdictions } = useCommon();
   const [initialValues] = useState(() => ({
     ...placeFromLocale(deviceLocale(), jurisdictions),
-    ...storage.store.getState().draft,
+    ...withAreaIn(storage.store.getState().draft),
   }));
   return (
     <Form<FirstAnswers>

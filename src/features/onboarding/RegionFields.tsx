@@ -5,126 +5,157 @@ import { useValues } from '../../services/forms';
 import { AreaPicker } from '../../services/places';
 import { areaOf } from '../../shared/access';
 import { countryByCode } from '../../shared/content/countries';
-import { inCountry } from '../../shared/content/jurisdictions';
+import { fallbackOf, inCountry } from '../../shared/content/jurisdictions';
 import { useWords } from '../../shared/i18n';
-import { sortedByName } from '../../shared/text/fold';
-import { Card, FieldError, Picker, Radios, Row, Text } from '../../shared/ui';
-import { CountryPicker } from './CountryPicker';
+import { Card, Field, FieldError, Radios, Row, Text } from '../../shared/ui';
 import {
+  answersForCountry,
+  answersForPart,
+  areaAnswer,
   chosenJurisdiction,
+  isFeatured,
   OWN_COUNTRY,
-  placeFor,
+  ownJurisdiction,
   placeProblem,
   type PlaceAnswers,
 } from './place';
+import { PlacePicker, type Picked } from './PlacePicker';
+
+/** `international` is the country, asked of someone who searched for the international guidance. */
+type Asking = 'country' | 'part' | 'international';
 
 /** Where the person lives, inside a form of `PlaceAnswers`. */
 export function RegionFields() {
   const { t, language } = useWords();
   const { jurisdictions } = useCommon();
   const { values, attempted, set } = useValues<PlaceAnswers>();
-  const [picking, setPicking] = useState<'country' | 'part' | 'area'>();
-  const onClose = () => setPicking(undefined);
+  const [asking, setAsking] = useState<Asking>();
 
-  const chosen = chosenJurisdiction(values, jurisdictions);
-  // Read as soon as it is chosen: it names its areas, and the plan will need it.
-  const { guidance } = useGuidanceOf(chosen?.id);
-  const own = inCountry(jurisdictions, values.countryCode);
-  const country = countryByCode(values.countryCode)?.[language];
   const problem = placeProblem(values, jurisdictions);
-  const offered = (kind: 'featured' | 'fallback') =>
-    jurisdictions.flatMap(({ id, offered: it }) => (it?.as === kind ? { value: id, ...it } : []));
-  const ownHint = own.length > 1 ? t('region.ownHint') : own[0]?.guidanceName;
+  const country = countryByCode(values.countryCode);
+  const inOwnCountry = values.place === OWN_COUNTRY;
+  const own = inCountry(jurisdictions, values.countryCode);
+  const part = ownJurisdiction(values, jurisdictions);
+  const fallback = fallbackOf(jurisdictions);
+  const featuredHere = own.find(isFeatured);
 
-  /** An area belongs to its jurisdiction, and means nothing in another. */
-  const choose = (edit: Partial<PlaceAnswers>) =>
-    set(
-      chosenJurisdiction({ ...values, ...edit }, jurisdictions) === chosen
-        ? edit
-        : { ...edit, area: null },
-    );
+  /** Goes straight on to whatever the choice leaves open. */
+  function choose(edit: Partial<PlaceAnswers>) {
+    set(edit);
+    const open = placeProblem({ ...values, ...edit }, jurisdictions);
+    if (open === 'noCountry') setAsking('country');
+    if (open === 'noPart') setAsking('part');
+  }
 
-  const rows = [
-    values.place === OWN_COUNTRY &&
-      own.length > 1 && {
-        pick: 'part' as const,
-        title: t('region.part'),
-        detail: chosen?.partName ?? chosen?.name,
-      },
-    values.place &&
-      chosen?.offered?.as !== 'featured' && {
-        pick: 'country' as const,
-        title: t('picker.country'),
-        detail: country,
-      },
-    guidance?.areas && {
-      pick: 'area' as const,
-      title: t('region.optional', { label: guidance.areas.label }),
-      detail: areaOf(values, guidance)?.name ?? guidance.areas.why,
+  function onPick(picked: Picked) {
+    if ('code' in picked) choose(answersForCountry(picked.code, asking === 'international'));
+    else if (picked.country) choose(answersForPart(picked));
+    else setAsking('international');
+  }
+
+  const places = [
+    ...jurisdictions
+      .filter(isFeatured)
+      .map(({ id, name, offered }) => ({ value: id, label: name, ...offered })),
+    country && {
+      value: OWN_COUNTRY,
+      label: country[language],
+      hint: featuredHere
+        ? t('region.outside', { name: featuredHere.name })
+        : own.length === 0
+          ? fallback.guidanceName
+          : undefined,
     },
-  ].flatMap((row) => row || []);
+    { value: fallback.id, label: fallback.offered?.label ?? '', hint: t('region.anotherCountry') },
+  ].flatMap((place) => (place ? { value: place.value, label: place.label, hint: place.hint } : []));
 
   return (
     <>
       <Text tone="muted">{t('region.why')}</Text>
       <Radios<string | null>
         label={t('region.title')}
-        options={[
-          ...offered('featured'),
-          ...(own.length > 0 ? [{ value: OWN_COUNTRY, label: country ?? '', hint: ownHint }] : []),
-          ...offered('fallback'),
-        ].map(({ value, label, hint }) => ({ value, label, hint }))}
+        options={places}
         value={values.place}
         onChange={(place) => choose({ place })}
       />
-      {rows.length > 0 && (
-        <Card kind="list">
-          {rows.map(({ pick, title, detail = t('region.notChosen') }, index) => (
-            <Row
-              key={pick}
-              first={index === 0}
-              title={title}
-              detail={detail}
-              onPress={() => setPicking(pick)}
-            />
-          ))}
-        </Card>
+      {problem === 'noCountry' && (
+        <AnswerRow title={t('region.country')} onPress={() => setAsking('country')} />
+      )}
+      {inOwnCountry && own.length > 1 && (
+        <AnswerRow
+          title={t('region.part')}
+          answer={part?.partName ?? part?.name}
+          onPress={() => setAsking('part')}
+        />
       )}
       <FieldError>{attempted && problem ? t(`problems.${problem}`) : undefined}</FieldError>
+      {inOwnCountry && own.length > 0 && (
+        <Field label={t('region.guidance')}>
+          <Radios
+            label={t('region.guidance')}
+            options={[
+              { value: false, label: part?.guidanceName ?? t('region.ownGuidance') },
+              { value: true, label: fallback.guidanceName, hint: fallback.offered?.hint },
+            ]}
+            value={values.international}
+            onChange={(international) => choose({ international })}
+          />
+        </Field>
+      )}
+      <AreaField />
 
-      {picking === 'country' && (
-        <CountryPicker
-          value={values.countryCode ?? undefined}
-          onPick={(countryCode) =>
-            choose({ countryCode, place: placeFor(countryCode, jurisdictions) })
-          }
-          onClose={onClose}
-        />
-      )}
-      {picking === 'part' && (
-        <Picker
-          title={t('region.part')}
-          searchLabel={t('region.searchParts')}
-          options={sortedByName(
-            own.map(({ id, name, partName = name }) => ({ value: id, label: partName })),
-            ({ label }) => label,
-          )}
-          value={chosen?.id}
-          onPick={(id) =>
-            choose(own.some((it) => it.id === id && it.offered) ? { place: id } : { part: id })
-          }
-          onClose={onClose}
-        />
-      )}
-      {picking === 'area' && guidance?.areas && (
-        <AreaPicker
-          jurisdiction={guidance.id}
-          areas={guidance.areas}
-          value={values.area}
-          onPick={(area) => set({ area })}
-          onClose={onClose}
+      {asking && (
+        <PlacePicker
+          title={t(`region.${asking}`)}
+          jurisdictions={jurisdictions}
+          partsOf={asking === 'part' ? values.countryCode : null}
+          onlyCountries={asking === 'international'}
+          value={asking === 'part' ? part : undefined}
+          onPick={onPick}
+          onClose={() => setAsking(undefined)}
         />
       )}
     </>
+  );
+}
+
+/** Shown where the chosen jurisdiction has areas. */
+function AreaField() {
+  const { t } = useWords();
+  const { jurisdictions } = useCommon();
+  const { values, set } = useValues<PlaceAnswers>();
+  const [picking, setPicking] = useState(false);
+  // Read as soon as it is chosen: it names its areas, and the plan will need it.
+  const { guidance } = useGuidanceOf(chosenJurisdiction(values, jurisdictions)?.id);
+  if (!guidance?.areas) return null;
+  const { id, areas } = guidance;
+  const area = areaAnswer(values, id);
+  const answer = area === null ? t('areas.notSure') : area && areaOf({ area }, guidance)?.name;
+  return (
+    <>
+      <AnswerRow
+        title={t('region.optional', { label: areas.label })}
+        answer={answer ?? areas.why}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <AreaPicker
+          jurisdiction={id}
+          areas={areas}
+          value={area}
+          onPick={(picked) => set({ area: picked, areaIn: id })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function AnswerRow({ answer, ...row }: { title: string; answer?: string; onPress: () => void }) {
+  const { t } = useWords();
+  return (
+    <Card kind="list">
+      <Row first {...row} detail={answer ?? t('region.notChosen')} />
+    </Card>
   );
 }

@@ -7,22 +7,33 @@ import {
   placeFromProfile,
   placeOf,
   placeProblem,
+  withAreaIn,
 } from './place';
 
 const all = index.jurisdictions;
-const answers = (given) => ({ place: null, countryCode: null, part: null, area: null, ...given });
+const answers = (given) => ({
+  place: null,
+  countryCode: null,
+  part: null,
+  international: false,
+  area: null,
+  areaIn: null,
+  ...given,
+});
 
 test.each([
   ['fr-CA', 'quebec', undefined],
   ['fr_CA', 'quebec', undefined],
   // Many Montrealers use it, so no province is guessed.
-  ['en-CA', undefined, 'noPart'],
+  ['en-CA', undefined, 'unanswered'],
   ['en-GB', undefined, 'noPart'],
   ['fr-FR', 'fr', undefined],
   ['en-IE', 'ie', undefined],
   // Places that will never have guidance of their own.
   ['fr-TF', 'international', undefined],
   ['zh-Hant-AQ', 'international', undefined],
+  // No country that could be named.
+  ['en-EU', undefined, 'unanswered'],
   ['fr', undefined, 'unanswered'],
   [undefined, undefined, 'unanswered'],
 ])('locale %s preselects %s', (tag, id, problem) => {
@@ -31,17 +42,31 @@ test.each([
 });
 
 test("a jurisdiction's own country wins over the phone's", () => {
-  const quebec = answers({ place: 'quebec', countryCode: 'US', area: '13' });
+  const quebec = answers({ place: 'quebec', countryCode: 'US', area: '13', areaIn: 'quebec' });
   expect(placeOf(quebec, all)).toEqual({ jurisdiction: 'quebec', countryCode: 'CA', area: '13' });
 });
 
-test('international guidance needs a country, and keeps it', () => {
-  const elsewhere = answers({ place: 'international' });
+test.each(['en-US', 'en-CA', 'en-KE', undefined])('on %s, Elsewhere has no country', (tag) => {
+  const elsewhere = { ...placeFromLocale(tag, all), place: 'international' };
   expect(placeProblem(elsewhere, all)).toBe('noCountry');
-  expect(placeOf({ ...elsewhere, countryCode: 'FR' }, all)).toMatchObject({
-    jurisdiction: 'international',
-    countryCode: 'FR',
-  });
+});
+
+test.each(['FR', 'CA'])('the international guidance can be chosen in %s, and stays', (code) => {
+  const place = { jurisdiction: 'international', countryCode: code, area: null };
+  const chosen = answers({ place: OWN_COUNTRY, countryCode: code, international: true });
+  expect([placeProblem(chosen, all), placeOf(chosen, all)]).toEqual([undefined, place]);
+  expect(placeOf(placeFromProfile(profileOf(place), all), all)).toEqual(place);
+});
+
+test('an area is saved only with its own jurisdiction', () => {
+  const laval = placeFromProfile(profileOf({ jurisdiction: 'quebec', area: '13' }), all);
+  expect(placeOf(laval, all).area).toBe('13');
+  expect(placeOf({ ...laval, place: OWN_COUNTRY, part: 'ca-on' }, all).area).toBeNull();
+});
+
+test('a draft from 0.2.0 keeps its area', () => {
+  const draft = { place: 'quebec', countryCode: 'CA', part: null, area: '13' };
+  expect(placeOf({ ...placeFromLocale('en-CA', all), ...withAreaIn(draft) }, all).area).toBe('13');
 });
 
 test('a part chosen in one country means nothing in another', () => {

@@ -3,6 +3,7 @@ import { useToday } from '../../services/clock';
 import { useGuidance, useOpenQuestions, useProfile } from '../../services/person';
 import { useStored } from '../../services/storage';
 import { areaOf } from '../../shared/access';
+import { countryByCode } from '../../shared/content/countries';
 import { useWords } from '../../shared/i18n';
 import { progressOf } from '../../shared/stored/changes';
 import { Card, Row, Section } from '../../shared/ui';
@@ -16,7 +17,9 @@ export function YourAnswers() {
   const profile = useProfile();
   const guidance = useGuidance();
   const today = useToday();
-  const place = [guidance.offered?.label ?? guidance.name, areaOf(profile, guidance)?.name];
+  const place = guidance.country
+    ? [guidance.name, areaOf(profile, guidance)?.name]
+    : [countryByCode(profile.countryCode)?.[words.language], guidance.guidanceName];
   return (
     <Section title={t('settings.answers')}>
       <Card kind="list">

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useCommon } from '../../services/content/loaded';
 import { useGuidance } from '../../services/person';
 import { usePlaceCredits } from '../../services/places';
+import type { Listing } from '../../shared/content/guidance';
+import { jurisdictionNames } from '../../shared/content/placeNames';
 import { useWords } from '../../shared/i18n';
 import { sortedByName } from '../../shared/text/fold';
 import { AfterFirstPaint, Button, List, Picker, Screen, Section, Text } from '../../shared/ui';
@@ -26,20 +28,21 @@ export function SourcesScreen() {
 function Elsewhere() {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const own = useGuidance().id;
-  const others = useCommon().jurisdictions.filter(({ id }) => id !== own);
+  const { jurisdictions } = useCommon();
   const [picking, setPicking] = useState(false);
+  const option = (listing: Listing) => ({
+    value: listing.id,
+    label: listing.country ? listing.name : listing.guidanceName,
+    otherNames: jurisdictionNames(listing, jurisdictions),
+  });
   return (
     <>
       <Button label={t('sources.others')} onPress={() => setPicking(true)} />
       {picking && (
         <Picker
           title={t('sources.others')}
-          searchLabel={t('region.searchParts')}
-          options={sortedByName(others, ({ name }) => name).map(({ id, name }) => ({
-            value: id,
-            label: name,
-          }))}
+          searchLabel={t('region.search')}
+          options={sortedByName(jurisdictions.map(option), ({ label }) => label)}
           value={undefined}
           onPick={(jurisdiction) => navigate('OtherSources', { jurisdiction })}
           onClose={() => setPicking(false)}

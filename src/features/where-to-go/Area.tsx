@@ -22,7 +22,7 @@ function WithPicker({ children }: { children: (open: () => void, areas: Areas) =
         <AreaPicker
           jurisdiction={id}
           areas={areas}
-          value={area}
+          value={area ?? undefined}
           onPick={(code) => save(editProfile({ area: code }, now()))}
           onClose={() => setPicking(false)}
         />

@@ -10,7 +10,8 @@ const MOST_TOWNS = 3;
 type Props = {
   jurisdiction: string;
   areas: Areas;
-  value: string | null;
+  /** Null is "Not sure". */
+  value: string | null | undefined;
   onPick: (code: string | null) => void;
   onClose: () => void;
 };
@@ -54,7 +55,7 @@ export function AreaPicker({ jurisdiction, areas, value, ...picker }: Props) {
       {...picker}
       title={areas.label}
       searchLabel={t('areas.search')}
-      value={value ?? undefined}
+      value={value}
       options={[...all, notSure]}
       search={search}
     />

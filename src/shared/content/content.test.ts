@@ -121,7 +121,7 @@ test("every one of Quebec's regions outside the north has a designated centre wi
 });
 
 test('every country has a name in both languages', () => {
-  expect(countries.filter(({ en, fr }) => en && fr)).toHaveLength(249);
+  expect(countries.filter(({ en, fr }) => en && fr)).toHaveLength(250);
 });
 
 test.each(LANGUAGES)(

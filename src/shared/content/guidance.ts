@@ -21,7 +21,7 @@ export type Pack = Jurisdiction & {
 /** Enough of a jurisdiction to choose it without loading it. */
 export type Listing = Pick<
   Pack,
-  'id' | 'name' | 'guidanceName' | 'country' | 'partName' | 'offered'
+  'id' | 'name' | 'guidanceName' | 'country' | 'partName' | 'otherNames' | 'offered'
 >;
 
 /** What every jurisdiction shares, in one language. */

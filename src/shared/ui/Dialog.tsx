@@ -34,7 +34,8 @@ export function Dialog(props: Props) {
     >
       {/* A modal is a window of its own, which the app's keyboard avoidance does not reach. */}
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Panel key={props.question ? 'question' : 'children'} {...props} />
+        {/* Each new title or question starts from the top. */}
+        <Panel key={props.question ? 'question' : props.title} {...props} />
       </KeyboardAvoidingView>
     </Modal>
   );

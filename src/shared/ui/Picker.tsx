@@ -37,8 +37,14 @@ type Props<T> = {
   onClose: () => void;
 };
 
-/** A searchable list in a dialog. Mount it to show it. */
-export function Picker<T>(props: Props<T>) {
+/** A searchable list in a dialog. Mount it to show it. A new title clears the search. */
+export const Picker = <T,>(props: Props<T>) => (
+  <Dialog tall title={props.title} onClose={props.onClose}>
+    <SearchableList key={props.title} {...props} />
+  </Dialog>
+);
+
+function SearchableList<T>(props: Props<T>) {
   const { title, options, value, searchLabel, search, onPick, onClose } = props;
   const { t } = useWords();
   const [typed, setTyped] = useState('');
@@ -83,10 +89,10 @@ export function Picker<T>(props: Props<T>) {
   }, [byName, onClose, onPick, query, search, t, title, value]);
 
   return (
-    <Dialog tall title={title} onClose={onClose}>
+    <>
       <TextField label={searchLabel} value={typed} onChangeText={setTyped} maxLength={80} />
       {list}
-    </Dialog>
+    </>
   );
 }
 

@@ -34,6 +34,8 @@ export const JurisdictionSchema = v.strictObject({
   country: v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
   /** Its name in that list, if not `name`. */
   partName: v.optional(Localized),
+  /** What else people search for: its name in the other language, short forms, its cities. */
+  otherNames: v.optional(v.array(Phrase), []),
   /** Puts it on the Region screen for everyone. The `fallback` serves any country. */
   offered: v.optional(
     v.strictObject({
