@@ -1,9 +1,11 @@
 import breast from '../../src/shared/content/data/checks/breast.json';
+import cervix from '../../src/shared/content/data/checks/cervix.json';
 import quebec from '../../src/shared/content/data/jurisdictions/quebec/areas.json';
 import answers from '../../src/shared/i18n/strings/fr/answers.json';
 import areas from '../../src/shared/i18n/strings/fr/areas.json';
 import backup from '../../src/shared/i18n/strings/fr/backup.json';
 import calendar from '../../src/shared/i18n/strings/fr/calendar.json';
+import booking from '../../src/shared/i18n/strings/fr/booking.json';
 import checks from '../../src/shared/i18n/strings/fr/checks.json';
 import common from '../../src/shared/i18n/strings/fr/common.json';
 import handOff from '../../src/shared/i18n/strings/fr/handOff.json';
@@ -13,6 +15,7 @@ import script from '../../src/shared/i18n/strings/fr/script.json';
 import settings from '../../src/shared/i18n/strings/fr/settings.json';
 import summary from '../../src/shared/i18n/strings/fr/summary.json';
 import tabs from '../../src/shared/i18n/strings/fr/tabs.json';
+import where from '../../src/shared/i18n/strings/fr/where.json';
 import { expectIn, handedOver, shown, tap, texts, type, until } from './host';
 
 const ANSWERS = [
@@ -91,6 +94,19 @@ async function saveABackup() {
     expectIn(profile, part);
 }
 
+/** The form reads a number with a library that nothing before it has loaded. */
+async function typeAPhoneNumber() {
+  await tap(common.back);
+  await tap(tabs.MyChecks, 'tab');
+  await tap(cervix.name.fr);
+  await tap(where.booked);
+  await type(booking.phone, '911-CLINIC');
+  await tap(common.save);
+  await shown(booking.notAPhone);
+  await type(booking.phone, '514\u2011555\u20110142, poste 234');
+  await until('the number to be accepted', () => !texts().includes(booking.notAPhone));
+}
+
 /** A woman of 52 in Laval with no family doctor, on a phone in Canadian French. */
 export default async function journey() {
   await answerTheQuestions();
@@ -98,4 +114,5 @@ export default async function journey() {
   await shareTheSummary();
   await addAReminder();
   await saveABackup();
+  await typeAPhoneNumber();
 }
