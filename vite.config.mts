@@ -4,7 +4,6 @@ import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { HOST, PORT } from './bin/address.mjs';
 import { compileAhead } from './tools/vite/compileAhead.mts';
-import { preloadContent } from './tools/vite/preloadContent.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -36,7 +35,6 @@ export default defineConfig({
   plugins: [
     react(),
     retireServiceWorker,
-    preloadContent,
     compileAhead,
     VitePWA({
       strategies: 'injectManifest',

@@ -1,6 +1,6 @@
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import * as v from 'valibot';
-import { UsageCountSchema } from '../src/shared/stored/schemas';
+import { UsageCountSchema } from '../src/shared/stored';
 import { readUpTo } from '../tools/readUpTo';
 import type { Totals } from './totals';
 

@@ -1,5 +1,5 @@
 import Database from 'libsql';
-import type { UsageCount } from '../src/shared/stored/schemas';
+import type { UsageCount } from '../src/shared/stored';
 
 const WAIT_FOR_LOCK_MS = 10_000;
 

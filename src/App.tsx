@@ -4,18 +4,16 @@ import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StorageNotices } from './features/settings/StorageNotices';
 import { Navigation } from './Navigation';
-import { useContent } from './services/content/loaded';
 import { startServices } from './services/lifecycle';
 import { declareLanguage } from './services/locale';
 import { onDemand } from './services/onDemand';
+import { useViewModel } from './services/plan';
 import { recover } from './services/recover';
 import { useStored } from './services/storage';
 import { WordsProvider } from './shared/i18n';
-import { Mishap, ThemeProvider, useColors } from './shared/ui';
+import { Loading, Mishap, ThemeProvider, useColors } from './shared/ui';
 
-const CannotOpen = onDemand(() => import('./features/settings/CannotOpen')).screen(
-  (it) => it.CannotOpen,
-);
+const CannotOpen = onDemand(() => import('./features/settings/CannotOpen')).screen('CannotOpen');
 
 export function App() {
   useEffect(startServices, []);
@@ -49,20 +47,22 @@ function Page() {
   );
 }
 
-/** Blank while loading, so that Welcome never flashes before saved answers. */
+/** Welcome never flashes before saved answers. */
 function Content() {
   const phase = useStored((state) => state.phase);
-  const answered = useStored(({ profile }) => profile !== null);
-  const { loaded, failed } = useContent();
-  const language = loaded?.language;
+  const failed = useViewModel((state) => state.failed);
+  const language = useViewModel(({ view }) => view?.language);
+  const personId = useViewModel(({ view }) => view?.person.id);
+  const answered = useViewModel(({ view }) => Boolean(view?.plan));
   useEffect(() => language && declareLanguage(language), [language]);
 
   if (failed) return <Mishap kind="notLoaded" onRetry={() => recover()} />;
-  if (!loaded) return null;
+  if (!language) return <Loading />;
   return (
-    <WordsProvider language={loaded.language}>
+    <WordsProvider language={language}>
       <StorageNotices />
-      {phase === 'ready' && (!answered || loaded.guidance) && <Navigation answered={answered} />}
+      {/* No screen or form outlives the person whom it was opened for. */}
+      {phase === 'ready' && <Navigation key={personId} answered={answered} />}
       {(phase === 'readFailed' || phase === 'newerFormat') && <CannotOpen why={phase} />}
     </WordsProvider>
   );

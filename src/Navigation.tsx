@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
@@ -11,37 +14,90 @@ import { linking } from './services/history';
 import { MessageBar } from './services/MessageBar';
 import { screenChanged } from './services/messages';
 import { onDemand } from './services/onDemand';
-import { storage } from './services/storage';
-import { ScreenData } from './services/storage/ScreenData';
+import { currentPerson } from './services/plan';
 import { useWords } from './shared/i18n';
-import type { StackParams, TabParams } from './shared/navigation';
-import { afterPaint, ScreenNotices, TabBar, useColors } from './shared/ui';
-import { QUESTIONS } from './shared/vocabulary';
+import type { ScreenProps, StackParams, TabParams } from './shared/navigation';
+import { QUESTIONS } from './shared/stored';
+import {
+  afterPaint,
+  Coverable,
+  FORM_PRESENTATION,
+  ScreenNotices,
+  TabBar,
+  useColors,
+} from './shared/ui';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-// Start-up loads My checks or the first questions, and no other screen.
-const onboarding = onDemand(() => import('./features/onboarding'));
-const rest = onDemand(() => import('./screens'));
+// Start-up loads My checks or the first questions. The other features follow the first paint.
+const features = {
+  onboarding: onDemand(() => import('./features/onboarding')),
+  checks: onDemand(() => import('./features/checks')),
+  whereToGo: onDemand(() => import('./features/where-to-go')),
+  nearby: onDemand(() => import('./features/nearby')),
+  summary: onDemand(() => import('./features/summary')),
+  sources: onDemand(() => import('./features/sources')),
+  settings: onDemand(() => import('./features/settings')),
+};
+const { onboarding, checks, whereToGo, nearby, summary, sources, settings } = features;
 
-type Name = keyof (typeof import('./screens'))['screens'];
-const screen = (name: Name) => rest.screen(({ screens }) => screens[name] as ComponentType);
+const CheckScreen = checks.screen('CheckScreen');
+const WhereToGo = whereToGo.screen('WhereToGo');
+const OutcomePrompt = whereToGo.screen('OutcomePrompt');
+const RestoreScreen = settings.screen('RestoreScreen');
 
-const STACKED = [
-  ...(['Check', 'HowTo', 'Expect', 'Rule', 'Symptoms', 'History', 'Record', 'Details'] as const),
-  ...(['Way', 'ReadAloud', 'Booking', 'Places', 'Nearby', 'Calendar', 'Summary'] as const),
-  ...(['OtherSources', 'EditAnswer', 'EditRegion', 'Backup', 'About'] as const),
-].map((name) => <Stack.Screen key={name} name={name} component={screen(name)} />);
-const RestoreScreen = screen('Restore');
-const SourcesScreen = screen('Sources');
-const SettingsScreen = screen('Settings');
-const OutcomePrompt = rest.screen((module) => module.OutcomePrompt);
+const TABS = {
+  MyChecks: MyChecksScreen,
+  Sources: sources.screen('SourcesScreen'),
+  Settings: settings.screen('SettingsScreen'),
+} satisfies Record<keyof TabParams, ComponentType>;
+
+type Stacked = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
+
+const PAGES: Stacked = {
+  Check: (props) => <CheckScreen {...props} WhereToGo={WhereToGo} />,
+  HowTo: checks.screen('HowToScreen'),
+  Expect: checks.screen('ExpectScreen'),
+  Rule: checks.screen('RuleScreen'),
+  Symptoms: checks.screen('SymptomsScreen'),
+  History: checks.screen('HistoryScreen'),
+  Way: whereToGo.screen('WayScreen'),
+  ReadAloud: whereToGo.screen('ReadAloudScreen'),
+  Places: nearby.screen('PlacesScreen'),
+  Nearby: nearby.screen('NearbyScreen'),
+  Calendar: summary.screen('CalendarScreen'),
+  Summary: summary.screen('SummaryScreen'),
+  OtherSources: sources.screen('OtherSourcesScreen'),
+  Backup: settings.screen('BackupScreen'),
+  About: settings.screen('AboutScreen'),
+};
+
+/** Each opens over its screen, which keeps its layout. */
+const FORMS: Stacked = {
+  Record: checks.screen('RecordScreen'),
+  Details: checks.screen('DetailsScreen'),
+  Booking: whereToGo.screen('BookingScreen'),
+  EditAnswer: onboarding.screen('EditAnswer'),
+  EditRegion: onboarding.screen('EditRegion'),
+};
+
+const entries = <Name extends string>(screens: { [N in Name]?: unknown }) =>
+  Object.entries(screens) as [Name, ComponentType][];
+
+const register = (screens: Stacked, options?: NativeStackNavigationOptions) =>
+  entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} options={options} />
+  ));
+
+const STACKED = [...register(PAGES), ...register(FORMS, { presentation: FORM_PRESENTATION })];
 
 // `Screen` draws its own header, which wraps when the text is large.
 const screenOptions = { headerShown: false };
 
-const screenLayout = ({ children }: { children: ReactNode }) => <ScreenData>{children}</ScreenData>;
+const screenLayout = ({ children }: { children: ReactNode }) => <Coverable>{children}</Coverable>;
+
+const preloadFeatures = () => Object.values(features).forEach(({ preload }) => preload());
 
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
@@ -61,13 +117,13 @@ export function Navigation({ answered }: { answered: boolean }) {
     [background],
   );
   const first = onboarding.useModule(!answered);
-  useEffect(() => afterPaint(rest.preload), []);
+  useEffect(() => afterPaint(preloadFeatures), []);
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
   if (!answered && !first) return null;
 
-  const resumed = first?.resumedSteps(restarts === 0 ? storage.store.getState().draft : null);
+  const resumed = first?.resumedSteps(restarts === 0 ? currentPerson().draft : null);
   return (
     <ScreenNotices value={notices}>
       {/* One title for every screen: a browser's history keeps titles, and a check's name is private. */}
@@ -113,13 +169,12 @@ function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={screenLayout}
       screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
       tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
     >
-      <Tab.Screen name="MyChecks" component={MyChecksScreen} />
-      <Tab.Screen name="Sources" component={SourcesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      {entries(TABS).map(([name, component]) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,7 @@
-import { save } from './storage';
 import { useWords } from '../shared/i18n';
 import { setSettings } from '../shared/stored/changes';
 import { LANGUAGE_OPTIONS, Segments } from '../shared/ui';
+import { save } from './plan';
 
 export function LanguageSwitch() {
   const { t, language } = useWords();

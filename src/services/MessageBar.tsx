@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useWords } from '../shared/i18n';
 import { Announced, Button, Icon, NoticeBar, space, Wrap } from '../shared/ui';
 import { dismissMessage, useMessage } from './messages';
-import { save } from './storage';
+import { save } from './plan';
 
 export function MessageBar() {
   const { t } = useWords();
@@ -23,7 +23,7 @@ export function MessageBar() {
           <Button
             kind="link"
             label={t('common.undo')}
-            onPress={async () => (await save(undo)) && dismissMessage()}
+            onPress={() => save(undo, { onSaved: dismissMessage })}
           />
         )}
       </Wrap>

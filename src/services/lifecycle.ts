@@ -1,7 +1,8 @@
 import { AppState } from 'react-native';
 import { refreshToday } from './clock';
-import { showWantedContent } from './content/loaded';
 import { forgetFiles } from './files';
+import { offerOwnGuidanceOnce } from './plan/ownGuidance';
+import { followStoredData } from './plan/viewModel';
 import { storage } from './storage';
 import { watchForUpdates } from './updates';
 import { usageCounts } from './usage-counts';
@@ -15,15 +16,13 @@ function wake() {
 
 /** Keeps the date, the stored data and the content current while the app runs. Returns how to stop. */
 export function startServices(): () => void {
-  const unfollow = storage.store.subscribe(showWantedContent);
-  const unwatch = watchForUpdates();
+  const stops = [followStoredData(), offerOwnGuidanceOnce(), watchForUpdates()];
   wake();
   void forgetFiles();
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
   const clock = setInterval(refreshToday, CLOCK_CHECK_MS);
   return () => {
-    unfollow();
-    unwatch();
+    stops.forEach((stop) => stop());
     foreground.remove();
     clearInterval(clock);
   };

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import type { Change } from '../shared/stored/changes';
-import { save } from './storage';
 
 export type Message = { text: string; undo?: Change };
 
@@ -28,11 +27,4 @@ export function tell(text: string, undo?: Change): void {
 /** A message stays with the screen on which it was first seen. */
 export function screenChanged(): void {
   if (!fresh) dismissMessage();
-}
-
-/** Saves a change, and says so with a way to undo it. */
-export async function saveAndTell(change: Change, text: string, undo?: Change): Promise<boolean> {
-  const saved = await save(change);
-  if (saved) tell(text, undo);
-  return saved;
 }

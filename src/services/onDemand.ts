@@ -32,11 +32,11 @@ export function onDemand<Module>(read: () => Promise<Module>) {
     /** Reads it ahead of its use. If that fails, the first use tries again. */
     preload: () => void load().then(() => useLoaded.setState({ error: undefined })),
     useModule,
-    screen<Props extends object>(pick: (module: Module) => ComponentType<Props>) {
-      return function OnDemand(props: Props) {
+    /** One of its components, by the name under which it is exported. */
+    screen: <Name extends keyof Module>(name: Name) =>
+      function OnDemand(props: object) {
         const module = useModule();
-        return module && createElement(pick(module), props);
-      };
-    },
+        return module && createElement(module[name] as ComponentType, props);
+      } as Module[Name],
   };
 }

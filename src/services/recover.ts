@@ -1,7 +1,9 @@
-import { showWantedContent } from './content/loaded';
+import { useViewModel } from './plan';
+import { refreshView } from './plan/viewModel';
 
 /** Starts again from what is stored. `redraw` mounts the screens afresh. */
 export function recover(redraw?: () => void): void {
-  showWantedContent();
+  useViewModel.setState({ failed: false });
+  refreshView();
   redraw?.();
 }

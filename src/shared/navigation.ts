@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CheckId, Question } from './vocabulary';
+import type { Question } from './stored';
+import type { CheckId } from './vocabulary';
 
 /** A place to phone, from a list. */
 export type Callee = { name: string; phone: string | null; afterDialling?: string | null };

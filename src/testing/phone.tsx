@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '../App';
-import { useContent } from '../services/content/loaded';
 import { useLastHandOff } from '../services/hand-off';
 import { useMessage } from '../services/messages';
 import { storage } from '../services/storage';
@@ -11,10 +10,11 @@ import { device } from '../services/storage/device';
 import { opened } from '../services/storage/testing/opened';
 import { toStored } from '../services/storage/testing/storedValues.mjs';
 import { profileOf } from '../shared/testing/people';
+import { useViewModel } from '../services/plan';
 
 /** The whole app, with its real navigator and store. Import this before any of the app's code. */
 
-const inMemory = [storage.store, useContent, useMessage, useLastHandOff];
+const inMemory = [storage.store, useViewModel, useMessage, useLastHandOff];
 
 export const isIos = Platform.OS === 'ios';
 export const LAVAL = { jurisdiction: 'quebec', area: '13', hasBreasts: 'yes' };

@@ -3,7 +3,7 @@ import { callScript, journeyOf, situationOf } from '../../src/shared/access';
 import { guidanceOf, type Guidance } from '../../src/shared/content/guidance';
 import { toDay } from '../../src/shared/dates';
 import { buildPlan } from '../../src/shared/screening';
-import { NO_DETAILS, NOTHING_STORED, type Profile } from '../../src/shared/stored/schemas';
+import { newPerson, newProfile } from '../../src/shared/stored';
 import { LANGUAGES } from '../../src/shared/vocabulary';
 import { contentFolder } from '../generated';
 import { readContent } from './content';
@@ -16,8 +16,7 @@ const { values, positionals } = parseArgs({
 /** Prints each check's first step and script for someone whom every check concerns. */
 function show(guidance: Guidance, hasFamilyDoctor: boolean) {
   const today = toDay(new Date());
-  const profile: Profile = {
-    ...NO_DETAILS,
+  const profile = newProfile({
     age: Number(values.age),
     ageAnsweredOn: today,
     hasBreasts: 'yes',
@@ -31,10 +30,10 @@ function show(guidance: Guidance, hasFamilyDoctor: boolean) {
     jurisdiction: guidance.id,
     area: guidance.areas?.list[0]?.code ?? null,
     updatedAt: today,
-  };
+  });
   console.log(`\n${guidance.name}, ${guidance.language}, ${hasFamilyDoctor ? 'a' : 'no'} doctor`);
   for (const status of buildPlan({ profile, records: [], today }, guidance).statuses) {
-    const situation = situationOf(status, { ...NOTHING_STORED, profile }, guidance);
+    const situation = situationOf(status, { ...newPerson('example'), profile }, guidance);
     const { main, next } = journeyOf(situation, []);
     const { sentences } = callScript(situation, main.id, guidance.language);
     console.log(

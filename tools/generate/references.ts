@@ -1,9 +1,11 @@
 import { SCRIPT_BLANKS, type CoreFact } from '../../src/shared/access';
 import { factNamed, type When } from '../../src/shared/conditions';
 import type { Common, Pack } from '../../src/shared/content/guidance';
-import { PURPOSES, REASONS, type personFacts } from '../../src/shared/screening';
-import { isWorded } from '../../src/shared/wording/ruleInWords';
-import { FAMILY_CANCERS, UNSURE_TEST } from '../../src/shared/vocabulary';
+import { PURPOSES, REASONS } from '../../src/shared/screening';
+import { DERIVED } from '../../src/shared/stored';
+import { UNSURE_TEST } from '../../src/shared/vocabulary';
+import { clauseName } from '../../src/shared/wording/ruleInWords';
+import ruleStrings from '../../src/shared/i18n/strings/en/rule.json';
 import { lineIdsIn } from './checkChanges';
 
 /** The values that each fact can take. Null allows any. */
@@ -13,18 +15,9 @@ const YES_NO = [true, false];
 const ids = (items: { id: string }[]) => items.map(({ id }) => id);
 const repeatedIn = (all: string[]) => all.filter((id, index) => all.indexOf(id) !== index);
 
-const PERSON: Record<keyof ReturnType<typeof personFacts>, Vocabulary[string]> = {
-  hasBreasts: YES_NO,
-  hasCervix: YES_NO,
-  hasProstate: YES_NO,
-  everSmoked: YES_NO,
-  overweight: YES_NO,
-  yearsSmoked: null,
-  packYears: null,
-  yearsSinceQuit: null,
-  relativeHad: FAMILY_CANCERS,
-  sex: ['female', 'male'],
-};
+const PERSON: Vocabulary = Object.fromEntries(
+  DERIVED.map(({ name, values = null }) => [name, values]),
+);
 
 /** The facts that only a pack may name, since their values belong to one jurisdiction. */
 const LOCAL_FACTS = ['jurisdiction', 'area', 'ruleId'] as const satisfies CoreFact[];
@@ -144,8 +137,9 @@ function packFaults(pack: Pack, common: Common): string[] {
       : []),
     ...faultsIn(rules, PERSON),
     ...rules
-      .flatMap(({ when }) => Object.keys(when ?? {}))
-      .filter((key) => !isWorded(key))
+      .flatMap(({ when }) => Object.entries(when ?? {}))
+      .map(([key, value]) => clauseName(key, value))
+      .filter((name) => !(name in ruleStrings.if))
       .map((key) => `a rule's condition "${key}" cannot be put in words`),
     ...faultsIn({ ...pack, rules: [], checkFields: {} }, vocabulary),
     ...faultsIn(pack.checkFields, { ...PERSON, ...vocabulary }),

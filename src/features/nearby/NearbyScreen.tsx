@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useIsOffline } from '../../services/connectivity';
 import { MapSearchButton } from '../../services/hand-off';
-import { useGuidance } from '../../services/person';
 import { hasDirectory, useDirectory } from '../../services/places';
+import { useGuidance } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import type { QueryProblem } from '../../shared/places';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/hand-off';
-import { useGuidance } from '../../services/person';
+import { useGuidance } from '../../services/plan';
 import { noteAbout } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';

@@ -1,8 +1,8 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useMemo, useState } from 'react';
 import { LinkButton } from '../../services/hand-off';
-import { useGuidance, useProfile } from '../../services/person';
 import { loadDirectory, useDirectory } from '../../services/places';
+import { useGuidance, useProfile } from '../../services/plan';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';

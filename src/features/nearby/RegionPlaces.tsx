@@ -1,13 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
 import { now } from '../../services/clock';
-import { useGuidance, useProfile } from '../../services/person';
 import { AreaPicker } from '../../services/places';
-import { save } from '../../services/storage';
+import { savePerson, useGuidance, useProfile } from '../../services/plan';
 import { areaOf } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import type { Directory } from '../../shared/places';
-import { editProfile } from '../../shared/stored/changes';
+import { editProfile } from '../../shared/stored';
 import { Button, Heading, Stack, Text } from '../../shared/ui';
 import { TownList } from './TownList';
 
@@ -30,7 +29,7 @@ export function RegionPlaces({ checkId, kinds, directory }: Props) {
 
   /** A look at another region must not change the numbers that the person is given elsewhere. */
   const pick = (code: string | null) =>
-    home ? setVisited(code) : save(editProfile({ area: code }, now()));
+    home ? setVisited(code) : savePerson(editProfile({ area: code }, now()));
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useGuidance } from '../../services/person';
 import { createPlacesProvider } from '../../services/places';
+import { useGuidance } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import { NEARBY_KM, placesAround, placesBeside, type Directory } from '../../shared/places';
 import { Announced, Heading, Text } from '../../shared/ui';

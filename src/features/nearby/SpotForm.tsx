@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useGuidance } from '../../services/person';
+import { useGuidance } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Spot } from '../../shared/places';
 import { Announced, Button, Card, Row, Stack, Text, TextField } from '../../shared/ui';

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { locate } from '../../services/location';
-import { useGuidance, useProfile } from '../../services/person';
 import { loadDirectory } from '../../services/places';
-import { save, useStored } from '../../services/storage';
+import { save, useGuidance, useProfile } from '../../services/plan';
+import { useStored } from '../../services/storage';
 import { lookUp, QueryError, type Found, type Spot } from '../../shared/places';
 import { setSettings } from '../../shared/stored/changes';
 

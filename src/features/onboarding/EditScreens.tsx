@@ -1,13 +1,11 @@
 import { now, today } from '../../services/clock';
-import { preload, useCommon } from '../../services/content/loaded';
-import { EditForm, FormScreen, useFormControls } from '../../services/forms';
-import { useGuidance, useProfile } from '../../services/person';
-import { save } from '../../services/storage';
+import { EditForm, FormScreen, useFormControls, type Saving } from '../../services/forms';
+import { savePerson, useCommon, useGuidance, useProfile } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { ageAnswer, currentAge } from '../../shared/screening';
-import { editProfile, editProgress, together } from '../../shared/stored/changes';
-import type { Question } from '../../shared/vocabulary';
+import { editChoices, editProfile, type Question } from '../../shared/stored';
+import { together } from '../../shared/stored/changes';
 import { parseAge, problemOf, type Answers } from './answers';
 import { placeFromProfile, placeOf, placeProblem, type PlaceAnswers } from './place';
 import { QuestionFields } from './QuestionFields';
@@ -30,7 +28,7 @@ export function EditAnswer({ route }: ScreenProps<'EditAnswer'>) {
         [question]: question === 'age' ? String(currentAge(profile, today())) : profile[question],
       }}
       validate={(answers) => ({ [question]: problemOf(question, answers) })}
-      onSave={(answers) => save(edit(answers))}
+      onSave={(answers, { close }) => savePerson(edit(answers), { onSaved: close })}
     >
       <AnswerPage question={question} />
     </EditForm>
@@ -48,15 +46,13 @@ function AnswerPage({ question }: { question: Question }) {
 }
 
 export function EditRegion({ route }: ScreenProps<'EditRegion'>) {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const { jurisdictions } = useCommon();
   const stored = placeFromProfile(useProfile(), jurisdictions);
 
-  async function onSave(answers: PlaceAnswers) {
-    const place = placeOf(answers, jurisdictions);
-    // So that the plan never shows one place's rules under another's name.
-    await preload(place.jurisdiction, language).catch(() => undefined);
-    return save(together(editProfile(place, now()), editProgress({ newGuidance: null })));
+  function onSave(answers: PlaceAnswers, { close }: Saving<PlaceAnswers>) {
+    const move = editProfile(placeOf(answers, jurisdictions), now());
+    return savePerson(together(move, editChoices({ newGuidance: null })), { onSaved: close });
   }
 
   return (

@@ -2,35 +2,39 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
 import { now, today } from '../../services/clock';
-import { useCommon } from '../../services/content/loaded';
 import { useGuidanceOf } from '../../services/content/useGuidanceOf';
 import { useValues } from '../../services/forms';
 import { deviceLocale } from '../../services/locale';
-import { save, storage } from '../../services/storage';
+import { currentPerson, save, useCommon } from '../../services/plan';
+import { storage } from '../../services/storage';
 import { holdUpdates } from '../../services/updates';
 import { usageCounts } from '../../services/usage-counts';
 import type { Listing } from '../../shared/content/guidance';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
-import { NO_DETAILS } from '../../shared/stored/schemas';
+import {
+  forNewPerson,
+  newProfile,
+  QUESTIONS,
+  type Person,
+  type Question,
+} from '../../shared/stored';
 import { Attempts, Button, ProgressBar, Screen } from '../../shared/ui';
-import { QUESTIONS, type Question } from '../../shared/vocabulary';
 import { parseAge, problemOf, type FirstAnswers } from './answers';
 import { chosenJurisdiction, placeFromLocale, placeOf, placeProblem, withAreaIn } from './place';
 import { QuestionFields } from './QuestionFields';
 import { RegionFields } from './RegionFields';
 
 async function finish(answers: FirstAnswers, jurisdictions: Listing[]) {
-  const { place, part, international, areaIn, ...given } = answers;
-  const profile = {
-    ...NO_DETAILS,
-    ...given,
+  const profile = newProfile({
+    ...Object.fromEntries(QUESTIONS.map((question) => [question, answers[question]])),
     ...placeOf(answers, jurisdictions),
     age: Number(parseAge(answers.age)),
     ageAnsweredOn: today(),
     updatedAt: now(),
-  };
-  if (await save(() => ({ profile, draft: null }))) void usageCounts.count('onboarding_done');
+  });
+  const saved = await save(forNewPerson(currentPerson().id, { profile, draft: null }));
+  if (saved) void usageCounts.count('onboarding_done');
 }
 
 /** One form across several screens, so that the system's Back steps through the questions. */
@@ -38,7 +42,7 @@ export function OnboardingForm({ children }: { children: ReactNode }) {
   const { jurisdictions } = useCommon();
   const [initialValues] = useState(() => ({
     ...placeFromLocale(deviceLocale(), jurisdictions),
-    ...withAreaIn(storage.store.getState().draft),
+    ...withAreaIn(currentPerson().draft),
   }));
   return (
     <Form<FirstAnswers>
@@ -65,7 +69,8 @@ function KeepDraft() {
       ({ values }) => {
         if (values === last) return;
         last = values;
-        void storage.saveQuietly(({ profile }) => (profile ? {} : { draft: values }));
+        const keep = ({ profile }: Person) => (profile ? {} : { draft: values });
+        void storage.saveQuietly(forNewPerson(currentPerson().id, keep));
       },
       { values: true },
     );

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useValues } from '../../services/forms';
 import { useWords } from '../../shared/i18n';
 import { ADULT_AGE } from '../../shared/screening';
+import type { Question } from '../../shared/stored';
 import { FieldError, Notice, Radios, Text, TextField } from '../../shared/ui';
-import type { Question } from '../../shared/vocabulary';
-import { choiceInWords, type Choice } from '../../shared/wording/answers';
-import { CHOICES, parseAge, problemOf, type Answers } from './answers';
+import { optionsOf, type Choice } from '../../shared/wording/answers';
+import { parseAge, problemOf, type Answers } from './answers';
 
 type Props = {
   question: Question;
@@ -49,10 +49,7 @@ export function QuestionFields({ question, doctorNote, onSubmit }: Props) {
         <>
           <Radios<Choice>
             label={t(`questions.${question}.title`)}
-            options={CHOICES[question].map((value) => ({
-              value,
-              label: choiceInWords(value, words),
-            }))}
+            options={optionsOf(question, words)}
             value={values[question]}
             onChange={(choice) => set({ [question]: choice })}
           />

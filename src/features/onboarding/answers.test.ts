@@ -1,4 +1,4 @@
-import { QUESTIONS } from '../../shared/vocabulary';
+import { QUESTIONS } from '../../shared/stored';
 import { parseAge, problemOf, resumedSteps } from './answers';
 
 test.each([

@@ -1,6 +1,12 @@
-import { MAX_AGE, type Draft, type Profile } from '../../shared/stored/schemas';
+import {
+  declarationOf,
+  MAX_AGE,
+  QUESTIONS,
+  type Profile,
+  type Question,
+} from '../../shared/stored';
+import type { Draft } from '../../shared/stored/schemas';
 import { typedNumber } from '../../shared/text/numbers';
-import { QUESTIONS, type Question } from '../../shared/vocabulary';
 import type { PlaceAnswers } from './place';
 
 /** The seven answers, with the age as it was typed. */
@@ -9,17 +15,6 @@ export type Answers = Omit<Pick<Profile, Question>, 'age'> & { age: string };
 export type FirstAnswers = Answers & PlaceAnswers;
 
 export type Problem = 'ageMissing' | 'ageNotWhole' | 'ageOutOfRange' | 'unanswered';
-
-const ORGAN = ['yes', 'no', 'unspecified'] as const;
-
-export const CHOICES = {
-  hasBreasts: ORGAN,
-  hasCervix: ORGAN,
-  hasProstate: ORGAN,
-  everSmoked: [true, false],
-  familyCancer: ['yes', 'no', 'unsure'],
-  hasFamilyDoctor: [true, false],
-} as const satisfies { [Q in Exclude<Question, 'age'>]: readonly Profile[Q][] };
 
 export function parseAge(typed = ''): number | Problem {
   if (!typed.trim()) return 'ageMissing';
@@ -36,7 +31,7 @@ export function problemOf(
     const age = parseAge(String(answers.age ?? ''));
     return typeof age === 'string' ? age : undefined;
   }
-  return CHOICES[question].some((choice) => choice === answers[question])
+  return declarationOf(question).choices?.some((choice) => choice === answers[question])
     ? undefined
     : 'unanswered';
 }

@@ -2,7 +2,8 @@ import { countryByCode } from '../../shared/content/countries';
 import type { Listing } from '../../shared/content/guidance';
 import { fallbackOf, inCountry } from '../../shared/content/jurisdictions';
 import { readLocale } from '../../shared/i18n/locale';
-import type { Draft, Profile } from '../../shared/stored/schemas';
+import type { Profile } from '../../shared/stored';
+import type { Draft } from '../../shared/stored/schemas';
 
 /** The choice of the country that the form names. */
 export const OWN_COUNTRY = 'own country';

@@ -1,12 +1,13 @@
 import { useWords } from '../../shared/i18n';
-import type { StoredData } from '../../shared/stored/schemas';
+import type { Person } from '../../shared/stored';
 import { Card, Heading, List } from '../../shared/ui';
 
-type Props = Pick<StoredData, 'records' | 'progress'> & { title: string; main?: boolean };
+type Props = { people: Person[]; title: string; main?: boolean };
 
-export function BackupContents({ title, records, progress, main }: Props) {
+export function BackupContents({ title, people, main }: Props) {
   const { t } = useWords();
-  const bookings = Object.values(progress.checks).filter(({ booking }) => booking).length;
+  const records = people.flatMap((person) => person.records);
+  const bookings = people.flatMap((person) => person.appointments).length;
   const items = [
     t('backup.answers'),
     records.length > 0 ? t('backup.tests', { count: records.length }) : t('backup.noTests'),

@@ -13,8 +13,7 @@ import { BackupContents } from './BackupContents';
 
 export function BackupScreen() {
   const { t } = useWords();
-  const records = useStored((state) => state.records);
-  const progress = useStored((state) => state.progress);
+  const people = useStored((state) => state.people);
   const name = t('backup.fileName', { day: useToday() });
   const [outcome, setOutcome] = useState<SaveOutcome | 'saving'>();
 
@@ -38,7 +37,7 @@ export function BackupScreen() {
     <Screen title={t('backup.title')} footer={footer}>
       <Text>{t('backup.why')}</Text>
       <Notice tone="attention" icon={LockOpen} text={t('backup.readable')} />
-      <BackupContents title={t('backup.holds')} records={records} progress={progress} />
+      <BackupContents title={t('backup.holds')} people={people} />
       <Text preset="small" tone="muted">
         {t('backup.named', { name })}
       </Text>

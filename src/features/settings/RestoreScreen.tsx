@@ -3,13 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useToday } from '../../services/clock';
-import { preload } from '../../services/content/loaded';
 import { pickTextFile } from '../../services/files';
-import { deviceLocale } from '../../services/locale';
 import { tell } from '../../services/messages';
-import { save, useStored } from '../../services/storage';
+import { save } from '../../services/plan';
+import { wantedBy } from '../../services/plan/viewModel';
+import { useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
-import { readLocale } from '../../shared/i18n/locale';
 import { wordsIn } from '../../shared/i18n/words';
 import {
   MAX_BACKUP_MB,
@@ -27,10 +26,8 @@ export function RestoreScreen() {
   const { t, date } = useWords();
   const navigation = useNavigation();
   const name = t('backup.fileName', { day: useToday() });
-  const records = useStored((state) => state.records);
-  const progress = useStored((state) => state.progress);
-  const answered = useStored((state) => state.profile !== null);
-  const replaces = answered || records.length > 0;
+  const people = useStored((state) => state.people);
+  const replaces = people.some(({ profile, records }) => profile ?? records[0]);
   const [chosen, setChosen] = useState<Chosen>();
 
   async function choose() {
@@ -39,16 +36,14 @@ export function RestoreScreen() {
     setChosen(typeof picked === 'string' ? picked : readBackup(picked.text));
   }
 
-  async function restoreFrom(backup: Backup) {
-    // The backup may change the language and the guidance. A failure to load them is shown by the app.
-    const { settings, profile } = backup.data;
-    const language = settings.language ?? readLocale(deviceLocale()).language;
-    await preload(profile?.jurisdiction, language).catch(() => undefined);
-    if (!(await save(restore(backup)))) return;
-    // From Welcome, having a profile is what changes the screen.
-    if (answered && navigation.isFocused()) navigation.goBack();
-    tell(wordsIn(language).t('backup.restore.done'));
-  }
+  const restoreFrom = (backup: Backup) =>
+    save(restore(backup), {
+      onSaved() {
+        if (navigation.isFocused()) navigation.goBack();
+        // The backup may have changed the language.
+        tell(wordsIn(wantedBy(backup.data).language).t('backup.restore.done'));
+      },
+    });
 
   if (typeof chosen !== 'object') {
     const footer = (
@@ -90,10 +85,8 @@ export function RestoreScreen() {
   );
   return (
     <Screen title={t('backup.restore.title')} footer={footer}>
-      <BackupContents main title={t('backup.restore.madeOn', madeOn)} {...chosen.data} />
-      {replaces && (
-        <BackupContents title={t('backup.restore.here')} records={records} progress={progress} />
-      )}
+      <BackupContents main title={t('backup.restore.madeOn', madeOn)} people={chosen.data.people} />
+      {replaces && <BackupContents title={t('backup.restore.here')} people={people} />}
       <Button
         kind="link"
         icon={FolderOpen}

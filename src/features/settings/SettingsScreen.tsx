@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { CopyButton } from '../../services/hand-off';
 import { LanguageSwitch } from '../../services/LanguageSwitch';
-import { save, useStored } from '../../services/storage';
+import { save } from '../../services/plan';
+import { useStored } from '../../services/storage';
 import { countsAreCollected } from '../../services/usage-counts';
 import { useWords } from '../../shared/i18n';
 import { setSettings } from '../../shared/stored/changes';
@@ -46,7 +47,9 @@ export function SettingsScreen() {
 function Privacy() {
   const { t } = useWords();
   const { sendCounts, locationRefused } = useStored((state) => state.settings);
-  const keptAside = useStored((state) => state.keptAside);
+  const quarantined = useStored((state) => state.quarantined)
+    .map(({ raw }) => raw)
+    .join('\n');
   return (
     <Section title={t('settings.privacy')}>
       {countsAreCollected ? (
@@ -65,7 +68,7 @@ function Privacy() {
           onPress={() => save(setSettings({ locationRefused: false }))}
         />
       )}
-      {keptAside ? <CopyButton text={keptAside} label={t('settings.copyKeptAside')} /> : null}
+      {quarantined ? <CopyButton text={quarantined} label={t('settings.copyKeptAside')} /> : null}
       <DeleteAll />
     </Section>
   );

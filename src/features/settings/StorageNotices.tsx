@@ -8,7 +8,8 @@ import { Button, Notice, paddedColumn } from '../../shared/ui';
 export function StorageNotices() {
   const { t } = useWords();
   const failure = useStored((state) => state.failure);
-  const damaged = useStored((state) => state.damaged);
+  const untold = useStored((state) => state.quarantined).filter(({ told }) => !told);
+  const damaged = [...new Set(untold.map(({ part }) => part))];
   if (!failure && damaged.length === 0) return null;
   const what = damaged.map((part) => t(`storage.parts.${part}`)).join(', ');
   return (

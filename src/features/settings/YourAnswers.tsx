@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../services/clock';
-import { useGuidance, useOpenQuestions, useProfile } from '../../services/person';
-import { useStored } from '../../services/storage';
+import { useGuidance, useOpenQuestions, usePerson, useProfile } from '../../services/plan';
 import { areaOf } from '../../shared/access';
 import { countryByCode } from '../../shared/content/countries';
 import { useWords } from '../../shared/i18n';
-import { progressOf } from '../../shared/stored/changes';
+import { DETAILS, QUESTIONS, stillMatters } from '../../shared/stored';
 import { Card, Row, Section } from '../../shared/ui';
-import { DETAILS, QUESTIONS } from '../../shared/vocabulary';
-import { answerInWords, stillMatters } from '../../shared/wording/answers';
+import { answerInWords } from '../../shared/wording/answers';
 
 export function YourAnswers() {
   const words = useWords();
@@ -55,8 +53,8 @@ export function YourDetails() {
   const today = useToday();
   const { checks } = useGuidance();
   const open = useOpenQuestions();
-  const progress = useStored((state) => state.progress);
-  const records = useStored((state) => state.records);
+  const lastTests = usePerson(({ choices }) => choices.lastTests);
+  const records = usePerson((person) => person.records);
 
   const rows = [
     ...DETAILS.filter((detail) => stillMatters(detail, profile)).map((detail) => ({
@@ -67,7 +65,7 @@ export function YourDetails() {
     ...checks
       .filter(({ id }) => !records.some(({ checkId }) => checkId === id))
       .map(({ id, name }) => {
-        const { lastTest } = progressOf(progress, id);
+        const lastTest = lastTests[id];
         const answer = lastTest ? t(`details.lastTest.${lastTest}`) : undefined;
         return { key: `lastTest/${id}`, title: t('details.lastTest.of', { name }), answer };
       }),

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { FileSystem } from 'react-native-file-access';
-import { NativeDocumentPicker as picker } from '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
 import { loadLanguage } from '../../services/content';
 import { tell } from '../../services/messages';
 import { storage } from '../../services/storage';

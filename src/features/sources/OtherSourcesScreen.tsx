@@ -1,5 +1,5 @@
-import { useCommon } from '../../services/content/loaded';
 import { useGuidanceOf } from '../../services/content/useGuidanceOf';
+import { useCommon } from '../../services/plan';
 import { byId } from '../../shared/content/lookup';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';

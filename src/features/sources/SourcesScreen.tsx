@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCommon } from '../../services/content/loaded';
-import { useGuidance } from '../../services/person';
 import { usePlaceCredits } from '../../services/places';
+import { useCommon, useGuidance } from '../../services/plan';
 import type { Listing } from '../../shared/content/guidance';
 import { jurisdictionNames } from '../../shared/content/placeNames';
 import { useWords } from '../../shared/i18n';

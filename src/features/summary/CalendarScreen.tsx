@@ -5,25 +5,19 @@ import { useState } from 'react';
 import { addToCalendar, calendarWay } from '../../services/calendar';
 import { now } from '../../services/clock';
 import type { SaveOutcome } from '../../services/files';
-import { useCheck, useProfile, useProgress } from '../../services/person';
-import { withStatus } from '../../services/withStatus';
+import { useProfile, type CheckView } from '../../services/plan';
+import { withCheck } from '../../services/withCheck';
 import { eventOf } from '../../shared/calendar';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
-import type { CheckStatus } from '../../shared/screening';
 import { Button, Checkbox, Notice, Screen, Stack, Text } from '../../shared/ui';
 import { EventPreview } from './EventPreview';
 
-function Calendar({
-  route,
-  navigation,
-  status,
-}: ScreenProps<'Calendar'> & { status: CheckStatus }) {
+function Calendar({ route, navigation, view }: ScreenProps<'Calendar'> & { view: CheckView }) {
   const words = useWords();
   const { t } = words;
-  const { checkId, event: kind } = route.params;
-  const check = useCheck(checkId);
-  const { booking } = useProgress(checkId);
+  const { event: kind } = route.params;
+  const { check, status, appointment: booking } = view;
   const subject = { kind, check, status, booking, profile: useProfile() };
   const [choices, setChoices] = useState({ named: false, withPlace: true });
   const [outcome, setOutcome] = useState<SaveOutcome>();
@@ -94,4 +88,4 @@ function Calendar({
   );
 }
 
-export const CalendarScreen = withStatus<ScreenProps<'Calendar'>>(Calendar);
+export const CalendarScreen = withCheck<ScreenProps<'Calendar'>>(Calendar);

@@ -23,7 +23,7 @@ export function EventPreview({ event }: { event: CalendarEvent }) {
   const words = useWords();
   const { t } = words;
   const { title, day, time, place, lines, alert } = event;
-  const inWords = (when: When) => bookingInWords({ ...when, place: null, phone: null }, words);
+  const inWords = (when: When) => bookingInWords(when, words);
   const when = time ? inWords({ day, time }) : t('calendar.allDay', { date: words.date(day) });
   return (
     <Card kind="main" gap="m">

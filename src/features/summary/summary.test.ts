@@ -1,9 +1,8 @@
 import { loadGuidance, loadLanguage } from '../../services/content';
 import { wordsIn } from '../../shared/i18n/words';
-import { NOT_STARTED, NOTHING_STORED } from '../../shared/stored/schemas';
-import { EVERYTHING, profileOf, recordOf, TODAY } from '../../shared/testing/people';
 import { summaryAsText, summaryOf } from '../../shared/summary';
 import { fitNotes } from '../../shared/summary/fitNotes';
+import { EVERYTHING, profileOf, recordOf, TODAY } from '../../shared/testing/people';
 
 async function summarize({
   answers,

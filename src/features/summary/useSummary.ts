@@ -1,13 +1,16 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useToday } from '../../services/clock';
 import { loadGuidance } from '../../services/content';
-import { useGuidance, useProfile } from '../../services/person';
-import { useStored } from '../../services/storage';
+import { useGuidance, usePlan } from '../../services/plan';
 import type { Guidance } from '../../shared/content/guidance';
 import { wordsIn } from '../../shared/i18n/words';
-import { lastResultOf } from '../../shared/lastResultOf';
 import { summaryOf } from '../../shared/summary';
 import type { Language } from '../../shared/vocabulary';
+
+function once<T>(make: () => T) {
+  let made: T | undefined;
+  return () => (made ??= make());
+}
 
 /**
  * The summary, in the app's language until another is chosen and has loaded. `shown` follows a tap's
@@ -28,14 +31,12 @@ export function useSummary(withNotes: boolean) {
     if (loaded) setChosen(loaded);
   }
 
-  const profile = useProfile();
-  const records = useStored((state) => state.records);
-  const progress = useStored((state) => state.progress);
+  const person = usePlan((plan) => plan.person);
   const today = useToday();
-  const current = useMemo(() => {
-    const input = { profile, records, progress, today, withNotes };
-    return lastResultOf(() => summaryOf(input, guidance, wordsIn(guidance.language)));
-  }, [profile, records, progress, today, withNotes, guidance]);
+  const current = useMemo(
+    () => once(() => summaryOf({ person, today, withNotes }, guidance, wordsIn(guidance.language))),
+    [person, today, withNotes, guidance],
+  );
   const shown = useDeferredValue<typeof current | null>(current, null)?.();
   return { current, shown, language: guidance.language, chooseLanguage, failed };
 }

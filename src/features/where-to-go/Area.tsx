@@ -1,13 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { now } from '../../services/clock';
-import { useGuidance, useProfile } from '../../services/person';
 import { AreaPicker } from '../../services/places';
-import { save } from '../../services/storage';
+import { savePerson, useGuidance, useProfile } from '../../services/plan';
 import { areaOf } from '../../shared/access';
 import type { Areas } from '../../shared/content/schemas/jurisdiction';
 import { useWords } from '../../shared/i18n';
-import { editProfile } from '../../shared/stored/changes';
+import { editProfile } from '../../shared/stored';
 import { Button, Row, type ButtonKind } from '../../shared/ui';
 
 function WithPicker({ children }: { children: (open: () => void, areas: Areas) => ReactNode }) {
@@ -23,7 +22,7 @@ function WithPicker({ children }: { children: (open: () => void, areas: Areas) =
           jurisdiction={id}
           areas={areas}
           value={area ?? undefined}
-          onPick={(code) => save(editProfile({ area: code }, now()))}
+          onPick={(code) => savePerson(editProfile({ area: code }, now()))}
           onClose={() => setPicking(false)}
         />
       )}

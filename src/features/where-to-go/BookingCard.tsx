@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { removeBooking } from '../../services/bookings';
 import { useToday } from '../../services/clock';
+import { removeBooking } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import type { Booking } from '../../shared/stored/schemas';
+import type { Appointment } from '../../shared/stored';
 import { Button, Card, Heading, Text, Wrap } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 import { bookingLine } from '../../shared/wording/answers';
 import { BookingPhone } from './BookingPhone';
 
-export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: Booking }) {
+export function BookingCard({ checkId, booking }: { checkId: CheckId; booking: Appointment }) {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();

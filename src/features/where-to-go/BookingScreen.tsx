@@ -1,10 +1,16 @@
 import { useToday } from '../../services/clock';
-import { changedFields, EditForm, FormScreen, useValues } from '../../services/forms';
-import { saveAndTell } from '../../services/messages';
-import { useCheck, useProgress } from '../../services/person';
+import { changedFields, EditForm, FormScreen, useValues, type Saving } from '../../services/forms';
+import { newId } from '../../services/ids';
+import { savePerson, useCheck, usePerson } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
-import { setProgress } from '../../shared/stored/changes';
+import {
+  appointmentFor,
+  putAppointment,
+  setDeclined,
+  together,
+  type PersonChange,
+} from '../../shared/stored';
 import { DateInput, Field, TextField } from '../../shared/ui';
 import {
   bookingLimits,
@@ -23,7 +29,7 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   const { checkId, place, kit } = route.params;
   const today = useToday();
   const { name } = useCheck(checkId);
-  const { booking } = useProgress(checkId);
+  const booking = usePerson((person) => appointmentFor(person, checkId));
   const initialValues: BookingValues = {
     day: booking && booking.day >= today ? booking.day : '',
     time: booking?.time ? words.time(booking.time) : '',
@@ -35,16 +41,19 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>) {
   const canDial = (phone: string) =>
     phone === initialValues.phone || !readPhone || readPhone(phone) !== null;
 
-  function onSave(values: BookingValues, initial: BookingValues) {
+  function onSave(values: BookingValues, { initial, close }: Saving<BookingValues>) {
     const typed = toBooking(values);
     const changed = changedFields(typed, toBooking(initial));
     const own = Object.fromEntries(changed.map((key) => [key, typed[key]]));
-    // Fields that were left alone keep what another window saved meanwhile.
-    const change = setProgress(checkId, (before) => ({
-      folded: false,
-      booking: before.booking && !place && !kit ? { ...before.booking, ...own } : typed,
-    }));
-    return saveAndTell(change, t('booking.saved'));
+    const book: PersonChange = (person) => {
+      const before = appointmentFor(person, checkId);
+      const blank = { id: newId(), checks: [{ checkId, goal: 'test' as const }], extension: null };
+      // Fields that were left alone keep what another window saved meanwhile.
+      const fields = before && !place && !kit ? { ...before, ...own } : typed;
+      return putAppointment({ ...blank, ...before, ...fields })(person);
+    };
+    const change = together(book, setDeclined(checkId, undefined));
+    return savePerson(change, { say: t('booking.saved'), onSaved: close });
   }
 
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { now } from '../../services/clock';
-import { useCheck, useProfile } from '../../services/person';
-import { save } from '../../services/storage';
+import { savePerson, useCheck, useProfile } from '../../services/plan';
 import type { Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
-import { editProfile, editProgress, including } from '../../shared/stored/changes';
+import { editChoices, editProfile } from '../../shared/stored';
+import { including } from '../../shared/stored/changes';
 import { Button, Card, Dialog, Row, Text, Wrap } from '../../shared/ui';
 
 /** What would make the usual routes refuse this person: the disease itself, and the place's own cases. */
@@ -15,7 +15,7 @@ function useExceptions({ status: { checkId }, exceptions }: Situation) {
       ...exception,
       hint: t('where.exceptionsHint', { label: exception.label }),
       change: (on: boolean) =>
-        editProgress((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
+        editChoices((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
     })),
     {
       label: useCheck(checkId).hadBefore,
@@ -42,7 +42,7 @@ export function ConfirmedExceptions({ situation }: { situation: Situation }) {
           kind="link"
           label={t('common.undo')}
           about={label}
-          onPress={() => save(change(false))}
+          onPress={() => savePerson(change(false))}
         />
       </Wrap>
     ));
@@ -73,7 +73,7 @@ export function ExceptionsRow({ situation }: { situation: Situation }) {
             chosen && {
               text: chosen.effect,
               action: t('where.confirmException'),
-              onConfirm: () => save(chosen.change(true)),
+              onConfirm: () => savePerson(chosen.change(true)),
             }
           }
         >

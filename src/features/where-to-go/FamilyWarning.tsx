@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useJourney, useProfile } from '../../services/person';
+import { useProfile, type CheckView } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import type { CheckStatus } from '../../shared/screening';
 import { Button, Fact, Notice } from '../../shared/ui';
 
-type Props = { status: CheckStatus };
+type Props = { view: CheckView };
 
 /** A follow-up or past disease comes before any family history. */
 const familyMatters = ({ relative, purpose }: CheckStatus) =>
   relative !== 'no' && purpose !== 'follow_up' && purpose !== 'history';
 
 /** What the guidance itself says about this cancer in the family. */
-export function FamilyRuleNote({ status }: Props) {
+export function FamilyRuleNote({ view: { status } }: Props) {
   const { t } = useWords();
   const { familyRule } = status;
   if (!familyRule?.note || !familyMatters(status)) return null;
@@ -20,16 +20,12 @@ export function FamilyRuleNote({ status }: Props) {
 }
 
 /** Only for a relative's cancer that concerns this check. It leads to an assessment, at any age. */
-export const FamilyWarning = ({ status }: Props) =>
-  familyMatters(status) && <Warning status={status} />;
-
-function Warning({ status }: Props) {
+export function FamilyWarning({ view: { status, routes, assessment } }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const { checkId, relative } = status;
   const asked = useProfile().relativesHad !== null;
-  const firstStep = useJourney(status).journey.main;
-  const assessment = useJourney(status, true).journey.main;
+  if (!assessment || !familyMatters(status)) return null;
 
   const assess = { checkId, assessment: true };
   const sure = relative === 'had' || asked;
@@ -39,7 +35,7 @@ function Warning({ status }: Props) {
       icon={Users}
       text={t(relative === 'had' ? 'where.family.related' : 'where.family.maybe')}
     >
-      {(!sure || status.waiting || assessment.id !== firstStep.id) && (
+      {(!sure || status.waiting || assessment.journey.main.id !== routes.journey.main.id) && (
         <Button
           kind="link"
           tight

@@ -2,28 +2,32 @@ import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { today } from '../../services/clock';
 import { forgetHandOff, useLastHandOff } from '../../services/hand-off';
-import { saveAndTell, tell } from '../../services/messages';
-import { useJourney, useProgress, useStatus } from '../../services/person';
+import { tell } from '../../services/messages';
+import { savePerson, useCheckView, type CheckView } from '../../services/plan';
 import type { Way } from '../../shared/access';
 import { useWords, type Words } from '../../shared/i18n';
 import type { Callee, StackParams } from '../../shared/navigation';
-import type { CheckStatus } from '../../shared/screening';
-import { including, setProgress } from '../../shared/stored/changes';
+import { editSearch, type PersonChange } from '../../shared/stored';
 import { Button, Heading, NoticeBar, Stack, Wrap } from '../../shared/ui';
 import type { CheckId } from '../../shared/vocabulary';
 
-export const markTried = (checkId: CheckId, key: string, tried: boolean) =>
-  setProgress(checkId, (before) => ({
-    tried: including(before.tried, key, tried),
-    searchedOn: today(),
-  }));
+export const markTried =
+  (checkId: CheckId, route: string, failed: boolean): PersonChange =>
+  (person) =>
+    editSearch(checkId, ({ tried }) => ({
+      tried: [
+        ...tried.filter((attempt) => attempt.route !== route),
+        ...(failed ? [{ route, area: person.profile.area, phone: null }] : []),
+      ],
+      searchedOn: today(),
+    }))(person);
 
-const noLuckWith = (way: Way, checkId: CheckId, { t }: Words) =>
-  saveAndTell(
-    markTried(checkId, way.key, true),
-    t('where.noLuckNoted'),
-    markTried(checkId, way.key, false),
-  );
+const noLuckWith = (way: Way, checkId: CheckId, { t }: Words, onSaved?: () => void) =>
+  savePerson(markTried(checkId, way.key, true), {
+    say: t('where.noLuckNoted'),
+    undo: markTried(checkId, way.key, false),
+    onSaved,
+  });
 
 type ButtonsProps = {
   checkId: CheckId;
@@ -58,18 +62,16 @@ function Buttons({ checkId, place, kit, label, onNoLuck }: ButtonsProps) {
 }
 
 /** Booked, or no luck and on to the next way. */
-export function Outcome({ status }: { status: CheckStatus }) {
+export function Outcome({ view }: { view: CheckView }) {
   const words = useWords();
   const { t } = words;
-  const { checkId } = status;
-  const { tried } = useProgress(checkId);
-  const { main, exhausted } = useJourney(status).journey;
+  const { checkId, tried } = view.search;
+  const { main, exhausted } = view.routes.journey;
   const startOver = () =>
-    saveAndTell(
-      setProgress(checkId, { tried: [] }),
-      t('where.startedOver'),
-      setProgress(checkId, { tried }),
-    );
+    savePerson(editSearch(checkId, { tried: [] }), {
+      say: t('where.startedOver'),
+      undo: editSearch(checkId, { tried }),
+    });
   return (
     <Stack gap="xs">
       <Heading level={3}>{t('where.outcome')}</Heading>
@@ -96,21 +98,22 @@ export function OutcomePrompt() {
 type PromptProps = { checkId: CheckId; place?: Callee; routeId?: string };
 
 function Prompt(props: PromptProps) {
-  const status = useStatus(props.checkId);
-  return status && !status.waiting && <PromptBar {...props} status={status} />;
+  const view = useCheckView(props.checkId);
+  return view && !view.status.waiting && <PromptBar {...props} view={view} />;
 }
 
-function PromptBar({ status, checkId, place, routeId }: PromptProps & { status: CheckStatus }) {
+function PromptBar({ view, checkId, place, routeId }: PromptProps & { view: CheckView }) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation<NavigationProp<StackParams>>();
-  const way = useJourney(status).journey.ways.find(({ id }) => id === routeId);
+  const way = view.routes.journey.ways.find(({ id }) => id === routeId);
   // One place's "no" says nothing of the others on its list.
-  async function noLuck() {
+  function noLuck() {
     if (!way || way.role !== 'step')
       return tell(t(place ? 'where.tryAnotherPlace' : 'where.tryAnotherWay'));
-    if (await noLuckWith(way, checkId, words))
-      navigation.navigate('Check', { checkId }, { pop: true });
+    return noLuckWith(way, checkId, words, () =>
+      navigation.navigate('Check', { checkId }, { pop: true }),
+    );
   }
   return (
     <NoticeBar

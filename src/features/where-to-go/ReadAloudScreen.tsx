@@ -1,6 +1,5 @@
 import { CallButton, noteHandOff } from '../../services/hand-off';
-import { useJourney } from '../../services/person';
-import { withStatus } from '../../services/withStatus';
+import { withCheck } from '../../services/withCheck';
 import { callScript } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
@@ -10,13 +9,13 @@ import { CallLanguageSwitch, CopyScript } from './Script';
 import { useCallLanguage } from './useCallLanguage';
 import { MainButton } from './WayActions';
 
-export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function ReadAloud({
+export const ReadAloudScreen = withCheck<ScreenProps<'ReadAloud'>>(function ReadAloud({
   route,
-  status,
+  view,
 }) {
   const { t, language: appLanguage } = useWords();
   const { routeId, place, ...errand } = route.params;
-  const { situation, journey } = useJourney(status, errand.assessment);
+  const { situation, journey } = (errand.assessment && view.assessment) || view.routes;
   const language = useCallLanguage();
   const other = otherLanguage(language);
   const way = journey.ways.find(({ id }) => id === routeId);
@@ -32,7 +31,7 @@ export const ReadAloudScreen = withStatus<ScreenProps<'ReadAloud'>>(function Rea
           kind="primary"
           phone={place.phone}
           afterDialling={place.afterDialling}
-          onOpened={() => noteHandOff(status.checkId, place)}
+          onOpened={() => noteHandOff(errand.checkId, place)}
         />
       ) : (
         way &&

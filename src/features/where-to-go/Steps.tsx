@@ -1,11 +1,9 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { today } from '../../services/clock';
-import { useProgress } from '../../services/person';
-import { save } from '../../services/storage';
-import type { Journey, Situation } from '../../shared/access';
+import { savePerson, type CheckView } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import { setProgress } from '../../shared/stored/changes';
+import { editSearch, type Search } from '../../shared/stored';
 import {
   AfterFirstPaint,
   Button,
@@ -19,7 +17,6 @@ import {
   Text,
   Wrap,
 } from '../../shared/ui';
-import type { CheckId } from '../../shared/vocabulary';
 import { ExceptionsRow } from './Exceptions';
 import { FamilyRuleNote } from './FamilyWarning';
 import { markTried, Outcome } from './Outcome';
@@ -28,9 +25,10 @@ import { MainButton, SecondaryActions } from './WayActions';
 import { WayFacts, WaySources } from './WayFacts';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
-export function Steps({ situation, journey }: { situation: Situation; journey: Journey }) {
+export function Steps({ view }: { view: CheckView }) {
   const { t } = useWords();
-  const { status } = situation;
+  const { status, search } = view;
+  const { situation, journey } = view.routes;
   const errand = { checkId: status.checkId };
   const { main, exhausted, next, lastTried, lead } = journey;
   const moved = useMoved(`${main.key} ${main.needsArea} ${exhausted}`);
@@ -40,7 +38,7 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
   return (
     <>
       <ScrollToTop on={moved} />
-      {journey.asksLetter && <LetterQuestion checkId={status.checkId} />}
+      {journey.asksLetter && <LetterQuestion search={search} />}
       {lead && <Text preset="small">{lead.text}</Text>}
       <Card kind="main">
         <Heading level={3} focusOn={moved}>
@@ -62,7 +60,7 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
               kind="link"
               icon={Undo}
               label={t('where.undo', { route: lastTried.name })}
-              onPress={() => save(markTried(status.checkId, lastTried.key, false))}
+              onPress={() => savePerson(markTried(status.checkId, lastTried.key, false))}
             />
           )}
           <Stack gap="none" style={{ marginBottom: -space.m }}>
@@ -79,9 +77,9 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
       </Card>
 
       <AfterFirstPaint>
-        <FamilyRuleNote status={status} />
+        <FamilyRuleNote view={view} />
         {call === main && <Script situation={situation} errand={errand} routeId={main.id} />}
-        <Outcome status={status} />
+        <Outcome view={view} />
         {call && call !== main && (
           <Script
             situation={situation}
@@ -98,7 +96,7 @@ export function Steps({ situation, journey }: { situation: Situation; journey: J
   );
 }
 
-function LetterQuestion({ checkId }: { checkId: CheckId }) {
+function LetterQuestion({ search }: { search: Search }) {
   const { t } = useWords();
   return (
     <Wrap gap="xs">
@@ -111,8 +109,10 @@ function LetterQuestion({ checkId }: { checkId: CheckId }) {
           { value: true, label: t('answers.yes') },
           { value: false, label: t('answers.no') },
         ]}
-        value={useProgress(checkId).hasLetter}
-        onChange={(hasLetter) => save(setProgress(checkId, { hasLetter, searchedOn: today() }))}
+        value={search.hasLetter}
+        onChange={(hasLetter) =>
+          savePerson(editSearch(search.checkId, { hasLetter, searchedOn: today() }))
+        }
       />
     </Wrap>
   );

@@ -8,8 +8,8 @@ import {
   MapSearchButton,
   noteHandOff,
 } from '../../services/hand-off';
-import { useGuidance } from '../../services/person';
 import { useDirectory } from '../../services/places';
+import { useGuidance } from '../../services/plan';
 import type { Way } from '../../shared/access';
 import type { PhoneLine } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';

@@ -1,5 +1,5 @@
 import { LinkButton } from '../../services/hand-off';
-import { useGuidance } from '../../services/person';
+import { useGuidance } from '../../services/plan';
 import type { Way } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import { hostOf } from '../../shared/text/host';

@@ -1,5 +1,4 @@
-import { useCheck, useJourney } from '../../services/person';
-import { withStatus } from '../../services/withStatus';
+import { withCheck } from '../../services/withCheck';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/navigation';
 import { AfterFirstPaint, Card, Notice, Screen, Text } from '../../shared/ui';
@@ -9,11 +8,11 @@ import { WayFacts, WaySources } from './WayFacts';
 import { WayList } from './WayList';
 
 /** One way in full. With no `routeId`, the first way to have a family history assessed. */
-export const WayScreen = withStatus<ScreenProps<'Way'>>(function Way({ route, status }) {
+export const WayScreen = withCheck<ScreenProps<'Way'>>(function Way({ route, view }) {
   const { t } = useWords();
   const { routeId, ...errand } = route.params;
-  const { situation, journey } = useJourney(status, errand.assessment);
-  const { familyNote } = useCheck(status.checkId);
+  const { situation, journey } = (errand.assessment && view.assessment) || view.routes;
+  const { familyNote } = view.check;
   const way = journey.ways.find(({ id }) => id === routeId) ?? journey.main;
   return (
     <Screen title={way.name}>

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { useJourney, useProgress } from '../../services/person';
-import { useDecidingQuestion } from '../../services/questions';
+import type { CheckView } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import type { CheckStatus } from '../../shared/screening';
 import { AfterFirstPaint, Card, Heading, Notice, Row, ScrollToTop, Text } from '../../shared/ui';
 import { safetyLine } from '../../shared/wording/safety';
 import { AreaRow } from './Area';
@@ -13,15 +11,15 @@ import { FamilyRuleNote, FamilyWarning } from './FamilyWarning';
 import { Steps } from './Steps';
 import { OtherWays, WayList } from './WayList';
 
-export function WhereToGo({ status }: { status: CheckStatus }) {
+export function WhereToGo({ view }: { view: CheckView }) {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
+  const { status, appointment: booking } = view;
   const { checkId, waiting, purpose, rule } = status;
-  const { situation, journey } = useJourney(status);
-  const { booking } = useProgress(checkId);
+  const { situation, journey } = view.routes;
   // While one answer would settle whether it applies, that answer is the main action.
-  const undecided = Boolean(useDecidingQuestion(status));
+  const undecided = Boolean(view.deciding);
   const stepping = !booking && !waiting && !undecided;
   const nothingAhead = purpose === 'ask' && status.state !== 'later';
   // An invitation is to routine screening, and the letter has a question of its own.
@@ -40,13 +38,13 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
       {booking && <BookingCard checkId={checkId} booking={booking} />}
       <Heading level={2}>{t('where.title')}</Heading>
       <ConfirmedExceptions situation={situation} />
-      <FamilyWarning status={status} />
+      <FamilyWarning view={view} />
       {!stepping ? (
         <>
           {!booking && !undecided && (
             <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>
           )}
-          <FamilyRuleNote status={status} />
+          <FamilyRuleNote view={view} />
           <WayList
             title={t(
               booking
@@ -60,7 +58,7 @@ export function WhereToGo({ status }: { status: CheckStatus }) {
           />
         </>
       ) : (
-        <Steps situation={situation} journey={journey} />
+        <Steps view={view} />
       )}
       <AfterFirstPaint>
         {invitation !== undefined && (

@@ -1,10 +1,12 @@
 import { addMonths, dateProblem, isDay, typedTime, type Day } from '../../shared/dates';
-import type { Booking } from '../../shared/stored/schemas';
+import type { Appointment } from '../../shared/stored';
 import { joinPhone, readExtension, splitPhone } from '../../shared/text/phone';
 
 const FURTHEST_MONTHS = 36;
 export const MAX_PLACE_LENGTH = 200;
 const MAX_PHONE_LENGTH = 60;
+
+export type Booking = Pick<Appointment, 'day' | 'time' | 'place' | 'phone'>;
 
 /** As typed. */
 export type BookingValues = Record<keyof Booking | 'extension', string>;

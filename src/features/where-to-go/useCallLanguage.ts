@@ -1,4 +1,4 @@
-import { useGuidance } from '../../services/person';
+import { useGuidance } from '../../services/plan';
 import { useStored } from '../../services/storage';
 import { callLanguage } from '../../shared/access';
 import { useWords } from '../../shared/i18n';

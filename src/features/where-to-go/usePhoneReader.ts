@@ -1,5 +1,5 @@
 import { onDemand } from '../../services/onDemand';
-import { useProfile } from '../../services/person';
+import { useProfile } from '../../services/plan';
 
 // A booking can be read and saved without it, so a failure to load is no reason for an error screen.
 const reader = onDemand(() =>

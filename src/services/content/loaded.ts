@@ -1,66 +1,43 @@
-import { create } from 'zustand';
 import type { Common, Guidance } from '../../shared/content/guidance';
-import { fallbackOf, offerOwnGuidance } from '../../shared/content/jurisdictions';
-import { required } from '../../shared/content/lookup';
-import { readLocale } from '../../shared/i18n/locale';
+import { fallbackOf } from '../../shared/content/jurisdictions';
 import type { Language } from '../../shared/vocabulary';
-import { deviceLocale } from '../locale';
-import { storage } from '../storage';
 import { hasGuidance, loadGuidance, loadLanguage } from './index';
 
-type Loaded = { language: Language; common: Common; guidance: Guidance | null };
+/** Someone who has not yet said where they live needs only a language. */
+export type Wanted = { language: Language; jurisdiction?: string };
 
-/** What is on screen stays until the next language or jurisdiction has loaded. */
-export const useContent = create<{ loaded: Loaded | null; failed: boolean }>(() => ({
-  loaded: null,
-  failed: false,
-}));
+export type Content = { common: Common; guidance?: Guidance };
 
-const languages = new Map<Language, Common>();
-const packs = new Map<string, Guidance>();
+/** A file that has not come by then counts as one that will not. */
+const GIVE_UP_MS = 15_000;
 
-function wanted() {
-  const { settings, profile } = storage.store.getState();
-  const language = settings.language ?? readLocale(deviceLocale()).language;
-  return { language, jurisdiction: profile?.jurisdiction };
-}
+const loaded = new Map<string, Content>();
 
-export const preloaded = (jurisdiction: string, language: Language): Guidance | undefined =>
-  packs.get(`${jurisdiction}.${language}`);
+const keyOf = ({ language, jurisdiction }: Wanted) => `${jurisdiction ?? ''}.${language}`;
 
-/** Reads a jurisdiction ahead of its use, so that choosing it shows its plan in the same frame. */
-export async function preload(jurisdiction: string | undefined, language: Language) {
-  const [common, guidance] = await Promise.all([
+/** The content, if `loadContent` has read it. */
+export const loadedContent = (wanted: Wanted): Content | undefined => loaded.get(keyOf(wanted));
+
+async function read({ language, jurisdiction }: Wanted): Promise<Content> {
+  const [common, own] = await Promise.all([
     loadLanguage(language),
     jurisdiction && hasGuidance(jurisdiction) ? loadGuidance(jurisdiction, language) : undefined,
   ]);
-  languages.set(language, common);
-  const key = `${jurisdiction}.${language}`;
-  if (!jurisdiction || packs.has(key)) return;
+  if (!jurisdiction || own) return { common, guidance: own };
   // One that this release does not know stays stored as it is.
-  packs.set(key, guidance ?? (await loadGuidance(fallbackOf(common.jurisdictions).id, language)));
+  return { common, guidance: await loadGuidance(fallbackOf(common.jurisdictions).id, language) };
 }
 
-/** Brings the content into step with the stored language and jurisdiction. */
-export function showWantedContent(): void {
-  const { phase, progress } = storage.store.getState();
-  if (phase === 'loading') return;
-  const { language, jurisdiction } = wanted();
-  const common = languages.get(language);
-  const guidance = jurisdiction ? preloaded(jurisdiction, language) : null;
-  if (!common || guidance === undefined) {
-    preload(jurisdiction, language).then(showWantedContent, () =>
-      useContent.setState({ failed: true }),
-    );
-    return;
-  }
-  const { loaded, failed } = useContent.getState();
-  if (!failed && loaded?.language === language && loaded.guidance === guidance) return;
-  useContent.setState({ loaded: { language, common, guidance }, failed: false });
-  if (progress.newGuidance === 'unchecked') {
-    void storage.saveQuietly(offerOwnGuidance(common.jurisdictions));
-  }
+/** Reads content ahead of its use, so that it can be shown in the same frame as a save. */
+export function loadContent(wanted: Wanted): Promise<void> {
+  return new Promise((done, failed) => {
+    if (loadedContent(wanted)) return done();
+    const timer = setTimeout(() => failed(new Error('The content did not come')), GIVE_UP_MS);
+    read(wanted)
+      .then((content) => {
+        if (!loadedContent(wanted)) loaded.set(keyOf(wanted), content);
+      })
+      .then(done, failed)
+      .finally(() => clearTimeout(timer));
+  });
 }
-
-export const useCommon = (): Common =>
-  useContent(({ loaded }) => required(loaded?.common, 'language'));

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useWords } from '../../shared/i18n';
-import { preload, preloaded } from './loaded';
+import { loadContent, loadedContent } from './loaded';
 
 /** Any jurisdiction's guidance, read on first use. */
-export function useGuidanceOf(id: string | undefined) {
+export function useGuidanceOf(jurisdiction: string | undefined) {
   const { language } = useWords();
-  const key = `${id}.${language}`;
-  const guidance = id === undefined ? undefined : preloaded(id, language);
+  const key = `${jurisdiction}.${language}`;
+  const guidance = loadedContent({ language, jurisdiction })?.guidance;
   const [outcome, setOutcome] = useState<{ key: string; failed: boolean }>();
   useEffect(() => {
-    if (id === undefined || guidance) return;
-    preload(id, language).then(
+    if (jurisdiction === undefined || guidance) return;
+    loadContent({ language, jurisdiction }).then(
       () => setOutcome({ key, failed: false }),
       () => setOutcome({ key, failed: true }),
     );
-  }, [id, language, key, guidance]);
+  }, [jurisdiction, language, key, guidance]);
   return { guidance, failed: outcome?.key === key && outcome.failed };
 }

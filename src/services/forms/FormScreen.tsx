@@ -28,11 +28,13 @@ const FormControls = createContext<Controls | undefined>(undefined);
 
 export const useFormControls = (): Controls => required(use(FormControls), 'form');
 
+export type Saving<T> = { initial: T; close: () => void };
+
 type Props<T> = {
   initialValues: T;
   validate: (values: T) => object;
-  /** Resolves to true when the form is finished, and its screen should close. */
-  onSave: (values: T, initial: T) => Promise<boolean> | boolean;
+  /** Give `close` to the save as its `onSaved`, so that both are drawn in one commit. */
+  onSave: (values: T, form: Saving<T>) => unknown;
   /** Closes the screen. By default it goes back. */
   onFinished?: () => void;
   children: ReactNode;
@@ -53,7 +55,7 @@ export function EditForm<T extends object>({ validate, onSave, children, ...prop
     <Form<T>
       initialValues={initialValues}
       validate={validate}
-      onSubmit={async (values) => void ((await onSave(values, initialValues)) && close())}
+      onSubmit={async (values) => void (await onSave(values, { initial: initialValues, close }))}
       subscription={{}}
     >
       {() => (

@@ -1,2 +1,2 @@
-export { EditForm, FormScreen, useFormControls } from './FormScreen';
+export { EditForm, FormScreen, useFormControls, type Saving } from './FormScreen';
 export { changedFields, useValues } from './useValues';

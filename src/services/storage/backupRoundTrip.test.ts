@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { FAMILY_CANCERS } from '../../shared/stored';
 import { readBackup, restore, writeBackup } from '../../shared/stored/backup';
-import { FAMILY_CANCERS } from '../../shared/vocabulary';
 import { profileOf } from '../../shared/testing/people';
 import formatTwo from './testing/format-2.json';
 import { memoryStorage } from './testing/memoryStorage';

@@ -1,4 +1,4 @@
-import { putRecord } from '../../shared/stored/changes';
+import { putRecord } from '../../shared/stored';
 import { recordOf } from '../../shared/testing/people';
 import { KEYS } from './keys';
 import formatTwo from './testing/format-2.json';

@@ -1,12 +1,5 @@
-import {
-  deleteRecord,
-  editRecord,
-  putRecord,
-  recordTest,
-  setProgress,
-  setSettings,
-} from '../../shared/stored/changes';
-import { NOTHING_STORED } from '../../shared/stored/schemas';
+import { deleteRecord, editRecord, putRecord, recordTest } from '../../shared/stored';
+import { setSettings } from '../../shared/stored/changes';
 import { profileOf, recordOf } from '../../shared/testing/people';
 import { createStore } from './createStore';
 import { KEYS } from './keys';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Device } from './createStore';
 import { TooLargeError } from './failures';
+import { keyValueDevice } from './keyValueDevice';
 
 /** Android writes a row of any size, but cannot read back one of over 2 MB of UTF-8. */
 const MAX_BYTES = 2_000_000;
@@ -12,15 +12,14 @@ const fits = (text: string) =>
   text.length + count(text, /[\u0080-\uffff]/g) + count(text, /[\u0800-\uffff]/g) <= MAX_BYTES;
 
 // The default export is the one that iOS keeps out of iCloud backups; createAsyncStorage() is not.
-export const device: Device = {
+export const device = keyValueDevice({
   getMany: (keys) => AsyncStorage.getMany(keys),
   removeMany: (keys) => AsyncStorage.removeMany(keys),
   async setItem(key, value) {
     if (!fits(value)) throw new TooLargeError();
     await AsyncStorage.setItem(key, value);
   },
-  alone: (task) => task(),
-};
+});
 
 /** A phone runs one copy of the app. */
 export const onChangeElsewhere: (listener: () => void) => void = () => undefined;

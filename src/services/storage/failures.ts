@@ -1,17 +1,28 @@
 import { ValiError } from 'valibot';
-import { GoneError } from '../../shared/stored/changes';
+import { GoneError } from '../../shared/stored';
 
 export class NewerFormatError extends Error {}
 
 /** The device would take the value, but could not read it back. */
 export class TooLargeError extends Error {}
 
+/** The language or guidance that a change asks for could not be fetched. */
+export class NotLoadedError extends Error {}
+
 export type Failure =
-  'full' | 'tooLarge' | 'newerFormat' | 'gone' | 'invalid' | 'blocked' | 'deleteFailed';
+  | 'full'
+  | 'notLoaded'
+  | 'tooLarge'
+  | 'newerFormat'
+  | 'gone'
+  | 'invalid'
+  | 'blocked'
+  | 'deleteFailed';
 
 export function causeOf(error: unknown): Failure {
   if (error instanceof NewerFormatError) return 'newerFormat';
   if (error instanceof TooLargeError) return 'tooLarge';
+  if (error instanceof NotLoadedError) return 'notLoaded';
   if (error instanceof GoneError) return 'gone';
   if (error instanceof ValiError) return 'invalid';
   // A browser says QuotaExceededError, and SQLite "database or disk is full".

@@ -1,5 +1,4 @@
-import { putRecord } from '../../shared/stored/changes';
-import { NO_DETAILS, NOT_STARTED, NOTHING_STORED } from '../../shared/stored/schemas';
+import { putRecord } from '../../shared/stored';
 import { recordOf } from '../../shared/testing/people';
 import { KEYS, OLD_KEYS } from './keys';
 import formatOne from './testing/format-1.json';

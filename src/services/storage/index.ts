@@ -1,16 +1,11 @@
-import { createContext, use } from 'react';
 import { create, useStore } from 'zustand';
 import { createStore, type StoreState } from './createStore';
 import { askToKeep, device, onChangeElsewhere } from './device';
 
 export const storage = createStore(device);
-export const { save } = storage;
-
-/** Within a screen, its `ScreenData`. */
-export const ShownData = createContext(storage.store);
 
 export const useStored = <T>(select: (state: StoreState) => T): T =>
-  useStore(use(ShownData), select);
+  useStore(storage.store, select);
 
 export const dismissSaveFailure = () => storage.store.setState({ failure: null });
 
@@ -20,8 +15,8 @@ export const useStorageMayBeCleared = create<boolean>(() => false);
 onChangeElsewhere(storage.load);
 
 // Firefox puts the request to the person, so it waits until there is something to keep.
-const stopWaiting = storage.store.subscribe(({ profile }) => {
-  if (!profile) return;
+const stopWaiting = storage.store.subscribe(({ people }) => {
+  if (!people.some(({ profile }) => profile)) return;
   stopWaiting();
   void askToKeep().then((kept) => useStorageMayBeCleared.setState(!kept, true));
 });

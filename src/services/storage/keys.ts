@@ -1,8 +1,8 @@
 export const KEYS = {
   /**
    * Everything personal, in one value, so that a save is one write. It keeps the name of format 1's
-   * largest value: migrating then needs little room, and a window still running 0.1.0 sees a newer
-   * format and writes nothing.
+   * largest value: migrating then needs little room, and an older release that is still running
+   * sees a newer format and writes nothing.
    */
   data: 'checkup-guide/records',
   counts: 'checkup-guide/counts',
@@ -16,7 +16,22 @@ export const OLD_KEYS = {
   settings: 'checkup-guide/settings',
 } as const;
 
-/** Every key that the app ever wrote. "Delete all my data" removes exactly this list. */
+/** Every key that the app ever wrote. */
 export const ALL_KEYS: string[] = [...Object.values(OLD_KEYS), KEYS.counts, KEYS.data];
 
-export type StoredValues = Record<string, string | null>;
+export type StoredValues = Record<string, string | null | undefined>;
+
+export const hasOldKeys = (values: StoredValues): boolean =>
+  Object.values(OLD_KEYS).some((key) => typeof values[key] === 'string');
+
+/** What a save writes. A part that is left out stays as it is. */
+export type Written = { data?: string; counts?: string };
+
+/** Where the values are kept. */
+export type Device = {
+  read(): Promise<StoredValues>;
+  /** Reads and writes as one step, with no other window's save in between. */
+  update(change: (values: StoredValues) => Written): Promise<void>;
+  /** Removes everything, and leaves `data` in its place if it is given. */
+  erase(data?: string): Promise<void>;
+};

@@ -1,6 +1,5 @@
 import { addDays, type Day } from '../../shared/dates';
-import type { UsageCount } from '../../shared/stored/schemas';
-import type { UsageEvent } from '../../shared/vocabulary';
+import type { UsageCount, UsageEvent } from '../../shared/stored';
 import type { Store } from '../storage/createStore';
 
 const KEEP_DAYS = 30;

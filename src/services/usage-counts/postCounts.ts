@@ -1,4 +1,4 @@
-import type { UsageCount } from '../../shared/stored/schemas';
+import type { UsageCount } from '../../shared/stored';
 
 const TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,6 @@
 import { firstThatFits } from '../conditions';
 import { required } from '../content/lookup';
+import type { Attempt } from '../stored';
 import { chooseRoutes, type Way } from './chooseRoutes';
 import type { Situation } from './situation';
 
@@ -10,7 +11,8 @@ const lastResortOf = (ways: Way[], { guidance }: Situation) =>
   ways.find(({ takesScript }) => takesScript);
 
 /** Where the person stands among their routes, given the ones that gave no luck. */
-export function journeyOf(situation: Situation, tried: readonly string[]) {
+export function journeyOf(situation: Situation, attempts: readonly Attempt[]) {
+  const tried = attempts.map(({ route }) => route);
   const { order, ways } = chooseRoutes(situation);
   const steps = ways.filter(({ role }) => role === 'step');
   const [current, ...next] = steps.filter(({ key }) => !tried.includes(key));

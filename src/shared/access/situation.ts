@@ -2,18 +2,17 @@ import { allThatFit, truthOf, type Facts } from '../conditions';
 import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { CheckStatus } from '../screening';
-import { progressOf } from '../stored/changes';
-import type { Profile, Progress } from '../stored/schemas';
+import { searchOf, type Answered, type Profile } from '../stored';
 
-type Person = { profile: Profile; progress: Progress };
+type Asker = Pick<Answered, 'profile' | 'searches' | 'choices'>;
 
 export const areaOf = ({ area }: Pick<Profile, 'area'>, { areas }: Pick<Guidance, 'areas'>) =>
   areas?.list.find(({ code }) => code === area);
 
 /** What conditions on routes, scripts and a check's lines can ask, besides a jurisdiction's own facts. */
-const coreFacts = (status: CheckStatus, { profile, progress }: Person, guidance: Guidance) => ({
+const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
   jurisdiction: guidance.id,
-  area: areaOf(profile, guidance)?.code ?? null,
+  area: areaOf(person.profile, guidance)?.code ?? null,
   checkId: status.checkId,
   group: byId(guidance.checks, status.checkId).group,
   ruleId: status.rule?.id ?? null,
@@ -24,17 +23,17 @@ const coreFacts = (status: CheckStatus, { profile, progress }: Person, guidance:
   due: status.state === 'due_now',
   age: status.ageToday,
   lastTest: status.newestRecord?.test ?? null,
-  hasDoctor: profile.hasFamilyDoctor,
-  hasLetter: progressOf(progress, status.checkId).hasLetter,
+  hasDoctor: person.profile.hasFamilyDoctor,
+  hasLetter: searchOf(person, status.checkId).hasLetter,
 });
 
 export type CoreFact = keyof ReturnType<typeof coreFacts>;
 
 /** The plan's decision for one check, and where the person stands, as facts for conditions. */
-export function situationOf(status: CheckStatus, person: Person, guidance: Guidance) {
+export function situationOf(status: CheckStatus, person: Asker, guidance: Guidance) {
   const area = areaOf(person.profile, guidance);
   const core = { ...coreFacts(status, person, guidance), ...guidance.areas?.facts, ...area?.facts };
-  const confirmed = (id: string) => person.progress.exceptions.includes(id);
+  const confirmed = (id: string) => person.choices.exceptions.includes(id);
   const facts: Facts = { ...core };
   for (const { id, when } of guidance.exceptions)
     facts[id] = confirmed(id) && !!truthOf(when, core);

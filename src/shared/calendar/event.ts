@@ -3,7 +3,7 @@ import { addDays, asRoughAs, precisionOf, toDay, type Day } from '../dates';
 import type { Words } from '../i18n/words';
 import type { StackParams } from '../navigation';
 import { dayOfTurning, type CheckStatus } from '../screening';
-import type { Booking, Profile } from '../stored/schemas';
+import type { Appointment, Profile } from '../stored';
 import { alertFor, type Instant, type When } from './times';
 
 export type CalendarEvent = When & {
@@ -17,7 +17,7 @@ type Subject = {
   kind: StackParams['Calendar']['event'];
   check: Check;
   status: CheckStatus;
-  booking: Booking | null;
+  booking: Appointment | undefined;
   profile: Profile;
   /** An ISO instant. */
   now: string;

@@ -1,4 +1,3 @@
-import { NOTHING_STORED } from '../stored/schemas';
 import { profileOf } from '../testing/people';
 import index from './generated/languages/en.json';
 import { offerOwnGuidance } from './jurisdictions';

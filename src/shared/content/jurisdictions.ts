@@ -1,4 +1,4 @@
-import type { Change } from '../stored/changes';
+import type { PersonChange } from '../stored';
 import type { Listing } from './guidance';
 import { required } from './lookup';
 
@@ -18,12 +18,12 @@ export const inCountry = (all: readonly Listing[], code: string | null | undefin
  * and told. Where it has several, nothing is guessed: they stay, and are asked which part.
  */
 export const offerOwnGuidance =
-  (all: readonly Listing[]): Change =>
-  ({ profile, progress }) => {
-    const [own, another] = inCountry(all, profile?.countryCode);
-    if (!profile || progress.newGuidance !== 'unchecked' || another) return {};
+  (all: readonly Listing[]): PersonChange =>
+  ({ profile, choices }) => {
+    const [own, another] = inCountry(all, profile.countryCode);
+    if (choices.newGuidance !== 'unchecked' || another) return {};
     return {
       ...(own && { profile: { ...profile, jurisdiction: own.id } }),
-      progress: { ...progress, newGuidance: own ? 'moved' : null },
+      choices: { ...choices, newGuidance: own ? 'moved' : null },
     };
   };

@@ -1,5 +1,5 @@
 import { addDays, addMonths, earliestDay, wholeYearsBetween, yearOf, type Day } from '../dates';
-import type { Profile } from '../stored/schemas';
+import type { Profile } from '../stored';
 
 export const ADULT_AGE = 18;
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { addDays, earliestDay } from '../dates';
+import { FAMILY_CANCERS } from '../stored';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { profileOf, recordOf, TODAY } from '../testing/people';
-import { FAMILY_CANCERS } from '../vocabulary';
 
 fc.configureGlobal({ seed: 20270106, numRuns: 200 });
 

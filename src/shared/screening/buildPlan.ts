@@ -3,12 +3,12 @@ import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { asRoughAs, earliestDay, yearOf } from '../dates';
+import { personFacts } from '../stored';
 import type { CheckRecord } from '../stored/schemas';
 import { ADULT_AGE, currentAge, dayOfTurning, oldestOn } from './age';
 import { decide, type Standing } from './decide';
 import { intervalsOf } from './dueDate';
 import { historyOf } from './history';
-import { personFacts } from './personFacts';
 import { isFamilyRule, ruleBookOf } from './ruleBook';
 import type { CheckStatus, Decision, Plan, PlanInput, Purpose } from './status';
 

@@ -2,7 +2,7 @@ import { truthOf, type Facts } from '../conditions';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { earliestDay, type Day } from '../dates';
-import type { Profile } from '../stored/schemas';
+import type { Profile } from '../stored';
 import { ageOn } from './age';
 import { intervalsOf, latestDate, stateOn } from './dueDate';
 import type { History } from './history';

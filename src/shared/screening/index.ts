@@ -9,7 +9,13 @@ export {
 export { buildPlan } from './buildPlan';
 export { intervalsOf } from './dueDate';
 export { awaitsFollowUp, groupOf, GROUPS, isUpToDate } from './groups';
-export { openQuestions } from './openQuestions';
-export { CIGARETTES_IN_A_PACK, personFacts } from './personFacts';
+export {
+  allQuestions,
+  decidingQuestion,
+  evidentQuestions,
+  openDetails,
+  type OpenQuestion,
+} from './openQuestions';
 export { isFamilyRule, yearsOutside } from './ruleBook';
+export { CIGARETTES_IN_A_PACK, smokingTotals } from './smoking';
 export { PURPOSES, REASONS, type CheckStatus, type PlanInput } from './status';

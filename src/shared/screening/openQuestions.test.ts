@@ -1,9 +1,7 @@
-import { setProgress } from '../stored/changes';
-import { NOTHING_STORED } from '../stored/schemas';
+import { FAMILY_CANCERS } from '../stored';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
-import { FAMILY_CANCERS } from '../vocabulary';
-import { buildPlan, openQuestions } from '.';
+import { buildPlan } from '.';
 
 /** Named, so that a new check changes none of the examples. */
 const EXAMPLES = [

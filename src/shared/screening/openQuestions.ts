@@ -1,9 +1,15 @@
-import { factNamed } from '../conditions';
+import type { When } from '../conditions';
 import type { Guidance } from '../content/guidance';
-import type { Day } from '../dates';
-import { progressOf } from '../stored/changes';
-import type { Profile, Progress } from '../stored/schemas';
-import { DETAILS, FAMILY_CANCERS, type CheckId, type Detail } from '../vocabulary';
+import {
+  answerBehind,
+  declarationOf,
+  DETAILS,
+  stillMatters,
+  type Choices,
+  type Detail,
+  type Profile,
+} from '../stored';
+import type { CheckId } from '../vocabulary';
 import { currentAge } from './age';
 import { buildPlan } from './buildPlan';
 import type { CheckStatus, Plan, PlanInput } from './status';
@@ -13,41 +19,48 @@ export type OpenQuestion = { key: string; checkIds: CheckId[] } & (
   { about: Detail } | { about: 'lastTest'; checkId: CheckId }
 );
 
-/** The answers that lie furthest apart. If none of them changes the plan, no other would. */
-function extremes(detail: Detail, profile: Profile, today: Day): Partial<Profile>[] {
-  const smoking = { perDay: 100, quitYear: null, answeredOn: today };
-  switch (detail) {
-    case 'relativesHad':
-      return profile.familyCancer === 'no'
-        ? []
-        : [{ relativesHad: [] }, { relativesHad: [...FAMILY_CANCERS] }];
-    case 'smoking':
-      return profile.everSmoked
-        ? [0, 100].map((years) => ({ smoking: { ...smoking, years } }))
-        : [];
-    case 'bornIn':
-      return [{ age: profile.age + 1 }];
-    case 'sex':
-      return [{ sex: 'female' }, { sex: 'male' }];
-    case 'overweight':
-      return [{ overweight: 'yes' }, { overweight: 'no' }];
-  }
+type Rules = Pick<Guidance, 'checks' | 'rules'>;
+
+const unanswered = (profile: Profile) =>
+  DETAILS.filter((detail) => profile[detail] === null && stillMatters(detail, profile));
+
+const asks = (when: When | undefined, detail: Detail): boolean =>
+  Object.keys(when ?? {}).some((key) => answerBehind(key) === detail);
+
+/** The question that would settle a check which waits on an answer, if it is still open. */
+export const decidingQuestion = ({ reason, rule }: CheckStatus, profile: Profile) =>
+  reason === 'needsAnswer'
+    ? unanswered(profile).find((detail) => asks(rule?.when, detail))
+    : undefined;
+
+/** The questions that the plan itself shows to be open, with no other plan worked out. */
+export function evidentQuestions({ profile }: PlanInput, { statuses }: Plan, choices: Choices) {
+  const details = unanswered(profile).flatMap((about): OpenQuestion | [] => {
+    const waiting = statuses.filter((status) => decidingQuestion(status, profile) === about);
+    const checkIds = waiting.map(({ checkId }) => checkId);
+    return checkIds.length > 0 ? { key: about, about, checkIds } : [];
+  });
+  const lastTests = statuses
+    .filter((it) => it.state === 'due_now' && !it.newestRecord && !choices.lastTests[it.checkId])
+    .map(({ checkId }): OpenQuestion => {
+      return { key: `lastTest/${checkId}`, about: 'lastTest', checkId, checkIds: [checkId] };
+    });
+  return [...details, ...lastTests];
 }
 
-const FACTS_OF = {
-  smoking: ['yearsSmoked', 'packYears', 'yearsSinceQuit'],
-  sex: ['sex'],
-  overweight: ['overweight'],
-};
+/** The answers to try. A month of birth changes the plan only if the next birthday does. */
+function trials(detail: Detail, { profile, today }: PlanInput): Partial<Profile>[] {
+  if (detail === 'bornIn') return [{ age: profile.age + 1 }];
+  const { extremes, choices = [] } = declarationOf(detail);
+  return (extremes?.(today) ?? choices).map((answer) => ({ [detail]: answer }));
+}
 
 /** The checks that a detail has any way to change, so that no other is worked out again. */
-function checksOn(detail: Detail, { checks, rules }: Pick<Guidance, 'checks' | 'rules'>) {
+function checksOn(detail: Detail, { checks, rules }: Rules) {
   if (detail === 'bornIn' || detail === 'relativesHad') return checks;
-  const asks = (when = {}) =>
-    Object.keys(when).some((key) => FACTS_OF[detail].includes(factNamed(key)));
   return checks.filter(
     ({ id, requires }) =>
-      asks(requires) || rules.some(({ checkId, when }) => checkId === id && asks(when)),
+      asks(requires, detail) || rules.some((it) => it.checkId === id && asks(it.when, detail)),
   );
 }
 
@@ -60,34 +73,25 @@ function outcomeOf({ statuses }: Plan, checkId: CheckId): string {
 const keyOf = (detail: Detail, { profile, today }: PlanInput): string =>
   detail === 'bornIn' ? `bornIn/${currentAge(profile, today) + 1}` : detail;
 
-const lacksLastTest = ({ state, newestRecord }: CheckStatus) =>
-  state === 'due_now' && !newestRecord;
-
-/** Details come first, since they can bring a check in or take one away. */
-export function openQuestions(
-  input: PlanInput,
-  plan: Plan,
-  progress: Progress,
-  guidance: Pick<Guidance, 'checks' | 'rules'>,
-): OpenQuestion[] {
-  const { profile, today } = input;
-  const details = DETAILS.filter((detail) => profile[detail] === null).flatMap((detail) => {
+/** The further questions that could change this plan, found by building it with other answers. */
+export function openDetails(input: PlanInput, plan: Plan, guidance: Rules): OpenQuestion[] {
+  const { profile } = input;
+  return unanswered(profile).flatMap((detail) => {
     const checks = checksOn(detail, guidance);
-    const plans = extremes(detail, profile, today).map((answer) =>
-      buildPlan(
-        { ...input, profile: { ...profile, ...answer } },
-        { checks, rules: guidance.rules },
-      ),
+    const plans = trials(detail, input).map((answer) =>
+      buildPlan({ ...input, profile: { ...profile, ...answer } }, { ...guidance, checks }),
     );
+    const waits = (id: CheckId) =>
+      plan.statuses.some((it) => it.checkId === id && decidingQuestion(it, profile) === detail);
     const checkIds = checks
       .map(({ id }) => id)
-      .filter((id) => plans.some((other) => outcomeOf(other, id) !== outcomeOf(plan, id)));
+      .filter((id) => waits(id) || plans.some((it) => outcomeOf(it, id) !== outcomeOf(plan, id)));
     return checkIds.length ? { key: keyOf(detail, input), about: detail, checkIds } : [];
   });
-  const lastTests = plan.statuses
-    .filter((status) => lacksLastTest(status) && !progressOf(progress, status.checkId).lastTest)
-    .map(({ checkId }): OpenQuestion => {
-      return { key: `lastTest/${checkId}`, about: 'lastTest', checkId, checkIds: [checkId] };
-    });
-  return [...details, ...lastTests];
 }
+
+/** Details come first, since they can bring a check in or take one away. */
+export const allQuestions = (details: OpenQuestion[], evident: OpenQuestion[]): OpenQuestion[] => [
+  ...details,
+  ...evident.filter(({ about }) => about === 'lastTest'),
+];

@@ -1,6 +1,7 @@
 import type { Rule } from '../content/schemas/rules';
 import type { Day, RoughDate } from '../dates';
-import type { CheckRecord, Profile } from '../stored/schemas';
+import type { Profile } from '../stored';
+import type { CheckRecord } from '../stored/schemas';
 import type { CheckId } from '../vocabulary';
 
 export type PlanInput = { profile: Profile; records: readonly CheckRecord[]; today: Day };

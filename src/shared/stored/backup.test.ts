@@ -1,5 +1,4 @@
 import { readBackup, restore, writeBackup } from './backup';
-import { NOTHING_STORED } from './schemas';
 import sample from './testing/backup-2.json';
 
 const text = JSON.stringify(sample, null, 2);

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import type { Day } from '../dates';
 import { setSettings, together, type Change } from './changes';
-import { checksum } from './checksum';
-import { migrate, type PersonalData } from './migrate';
-import { DaySchema, FORMAT } from './schemas';
+import { DaySchema } from './fields';
+import { FORMAT } from './formats';
+import { migrate } from './migrate';
+import type { PersonalData } from './schemas';
 
 export const MAX_BACKUP_MB = 20;
 
@@ -19,43 +20,27 @@ const Envelope = v.pipe(
   v.parseJson(),
   v.looseObject({ kind: v.literal(KIND), format: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
 );
-const Body = v.object({
-  madeOn: DaySchema,
-  checksum: v.string(),
-  data: v.record(v.string(), v.unknown()),
-});
+const Body = v.object({ madeOn: DaySchema, data: v.record(v.string(), v.unknown()) });
 
-/** Of the values alone, so that a tool which sorts the keys or respaces the file does no harm. */
-const checksumOf = (madeOn: Day, data: object) =>
-  checksum(
-    JSON.stringify([madeOn, data], (_, value: unknown) =>
-      typeof value === 'object' && value !== null && !Array.isArray(value)
-        ? Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))
-        : value,
-    ),
-  );
-
-export function writeBackup(stored: PersonalData, madeOn: Day): string {
-  const { profile, records, settings, progress, draft } = stored;
-  const data = { profile, records, settings, progress, draft };
-  const file = { kind: KIND, format: FORMAT, madeOn, checksum: checksumOf(madeOn, data), data };
+export function writeBackup({ settings, people }: PersonalData, madeOn: Day): string {
+  const file = { kind: KIND, format: FORMAT, madeOn, data: { settings, people } };
   return `${JSON.stringify(file, null, 2)}\n`;
 }
 
-/** All of a backup, or why it cannot be used. Nothing is salvaged, since it replaces sound data. */
+/** All of a backup, or why it cannot be used. Parsing and the schemas catch a file that was cut. */
 export function readBackup(text: string): Backup | BackupProblem {
   const envelope = v.safeParse(Envelope, text);
   if (!envelope.success) return text.includes(`"${KIND}"`) ? 'damaged' : 'notABackup';
   if (envelope.output.format > FORMAT) return 'newer';
-
-  const body = v.safeParse(Body, envelope.output);
-  if (!body.success) return 'damaged';
-  const { madeOn } = body.output;
-  const { data, unreadable } = migrate(envelope.output.format, body.output.data);
-  const whole = unreadable.length === 0 && data.profile !== null;
-  return whole && body.output.checksum === checksumOf(madeOn, body.output.data)
-    ? { madeOn, data }
-    : 'damaged';
+  try {
+    const { madeOn, data: document } = v.parse(Body, envelope.output);
+    const { quarantined, ...data } = migrate(envelope.output.format, document);
+    const whole = quarantined.length === 0 && data.people.some(({ profile }) => profile);
+    return whole ? { madeOn, data } : 'damaged';
+  } catch {
+    // Also an item that is nested too deeply even to be quarantined.
+    return 'damaged';
+  }
 }
 
 /** Replaces everything but the usage counts. An opt-out holds, whether it is here or in the file. */

@@ -1,14 +1,7 @@
 import { profileOf, recordOf } from '../testing/people';
-import {
-  editProfile,
-  editRecord,
-  GoneError,
-  putRecord,
-  recordTest,
-  setProgress,
-  setSettings,
-} from './changes';
-import { NOT_STARTED, NOTHING_STORED } from './schemas';
+import { editProfile } from './answerChanges';
+import { GoneError, setSettings } from './changes';
+import { editRecord, putRecord, recordTest } from './recordChanges';
 
 const searching = { ...NOT_STARTED, tried: ['a/b/c'], hasLetter: true, searchedOn: '2027-01-04' };
 const booked = {

@@ -1,41 +1,26 @@
-import { earliestDay } from '../dates';
-import type { CheckId } from '../vocabulary';
-import {
-  NOT_STARTED,
-  type CheckProgress,
-  type CheckRecord,
-  type Profile,
-  type Progress,
-  type Settings,
-  type StoredData,
-} from './schemas';
+import { newPerson, type Answered, type Person, type Settings, type StoredData } from './schemas';
 
 /**
- * An edit to stored data: given all that is stored, it returns the parts to replace. Each names
- * only the fields that the person changed, so that it keeps what another window saved meanwhile.
+ * An edit: given all that is stored, it returns the parts to replace. Each names only the fields
+ * that the person changed, so that it keeps what another window saved meanwhile.
  */
-export type Change = (data: StoredData) => Partial<StoredData>;
+export type Change<Data = StoredData> = (data: Data) => Partial<Data>;
+
+/** The same, for one person's data. */
+export type PersonChange = Change<Answered>;
 
 /** What a change was about has been deleted, in another window. */
 export class GoneError extends Error {}
 
 /** Several changes as one save. */
 export const together =
-  (...changes: Change[]): Change =>
+  <Data>(...changes: Change<Data>[]): Change<Data> =>
   (data) =>
     changes.reduce((edit, change) => ({ ...edit, ...change({ ...data, ...edit }) }), {});
 
-/** Refuses a change that would outlive "Delete all my data". */
-const personal =
-  (change: (data: StoredData, profile: Profile) => Partial<StoredData>): Change =>
-  (data) => {
-    if (!data.profile) throw new GoneError();
-    return change(data, data.profile);
-  };
+export type Edit<T> = Partial<T> | Change<T>;
 
-type Edit<T> = Partial<T> | ((before: T) => Partial<T>);
-
-const edited = <T extends object>(before: T, edit: Edit<T>): T => ({
+export const edited = <T extends object>(before: T, edit: Edit<T>): T => ({
   ...before,
   ...(typeof edit === 'function' ? edit(before) : edit),
 });
@@ -46,16 +31,29 @@ export const including = <T>(list: readonly T[], item: T, included: boolean): T[
   ...(included ? [item] : []),
 ];
 
-export const progressOf = ({ checks }: Progress, checkId: CheckId): CheckProgress =>
-  checks[checkId] ?? NOT_STARTED;
+/** The list with an item in place of the one that has its id, or else at the end. */
+export const withItem = <T extends { id: string }>(list: readonly T[], item: T): T[] =>
+  list.some(({ id }) => id === item.id)
+    ? list.map((other) => (other.id === item.id ? item : other))
+    : [...list, item];
 
-export const editProgress = (edit: Edit<Progress>): Change =>
-  personal(({ progress }) => ({ progress: edited(progress, edit) }));
+export const isAnswered = (person: Person | undefined): person is Answered =>
+  Boolean(person?.profile);
 
-export const setProgress = (checkId: CheckId, edit: Edit<CheckProgress>): Change =>
-  editProgress((progress) => ({
-    checks: { ...progress.checks, [checkId]: edited(progressOf(progress, checkId), edit) },
-  }));
+export const forPerson =
+  (id: string, change: PersonChange): Change =>
+  ({ people }) => {
+    const person = people.find((other) => other.id === id);
+    if (!isAnswered(person)) throw new GoneError();
+    return { people: withItem(people, edited(person, change)) };
+  };
+
+/** For the first questions, which may be the first that is stored of a person. */
+export const forNewPerson =
+  (id: string, edit: Edit<Person>): Change =>
+  ({ people }) => ({
+    people: withItem(people, edited(people.find((it) => it.id === id) ?? newPerson(id), edit)),
+  });
 
 export const setSettings =
   (edit: Partial<Settings>): Change =>
@@ -63,39 +61,3 @@ export const setSettings =
     settings: { ...settings, ...edit },
     ...(edit.sendCounts === false && { counts: { ...counts, pending: [] } }),
   });
-
-export const editProfile = (edit: Edit<Profile>, updatedAt: string): Change =>
-  personal((_, profile) => ({ profile: { ...edited(profile, edit), updatedAt } }));
-
-/** Adds a record, or replaces it when it is saved twice. It touches nothing else. */
-export const putRecord = (record: CheckRecord): Change =>
-  personal(({ records }) => ({
-    records: [...records.filter(({ id }) => id !== record.id), record],
-  }));
-
-/**
- * Adds a test that the person had. Only the booked visit ends a booking, and only that visit or a
- * test since the search began ends the search: an older test changes neither.
- */
-export const recordTest = (record: CheckRecord, wasBooked = false): Change =>
-  together(
-    putRecord(record),
-    setProgress(record.checkId, { folded: false }),
-    setProgress(record.checkId, ({ booking, searchedOn }) => {
-      const over = { tried: [], hasLetter: false, searchedOn: null };
-      if (booking && (wasBooked || booking.day === record.doneOn))
-        return { ...over, booking: null };
-      return !booking && searchedOn && earliestDay(record.doneOn) >= searchedOn ? over : {};
-    }),
-  );
-
-export const editRecord =
-  (id: string, edit: Partial<CheckRecord>): Change =>
-  ({ records }) => {
-    if (!records.some((record) => record.id === id)) throw new GoneError();
-    return { records: records.map((old) => (old.id === id ? { ...old, ...edit } : old)) };
-  };
-
-export const deleteRecord =
-  (id: string): Change =>
-  ({ records }) => ({ records: records.filter((record) => record.id !== id) });

@@ -1,6 +1,5 @@
 import { profileOf } from '../testing/people';
 import { migrate } from './migrate';
-import { NO_DETAILS } from './schemas';
 
 const answers = Object.fromEntries(
   Object.entries(profileOf()).filter(

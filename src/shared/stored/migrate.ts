@@ -1,137 +1,79 @@
 import * as v from 'valibot';
+import { Id, OptionalText } from './fields';
+import { STEPS } from './formats';
+import { readEach, type Document, type Read } from './formats/step';
+import { ProfileSchema } from './profile';
 import {
+  AppointmentSchema,
   CheckRecordSchema,
-  DaySchema,
+  ChoicesSchema,
+  DEFAULT_SETTINGS,
   DraftSchema,
-  NO_DETAILS,
-  NOT_STARTED,
-  NOTHING_STORED,
-  ProfileSchema,
-  ProgressSchema,
+  NO_CHOICES,
+  QuarantinedSchema,
+  SearchSchema,
   SettingsSchema,
-  type CheckProgress,
-  type StoredData,
+  type Person,
+  type PersonalData,
+  type Quarantined,
 } from './schemas';
 
-/** All that the person entered or chose: everything stored but the usage counts. */
-export type PersonalData = Omit<StoredData, 'counts'>;
-export type Part = keyof PersonalData;
-
-/** An item that could not be read, as text. */
-export type Unreadable = { part: Part; raw: string };
-
-export type Migrated = { data: PersonalData; unreadable: Unreadable[] };
+export type Contents = PersonalData & { quarantined: Quarantined[] };
 
 /** Settings that cannot be read may have held an opt-out, so it is the safe guess. */
-export const SETTINGS_WHEN_UNREADABLE = { ...NOTHING_STORED.settings, sendCounts: false };
+const SETTINGS_WHEN_UNREADABLE = { ...DEFAULT_SETTINGS, sendCounts: false };
 
-const AnyList = v.array(v.unknown());
+const AnyPerson = v.looseObject({ id: Id });
+const Settings = v.optional(SettingsSchema);
+const Name = v.optional(OptionalText);
+const Profile = v.nullish(ProfileSchema);
+const Draft = v.nullish(DraftSchema);
+const Choices = v.optional(ChoicesSchema);
 
-const Profile1 = v.object({
-  ...v.omit(ProfileSchema, ['jurisdiction', 'area', ...keysOf(NO_DETAILS)]).entries,
-  region: ProfileSchema.entries.jurisdiction,
-  healthRegion: ProfileSchema.entries.area,
-});
-const Record1 = v.object({
-  ...v.omit(CheckRecordSchema, ['result', 'backToRoutine', 'returnOn']).entries,
-  needsFollowUp: v.boolean(),
-});
-const Settings1 = v.pick(SettingsSchema, ['language', 'sendCounts', 'locationRefused']);
-const Progress1 = v.object({
-  noRamq: v.boolean(),
-  checks: v.record(CheckRecordSchema.entries.checkId, v.unknown()),
-});
-const Check1 = v.object({
-  tried: v.array(v.string()),
-  bookedOn: v.nullable(DaySchema),
-  hasLetter: v.boolean(),
-  exclusion: v.nullable(v.picklist(['history', 'unregistered'])),
+const readPerson = (person: Document & { id: string }, read: Read): Person => ({
+  id: person.id,
+  name: read('profile', Name, person.name) ?? null,
+  profile: read('profile', Profile, person.profile) ?? null,
+  draft: read('draft', Draft, person.draft) ?? null,
+  records: readEach(read, 'records', CheckRecordSchema, person.records),
+  searches: readEach(read, 'progress', SearchSchema, person.searches),
+  appointments: readEach(read, 'progress', AppointmentSchema, person.appointments),
+  choices: read('progress', Choices, person.choices) ?? NO_CHOICES,
 });
 
-function keysOf<T extends object>(object: T) {
-  return Object.keys(object) as (keyof T)[];
-}
+const readItems = (document: Document, read: Read): Contents => ({
+  settings: read('settings', Settings, document.settings) ?? SETTINGS_WHEN_UNREADABLE,
+  people: readEach(read, 'other', AnyPerson, document.people).map((it) => readPerson(it, read)),
+  quarantined: readEach(read, 'other', QuarantinedSchema, document.quarantined),
+});
 
-type Parts = Partial<Record<Part, unknown>>;
-type Read = <T>(part: Part, schema: v.GenericSchema<unknown, T>, value: unknown) => T | undefined;
+/** Items are never changed in place, so one that has passed its schema need not pass it again. */
+const sound = new WeakSet<object>();
 
-function fromFormat1(parts: Parts, read: Read): PersonalData {
-  const old = read('profile', v.nullish(Profile1), parts.profile);
-  const progress = read('progress', v.optional(Progress1), parts.progress);
-  // With the profile unreadable, a search is most likely Quebec's: it had nearly all the routes.
-  const jurisdiction = old?.region ?? 'quebec';
+const isObject = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
-  const exceptions = new Set(progress?.noRamq ? ['noRamq'] : []);
-  const hadBefore: string[] = [];
-  const checks: Record<string, CheckProgress> = {};
-  for (const entry of Object.entries(progress?.checks ?? {})) {
-    const [checkId, check] = read('progress', v.tuple([v.string(), Check1]), entry) ?? [];
-    if (!checkId || !check) continue;
-    const { tried, hasLetter, bookedOn, exclusion } = check;
-    if (exclusion === 'unregistered') exceptions.add(exclusion);
-    if (exclusion === 'history') hadBefore.push(checkId);
-    // With no profile to hold it, this answer can only be kept aside.
-    if (exclusion === 'history' && !old) read('progress', v.never(), entry);
-    checks[checkId] = {
-      ...NOT_STARTED,
-      tried: tried.map((key) => `${jurisdiction}/${key}`),
-      hasLetter,
-      // Format 1 kept no such day. This is one on which the app was in use.
-      searchedOn: old && (hasLetter || tried.length > 0) ? old.ageAnsweredOn : null,
-      booking: bookedOn ? { day: bookedOn, time: null, place: null, phone: null } : null,
-    };
-  }
-
-  const profileOf = ({ region, healthRegion, ...answers }: v.InferOutput<typeof Profile1>) => ({
-    ...answers,
-    jurisdiction: region,
-    area: healthRegion,
-    ...NO_DETAILS,
-    hadBefore,
-  });
-  return {
-    profile: old ? profileOf(old) : null,
-    records: (read('records', AnyList, parts.records ?? []) ?? []).flatMap((item) => {
-      const record = read('records', Record1, item);
-      if (!record) return [];
-      const { needsFollowUp, ...rest } = record;
-      const result = needsFollowUp ? ('abnormal' as const) : ('unknown' as const);
-      return [{ ...rest, result, backToRoutine: false, returnOn: null }];
-    }),
-    settings: {
-      ...SETTINGS_WHEN_UNREADABLE,
-      ...read('settings', v.optional(Settings1, NOTHING_STORED.settings), parts.settings),
-    },
-    progress: {
-      exceptions: [...exceptions],
-      skipped: [],
-      newGuidance: old?.region === 'international' ? 'unchecked' : null,
-      checks,
-    },
-    draft: null,
-  };
-}
-
-function fromFormat2(parts: Parts, read: Read): PersonalData {
-  return {
-    profile: read('profile', v.nullable(ProfileSchema), parts.profile) ?? null,
-    records: (read('records', AnyList, parts.records) ?? []).flatMap(
-      (record) => read('records', CheckRecordSchema, record) ?? [],
-    ),
-    settings: read('settings', SettingsSchema, parts.settings) ?? SETTINGS_WHEN_UNREADABLE,
-    progress: read('progress', ProgressSchema, parts.progress) ?? NOTHING_STORED.progress,
-    draft: read('draft', v.nullable(DraftSchema), parts.draft) ?? null,
-  };
-}
-
-/** Brings the whole of the data, from the device or from a backup, to the current format. */
-export function migrate(format: number, parts: Parts): Migrated {
-  const unreadable: Unreadable[] = [];
+/**
+ * Brings data from the device or from a backup to the current format, and then validates it item
+ * by item. An item that cannot be read is quarantined, and costs no other.
+ */
+export function migrate(format: number, document: Document): Contents {
+  const found: Quarantined[] = [];
   const read: Read = (part, schema, value) => {
-    const parsed = v.safeParse(schema, value);
-    if (parsed.success) return parsed.output;
-    unreadable.push({ part, raw: JSON.stringify(value ?? null) });
-    return undefined;
+    const { success, output } = v.safeParse(schema, value);
+    if (!success) return void found.push({ part, raw: JSON.stringify(value), told: false });
+    if (isObject(output)) sound.add(output);
+    return output;
   };
-  return { data: (format === 1 ? fromFormat1 : fromFormat2)(parts, read), unreadable };
+  const current = STEPS.slice(format - 1).reduce((older, step) => step(older, read), document);
+  const contents = readItems(current, read);
+  return { ...contents, quarantined: [...contents.quarantined, ...found] };
+}
+
+/** Throws a ValiError for any item that could not be read back once it is saved. */
+export function assertReadable(contents: Contents): void {
+  readItems(contents, (_, schema, value) => {
+    if (!isObject(value) || !sound.has(value)) v.assert(schema, value);
+    if (isObject(value)) sound.add(value);
+    return value as v.InferOutput<typeof schema>;
+  });
 }

@@ -1,81 +1,10 @@
 import * as v from 'valibot';
-import { isDay, isRoughDate } from '../dates';
-import { FAMILY_CANCERS, LANGUAGES, USAGE_EVENTS } from '../vocabulary';
+import { LANGUAGES } from '../vocabulary';
+import type { Counts } from './counts';
+import { DaySchema, Id, OptionalText, RoughDateSchema, TimeSchema } from './fields';
+import type { Profile } from './profile';
 
-/**
- * The shape of everything kept on the device. These check shape only: limits that depend on
- * today apply on entry, so that a wrong clock never makes saved data unreadable. Ids are any
- * text, so that one which this release does not know is kept.
- */
-export const FORMAT = 2;
-
-export const MAX_AGE = 120;
-
-export const DaySchema = v.pipe(v.string(), v.check(isDay, 'not a calendar day'));
-const RoughDateSchema = v.pipe(v.string(), v.check(isRoughDate, 'not a year, month or day'));
-const Id = v.pipe(v.string(), v.nonEmpty());
-const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
-const YesOrNo = v.picklist(['yes', 'no', 'unspecified']);
-
-export const ProfileSchema = v.object({
-  age: v.pipe(Amount, v.integer(), v.maxValue(MAX_AGE)),
-  ageAnsweredOn: DaySchema,
-  hasBreasts: YesOrNo,
-  hasCervix: YesOrNo,
-  hasProstate: YesOrNo,
-  everSmoked: v.boolean(),
-  familyCancer: v.picklist(['yes', 'no', 'unsure']),
-  hasFamilyDoctor: v.boolean(),
-  countryCode: v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)),
-  jurisdiction: Id,
-  /** A part of the jurisdiction that has its own numbers, such as a health region. */
-  area: v.nullable(Id),
-  updatedAt: v.string(),
-
-  // Null is "not asked yet".
-  bornIn: v.nullable(v.pipe(RoughDateSchema, v.length(7))),
-  /** In a parent, sibling or child. */
-  relativesHad: v.nullable(v.union([v.array(v.picklist(FAMILY_CANCERS)), v.literal('unsure')])),
-  smoking: v.nullable(
-    v.object({
-      years: Amount,
-      perDay: Amount,
-      /** Null while they still smoke. */
-      quitYear: v.nullable(v.pipe(Amount, v.integer())),
-      answeredOn: DaySchema,
-    }),
-  ),
-  /** At birth. */
-  sex: v.nullable(v.picklist(['female', 'male', 'unspecified'])),
-  overweight: v.nullable(YesOrNo),
-  /** The checks whose disease they have had. */
-  hadBefore: v.array(Id),
-});
-export type Profile = v.InferOutput<typeof ProfileSchema>;
-
-export const NO_DETAILS = {
-  bornIn: null,
-  relativesHad: null,
-  smoking: null,
-  sex: null,
-  overweight: null,
-  hadBefore: [],
-} satisfies Partial<Profile>;
-
-export const CheckRecordSchema = v.object({
-  id: Id,
-  checkId: Id,
-  test: Id,
-  doneOn: RoughDateSchema,
-  result: v.picklist(['normal', 'unknown', 'abnormal']),
-  /** A professional said that the follow-up of this abnormal result is over. */
-  backToRoutine: v.boolean(),
-  /** When a professional said to come back. */
-  returnOn: v.nullable(RoughDateSchema),
-  note: v.nullable(v.string()),
-  createdAt: v.string(),
-});
-export type CheckRecord = v.InferOutput<typeof CheckRecordSchema>;
+/** The items of the current format, but for the profile and the usage counts. */
 
 export const SettingsSchema = v.object({
   /** Null follows the device. */
@@ -86,92 +15,159 @@ export const SettingsSchema = v.object({
   locationRefused: v.boolean(),
   /** They closed the advice for a browser that may clear its storage. */
   keepAdviceClosed: v.boolean(),
+  /** Whom the app opens on. Null is the first person. */
+  lastPerson: v.nullable(Id),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
-const BookingSchema = v.object({
-  day: DaySchema,
-  time: v.nullable(v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/))),
-  place: v.nullable(v.string()),
-  phone: v.nullable(v.string()),
+export const CheckRecordSchema = v.object({
+  id: Id,
+  checkId: Id,
+  test: Id,
+  doneOn: RoughDateSchema,
+  /** `unknown` is "I don't remember". */
+  result: v.picklist(['normal', 'abnormal', 'pending', 'unknown']),
+  /** A professional said that the follow-up of this abnormal result is over. */
+  backToRoutine: v.boolean(),
+  /** A professional follows this abnormal result separately. */
+  followed: v.boolean(),
+  /** When a professional said to come back. */
+  returnOn: v.nullable(RoughDateSchema),
+  note: OptionalText,
+  createdAt: v.string(),
 });
-export type Booking = v.InferOutput<typeof BookingSchema>;
+export type CheckRecord = v.InferOutput<typeof CheckRecordSchema>;
 
-export const CheckProgressSchema = v.object({
-  /** Routes that gave no luck, oldest first, each as `jurisdiction/orderId/routeId`. */
-  tried: v.array(v.string()),
+/** One check can need both its test and an assessment of the risk. */
+const GoalSchema = v.picklist(['test', 'assessment']);
+export type Goal = v.InferOutput<typeof GoalSchema>;
+
+/** A route, or one number on it, that gave no luck. */
+const AttemptSchema = v.object({
+  /** `jurisdiction/orderId/routeId` */
+  route: v.string(),
+  /** The area in which it was tried. */
+  area: v.nullable(Id),
+  /** The one number that said no, on a route that has several. */
+  phone: OptionalText,
+});
+export type Attempt = v.InferOutput<typeof AttemptSchema>;
+
+const WaitSchema = v.object({
+  goal: GoalSchema,
+  /** `letter`, `kit`, `call` or `result`. */
+  awaits: Id,
+  /** Who is to send it, as in an attempt. */
+  from: v.nullable(AttemptSchema),
+  since: DaySchema,
+  chaseOn: DaySchema,
+});
+export type Wait = v.InferOutput<typeof WaitSchema>;
+
+/** How far the person has come in getting one check. */
+export const SearchSchema = v.object({
+  checkId: Id,
+  /** Oldest first. */
+  tried: v.array(AttemptSchema),
   hasLetter: v.boolean(),
-  /** When `tried` or `hasLetter` last changed. A test on or after that day ends the search. */
+  waits: v.array(WaitSchema),
+  /** When it last changed. A test on or after that day ends it. */
   searchedOn: v.nullable(DaySchema),
-  booking: v.nullable(BookingSchema),
-  /** An answer to "When was your last one?" that gives no record. */
-  lastTest: v.nullable(v.picklist(['never', 'long_ago', 'unknown'])),
-  /** "Not for me now". */
-  folded: v.boolean(),
 });
-export type CheckProgress = v.InferOutput<typeof CheckProgressSchema>;
+export type Search = v.InferOutput<typeof SearchSchema>;
 
-export const ProgressSchema = v.object({
+export const AppointmentSchema = v.object({
+  id: Id,
+  /** Those that the person has not yet settled. */
+  checks: v.pipe(v.array(v.object({ checkId: Id, goal: GoalSchema })), v.nonEmpty()),
+  day: DaySchema,
+  time: v.nullable(TimeSchema),
+  place: OptionalText,
+  phone: OptionalText,
+  extension: OptionalText,
+});
+export type Appointment = v.InferOutput<typeof AppointmentSchema>;
+
+export const ChoicesSchema = v.object({
   /** The ids of the jurisdiction's exceptions that they confirmed, such as having no health card. */
   exceptions: v.array(Id),
-  /** The keys of the follow-up questions that they skipped. */
+  /** The keys of the further questions that they skipped, and of advice that they closed. */
   skipped: v.array(v.string()),
+  /** By check, an answer to "When was your last one?" that gives no record. */
+  lastTests: v.record(Id, v.picklist(['never', 'long_ago', 'unknown'])),
+  /** By check, when they decided against it. One folded away in format 2 has no day. */
+  declined: v.record(Id, v.nullable(DaySchema)),
   /**
    * For someone stored before their country had its own guidance: `unchecked` until they are
    * moved or choose, then `moved` until they have been told.
    */
   newGuidance: v.nullable(v.picklist(['unchecked', 'moved'])),
-  checks: v.record(Id, CheckProgressSchema),
+  /** The language for which their calls ask for an interpreter, as they typed it. */
+  interpreter: OptionalText,
+  /** When their list was last looked at. */
+  seenOn: v.nullable(DaySchema),
 });
-export type Progress = v.InferOutput<typeof ProgressSchema>;
+export type Choices = v.InferOutput<typeof ChoicesSchema>;
 
 /** The first questions as far as they were answered, so that closing the app loses none. */
 export const DraftSchema = v.record(v.string(), v.union([v.string(), v.boolean(), v.null()]));
 export type Draft = v.InferOutput<typeof DraftSchema>;
 
-export const UsageCountSchema = v.strictObject({
-  event: v.picklist(USAGE_EVENTS),
-  day: DaySchema,
-  count: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  appVersion: v.pipe(v.string(), v.regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}(-[\w.]{1,20})?$/)),
+/** An item that could not be read, as text. */
+export const QuarantinedSchema = v.object({
+  part: v.picklist(['profile', 'records', 'settings', 'progress', 'draft', 'other']),
+  raw: v.string(),
+  /** The person has closed the notice about it. */
+  told: v.boolean(),
 });
-export type UsageCount = v.InferOutput<typeof UsageCountSchema>;
+export type Quarantined = v.InferOutput<typeof QuarantinedSchema>;
 
-export const CountsSchema = v.object({
-  pending: v.array(UsageCountSchema),
-  lastTriedOn: v.nullable(DaySchema),
-});
-export type Counts = v.InferOutput<typeof CountsSchema>;
-
-export type StoredData = {
+export type Person = {
+  id: string;
+  name: string | null;
+  /** Null until the first questions are finished. */
   profile: Profile | null;
-  records: CheckRecord[];
-  settings: Settings;
-  progress: Progress;
   draft: Draft | null;
-  counts: Counts;
+  records: CheckRecord[];
+  searches: Search[];
+  appointments: Appointment[];
+  choices: Choices;
 };
 
-export const NOT_STARTED: CheckProgress = {
-  tried: [],
-  hasLetter: false,
-  searchedOn: null,
-  booking: null,
-  lastTest: null,
-  folded: false,
+/** Someone who has finished the first questions. */
+export type Answered = Person & { profile: Profile };
+
+/** All that people entered or chose. */
+export type PersonalData = { settings: Settings; people: Person[] };
+
+export type StoredData = PersonalData & { counts: Counts };
+
+export const DEFAULT_SETTINGS: Settings = {
+  language: null,
+  callLanguage: null,
+  sendCounts: true,
+  locationRefused: false,
+  keepAdviceClosed: false,
+  lastPerson: null,
 };
 
-export const NOTHING_STORED: StoredData = {
+export const NO_CHOICES: Choices = {
+  exceptions: [],
+  skipped: [],
+  lastTests: {},
+  declined: {},
+  newGuidance: null,
+  interpreter: null,
+  seenOn: null,
+};
+
+export const newPerson = (id: string, name: string | null = null): Person => ({
+  id,
+  name,
   profile: null,
-  records: [],
-  settings: {
-    language: null,
-    callLanguage: null,
-    sendCounts: true,
-    locationRefused: false,
-    keepAdviceClosed: false,
-  },
-  progress: { exceptions: [], skipped: [], newGuidance: null, checks: {} },
   draft: null,
-  counts: { pending: [], lastTriedOn: null },
-};
+  records: [],
+  searches: [],
+  appointments: [],
+  choices: NO_CHOICES,
+});

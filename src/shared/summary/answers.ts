@@ -1,9 +1,8 @@
 import type { Day } from '../dates';
 import type { Words } from '../i18n/words';
-import { personFacts } from '../screening';
-import type { Profile } from '../stored/schemas';
-import { DETAILS, QUESTIONS } from '../vocabulary';
-import { answerInWords, stillMatters } from '../wording/answers';
+import { smokingTotals } from '../screening';
+import { DETAILS, QUESTIONS, stillMatters, type Profile } from '../stored';
+import { answerInWords } from '../wording/answers';
 import type { Entry } from './document';
 
 const ORGANS: string[] = ['hasBreasts', 'hasCervix', 'hasProstate'];
@@ -11,7 +10,8 @@ const ORGANS: string[] = ['hasBreasts', 'hasCervix', 'hasProstate'];
 /** An organ that they lack brings no check, and a month of birth says no more than the age. */
 export function answersOf(profile: Profile, today: Day, words: Words): Entry[] {
   const { t } = words;
-  const { everSmoked, packYears } = personFacts(profile, today);
+  const { everSmoked, smoking } = profile;
+  const packYears = smoking && smokingTotals(smoking, today).packYears;
   const questions = QUESTIONS.filter(
     (field) => !(ORGANS.includes(field) && profile[field] === 'no'),
   );

@@ -2,8 +2,8 @@ import type { Check } from '../content/schemas/check';
 import { earliestDay } from '../dates';
 import type { Words } from '../i18n/words';
 import type { CheckStatus } from '../screening';
-import { progressOf } from '../stored/changes';
-import type { CheckRecord, Progress } from '../stored/schemas';
+import type { Choices } from '../stored';
+import type { CheckRecord } from '../stored/schemas';
 import { recordLines } from '../wording/explain';
 import type { Entry } from './document';
 import { fitNotes } from './fitNotes';
@@ -20,7 +20,8 @@ const newestFirst = (records: readonly CheckRecord[]) =>
 function worthListing(own: CheckRecord[], status: CheckStatus | undefined): CheckRecord[] {
   const sorted = newestFirst(own);
   const abnormal = sorted.find(({ result }) => result === 'abnormal');
-  const wanted = [sorted[0], status?.record, abnormal, sorted[1]].filter((record) => !!record);
+  const deciding = sorted.find(({ id }) => id === status?.record?.id);
+  const wanted = [sorted[0], deciding, abnormal, sorted[1]].filter((record) => !!record);
   return newestFirst([...new Set(wanted)].slice(0, TESTS_A_CHECK));
 }
 
@@ -29,7 +30,7 @@ const recordInWords = (record: CheckRecord, check: Check, words: Words): string 
 
 type Input = {
   records: readonly CheckRecord[];
-  progress: Progress;
+  lastTests: Choices['lastTests'];
   checks: Check[];
   statuses: CheckStatus[];
   withNotes: boolean;
@@ -37,7 +38,7 @@ type Input = {
 
 /** Every check with a past test, on the plan or not. */
 export function lastTestsOf(
-  { records, progress, checks, statuses, withNotes }: Input,
+  { records, lastTests, checks, statuses, withNotes }: Input,
   words: Words,
 ) {
   const { t } = words;
@@ -51,7 +52,7 @@ export function lastTestsOf(
   const notes = withNotes ? fitNotes(noted.map(({ note }) => note ?? '')) : [];
 
   const entries = histories.flatMap(({ check, status, listed, others }): Entry | [] => {
-    const { lastTest } = progressOf(progress, check.id);
+    const lastTest = lastTests[check.id];
     const lines = listed.flatMap((record) => {
       const note = notes[noted.indexOf(record)];
       const label = t(note?.cut ? 'summary.noteCut' : 'summary.note');

@@ -1,26 +1,31 @@
 import type { Check } from '../content/schemas/check';
 import type { Words } from '../i18n/words';
 import type { CheckStatus } from '../screening';
-import type { CheckProgress } from '../stored/schemas';
+import type { Appointment } from '../stored';
 import type { Entry } from './document';
 
 /** One check of the plan, with what the person has done about it. */
-export type Item = { status: CheckStatus; check: Check; progress: CheckProgress };
+export type Item = {
+  status: CheckStatus;
+  check: Check;
+  appointment: Appointment | undefined;
+  declined: boolean;
+};
 
 const isDue = ({ state }: CheckStatus) => state === 'due_now' || state === 'due_soon';
-const isOpen = ({ booking, folded }: CheckProgress) => !booking && !folded;
+const isOpen = ({ appointment, declined }: Item) => !appointment && !declined;
 
 /** The most pressing first. A check takes the first that fits it. */
 const ASKED = {
   followUp: ({ status }: Item) => status.reason === 'followUp',
-  comeBack: ({ status, progress }: Item) =>
-    status.reason === 'toldDate' && isDue(status) && !progress.booking,
+  comeBack: ({ status, appointment }: Item) =>
+    status.reason === 'toldDate' && isDue(status) && !appointment,
   relative: ({ status }: Item) => status.relative === 'had' && status.purpose !== 'history',
-  due: ({ status, progress }: Item) => isDue(status) && isOpen(progress),
+  due: (item: Item) => isDue(item.status) && isOpen(item),
   history: ({ status }: Item) => status.purpose === 'history',
   result: ({ status }: Item) => status.newestRecord?.result === 'unknown',
-  again: ({ status, progress }: Item) => status.reason === 'noInterval' && isOpen(progress),
-  choice: ({ status, progress }: Item) => status.state === 'discuss' && isOpen(progress),
+  again: (item: Item) => item.status.reason === 'noInterval' && isOpen(item),
+  choice: (item: Item) => item.status.state === 'discuss' && isOpen(item),
 };
 const KINDS = Object.keys(ASKED) as (keyof typeof ASKED)[];
 const FOR_ANYONE = ['others', 'signs'] as const;

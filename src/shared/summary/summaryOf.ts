@@ -2,9 +2,8 @@ import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { Day } from '../dates';
 import type { Words } from '../i18n/words';
-import { buildPlan, groupOf, GROUPS, isUpToDate, type PlanInput } from '../screening';
-import { progressOf } from '../stored/changes';
-import type { Progress } from '../stored/schemas';
+import { buildPlan, groupOf, GROUPS, isUpToDate } from '../screening';
+import { appointmentFor, type Answered } from '../stored';
 import { bookingInWords } from '../wording/answers';
 import { citationOf } from '../wording/citation';
 import { headlineOf, notesOf, recordLines } from '../wording/explain';
@@ -20,10 +19,10 @@ const rankOf = ({ status }: Item) => GROUPS.indexOf(status.state);
 const sectionOf = (item: Item): Section['id'] =>
   item.status.purpose === 'follow_up' ? 'followUps' : rankOf(item) <= LAST_DUE ? 'due' : 'notDue';
 
-function statusEntry({ status, check, progress }: Item, today: Day, words: Words): Entry {
+function statusEntry(item: Item, today: Day, words: Words): Entry {
+  const { status, check, appointment, declined } = item;
   const { t } = words;
   const { reason, record, relative } = status;
-  const { booking, folded } = progress;
   const isFollowUp = status.purpose === 'follow_up';
   return {
     title: check.name,
@@ -33,8 +32,8 @@ function statusEntry({ status, check, progress }: Item, today: Day, words: Words
       reason === 'followUp' && record && recordLines(record, check, words).join(' · '),
       reason === 'hadBefore' && t('summary.youSaid', { answer: check.hadBefore }),
       relative === 'had' && status.purpose !== 'relative' && t('summary.relativeHad'),
-      booking && t('booking.reminder', { date: bookingInWords(booking, words) }),
-      folded && !isFollowUp && t('summary.folded'),
+      appointment && t('booking.reminder', { date: bookingInWords(appointment, words) }),
+      declined && !isFollowUp && t('summary.folded'),
     ].filter((line) => typeof line === 'string'),
     smallPrint: [notesOf(status, check, words).join(' ')].filter(Boolean),
   };
@@ -59,24 +58,34 @@ function ruleEntries(items: Item[], guidance: Guidance, words: Words): Entry[] {
   });
 }
 
-export type SummaryInput = PlanInput & { progress: Progress; withNotes: boolean };
+export type SummaryInput = {
+  person: Answered;
+  today: Day;
+  withNotes: boolean;
+};
 
 /** `guidance` and `words` must be in the same language. Its length does not grow with the records. */
 export function summaryOf(input: SummaryInput, guidance: Guidance, words: Words): Summary {
   const { t, language } = words;
-  const { profile, progress, today } = input;
+  const { person, today, withNotes } = input;
+  const { profile, records, choices } = person;
   const { checks, guidanceName } = guidance;
-  const { statuses } = buildPlan(input, guidance);
+  // A status holds its rule, whose words are in the language of the guidance that it came from.
+  const { statuses } = buildPlan({ profile, records, today }, guidance);
   const items = statuses
     .map((status) => ({
       status,
       check: byId(checks, status.checkId),
-      progress: progressOf(progress, status.checkId),
+      appointment: appointmentFor(person, status.checkId),
+      declined: status.checkId in choices.declined,
     }))
     .sort((a, b) => rankOf(a) - rankOf(b));
   const standing = (id: Section['id']) =>
     items.filter((item) => sectionOf(item) === id).map((item) => statusEntry(item, today, words));
-  const tests = lastTestsOf({ ...input, checks, statuses }, words);
+  const tests = lastTestsOf(
+    { records, lastTests: choices.lastTests, checks, statuses, withNotes },
+    words,
+  );
   const orElse = (entries: Entry[], title: string) =>
     entries.length > 0 ? entries : [{ title, lines: [] }];
 

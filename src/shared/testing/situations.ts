@@ -1,10 +1,9 @@
 import { situationOf } from '../access';
-import { progressOf } from '../stored/changes';
-import { NOTHING_STORED } from '../stored/schemas';
-import { guidanceFor, JURISDICTIONS } from './guidance';
 import { buildPlan } from '../screening';
+import { FAMILY_CANCERS } from '../stored';
+import { LANGUAGES } from '../vocabulary';
+import { guidanceFor, JURISDICTIONS } from './guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from './people';
-import { FAMILY_CANCERS, LANGUAGES } from '../vocabulary';
 
 /** A Quebecer of 60 whom every check concerns, unless told otherwise. Undefined if it is left out. */
 export function situationFor(checkId, answers = {}, more = {}) {
@@ -13,12 +12,8 @@ export function situationFor(checkId, answers = {}, more = {}) {
   const guidance = guidanceFor(profile.jurisdiction, language);
   const checks = guidance.checks.filter(({ id }) => id === checkId);
   const [status] = buildPlan({ profile, records, today: TODAY }, { ...guidance, checks }).statuses;
-  const progress = {
-    ...NOTHING_STORED.progress,
-    exceptions,
-    checks: { [checkId]: { ...progressOf(NOTHING_STORED.progress, checkId), hasLetter } },
-  };
-  return status && situationOf(status, { profile, progress }, guidance);
+  const person = { profile, searches: [{ checkId, hasLetter }], choices: { exceptions } };
+  return status && situationOf(status, person, guidance);
 }
 
 /** The answers and records that change a check's routes or words. */

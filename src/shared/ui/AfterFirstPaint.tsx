@@ -1,4 +1,4 @@
-import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 /** Runs a task once the next frame is on screen. Returns how to call it off. */
 export function afterPaint(task: () => void): () => void {
@@ -10,9 +10,9 @@ export function afterPaint(task: () => void): () => void {
   };
 }
 
-/** Draws what is below the fold, and each change to it, after the top of the screen. */
+/** Draws what is below the fold after the top of the screen. From then on it never lags. */
 export function AfterFirstPaint({ children }: { children: ReactNode }) {
   const [painted, setPainted] = useState(false);
   useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
-  return useDeferredValue(painted ? children : null);
+  return painted && children;
 }

@@ -1,13 +1,33 @@
 import type { Day } from '../dates';
+import type { Strings } from '../i18n/setup';
 import type { Words } from '../i18n/words';
 import { currentAge } from '../screening';
-import type { Booking, Profile } from '../stored/schemas';
-import type { Detail, Question } from '../vocabulary';
+import {
+  declarationOf,
+  FAMILY_CANCERS,
+  type Appointment,
+  type Detail,
+  type Profile,
+  type Question,
+} from '../stored';
 
-export type Choice = boolean | 'yes' | 'no' | 'unsure' | 'unspecified' | 'female' | 'male';
+export type Choice = boolean | keyof Strings['answers'];
 
 export const choiceInWords = (choice: Choice, { t }: Words): string =>
   t(`answers.${typeof choice === 'boolean' ? (choice ? 'yes' : 'no') : choice}`);
+
+/** The answers that a question offers. */
+export const optionsOf = (question: Question | Detail, words: Words) =>
+  ((declarationOf(question).choices ?? []) as Choice[]).map((value) => ({
+    value,
+    label: choiceInWords(value, words),
+  }));
+
+/** One that only a later release knows is shown by its id. */
+function cancerName(id: string, { t }: Words): string {
+  const known = FAMILY_CANCERS.find((cancer) => cancer === id);
+  return known ? t(`cancers.${known}.name`) : id;
+}
 
 /** An answer as Settings and the summary show it. Undefined for one not given yet. */
 export function answerInWords(
@@ -26,7 +46,7 @@ export function answerInWords(
     case 'relativesHad':
       if (!Array.isArray(relativesHad)) return relativesHad ? t('answers.unsure') : undefined;
       return (
-        relativesHad.map((cancer) => t(`cancers.${cancer}.name`)).join(', ') ||
+        relativesHad.map((cancer) => cancerName(cancer, words)).join(', ') ||
         t('details.relativesHad.none')
       );
     case 'smoking':
@@ -43,16 +63,15 @@ export function answerInWords(
   }
 }
 
-/** The details that the first answers have not made moot. */
-export const stillMatters = (detail: Detail, { familyCancer, everSmoked }: Profile): boolean =>
-  detail === 'relativesHad' ? familyCancer !== 'no' : detail !== 'smoking' || everSmoked;
-
-export const bookingInWords = ({ day, time }: Booking, words: Words): string =>
+export const bookingInWords = (
+  { day, time }: Pick<Appointment, 'day' | 'time'>,
+  words: Words,
+): string =>
   time
     ? words.t('booking.dayAndTime', { date: words.date(day), time: words.time(time) })
     : words.date(day);
 
-export const bookingLine = (booking: Booking, today: Day, words: Words): string =>
+export const bookingLine = (booking: Appointment, today: Day, words: Words): string =>
   booking.day < today
     ? words.t('booking.didItHappen', { date: words.date(booking.day) })
     : words.t('booking.reminder', { date: bookingInWords(booking, words) });

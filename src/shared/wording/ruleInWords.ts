@@ -2,31 +2,27 @@ import type { When } from '../conditions';
 import { byId } from '../content/lookup';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
+import type { Strings } from '../i18n/setup';
 import type { Words } from '../i18n/words';
 import { ADULT_AGE, CIGARETTES_IN_A_PACK, intervalsOf } from '../screening';
-import type { FamilyCancer } from '../vocabulary';
+import { answerBehind, type FamilyCancer } from '../stored';
 
-const YES_OR_NO = ['hasBreasts', 'hasCervix', 'hasProstate', 'everSmoked', 'overweight'] as const;
-const AMOUNTS = ['minYearsSmoked', 'minPackYears', 'maxYearsSinceQuit'] as const;
+type Clause = Exclude<keyof Strings['rule']['if'], 'relativeHad'>;
 
-const among = <T extends string>(keys: readonly T[], key: string): key is T =>
-  keys.includes(key as T);
-
-/** Whether a key of a rule's condition has words. The generator refuses any other. */
-export const isWorded = (key: string): boolean =>
-  among([...YES_OR_NO, ...AMOUNTS, 'sex', 'relativeHad'], key);
+/** The name of a condition's words under `rule.if`. The generator refuses one that has none. */
+export const clauseName = (key: string, value: When[string]): string =>
+  typeof value === 'number' || key === 'relativeHad' ? key : `${key}=${value}`;
 
 function clause(key: string, value: When[string], { t }: Words): string {
-  if (among(YES_OR_NO, key)) return t(`rule.if.${key}.${value ? 'yes' : 'no'}`);
-  if (among(AMOUNTS, key)) return t(`rule.if.${key}`, { amount: value });
-  if (key === 'sex') return t(`rule.if.${value === 'male' ? 'male' : 'female'}`);
+  if (key !== 'relativeHad')
+    return t(`rule.if.${clauseName(key, value) as Clause}`, { amount: value });
   const cancers = [value].flat().map((cancer) => t(`cancers.${cancer as FamilyCancer}.phrase`));
   return t('rule.if.relativeHad', { cancer: cancers.join(t('rule.or')) });
 }
 
 function whom({ when }: Rule, { requires }: Check, words: Words): string {
   const all = { ...requires, ...when };
-  const saysHowMuch = AMOUNTS.some((key) => key in all);
+  const saysHowMuch = Object.keys(all).some((key) => answerBehind(key) === 'smoking');
   const clauses = Object.entries(all)
     .filter(([key]) => !(key === 'everSmoked' && saysHowMuch))
     .map(([key, value]) => clause(key, value, words));

@@ -1,26 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { saveAndTell } from '../../../services/messages';
-import { useProgress } from '../../../services/person';
-import { save } from '../../../services/storage';
+import { today } from '../../../services/clock';
+import { savePerson, useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import type { CheckStatus } from '../../../shared/screening';
-import { editRecord, setProgress } from '../../../shared/stored/changes';
+import { editRecord, setDeclined } from '../../../shared/stored';
 import { Button, Card, ConfirmedButton, Notice, Row } from '../../../shared/ui';
-import type { CheckId } from '../../../shared/vocabulary';
 import { canFold } from '../list/groups';
-import { useDecidingQuestion, useQuestionsOf } from '../../../services/questions';
 
-type Props = { status: CheckStatus };
+type Props = { view: CheckView };
 
 /** The details that would change this check, where the top of the screen does not already ask. */
-export function OpenQuestions({ status }: Props) {
+export function OpenQuestions({ view: { status, deciding } }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const deciding = useDecidingQuestion(status);
   return useQuestionsOf(status.checkId).map(
     ({ key, about }) =>
-      key !== deciding?.key &&
+      key !== deciding &&
       about !== 'lastTest' &&
       about !== 'relativesHad' && (
         <Card key={key} kind="invite">
@@ -37,7 +32,8 @@ export function OpenQuestions({ status }: Props) {
 }
 
 /** Ends the follow-up of one result. Its mark stays in the history. */
-export function EndFollowUp({ status: { reason, record } }: Props) {
+export function EndFollowUp({ view }: Props) {
+  const { reason, record } = view.status;
   const { t } = useWords();
   if (reason !== 'followUp' || !record) return null;
   const end = (backToRoutine: boolean) => editRecord(record.id, { backToRoutine });
@@ -49,45 +45,42 @@ export function EndFollowUp({ status: { reason, record } }: Props) {
       title={t('record.backToRoutineTitle')}
       text={t('record.backToRoutineText')}
       action={t('record.backToRoutineYes')}
-      onConfirm={() => saveAndTell(end(true), t('record.followUpEnded'), end(false))}
+      onConfirm={() => savePerson(end(true), { say: t('record.followUpEnded'), undo: end(false) })}
     />
   );
 }
 
-const fold = (checkId: CheckId, folded: boolean) => setProgress(checkId, { folded });
-
-export function FoldButton({ status }: Props) {
+export function FoldButton({ view: { status, declined, appointment } }: Props) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { checkId } = status;
-  const { folded, booking } = useProgress(checkId);
-  async function foldAway() {
-    if (await saveAndTell(fold(checkId, true), t('checks.folded'), fold(checkId, false))) {
-      navigation.goBack();
-    }
-  }
+  const foldAway = () =>
+    savePerson(setDeclined(checkId, today()), {
+      say: t('checks.folded'),
+      undo: setDeclined(checkId, undefined),
+      onSaved: navigation.goBack,
+    });
   return (
     canFold(status) &&
-    !folded &&
-    !booking &&
+    !declined &&
+    !appointment &&
     status.state !== 'not_recommended' && (
       <Button tight kind="link" icon={EyeOff} label={t('checks.fold')} onPress={foldAway} />
     )
   );
 }
 
-export function Unfold({ status }: Props) {
+export function Unfold({ view: { status, declined } }: Props) {
   const { t } = useWords();
-  const { checkId } = status;
   return (
-    useProgress(checkId).folded &&
+    declined &&
     canFold(status) && (
       <Notice icon={EyeOff} text={t('checks.isFolded')}>
         <Button
           tight
           kind="link"
           label={t('checks.unfold')}
-          onPress={() => save(fold(checkId, false))}
+          onPress={() => savePerson(setDeclined(status.checkId, undefined))}
         />
       </Notice>
     )

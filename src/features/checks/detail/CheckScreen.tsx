@@ -6,11 +6,10 @@ import History from 'lucide-react-native/icons/history';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentType } from 'react';
-import { useCheck } from '../../../services/person';
-import { withStatus } from '../../../services/withStatus';
+import type { CheckView } from '../../../services/plan';
+import { withCheck } from '../../../services/withCheck';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import type { CheckStatus } from '../../../shared/screening';
 import {
   AfterFirstPaint,
   BottomBar,
@@ -24,12 +23,12 @@ import type { CheckId } from '../../../shared/vocabulary';
 import { EndFollowUp, FoldButton, OpenQuestions, Unfold } from './CheckActions';
 import { StatusBlock } from './StatusBlock';
 
-type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ status: CheckStatus }> };
+type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ view: CheckView }> };
 
-export const CheckScreen = withStatus<Props>(function Check({ navigation, status, WhereToGo }) {
+export const CheckScreen = withCheck<Props>(function Check({ navigation, view, WhereToGo }) {
   const { t } = useWords();
+  const { check, status } = view;
   const { checkId } = status;
-  const check = useCheck(checkId);
   return (
     <Screen
       title={check.name}
@@ -48,13 +47,13 @@ export const CheckScreen = withStatus<Props>(function Check({ navigation, status
       <Text preset="small" tone="muted" style={{ marginTop: -4 }}>
         {check.summary}
       </Text>
-      <StatusBlock status={status} />
-      <EndFollowUp status={status} />
-      <Unfold status={status} />
-      <WhereToGo status={status} />
+      <StatusBlock view={view} />
+      <EndFollowUp view={view} />
+      <Unfold view={view} />
+      <WhereToGo view={view} />
       <AfterFirstPaint>
-        <OpenQuestions status={status} />
-        <FoldButton status={status} />
+        <OpenQuestions view={view} />
+        <FoldButton view={view} />
       </AfterFirstPaint>
     </Screen>
   );

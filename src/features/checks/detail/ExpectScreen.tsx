@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LinkButton } from '../../../services/hand-off';
-import { withStatus } from '../../../services/withStatus';
+import { withCheck } from '../../../services/withCheck';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -17,22 +17,22 @@ import {
   Text,
 } from '../../../shared/ui';
 import { AiNotice } from './AiNotice';
+import { ownLines } from './ownLines';
 import { RateDots } from './RateDots';
-import { usePart } from './usePart';
 
 const STAGES = ['before', 'during', 'after'] as const;
 
-export const ExpectScreen = withStatus<ScreenProps<'Expect'>>(function Expect({ status }) {
+export const ExpectScreen = withCheck<ScreenProps<'Expect'>>(function Expect({ view }) {
   const { t } = useWords();
-  const { check, own } = usePart(status);
+  const { check, status } = view;
   const [shown, setShown] = useState(status.purpose === 'follow_up' ? check.expect.length - 1 : 0);
   const [opened, setOpened] = useState<number>();
   const test = check.expect[shown];
 
   const extras = [
     ...check.more
-      .filter(({ lines }) => own(lines).length > 0)
-      .map(({ title, lines }) => ({ title, body: <List items={own(lines)} /> })),
+      .filter(({ lines }) => ownLines(view, lines).length > 0)
+      .map(({ title, lines }) => ({ title, body: <List items={ownLines(view, lines)} /> })),
     {
       title: t('test.downsides'),
       body: check.downsides.map(({ text, rate }) => (
@@ -72,7 +72,7 @@ export const ExpectScreen = withStatus<ScreenProps<'Expect'>>(function Expect({ 
         steps={STAGES.map((stage) => (
           <>
             <Heading level={2}>{t(`test.${stage}`)}</Heading>
-            {own(test?.[stage]).map((line) => (
+            {ownLines(view, test?.[stage]).map((line) => (
               <Text key={line}>{line}</Text>
             ))}
           </>

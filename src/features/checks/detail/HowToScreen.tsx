@@ -1,22 +1,23 @@
-import { withStatus } from '../../../services/withStatus';
+import { useGuidance } from '../../../services/plan';
+import { withCheck } from '../../../services/withCheck';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button, Card, Heading, Notice, Path, Screen, Text } from '../../../shared/ui';
 import { AiNotice } from './AiNotice';
-import { usePart } from './usePart';
+import { ownLines } from './ownLines';
 
-export const HowToScreen = withStatus<ScreenProps<'HowTo'>>(function HowTo({ status, navigation }) {
+export const HowToScreen = withCheck<ScreenProps<'HowTo'>>(function HowTo({ view, navigation }) {
   const { t } = useWords();
-  const { check, situation, own } = usePart(status);
+  const { check, status } = view;
   const { purpose } = status;
-  const { coverage } = situation.guidance;
+  const { coverage } = useGuidance();
   return (
     <Screen title={t('test.howTo')} about={check.name}>
       {(purpose === 'follow_up' || purpose === 'history') && (
         <Notice tone="attention" text={t(`test.notRoutine.${purpose}`)} />
       )}
       <Path
-        steps={own(check.howTo).map((text) => (
+        steps={ownLines(view, check.howTo).map((text) => (
           <Text key={text}>{text}</Text>
         ))}
       />

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { LinkButton } from '../../../services/hand-off';
 import { tell } from '../../../services/messages';
-import { useCheck, useGuidance } from '../../../services/person';
+import { useGuidance } from '../../../services/plan';
 import { share } from '../../../services/share';
 import { usageCounts } from '../../../services/usage-counts';
-import { withStatus } from '../../../services/withStatus';
+import { withCheck } from '../../../services/withCheck';
 import { byId } from '../../../shared/content/lookup';
 import type { Rule } from '../../../shared/content/schemas/rules';
 import { useWords } from '../../../shared/i18n';
@@ -14,11 +14,11 @@ import { AfterFirstPaint, Button, Card, Heading, Screen, Stack, Text } from '../
 import { citationOf, ruleAsText } from '../../../shared/wording/citation';
 import { AgeBar } from './AgeBar';
 
-export const RuleScreen = withStatus<ScreenProps<'Rule'>>(function RuleAndSource({ status }) {
+export const RuleScreen = withCheck<ScreenProps<'Rule'>>(function RuleAndSource({ view }) {
   const words = useWords();
   const { t } = words;
   const guidance = useGuidance();
-  const check = useCheck(status.checkId);
+  const { check, status } = view;
   const { rule, familyRule } = status;
 
   async function shareRules() {

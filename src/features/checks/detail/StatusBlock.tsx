@@ -1,35 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useToday } from '../../../services/clock';
-import { useCheck, useProgress } from '../../../services/person';
+import { useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import type { CheckStatus } from '../../../shared/screening';
 import { Button, Stack, Text, Wrap } from '../../../shared/ui';
 import { headlineOf, notesOf } from '../../../shared/wording/explain';
 import { StatusChips } from '../StatusChip';
-import { useDecidingQuestion, useQuestionsOf } from '../../../services/questions';
 
 /** The status, why, and the one thing to do when that is not a call or a booking. */
-export function StatusBlock({ status }: { status: CheckStatus }) {
+export function StatusBlock({ view }: { view: CheckView }) {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
+  const { status, check, appointment, deciding, lastTest: undated } = view;
   const { checkId, state, nextDue } = status;
-  const { booking, lastTest: undated } = useProgress(checkId);
-  const notes = notesOf(status, useCheck(checkId), words);
+  const notes = notesOf(status, check, words);
   const lastTest = useQuestionsOf(checkId).find(({ about }) => about === 'lastTest');
-  const deciding = useDecidingQuestion(status);
   const today = useToday();
   const headline =
     undated && state === 'due_now' && !status.record
       ? t(`why.lastTest.${undated}`)
       : headlineOf(status, today, words, Boolean(deciding));
-  const ahead = (state === 'later' || state === 'due_soon') && !booking;
+  const ahead = (state === 'later' || state === 'due_soon') && !appointment;
 
   return (
     <Stack>
       <Wrap gap="xs" style={{ columnGap: 8 }}>
-        <StatusChips status={status} booked={booking !== null} />
+        <StatusChips status={status} booked={Boolean(appointment)} />
         {lastTest ? (
           <Button
             tight
@@ -50,7 +47,7 @@ export function StatusBlock({ status }: { status: CheckStatus }) {
         <Button
           kind="primary"
           label={t('details.answerOne')}
-          onPress={() => navigate('Details', { key: deciding.key })}
+          onPress={() => navigate('Details', { key: deciding })}
         />
       )}
       {ahead && (

@@ -1,21 +1,21 @@
-import { withStatus } from '../../../services/withStatus';
+import { withCheck } from '../../../services/withCheck';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Card, Heading, List, Notice, Screen, Text } from '../../../shared/ui';
 import { safetyLine } from '../../../shared/wording/safety';
-import { usePart } from './usePart';
+import { ownLines } from './ownLines';
 
-export const SymptomsScreen = withStatus<ScreenProps<'Symptoms'>>(function Symptoms({ status }) {
+export const SymptomsScreen = withCheck<ScreenProps<'Symptoms'>>(function Symptoms({ view }) {
   const words = useWords();
   const { t } = words;
-  const { check, situation, own } = usePart(status);
+  const { check, routes } = view;
   const cards = [
-    { kind: 'emergency', signs: own(check.emergencies) },
-    { kind: 'soon', signs: own(check.symptoms) },
+    { kind: 'emergency', signs: ownLines(view, check.emergencies) },
+    { kind: 'soon', signs: ownLines(view, check.symptoms) },
   ] as const;
   return (
     <Screen title={t('test.symptoms')} about={check.name}>
-      <Notice text={safetyLine(situation, words)} />
+      <Notice text={safetyLine(routes.situation, words)} />
       {cards.map(
         ({ kind, signs }) =>
           signs.length > 0 && (

@@ -1,6 +1,6 @@
 import type { Rule } from '../../../shared/content/schemas/rules';
 import { ADULT_AGE, isFamilyRule, yearsOutside, type CheckStatus } from '../../../shared/screening';
-import { MAX_AGE } from '../../../shared/stored/schemas';
+import { MAX_AGE } from '../../../shared/stored';
 
 export type Band = Pick<Rule, 'minAge' | 'maxAge' | 'recommendation'>;
 

@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../services/clock';
-import { useCheck, useGuidance, useJourney, useProgress } from '../../../services/person';
+import { useGuidance, type CheckView } from '../../../services/plan';
 import { usageCounts } from '../../../services/usage-counts';
 import { useWords } from '../../../shared/i18n';
-import { groupOf, isUpToDate, type CheckStatus } from '../../../shared/screening';
+import { groupOf, isUpToDate } from '../../../shared/screening';
 import {
   CheckIcon,
   Icon,
@@ -20,28 +20,22 @@ import {
 import { bookingLine } from '../../../shared/wording/answers';
 import { sourceOf } from '../../../shared/wording/citation';
 import { headlineOf } from '../../../shared/wording/explain';
-import { useDecidingQuestion } from '../../../services/questions';
 import { StatusChips } from '../StatusChip';
 
-function useCard(status: CheckStatus) {
+function useCard({ status, appointment, deciding, routes }: CheckView) {
   const words = useWords();
   const { navigate } = useNavigation();
   const today = useToday();
   const { checkId, reason } = status;
-  const { booking } = useProgress(checkId);
-  const { main } = useJourney(status).journey;
-  const deciding = useDecidingQuestion(status);
   const nextStep = deciding
     ? words.t('details.answerOne')
     : status.waiting
       ? undefined
-      : main.nextStep;
+      : routes.journey.main.nextStep;
   return {
-    check: useCheck(checkId),
-    booked: booking !== null,
     /** These say less than the next step does. */
     why: deciding || reason === 'noRecord' ? '' : headlineOf(status, today, words),
-    action: booking ? bookingLine(booking, today, words) : nextStep,
+    action: appointment ? bookingLine(appointment, today, words) : nextStep,
     open() {
       navigate('Check', { checkId });
       void usageCounts.count('check_opened');
@@ -49,11 +43,12 @@ function useCard(status: CheckStatus) {
   };
 }
 
-export const CheckCard = memo(function CheckCard({ status }: { status: CheckStatus }) {
+export const CheckCard = memo(function CheckCard({ view }: { view: CheckView }) {
   const { t } = useWords();
   const card = useCardStyles();
   const guidance = useGuidance();
-  const { check, booked, why, action, open } = useCard(status);
+  const { check, status, appointment } = view;
+  const { why, action, open } = useCard(view);
   return (
     <Tappable
       role="button"
@@ -64,7 +59,7 @@ export const CheckCard = memo(function CheckCard({ status }: { status: CheckStat
       <View style={styles.words}>
         <Text preset="strong">{check.name}</Text>
         <View style={styles.chips}>
-          <StatusChips status={status} booked={booked} />
+          <StatusChips status={status} booked={Boolean(appointment)} />
           {why ? <Text preset="small">{why}</Text> : null}
         </View>
         {action && (
@@ -86,9 +81,10 @@ export const CheckCard = memo(function CheckCard({ status }: { status: CheckStat
 });
 
 /** A check beyond cancer, or one that is folded away, in two lines. */
-export function CheckRow({ status, first }: { status: CheckStatus; first: boolean }) {
+export function CheckRow({ view, first }: { view: CheckView; first: boolean }) {
   const { t } = useWords();
-  const { check, why, action, open } = useCard(status);
+  const { check, status } = view;
+  const { why, action, open } = useCard(view);
   const chip = t(isUpToDate(status) ? 'chips.upToDate' : `chips.${groupOf(status)}`);
   return (
     <Row

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
 import { useToday } from '../../../services/clock';
-import { useGuidance, useProfile, useStatuses } from '../../../services/person';
-import { useStored } from '../../../services/storage';
+import { useGuidance, usePlan, useProfile, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import { ADULT_AGE, currentAge, type CheckStatus } from '../../../shared/screening';
+import { ADULT_AGE, currentAge } from '../../../shared/screening';
 import {
   AfterFirstPaint,
   Button,
@@ -36,21 +35,20 @@ export function MyChecksScreen() {
   const { navigate } = useNavigation();
   const { checks, guidanceName } = useGuidance();
   const profile = useProfile();
-  const statuses = useStatuses();
-  const progress = useStored((state) => state.progress);
+  const statuses = usePlan((plan) => plan.statuses);
   const age = currentAge(profile, useToday());
-  const { shown, groups, others, folded } = arrange(statuses, checks, progress);
+  const { shown, groups, others, folded } = arrange(usePlan((plan) => plan.checks));
   const forYounger = checks.filter(
     ({ shownFromAge = 0 }) => age >= ADULT_AGE && age < shownFromAge,
   );
 
   // A follow-up stands above even the questions.
-  const pinned = groups[0]?.group === 'follow_up' ? groups[0].statuses.length : 0;
-  const cards = groups.flatMap(({ group, statuses: inGroup }) =>
-    inGroup.map((status, index) => (
-      <Stack key={status.checkId} style={index > 0 && { marginTop: -space.xs }}>
+  const pinned = groups[0]?.group === 'follow_up' ? groups[0].views.length : 0;
+  const cards = groups.flatMap(({ group, views }) =>
+    views.map((view, index) => (
+      <Stack key={view.check.id} style={index > 0 && { marginTop: -space.xs }}>
         {index === 0 && <Heading level={2}>{t(`groups.${group}`)}</Heading>}
-        <CheckCard status={status} />
+        <CheckCard view={view} />
       </Stack>
     )),
   );
@@ -76,7 +74,7 @@ export function MyChecksScreen() {
       <AgePrompt />
       <NewGuidancePrompt />
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
-      <Standing standing={standingOf(statuses, shown, progress)} shown={shown} />
+      <Standing standing={standingOf(statuses, shown)} shown={shown.map(({ status }) => status)} />
       <Text preset="caption" style={{ textAlign: 'center', marginVertical: -2 }}>
         {t('checks.banner')}
       </Text>
@@ -86,14 +84,14 @@ export function MyChecksScreen() {
       <AfterFirstPaint>
         {cards.slice(inView)}
         <LeftOutBookings />
-        <Rows title={t('groups.others')} statuses={others} />
+        <Rows title={t('groups.others')} views={others} />
         {forYounger.map(
           ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,
         )}
         {profile.familyCancer !== 'no' && (
           <Notice tone="attention" icon={Users} text={t('checks.family')} />
         )}
-        <Rows title={t('groups.folded')} statuses={folded} />
+        <Rows title={t('groups.folded')} views={folded} />
         <Card kind="list">
           <Row small first title={t('record.allHistory')} onPress={() => navigate('History')} />
           <Row
@@ -108,13 +106,13 @@ export function MyChecksScreen() {
   );
 }
 
-const Rows = ({ title, statuses }: { title: string; statuses: CheckStatus[] }) =>
-  statuses.length > 0 && (
+const Rows = ({ title, views }: { title: string; views: CheckView[] }) =>
+  views.length > 0 && (
     <Stack>
       <Heading level={2}>{title}</Heading>
       <Card kind="list">
-        {statuses.map((status, index) => (
-          <CheckRow key={status.checkId} status={status} first={index === 0} />
+        {views.map((view, index) => (
+          <CheckRow key={view.check.id} view={view} first={index === 0} />
         ))}
       </Card>
     </Stack>

@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTodo from 'lucide-react-native/icons/list-todo';
-import { removeBooking } from '../../../services/bookings';
 import { now, useToday } from '../../../services/clock';
-import { useCommon } from '../../../services/content/loaded';
-import { useGuidance, useProfile, useStatuses } from '../../../services/person';
-import { useOfferedQuestions } from '../../../services/questions';
-import { save, useStorageMayBeCleared, useStored } from '../../../services/storage';
+import {
+  removeBooking,
+  save,
+  savePerson,
+  useCommon,
+  useGuidance,
+  useOfferedQuestions,
+  usePerson,
+  usePlan,
+  useProfile,
+} from '../../../services/plan';
+import { useStorageMayBeCleared, useStored } from '../../../services/storage';
 import { fallbackOf, inCountry } from '../../../shared/content/jurisdictions';
 import { useWords } from '../../../shared/i18n';
 import { ageIsStale } from '../../../shared/screening';
-import {
-  editProfile,
-  editProgress,
-  progressOf,
-  setSettings,
-  together,
-} from '../../../shared/stored/changes';
+import { appointmentFor, editChoices, editProfile } from '../../../shared/stored';
+import { setSettings, together } from '../../../shared/stored/changes';
 import { Button, Card, Icon, Notice, Row, Wrap } from '../../../shared/ui';
 import { bookingInWords } from '../../../shared/wording/answers';
 
@@ -23,16 +25,15 @@ import { bookingInWords } from '../../../shared/wording/answers';
 export function QuestionsCard() {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const count = useOfferedQuestions().length;
   return (
-    count > 0 && (
+    useOfferedQuestions().length > 0 && (
       <Card kind="invite">
         <Row
           small
           first
           lead={<Icon glyph={ListTodo} tone="attention" size={26} />}
           title={t('details.card')}
-          detail={t('details.cardHint', { count })}
+          detail={t('details.cardHint')}
           onPress={() => navigate('Details')}
         />
       </Card>
@@ -63,13 +64,13 @@ export function NewGuidancePrompt() {
   const { jurisdictions } = useCommon();
   const { name } = useGuidance();
   const { countryCode } = useProfile();
-  const stage = useStored(({ progress }) => progress.newGuidance);
-  const told = editProgress({ newGuidance: null });
+  const stage = usePerson(({ choices }) => choices.newGuidance);
+  const told = editChoices({ newGuidance: null });
   const moved = stage === 'moved';
   if (!moved && !(stage && inCountry(jurisdictions, countryCode).length > 1)) return null;
 
   const goBack = () =>
-    save(together(editProfile({ jurisdiction: fallbackOf(jurisdictions).id }, now()), told));
+    savePerson(together(editProfile({ jurisdiction: fallbackOf(jurisdictions).id }, now()), told));
   return (
     <Notice
       tone="attention"
@@ -79,7 +80,7 @@ export function NewGuidancePrompt() {
         <Button
           kind="link"
           label={t(moved ? 'checks.newGuidance.keep' : 'checks.newGuidance.choose')}
-          onPress={() => (moved ? save(told) : navigate('EditRegion', { ownCountry: true }))}
+          onPress={() => (moved ? savePerson(told) : navigate('EditRegion', { ownCountry: true }))}
         />
         <Button kind="link" label={t('checks.newGuidance.international')} onPress={goBack} />
       </Wrap>
@@ -91,10 +92,10 @@ export function NewGuidancePrompt() {
 export function LeftOutBookings() {
   const words = useWords();
   const { t } = words;
-  const statuses = useStatuses();
-  const progress = useStored((state) => state.progress);
+  const statuses = usePlan((plan) => plan.statuses);
+  const appointments = usePerson((person) => person.appointments);
   return useGuidance().checks.map(({ id, name }) => {
-    const { booking } = progressOf(progress, id);
+    const booking = appointmentFor({ appointments }, id);
     if (!booking || statuses.some(({ checkId }) => checkId === id)) return null;
     return (
       <Notice

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useToday } from '../../../services/clock';
-import { useGuidance, useProfile } from '../../../services/person';
+import { useGuidance, useProfile } from '../../../services/plan';
 import { byId } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
 import type { CheckStatus } from '../../../shared/screening';

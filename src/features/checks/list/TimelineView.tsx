@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../../services/clock';
-import { useGuidance } from '../../../services/person';
+import { useGuidance } from '../../../services/plan';
 import { byId } from '../../../shared/content/lookup';
 import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';

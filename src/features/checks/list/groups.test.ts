@@ -1,4 +1,3 @@
-import { NOT_STARTED, NOTHING_STORED } from '../../../shared/stored/schemas';
 import { guidanceFor, planOf } from '../../../shared/testing/guidance';
 import { profileOf, recordOf, TODAY } from '../../../shared/testing/people';
 import { arrange, standingOf } from './groups';

@@ -1,5 +1,4 @@
-import { byId } from '../../../shared/content/lookup';
-import type { Check } from '../../../shared/content/schemas/check';
+import type { CheckView } from '../../../services/plan';
 import {
   awaitsFollowUp,
   groupOf,
@@ -7,51 +6,47 @@ import {
   isUpToDate,
   type CheckStatus,
 } from '../../../shared/screening';
-import { progressOf } from '../../../shared/stored/changes';
-import type { Progress } from '../../../shared/stored/schemas';
 
 /** A follow-up is never folded away, whatever was chosen before it came. */
 export const canFold = ({ purpose }: CheckStatus): boolean => purpose !== 'follow_up';
 
 /** By group, then dates before start ages, and the sooner of each first. */
-const rank = (status: CheckStatus) =>
+const rank = ({ status }: CheckView) =>
   `${GROUPS.indexOf(groupOf(status))} ${status.nextDue ?? `age ${status.startsAtAge ?? ''}`}`;
 
-const inOrder = (statuses: CheckStatus[]) =>
-  [...statuses].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
+const inOrder = (views: CheckView[]) =>
+  [...views].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
 
 /** The plan as My checks lays it out. */
-export function arrange(statuses: CheckStatus[], checks: Check[], progress: Progress) {
-  const isFolded = (status: CheckStatus) =>
-    canFold(status) && progressOf(progress, status.checkId).folded;
-  const isCompact = ({ checkId, reason }: CheckStatus) =>
-    byId(checks, checkId).group === 'other' && reason !== 'followUp';
-  const shown = inOrder(statuses.filter((status) => !isFolded(status)));
-  const cards = shown.filter((status) => !isCompact(status));
+export function arrange(views: CheckView[]) {
+  const isFolded = ({ status, declined }: CheckView) => canFold(status) && declined;
+  const isCompact = ({ check, status }: CheckView) =>
+    check.group === 'other' && status.reason !== 'followUp';
+  const shown = inOrder(views.filter((view) => !isFolded(view)));
+  const cards = shown.filter((view) => !isCompact(view));
   return {
     shown,
     groups: GROUPS.map((group) => ({
       group,
-      statuses: cards.filter((status) => groupOf(status) === group),
-    })).filter((entry) => entry.statuses.length > 0),
+      views: cards.filter(({ status }) => groupOf(status) === group),
+    })).filter((entry) => entry.views.length > 0),
     others: shown.filter(isCompact),
-    folded: statuses.filter(isFolded),
+    folded: views.filter(isFolded),
   };
 }
 
 /** How things stand, for the top of My checks. */
-export function standingOf(statuses: CheckStatus[], shown: CheckStatus[], progress: Progress) {
+export function standingOf(statuses: CheckStatus[], shown: CheckView[]) {
   const pending = (status: CheckStatus) =>
     ['follow_up', 'due_now', 'due_soon'].includes(groupOf(status));
-  const isBooked = ({ checkId }: CheckStatus) => progressOf(progress, checkId).booking !== null;
-  const booked = shown.filter(isBooked).length;
-  const open = shown.filter((status) => !isBooked(status));
+  const open = shown.filter(({ appointment }) => !appointment).map(({ status }) => status);
+  const booked = shown.length - open.length;
   const toDos = open.filter(pending);
   const toDo = toDos.length;
   const toDiscuss = open.filter(
     (status) => groupOf(status) === 'discuss' && !status.waiting,
   ).length;
-  const upToDate = shown.filter(isUpToDate).length;
+  const upToDate = shown.filter(({ status }) => isUpToDate(status)).length;
   const ages = statuses.flatMap(({ startsAtAge }) => startsAtAge ?? []);
 
   function kind() {

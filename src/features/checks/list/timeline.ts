@@ -1,6 +1,6 @@
 import { yearOf, type Day } from '../../../shared/dates';
 import { dayOfTurning, type CheckStatus } from '../../../shared/screening';
-import type { Profile } from '../../../shared/stored/schemas';
+import type { Profile } from '../../../shared/stored';
 import type { CheckId } from '../../../shared/vocabulary';
 
 const YEARS_SHOWN = 4;

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { now, useToday } from '../../../services/clock';
 import { useValues } from '../../../services/forms';
-import { useProfile } from '../../../services/person';
+import { useProfile } from '../../../services/plan';
 import { addMonths, monthName, twoDigits, yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { currentAge, dayOfTurning } from '../../../shared/screening';
-import { editProfile, including } from '../../../shared/stored/changes';
-import type { Profile } from '../../../shared/stored/schemas';
+import { editProfile, FAMILY_CANCERS, type Detail, type Profile } from '../../../shared/stored';
+import { including } from '../../../shared/stored/changes';
 import { Checkbox, Chips, Radios, Stack } from '../../../shared/ui';
-import { FAMILY_CANCERS, type Detail } from '../../../shared/vocabulary';
-import { choiceInWords } from '../../../shared/wording/answers';
+import { optionsOf, type Choice } from '../../../shared/wording/answers';
 import { mustAnswer, Page, Unanswered } from './Page';
 
 type Answer<D extends Detail> = { answer: Profile[D] };
@@ -38,24 +37,20 @@ function DetailPage({
   );
 }
 
-const CHOICES = {
-  sex: ['female', 'male', 'unspecified'],
-  overweight: ['yes', 'no', 'unspecified'],
-} as const;
-
-export const ChoicePage = ({ detail }: { detail: keyof typeof CHOICES }) => (
+/** Any further question that is one of its declared choices. */
+export const ChoicePage = ({ detail }: { detail: Detail }) => (
   <DetailPage detail={detail}>
-    <Choices detail={detail} />
+    <Options detail={detail} />
   </DetailPage>
 );
 
-function Choices({ detail }: { detail: keyof typeof CHOICES }) {
+function Options({ detail }: { detail: Detail }) {
   const words = useWords();
-  const { values, set } = useValues<Answer<typeof detail>>();
+  const { values, set } = useValues<{ answer: Choice | null }>();
   return (
-    <Radios<typeof values.answer>
+    <Radios<Choice | null>
       label={words.t(`details.${detail}.title`)}
-      options={CHOICES[detail].map((value) => ({ value, label: choiceInWords(value, words) }))}
+      options={optionsOf(detail, words)}
       value={values.answer}
       onChange={(answer) => set({ answer })}
     />

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { newId } from '../../../services/ids';
 import { tell } from '../../../services/messages';
-import { useOfferedQuestions } from '../../../services/questions';
-import { save } from '../../../services/storage';
+import { savePerson, useOfferedQuestions, usePlan } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { editProgress, including } from '../../../shared/stored/changes';
+import { editChoices, type Detail } from '../../../shared/stored';
+import { including } from '../../../shared/stored/changes';
 import { BornInPage, ChoicePage, RelativesPage } from './ChoicePages';
 import { LastTestPage } from './LastTestPage';
 import { RunContext } from './Page';
@@ -17,7 +17,7 @@ function pageOf(key: string) {
   if (about === 'relativesHad') return <RelativesPage />;
   if (about === 'smoking') return <SmokingPage />;
   if (about === 'bornIn') return <BornInPage />;
-  return <ChoicePage key={key} detail={about === 'sex' ? 'sex' : 'overweight'} />;
+  return <ChoicePage key={key} detail={about as Detail} />;
 }
 
 /** One follow-up question, or all the open ones in turn. An answer can open or close others. */
@@ -30,25 +30,32 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
   const left = offered.map(({ key }) => key).filter((key) => !past.includes(key));
 
   // A page stays until it has finished, though saving it takes its question off the list.
-  const [current, setCurrent] = useState(single ?? left[0]);
-  if (current && past.includes(current)) setCurrent(left[0]);
+  // The next one is known once the questions have been worked out again.
+  const known = usePlan(({ details }) => details !== undefined);
+  const [current, setCurrent] = useState(single ?? (known ? left[0] : undefined));
+  const over = !current || past.includes(current);
+  if (known && over && current !== left[0]) setCurrent(left[0]);
+  const finished = known && !current && !left[0];
 
   useEffect(() => {
-    if (!current) navigation.goBack();
-  }, [current, navigation]);
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
   if (!current) return null;
 
   const ahead = left.filter((key) => key !== current).length;
+  const goOn = () => setPast(including(past, current, true));
   const onAnswered = () => {
     if (single || ahead === 0) tell(t('details.done'));
     if (single) navigation.goBack();
-    else setPast([...past, current]);
+    else goOn();
   };
-  const onSkip = async () => {
-    const skip = editProgress((before) => ({ skipped: including(before.skipped, current, true) }));
-    if (await save(skip)) setPast([...past, current]);
-  };
-  const step = single ? undefined : { number: past.length + 1, total: past.length + 1 + ahead };
+  const onSkip = () =>
+    savePerson(
+      editChoices(({ skipped }) => ({ skipped: including(skipped, current, true) })),
+      { onSaved: goOn },
+    );
+  const number = past.length + (over ? 0 : 1);
+  const step = single ? undefined : { number, total: number + ahead };
   const previous = past.at(-1);
   const goBack = () => {
     setPast(past.slice(0, -1));

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { now, useToday } from '../../../services/clock';
 import { useValues } from '../../../services/forms';
-import { useCheck, useProfile, useProgress } from '../../../services/person';
-import { useStored } from '../../../services/storage';
+import { useCheck, usePerson, useProfile } from '../../../services/plan';
 import type { Check } from '../../../shared/content/schemas/check';
 import { isRoughDate } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
-import { deleteRecord, recordTest, setProgress, together } from '../../../shared/stored/changes';
-import type { CheckProgress } from '../../../shared/stored/schemas';
+import { deleteRecord, recordTest, setLastTest } from '../../../shared/stored';
+import { together } from '../../../shared/stored/changes';
 import { Chips, Field, Revealed } from '../../../shared/ui';
 import type { CheckId } from '../../../shared/vocabulary';
 import { DoneOnField, ResultField, TestField } from '../records/RecordFields';
@@ -23,7 +22,7 @@ import { Page, useRun } from './Page';
 const NO_DATE = ['never', 'long_ago', 'unknown'] as const;
 
 /** A date wins over `noDate`, which is cleared of meaning as soon as one is chosen. */
-type Values = RecordValues & { noDate: CheckProgress['lastTest'] };
+type Values = RecordValues & { noDate: (typeof NO_DATE)[number] | null };
 
 const hasNoDate = ({ noDate, doneOn }: Values) => noDate !== null && !doneOn;
 
@@ -33,7 +32,7 @@ export function LastTestPage({ checkId }: { checkId: CheckId }) {
   const profile = useProfile();
   const today = useToday();
   const id = `${useRun().id}/${checkId}`;
-  const given = useStored(({ records }) => records.find((record) => record.id === id));
+  const given = usePerson(({ records }) => records.find((record) => record.id === id));
   return (
     <Page<Values>
       title={t('details.lastTest.title')}
@@ -41,13 +40,13 @@ export function LastTestPage({ checkId }: { checkId: CheckId }) {
       why={check.summary}
       initialValues={{
         ...(given ? valuesOf(given) : blankRecord(check)),
-        noDate: useProgress(checkId).lastTest,
+        noDate: usePerson(({ choices }) => choices.lastTests[checkId]) ?? null,
       }}
       validate={(values) => (hasNoDate(values) ? {} : recordProblems(values, profile, today))}
       toChange={(values) =>
-        hasNoDate(values)
-          ? together(deleteRecord(id), setProgress(checkId, { lastTest: values.noDate }))
-          : recordTest({ ...fieldsOf(values), id, checkId, createdAt: now() })
+        values.noDate && hasNoDate(values)
+          ? together(deleteRecord(id), setLastTest(checkId, values.noDate))
+          : recordTest({ ...fieldsOf(values), id, checkId, followed: false, createdAt: now() })
       }
     >
       <Fields check={check} />

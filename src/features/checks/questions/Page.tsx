@@ -1,9 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
 import { EditForm, FormScreen, useFormControls, useValues } from '../../../services/forms';
-import { save } from '../../../services/storage';
+import { savePerson } from '../../../services/plan';
 import { required } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
-import type { Change } from '../../../shared/stored/changes';
+import type { PersonChange } from '../../../shared/stored';
 import { Button, FieldError, ProgressBar, Text } from '../../../shared/ui';
 
 /** Where a question stands in its run. With no `step`, it was opened by itself. */
@@ -26,7 +26,7 @@ type Props<T> = {
   why: string;
   initialValues: T;
   validate: (values: T) => object;
-  toChange: (values: T) => Change;
+  toChange: (values: T) => PersonChange;
   children: ReactNode;
 };
 
@@ -36,7 +36,7 @@ export function Page<T extends object>({ initialValues, validate, toChange, ...p
     <EditForm
       initialValues={initialValues}
       validate={validate}
-      onSave={(values) => save(toChange(values))}
+      onSave={(values, { close }) => savePerson(toChange(values), { onSaved: close })}
       onFinished={useRun().onAnswered}
     >
       <PageScreen {...page} />

@@ -1,9 +1,9 @@
 import { now, useToday } from '../../../services/clock';
 import { useValues } from '../../../services/forms';
-import { useProfile } from '../../../services/person';
+import { useProfile } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { CIGARETTES_IN_A_PACK } from '../../../shared/screening';
-import { editProfile } from '../../../shared/stored/changes';
+import { editProfile } from '../../../shared/stored';
 import { Chips, Field, TextField } from '../../../shared/ui';
 import { Page } from './Page';
 import {

@@ -1,6 +1,6 @@
 import { yearOf, type Day } from '../../../shared/dates';
-import { CIGARETTES_IN_A_PACK, currentAge, personFacts } from '../../../shared/screening';
-import type { Profile } from '../../../shared/stored/schemas';
+import { CIGARETTES_IN_A_PACK, currentAge, smokingTotals } from '../../../shared/screening';
+import type { Profile } from '../../../shared/stored';
 import { typedNumber } from '../../../shared/text/numbers';
 
 export const PACKS = { quarter: 0.25, half: 0.5, one: 1, oneAndHalf: 1.5, two: 2 } as const;
@@ -20,7 +20,7 @@ export function smokingValues(profile: Profile, today: Day): SmokingValues {
   if (!smoking) return { years: '', amount: '', perDay: '', quit: null, quitYear: '' };
   const amounts = Object.keys(PACKS) as (keyof typeof PACKS)[];
   return {
-    years: String(personFacts(profile, today).yearsSmoked),
+    years: String(smokingTotals(smoking, today).years),
     amount: amounts.find((it) => PACKS[it] * CIGARETTES_IN_A_PACK === smoking.perDay) ?? 'other',
     perDay: String(smoking.perDay),
     quit: smoking.quitYear !== null,

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import { useGuidance } from '../../../services/person';
-import { useStored } from '../../../services/storage';
+import { useGuidance, usePerson } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -25,7 +24,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
   const { t } = words;
   const { checks } = useGuidance();
   const only = checks.find(({ id }) => id === route.params?.checkId);
-  const all = useStored((state) => state.records);
+  const all = usePerson(({ records }) => records);
   const [shown, setShown] = useState(PAGE);
   const records = useMemo(
     () =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '../../../services/clock';
 import { useValues } from '../../../services/forms';
-import { useGuidance, useProfile } from '../../../services/person';
+import { useGuidance, useProfile } from '../../../services/plan';
 import type { Check } from '../../../shared/content/schemas/check';
 import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';

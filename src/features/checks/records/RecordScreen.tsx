@@ -7,15 +7,20 @@ import {
   FormScreen,
   useFormControls,
   useValues,
+  type Saving,
 } from '../../../services/forms';
 import { newId } from '../../../services/ids';
-import { saveAndTell } from '../../../services/messages';
-import { useCheck, useProfile, useProgress } from '../../../services/person';
-import { useStored } from '../../../services/storage';
+import { savePerson, useCheck, usePerson, useProfile } from '../../../services/plan';
 import { isRoughDate, overlap, type Day } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { deleteRecord, editRecord, putRecord, recordTest } from '../../../shared/stored/changes';
+import {
+  appointmentFor,
+  deleteRecord,
+  editRecord,
+  putRecord,
+  recordTest,
+} from '../../../shared/stored';
 import type { CheckRecord } from '../../../shared/stored/schemas';
 import { AfterFirstPaint, Checkbox, Confirm, ConfirmedButton } from '../../../shared/ui';
 import { testName } from '../../../shared/wording/explain';
@@ -37,8 +42,8 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   const check = useCheck(checkId);
   const profile = useProfile();
   const today = useToday();
-  const records = useStored((state) => state.records);
-  const { booking } = useProgress(checkId);
+  const records = usePerson((person) => person.records);
+  const booking = usePerson((person) => appointmentFor(person, checkId));
   const [stored] = useState(() => records.find(({ id }) => id === recordId));
   // One id for the life of the form, so that saving twice adds no second record.
   const [id] = useState(newId);
@@ -48,24 +53,24 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   /** Whether a test on this date can be the visit that they booked. */
   const fitsBooking = (doneOn: string) =>
     !stored &&
-    booking !== null &&
+    booking !== undefined &&
     booking.day <= today &&
     isRoughDate(doneOn) &&
     overlap(doneOn, booking.day);
 
-  function onSave(values: RecordValues, initial: RecordValues) {
+  function onSave(values: RecordValues, { initial, close }: Saving<RecordValues>) {
     const fields = fieldsOf(values);
-    const record = { id, checkId, createdAt: now(), ...stored, ...fields };
+    const record = { id, checkId, createdAt: now(), followed: false, ...stored, ...fields };
     const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, fields[key]]));
     const change = stored
       ? editRecord(stored.id, own)
       : recordTest(record, fitsBooking(record.doneOn) ? wasBooked : booked);
     const nameOf = (it: CheckRecord) => testName(it, check, words);
     const commit = () =>
-      saveAndTell(
-        change,
-        t('record.saved', { test: nameOf(record), date: words.date(record.doneOn) }),
-      );
+      savePerson(change, {
+        say: t('record.saved', { test: nameOf(record), date: words.date(record.doneOn) }),
+        onSaved: close,
+      });
 
     const unordered = unorderedWith(record, records, check);
     const other = unordered ?? (stored ? undefined : twinOf(record, records));
@@ -76,7 +81,6 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
         : [record, other];
     const blanks = { when: words.when(other.doneOn), first: nameOf(first), second: nameOf(second) };
     setDoubt({ kind: unordered ? 'order' : 'duplicate', blanks, commit });
-    return false;
   }
 
   return (
@@ -117,13 +121,12 @@ type Doubt = {
 
 function Question({ kind, blanks, commit, onClose }: Doubt & { onClose: () => void }) {
   const { t } = useWords();
-  const { close } = useFormControls();
   return (
     <Confirm
       title={t(`record.${kind}.title`)}
       text={t(`record.${kind}.text`, blanks)}
       action={t(`record.${kind}.action`)}
-      onConfirm={async () => (await commit()) && close()}
+      onConfirm={commit}
       onClose={onClose}
     />
   );
@@ -149,7 +152,7 @@ function BookedVisit({ day, fits, ...box }: VisitProps) {
 function DeleteRecord({ id }: { id: string }) {
   const { t } = useWords();
   const { close } = useFormControls();
-  const record = useStored(({ records }) => records.find((other) => other.id === id));
+  const record = usePerson(({ records }) => records.find((other) => other.id === id));
   return (
     <ConfirmedButton
       kind="link"
@@ -158,9 +161,12 @@ function DeleteRecord({ id }: { id: string }) {
       title={t('record.deleteTitle')}
       text={t('record.deleteText')}
       action={t('common.delete')}
-      onConfirm={async () =>
-        (await saveAndTell(deleteRecord(id), t('record.deleted'), record && putRecord(record))) &&
-        close()
+      onConfirm={() =>
+        savePerson(deleteRecord(id), {
+          say: t('record.deleted'),
+          undo: record && putRecord(record),
+          onSaved: close,
+        })
       }
     />
   );

@@ -9,7 +9,8 @@ import {
   type Day,
 } from '../../../shared/dates';
 import { earliestBirthDay } from '../../../shared/screening';
-import type { CheckRecord, Profile } from '../../../shared/stored/schemas';
+import type { Profile } from '../../../shared/stored';
+import type { CheckRecord } from '../../../shared/stored/schemas';
 
 export const MAX_NOTE_LENGTH = 500;
 const FURTHEST_RETURN_MONTHS = 240;

@@ -1,3 +1,3 @@
 // The storage service alone, for browser tests that save faster than anyone can tap.
 export { storage } from '..';
-export { putRecord } from '../../../shared/stored/changes';
+export { editProfile, forPerson, putRecord } from '../../../shared/stored';

@@ -1,8 +1,9 @@
-/** A device whose `room`, in characters, runs out as a browser's does. */
+import { keyValueDevice } from '../keyValueDevice';
+
+/** A phone's device over a store whose `room`, in characters, can run out. */
 export function memoryStorage(initial = {}) {
   const values = new Map(Object.entries(initial));
   const used = (entries = values) => [...entries].flat().join('').length;
-  let turn = Promise.resolve();
   const device = {
     values,
     room: Infinity,
@@ -12,16 +13,11 @@ export function memoryStorage(initial = {}) {
     ),
     setItem: jest.fn(async (key, value) => {
       if (used(new Map(values).set(key, value)) > device.room) {
-        throw Object.assign(new Error('No room'), { name: 'QuotaExceededError' });
+        throw new Error('database or disk is full');
       }
       values.set(key, value);
     }),
     removeMany: jest.fn(async (keys) => keys.forEach((key) => values.delete(key))),
-    alone(task) {
-      const result = turn.then(task);
-      turn = result.catch(() => undefined);
-      return result;
-    },
   };
-  return device;
+  return Object.assign(device, keyValueDevice(device));
 }

@@ -6,7 +6,7 @@ export async function opened(device) {
   await app.load();
   const state = () => app.store.getState();
   const data = () => {
-    const { phase, damaged, keptAside, failure, ...stored } = state();
+    const { phase, quarantined, failure, ...stored } = state();
     return stored;
   };
   return { ...app, state, data };

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FAMILY_CANCERS } from '../../vocabulary';
+import { FAMILY_CANCERS } from '../../stored';
 import { Count, Flag, Id, Line, LinkSchema, Localized, Phrase, Spoken, WhenSchema } from './common';
 
 const Lines = v.pipe(v.array(Line), v.nonEmpty());

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DaySchema } from '../../stored/schemas';
+import { DaySchema } from '../../stored/fields';
 import {
   Id,
   LanguageSchema,

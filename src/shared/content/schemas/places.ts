@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DaySchema } from '../../stored/schemas';
+import { DaySchema } from '../../stored/fields';
 import { Id, LanguageSchema, Phone, Phrase, Spoken, Url } from './common';
 
 export type Position = { lat: number; lon: number };

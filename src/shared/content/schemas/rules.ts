@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DaySchema } from '../../stored/schemas';
+import { DaySchema } from '../../stored/fields';
 import { asPublished, Count, Id, Localized, Phrase, PublishedUrl, Url, WhenSchema } from './common';
 
 /** Months from each test to the next screening, the main test first. */

@@ -1,0 +1,7 @@
+import type { Words } from '../../shared/i18n';
+import { putAppointment, unbook, type Appointment } from '../../shared/stored';
+import type { CheckId } from '../../shared/vocabulary';
+import { savePerson } from './save';
+
+export const removeBooking = (checkId: CheckId, appointment: Appointment, { t }: Words) =>
+  savePerson(unbook(checkId), { say: t('booking.removed'), undo: putAppointment(appointment) });

@@ -1,0 +1,39 @@
+import { forPerson, type Change, type PersonChange } from '../../shared/stored';
+import { loadContent } from '../content/loaded';
+import { tell } from '../messages';
+import { storage } from '../storage';
+import { NotLoadedError } from '../storage/failures';
+import { currentPerson, wantedBy } from './viewModel';
+
+export type SaveOptions<Undo> = {
+  /** Confirms the save in view. */
+  say?: string;
+  undo?: Undo;
+  /** Drawn in the same commit as the saved data: closing a form, for one. */
+  onSaved?: () => void;
+};
+
+/** A change to a language or a place is saved only once the app is able to show it. */
+export const loadContentFor = (change: Change) => async () => {
+  const before = storage.store.getState();
+  await loadContent(wantedBy({ ...before, ...change(before) })).catch(() => {
+    throw new NotLoadedError();
+  });
+};
+
+/** Resolves to false, and tells the person why, when the change was not saved. */
+export const save = (change: Change, { say, undo, onSaved }: SaveOptions<Change> = {}) =>
+  storage.save(change, {
+    prepare: loadContentFor(change),
+    onSaved() {
+      if (say) tell(say, undo);
+      onSaved?.();
+    },
+  });
+
+/** Saves for the person in view at this moment. The undo stays theirs. */
+export function savePerson(change: PersonChange, options: SaveOptions<PersonChange> = {}) {
+  const { id } = currentPerson();
+  const { undo } = options;
+  return save(forPerson(id, change), { ...options, undo: undo && forPerson(id, undo) });
+}

@@ -1,0 +1,95 @@
+import { create } from 'zustand';
+import type { Common } from '../../shared/content/guidance';
+import { required } from '../../shared/content/lookup';
+import { readLocale } from '../../shared/i18n/locale';
+import { isAnswered, newPerson, type Person, type PersonalData } from '../../shared/stored';
+import { afterPaint } from '../../shared/ui/AfterFirstPaint';
+import type { Language } from '../../shared/vocabulary';
+import { useToday } from '../clock';
+import { loadContent, loadedContent, type Wanted } from '../content/loaded';
+import { newId } from '../ids';
+import { deviceLocale } from '../locale';
+import { storage } from '../storage';
+import { planViewOf, withAllQuestions, type PlanView } from './planView';
+
+export type View = {
+  language: Language;
+  common: Common;
+  /** Whom this window shows. */
+  person: Person;
+  /** Undefined until they have finished the first questions. */
+  plan: PlanView | undefined;
+};
+
+/**
+ * The one view model. It is replaced whole, and only once the content that it needs has loaded, so
+ * no screen ever sees one place's plan beside another's guidance.
+ */
+export const useViewModel = create<{ view?: View; failed: boolean }>(() => ({ failed: false }));
+
+export const currentPerson = (): Person =>
+  required(useViewModel.getState().view, 'language').person;
+
+/** Each window keeps to its own person, whoever another window turns to. */
+function personIn({ people, settings }: PersonalData): Person | undefined {
+  const withId = (id: string | null | undefined) => people.find((person) => person.id === id);
+  return (
+    withId(useViewModel.getState().view?.person.id) ?? withId(settings.lastPerson) ?? people[0]
+  );
+}
+
+/** The content that showing this data takes. */
+export const wantedBy = (data: PersonalData): Wanted => ({
+  language: data.settings.language ?? readLocale(deviceLocale()).language,
+  jurisdiction: personIn(data)?.profile?.jurisdiction,
+});
+
+/** Stands for whoever is about to answer the first questions on an empty device. */
+let newcomer: Person | undefined;
+
+let cancelQuestions: (() => void) | undefined;
+
+function completeQuestions() {
+  const { view } = useViewModel.getState();
+  if (view?.plan) useViewModel.setState({ view: { ...view, plan: withAllQuestions(view.plan) } });
+}
+
+/** Brings the view model into step with the stored data and the date. */
+export function refreshView(): void {
+  const data = storage.store.getState();
+  if (data.phase === 'loading') return;
+  const wanted = wantedBy(data);
+  const content = loadedContent(wanted);
+  if (!content) {
+    loadContent(wanted).then(refreshView, () => {
+      if (!loadedContent(wantedBy(storage.store.getState())))
+        useViewModel.setState({ failed: true });
+    });
+    return;
+  }
+
+  const { view: last, failed } = useViewModel.getState();
+  const { common, guidance } = content;
+  const stored = personIn(data);
+  newcomer = stored ? undefined : (newcomer ?? newPerson(newId()));
+  const person = stored ?? (newcomer as Person);
+  const plan =
+    guidance && isAnswered(person)
+      ? planViewOf(person, guidance, useToday.getState(), last?.plan)
+      : undefined;
+  if (!failed && last?.common === common && last.person === person && last.plan === plan) return;
+
+  useViewModel.setState({
+    view: { language: wanted.language, common, person, plan },
+    failed: false,
+  });
+  cancelQuestions?.();
+  if (plan && !plan.details) cancelQuestions = afterPaint(completeQuestions);
+}
+
+/** Keeps the view model current. Returns how to stop. */
+export function followStoredData(): () => void {
+  const stops = [storage.store.subscribe(refreshView), useToday.subscribe(refreshView)];
+  refreshView();
+  return () => stops.forEach((stop) => stop());
+}

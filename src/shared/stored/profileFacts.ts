@@ -1,0 +1,109 @@
+import * as v from 'valibot';
+import { smokingTotals } from '../screening/smoking';
+import { first, further, unasked, type Derived } from './fact';
+import { Amount, DaySchema, Id, RoughDateSchema, Whole } from './fields';
+
+export const MAX_AGE = 120;
+
+export const FAMILY_CANCERS = ['breast', 'ovarian', 'colorectal', 'lung', 'prostate'] as const;
+export type FamilyCancer = (typeof FAMILY_CANCERS)[number];
+
+const YES_OR_NO = ['yes', 'no', 'unspecified'] as const;
+
+const yesOrNo = (name: string) => {
+  const derived: Derived<string | null> = {
+    values: [true, false],
+    of: (answer) => (answer === 'yes' ? true : answer === 'no' ? false : undefined),
+  };
+  return { choices: YES_OR_NO, derives: { [name]: derived } };
+};
+
+const SmokingSchema = v.object({
+  years: Amount,
+  perDay: Amount,
+  /** Null while they still smoke. */
+  quitYear: v.nullable(Whole),
+  answeredOn: DaySchema,
+});
+export type Smoking = v.InferOutput<typeof SmokingSchema>;
+
+const smoked = (
+  total: keyof ReturnType<typeof smokingTotals>,
+  ifNever: number,
+): Derived<Smoking | null> => ({
+  of: (answer, { everSmoked }, today) =>
+    everSmoked ? (answer ? smokingTotals(answer, today)[total] : undefined) : ifNever,
+});
+
+/** Each fact about a person, in the order asked. docs/content.md says how to add one. */
+export const PROFILE_FACTS = {
+  age: first(v.pipe(Whole, v.maxValue(MAX_AGE))),
+  hasBreasts: first(v.picklist(YES_OR_NO), yesOrNo('hasBreasts')),
+  hasCervix: first(v.picklist(YES_OR_NO), yesOrNo('hasCervix')),
+  hasProstate: first(v.picklist(YES_OR_NO), yesOrNo('hasProstate')),
+  everSmoked: first(v.boolean(), {
+    choices: [true, false],
+    derives: { everSmoked: { values: [true, false], of: (answer) => answer } },
+  }),
+  familyCancer: first(v.picklist(['yes', 'no', 'unsure']), { choices: ['yes', 'no', 'unsure'] }),
+  hasFamilyDoctor: first(v.boolean(), { choices: [true, false] }),
+
+  /** In a parent, sibling or child. */
+  relativesHad: further(v.union([v.array(Id), v.literal('unsure')]), {
+    askedIf: ({ familyCancer }) => familyCancer !== 'no',
+    extremes: () => [[], [...FAMILY_CANCERS]],
+    outdated: (answer, before, after) =>
+      before.familyCancer !== after.familyCancer && !(Array.isArray(answer) && answer.length > 0),
+    derives: {
+      relativeHad: {
+        values: FAMILY_CANCERS,
+        of: (answer, { familyCancer }) =>
+          familyCancer === 'no' ? [] : Array.isArray(answer) ? answer : undefined,
+      },
+    },
+  }),
+  smoking: further(SmokingSchema, {
+    askedIf: ({ everSmoked }) => everSmoked,
+    extremes: (today) =>
+      [0, 100].map((years) => ({ years, perDay: 100, quitYear: null, answeredOn: today })),
+    outdated: (answer, before, after) => !answer && before.everSmoked !== after.everSmoked,
+    derives: {
+      yearsSmoked: smoked('years', 0),
+      packYears: smoked('packYears', 0),
+      yearsSinceQuit: smoked('yearsSinceQuit', Infinity),
+    },
+  }),
+  bornIn: further(v.pipe(RoughDateSchema, v.length(7)), {}),
+  /** At birth. */
+  sex: further(v.picklist(['female', 'male', 'unspecified']), {
+    choices: ['female', 'male', 'unspecified'],
+    derives: {
+      sex: {
+        values: ['female', 'male'],
+        of: (answer) => (answer === 'female' || answer === 'male' ? answer : undefined),
+      },
+    },
+  }),
+  overweight: further(v.picklist(YES_OR_NO), yesOrNo('overweight')),
+
+  /** For each cancer in the family. A `count` of 2 is two or more. */
+  relativeDetails: unasked(
+    v.record(
+      Id,
+      v.object({ count: v.picklist([1, 2]), youngestAge: v.nullable(Whole), unusual: v.boolean() }),
+    ),
+    { initial: {} },
+  ),
+  health: unasked(v.nullable(v.array(Id)), { initial: null }),
+  /** The checks whose disease they have had. */
+  hadBefore: unasked(v.array(Id), { initial: [] }),
+  /** By check, what a professional who knows the risk or diagnosis said. */
+  assessed: unasked(v.record(Id, v.picklist(['routine', 'followed'])), { initial: {} }),
+
+  ageAnsweredOn: unasked(DaySchema),
+  countryCode: unasked(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
+  jurisdiction: unasked(Id),
+  /** A part of the jurisdiction that has its own numbers, such as a health region. */
+  area: unasked(v.nullable(Id)),
+  updatedAt: unasked(v.string()),
+};
