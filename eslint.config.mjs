@@ -11,7 +11,7 @@ const allow = (from, ...to) => ({
 });
 const netinfo = {
   name: '@react-native-community/netinfo',
-  message: 'Use services/connectivity: any other use turns the reachability ping back on.',
+  message: 'Use services/device/connectivity: any other use turns the reachability ping back on.',
 };
 const lucide = {
   name: 'lucide-react-native',
@@ -71,7 +71,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/services/connectivity.ts', 'src/**/*.test.{ts,tsx}'],
+    files: ['src/services/device/connectivity.ts', 'src/**/*.test.{ts,tsx}'],
     rules: { 'no-restricted-imports': ['error', lucide] },
   },
   {

@@ -15,14 +15,14 @@ module.exports = {
     {
       ...phone,
       displayName: 'app',
-      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.android.test.tsx'],
+      testMatch: ['<rootDir>/{src,app-tests}/**/*.test.{ts,tsx}', '!**/*.android.test.tsx'],
     },
     // The tests of the whole app run again, on the Android half of each library.
     {
       ...phone,
       displayName: 'android',
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['<rootDir>/src/*.test.tsx', '!**/*.ios.test.tsx'],
+      testMatch: ['<rootDir>/app-tests/*.test.tsx', '!**/*.ios.test.tsx'],
     },
     {
       displayName: 'node',

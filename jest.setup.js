@@ -25,7 +25,7 @@ jest.mock(
     NativeDocumentViewer: { viewDocument: jest.fn(async () => null) },
   }),
 );
-jest.mock('./src/services/calendar/NativeEventEditor', () => ({
+jest.mock('./src/services/device/calendar/NativeEventEditor', () => ({
   __esModule: true,
   default: { open: jest.fn(async () => true) },
 }));

@@ -246,9 +246,9 @@ test('a screen that cannot be drawn says so, and recovers', async ({ page }) => 
     };
   });
   await tap(page, t('check.breast'));
-  await expect(shown(page, t('mishap.crashed'))).toBeVisible();
-  await expect(shown(page, fr('mishap.crashed'))).toBeVisible();
-  await tap(page, t('mishap.retry'));
+  await expect(shown(page, t('startUp.crashed'))).toBeVisible();
+  await expect(shown(page, fr('startUp.crashed'))).toBeVisible();
+  await tap(page, t('startUp.retry'));
   await tap(page, t('check.breast'));
   await expect(title(page)).toHaveText(t('check.breast'));
   expect(await stored(page, 'profile')).toEqual(person());

@@ -4,14 +4,14 @@ import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StorageNotices } from './features/settings/StorageNotices';
 import { Navigation } from './Navigation';
-import { startServices } from './services/lifecycle';
-import { declareLanguage } from './services/locale';
-import { onDemand } from './services/onDemand';
+import { startServices } from './services/app/lifecycle';
+import { declareLanguage } from './services/device/locale';
+import { onDemand } from './services/app/onDemand';
 import { useViewModel } from './services/plan';
-import { recover } from './services/recover';
+import { recover } from './services/app/recover';
 import { useStored } from './services/storage';
 import { WordsProvider } from './shared/i18n';
-import { Loading, Mishap, ThemeProvider, useColors } from './shared/ui';
+import { Loading, ErrorScreen, ThemeProvider, useColors } from './shared/ui';
 
 const CannotOpen = onDemand(() => import('./features/settings/CannotOpen')).screen('CannotOpen');
 
@@ -38,7 +38,7 @@ function Page() {
       <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
       <ErrorBoundary
         fallbackRender={({ resetErrorBoundary }) => (
-          <Mishap kind="crashed" onRetry={() => recover(resetErrorBoundary)} />
+          <ErrorScreen kind="crashed" onRetry={() => recover(resetErrorBoundary)} />
         )}
       >
         <Content />
@@ -56,7 +56,7 @@ function Content() {
   const answered = useViewModel(({ view }) => Boolean(view?.plan));
   useEffect(() => language && declareLanguage(language), [language]);
 
-  if (failed) return <Mishap kind="notLoaded" onRetry={() => recover()} />;
+  if (failed) return <ErrorScreen kind="notLoaded" onRetry={() => recover()} />;
   if (!language) return <Loading />;
   return (
     <WordsProvider language={language}>

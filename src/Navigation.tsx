@@ -9,14 +9,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
-import { useLastHandOff } from './services/hand-off/lastHandOff';
-import { linking } from './services/history';
-import { MessageBar } from './services/MessageBar';
-import { screenChanged } from './services/messages';
-import { onDemand } from './services/onDemand';
+import { useLastHandOff } from './services/ui/hand-off/lastHandOff';
+import { linking } from './services/device/browserHistory';
+import { MessageBar } from './services/ui/MessageBar';
+import { screenChanged } from './services/app/messages';
+import { onDemand } from './services/app/onDemand';
 import { currentPerson } from './services/plan';
 import { useWords } from './shared/i18n';
-import type { ScreenProps, StackParams, TabParams } from './shared/navigation';
+import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
 import { QUESTIONS } from './shared/stored';
 import {
   afterPaint,
@@ -62,7 +62,7 @@ const PAGES: Stacked = {
   Rule: checks.screen('RuleScreen'),
   Symptoms: checks.screen('SymptomsScreen'),
   History: checks.screen('HistoryScreen'),
-  Way: whereToGo.screen('WayScreen'),
+  Route: whereToGo.screen('RouteScreen'),
   ReadAloud: whereToGo.screen('ReadAloudScreen'),
   Places: nearby.screen('PlacesScreen'),
   Nearby: nearby.screen('NearbyScreen'),

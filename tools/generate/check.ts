@@ -4,7 +4,7 @@ import { guidanceOf, type Guidance } from '../../src/shared/content/guidance';
 import { toDay } from '../../src/shared/dates';
 import { buildPlan } from '../../src/shared/screening';
 import { newPerson, newProfile } from '../../src/shared/stored';
-import { LANGUAGES } from '../../src/shared/vocabulary';
+import { LANGUAGES } from '../../src/shared/i18n/languages';
 import { contentFolder } from '../generated';
 import { readContent } from './content';
 

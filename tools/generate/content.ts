@@ -10,7 +10,7 @@ import {
 } from '../../src/shared/content/schemas/jurisdiction';
 import { OrdersSchema, RoutesSchema, ScriptsSchema } from '../../src/shared/content/schemas/routes';
 import { RulesSchema, SourcesSchema } from '../../src/shared/content/schemas/rules';
-import type { Language } from '../../src/shared/vocabulary';
+import type { Language } from '../../src/shared/i18n/languages';
 import { contentFolder } from '../generated';
 import { changedFields, faultsOfChanges } from './checkChanges';
 import { brokenReferences } from './references';

@@ -1,5 +1,5 @@
 import { byId } from '../../src/shared/content/lookup';
-import { LANGUAGES } from '../../src/shared/vocabulary';
+import { LANGUAGES } from '../../src/shared/i18n/languages';
 import { liveChecks, writeGenerated, writeLoaders } from '../generated';
 import { readContent } from './content';
 import { withLiveChecks } from './liveChecks';

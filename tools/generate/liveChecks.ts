@@ -2,7 +2,7 @@ import type { Pack } from '../../src/shared/content/guidance';
 import { byId } from '../../src/shared/content/lookup';
 import type { LiveChecks } from '../../src/shared/content/schemas/generated';
 import type { Source } from '../../src/shared/content/schemas/rules';
-import type { Language } from '../../src/shared/vocabulary';
+import type { Language } from '../../src/shared/i18n/languages';
 
 const pageOf = ({ fullTextUrl, url }: Source) => fullTextUrl ?? url;
 

@@ -1,6 +1,6 @@
 import { formatDate } from '../../src/shared/dates/format';
 import { pack } from '../../src/shared/places';
-import { LANGUAGES } from '../../src/shared/vocabulary';
+import { LANGUAGES } from '../../src/shared/i18n/languages';
 import { ministryList, municipalList, writeGenerated, writeLoaders } from '../generated';
 import { buildDirectory } from './directory';
 import { readPlacesFiles } from './placesFiles';

@@ -4,7 +4,7 @@ import type { PlacesFile, Position } from '../../src/shared/content/schemas/plac
 import type { Located, PostalCode, Town } from '../../src/shared/places/directory';
 import { metresBetween, sortedBy } from '../../src/shared/places/distance';
 import { isRural } from '../../src/shared/places/postalCode';
-import { fold } from '../../src/shared/text/fold';
+import { fold } from '../../src/shared/wording/fold';
 
 type City = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2', string>;
 

@@ -1,11 +1,11 @@
 import { SCRIPT_BLANKS, type CoreFact } from '../../src/shared/access';
-import { factNamed, type When } from '../../src/shared/conditions';
+import { factNamed, type When } from '../../src/shared/content/conditions';
 import type { Common, Pack } from '../../src/shared/content/guidance';
+import { UNSURE_TEST } from '../../src/shared/content/ids';
+import ruleStrings from '../../src/shared/i18n/strings/en/rule.json';
 import { PURPOSES, REASONS } from '../../src/shared/screening';
 import { DERIVED } from '../../src/shared/stored';
-import { UNSURE_TEST } from '../../src/shared/vocabulary';
 import { clauseName } from '../../src/shared/wording/ruleInWords';
-import ruleStrings from '../../src/shared/i18n/strings/en/rule.json';
 import { lineIdsIn } from './checkChanges';
 
 /** The values that each fact can take. Null allows any. */

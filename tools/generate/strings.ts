@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Language } from '../../src/shared/vocabulary';
+import type { Language } from '../../src/shared/i18n/languages';
 
 const root = path.join(__dirname, '../../src/shared/i18n/strings');
 

@@ -3,7 +3,7 @@ import customParseFormat from 'dayjs/plugin/customParseFormat';
 import type { LocatedPlace, Site } from '../../src/shared/content/schemas/places';
 import { toDay } from '../../src/shared/dates/days';
 import { spaced } from '../../src/shared/places/postalCode';
-import { fold } from '../../src/shared/text/fold';
+import { fold } from '../../src/shared/wording/fold';
 import type { MinistryList } from '../generated';
 import { sameBuilding } from './sameSite';
 import { findHeading, postalCodeOf, readTable, refuse, type Row } from './table';

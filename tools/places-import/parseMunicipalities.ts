@@ -1,6 +1,6 @@
 import type { Municipality } from '../../src/shared/content/schemas/places';
 import { isRural } from '../../src/shared/places/postalCode';
-import { fold, sortedByName } from '../../src/shared/text/fold';
+import { fold, sortedByName } from '../../src/shared/wording/fold';
 import { findHeading, postalCodeOf, readTable, refuse, type Row } from './table';
 
 /** The others are never read: they name people. */

@@ -1,5 +1,5 @@
 import type { Site } from '../../src/shared/content/schemas/places';
-import { fold, foldWords } from '../../src/shared/text/fold';
+import { fold, foldWords } from '../../src/shared/wording/fold';
 
 type Listed = Pick<Site, 'name' | 'address' | 'city' | 'area'>;
 

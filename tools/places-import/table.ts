@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { fold } from '../../src/shared/text/fold';
+import { fold } from '../../src/shared/wording/fold';
 
 export type Row<Column extends string> = Record<Column, string> & { line: number };
 

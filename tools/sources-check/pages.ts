@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Common, Pack } from '../../src/shared/content/guidance';
 import { PlacesSchema } from '../../src/shared/content/schemas/places';
 import type { AccessRoute } from '../../src/shared/content/schemas/routes';
-import { LANGUAGES, type Language } from '../../src/shared/vocabulary';
+import { LANGUAGES, type Language } from '../../src/shared/i18n/languages';
 import { readContent } from '../generate/content';
 import { contentFolder } from '../generated';
 

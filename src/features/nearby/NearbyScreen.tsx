@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useIsOffline } from '../../services/connectivity';
-import { MapSearchButton } from '../../services/hand-off';
+import { useIsOffline } from '../../services/device/connectivity';
+import { MapSearchButton } from '../../services/ui/hand-off';
 import { hasDirectory, useDirectory } from '../../services/places';
 import { useGuidance } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import type { QueryProblem } from '../../shared/places';
 import { Notice, Screen, Section, Text } from '../../shared/ui';
 import { RegionPlaces } from './RegionPlaces';

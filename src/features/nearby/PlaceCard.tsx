@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/hand-off';
+import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/ui/hand-off';
 import { useGuidance } from '../../services/plan';
 import { noteAbout } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';

@@ -3,9 +3,9 @@ import { routeToPlace } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Place } from '../../shared/places';
-import { searchOf } from '../../shared/text/fold';
+import { searchOf } from '../../shared/wording/fold';
 import { Announced, TextField } from '../../shared/ui';
-import { Gradually } from '../../shared/ui/Gradually';
+import { IncrementalList } from '../../shared/ui/IncrementalList';
 import { PlaceCard } from './PlaceCard';
 
 const LONGEST_UNFILTERED = 10;
@@ -56,9 +56,13 @@ export function PlaceList({ places, routes, directory, checkId }: Props) {
           {cards.length ? t('centres.matches', { count: cards.length }) : t('picker.noMatch')}
         </Announced>
       ) : null}
-      <Gradually key={filter + keyOf(places[0])} first={FIRST_PAINT_CARDS} step={CARDS_AT_A_TIME}>
+      <IncrementalList
+        key={filter + keyOf(places[0])}
+        first={FIRST_PAINT_CARDS}
+        step={CARDS_AT_A_TIME}
+      >
         {cards}
-      </Gradually>
+      </IncrementalList>
     </>
   );
 }

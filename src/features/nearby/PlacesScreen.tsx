@@ -1,13 +1,13 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useMemo, useState } from 'react';
-import { LinkButton } from '../../services/hand-off';
+import { LinkButton } from '../../services/ui/hand-off';
 import { loadDirectory, useDirectory } from '../../services/places';
 import { useGuidance, useProfile } from '../../services/plan';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { byDistance, type Directory, type Found } from '../../shared/places';
-import { sortedByName } from '../../shared/text/fold';
+import { sortedByName } from '../../shared/wording/fold';
 import { AfterFirstPaint, Button, Notice, Screen, Stack, Text } from '../../shared/ui';
 import { PlaceList } from './PlaceList';
 import { SpotForm, SpotUsed } from './SpotForm';

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
-import { now } from '../../services/clock';
-import { AreaPicker } from '../../services/places';
+import { now } from '../../services/device/clock';
 import { savePerson, useGuidance, useProfile } from '../../services/plan';
+import { AreaPicker } from '../../services/ui/AreaPicker';
 import { areaOf } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import type { Directory } from '../../shared/places';

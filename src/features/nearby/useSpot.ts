@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { locate } from '../../services/location';
+import { locate } from '../../services/device/location';
 import { loadDirectory } from '../../services/places';
 import { save, useGuidance, useProfile } from '../../services/plan';
 import { useStored } from '../../services/storage';

@@ -1,8 +1,8 @@
-import { now, today } from '../../services/clock';
-import { EditForm, FormScreen, useFormControls, type Saving } from '../../services/forms';
+import { now, today } from '../../services/device/clock';
+import { EditForm, FormScreen, useFormControls, type Saving } from '../../services/ui/forms';
 import { savePerson, useCommon, useGuidance, useProfile } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { ageAnswer, currentAge } from '../../shared/screening';
 import { editChoices, editProfile, type Question } from '../../shared/stored';
 import { together } from '../../shared/stored/changes';

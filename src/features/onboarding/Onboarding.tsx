@@ -1,17 +1,17 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
-import { now, today } from '../../services/clock';
+import { now, today } from '../../services/device/clock';
 import { useGuidanceOf } from '../../services/content/useGuidanceOf';
-import { useValues } from '../../services/forms';
-import { deviceLocale } from '../../services/locale';
+import { useValues } from '../../services/ui/forms';
+import { deviceLocale } from '../../services/device/locale';
 import { currentPerson, save, useCommon } from '../../services/plan';
 import { storage } from '../../services/storage';
-import { holdUpdates } from '../../services/updates';
+import { holdUpdates } from '../../services/app/updates';
 import { usageCounts } from '../../services/usage-counts';
 import type { Listing } from '../../shared/content/guidance';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import {
   forNewPerson,
   newProfile,

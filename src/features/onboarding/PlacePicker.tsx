@@ -4,9 +4,9 @@ import type { Listing } from '../../shared/content/guidance';
 import { fallbackOf, inCountry } from '../../shared/content/jurisdictions';
 import { countryNames } from '../../shared/content/placeNames';
 import { useWords } from '../../shared/i18n';
-import { searchOf, sortedByName } from '../../shared/text/fold';
+import { searchOf, sortedByName } from '../../shared/wording/fold';
 import { Picker } from '../../shared/ui';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 
 /** A country, one part of a country, or the international guidance. */
 export type Picked = Country | Listing;

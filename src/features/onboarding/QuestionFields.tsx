@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useValues } from '../../services/forms';
+import { useValues } from '../../services/ui/forms';
 import { useWords } from '../../shared/i18n';
 import { ADULT_AGE } from '../../shared/screening';
 import type { Question } from '../../shared/stored';

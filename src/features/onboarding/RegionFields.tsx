@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useGuidanceOf } from '../../services/content/useGuidanceOf';
-import { useValues } from '../../services/forms';
-import { AreaPicker } from '../../services/places';
 import { useCommon } from '../../services/plan';
+import { AreaPicker } from '../../services/ui/AreaPicker';
+import { useValues } from '../../services/ui/forms';
 import { areaOf } from '../../shared/access';
 import { countryByCode } from '../../shared/content/countries';
 import { fallbackOf, inCountry } from '../../shared/content/jurisdictions';

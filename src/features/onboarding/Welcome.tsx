@@ -1,6 +1,6 @@
-import { LanguageSwitch } from '../../services/LanguageSwitch';
+import { LanguageSwitch } from '../../services/ui/LanguageSwitch';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { Button, Disclaimers, Mark, Screen, Stack, Text, Wrap } from '../../shared/ui';
 import { WelcomePicture } from '../../shared/ui/pictures/WelcomePicture';
 

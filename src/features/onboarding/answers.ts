@@ -6,7 +6,7 @@ import {
   type Question,
 } from '../../shared/stored';
 import type { Draft } from '../../shared/stored/schemas';
-import { typedNumber } from '../../shared/text/numbers';
+import { typedNumber } from '../../shared/wording/numbers';
 import type { PlaceAnswers } from './place';
 
 /** The seven answers, with the age as it was typed. */

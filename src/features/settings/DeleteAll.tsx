@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { forgetFiles } from '../../services/files';
+import { forgetFiles } from '../../services/device/files';
 import { storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
 import { ConfirmedButton } from '../../shared/ui';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { CopyButton } from '../../services/hand-off';
-import { LanguageSwitch } from '../../services/LanguageSwitch';
+import { CopyButton } from '../../services/ui/hand-off';
+import { LanguageSwitch } from '../../services/ui/LanguageSwitch';
 import { save } from '../../services/plan';
 import { useStored } from '../../services/storage';
 import { countsAreCollected } from '../../services/usage-counts';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useToday } from '../../services/clock';
+import { useToday } from '../../services/device/clock';
 import { useGuidance, useOpenQuestions, usePerson, useProfile } from '../../services/plan';
 import { areaOf } from '../../shared/access';
 import { countryByCode } from '../../shared/content/countries';

@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { FileSystem } from 'react-native-file-access';
 import { loadLanguage } from '../../services/content';
-import { tell } from '../../services/messages';
+import { tell } from '../../services/app/messages';
 import { storage } from '../../services/storage';
 import { DATA_KEY, toStored } from '../../services/storage/testing/storedValues.mjs';
 import { WordsProvider } from '../../shared/i18n';
@@ -12,7 +12,7 @@ import { ThemeProvider } from '../../shared/ui';
 import { BackupScreen } from './BackupScreen';
 import { RestoreScreen } from './RestoreScreen';
 
-jest.mock('../../services/messages');
+jest.mock('../../services/app/messages');
 
 const stored = toStored(sample.data);
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));

@@ -1,8 +1,8 @@
-import { LinkButton } from '../../services/hand-off';
+import { LinkButton } from '../../services/ui/hand-off';
 import type { Guidance } from '../../shared/content/guidance';
 import type { Source } from '../../shared/content/schemas/rules';
 import { useWords } from '../../shared/i18n';
-import { hostOf } from '../../shared/text/host';
+import { hostOf } from '../../shared/wording/host';
 import { AfterFirstPaint, Card, Heading, space, Stack, Text } from '../../shared/ui';
 import { lastChecked } from '../../shared/wording/citation';
 

@@ -2,7 +2,7 @@ import { useGuidanceOf } from '../../services/content/useGuidanceOf';
 import { useCommon } from '../../services/plan';
 import { byId } from '../../shared/content/lookup';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { Screen, Text } from '../../shared/ui';
 import { Documents } from './Documents';
 

@@ -5,7 +5,7 @@ import { useCommon, useGuidance } from '../../services/plan';
 import type { Listing } from '../../shared/content/guidance';
 import { jurisdictionNames } from '../../shared/content/placeNames';
 import { useWords } from '../../shared/i18n';
-import { sortedByName } from '../../shared/text/fold';
+import { sortedByName } from '../../shared/wording/fold';
 import { AfterFirstPaint, Button, List, Picker, Screen, Section, Text } from '../../shared/ui';
 import { Documents } from './Documents';
 

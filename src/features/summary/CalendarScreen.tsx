@@ -2,14 +2,14 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { addToCalendar, calendarWay } from '../../services/calendar';
-import { now } from '../../services/clock';
-import type { SaveOutcome } from '../../services/files';
+import { addToCalendar, calendarMethod } from '../../services/device/calendar';
+import { now } from '../../services/device/clock';
+import type { SaveOutcome } from '../../services/device/files';
 import { useProfile, type CheckView } from '../../services/plan';
-import { withCheck } from '../../services/withCheck';
+import { withCheck } from '../../services/ui/withCheck';
 import { eventOf } from '../../shared/calendar';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { Button, Checkbox, Notice, Screen, Stack, Text } from '../../shared/ui';
 import { EventPreview } from './EventPreview';
 
@@ -24,7 +24,7 @@ function Calendar({ route, navigation, view }: ScreenProps<'Calendar'> & { view:
   const [asOf, setAsOf] = useState(now);
   const eventAt = (instant: string) => eventOf({ ...subject, now: instant }, choices, words);
   const event = eventAt(asOf);
-  const way = calendarWay();
+  const way = calendarMethod();
 
   if (!event) {
     return (

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Entry, Section, Summary } from '../../shared/summary';
 import { Card, Heading, radius, space, Stack, Text, themedStyles, Wrap } from '../../shared/ui';
-import { Gradually } from '../../shared/ui/Gradually';
-import type { Language } from '../../shared/vocabulary';
+import { IncrementalList } from '../../shared/ui/IncrementalList';
+import type { Language } from '../../shared/i18n/languages';
 
 /** The summary as a sheet to hand over. Its words may not be in the app's language. */
 export const SummaryPage = memo(function SummaryPage({ summary }: { summary: Summary }) {
@@ -19,7 +19,7 @@ export const SummaryPage = memo(function SummaryPage({ summary }: { summary: Sum
           {subtitle}
         </Text>
       </Stack>
-      <Gradually first={2} step={1}>
+      <IncrementalList first={2} step={1}>
         {[
           ...sections.map((section) => (
             <Part key={section.id} section={section} language={language} />
@@ -30,7 +30,7 @@ export const SummaryPage = memo(function SummaryPage({ summary }: { summary: Sum
             </Text>
           </View>,
         ]}
-      </Gradually>
+      </IncrementalList>
     </Card>
   );
 });

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Share as TextShare } from 'react-native';
-import { refreshToday } from '../../services/clock';
+import { refreshToday } from '../../services/device/clock';
 import { loadGuidance } from '../../services/content';
 import { storage } from '../../services/storage';
 import { WordsProvider } from '../../shared/i18n';

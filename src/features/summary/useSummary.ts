@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { useToday } from '../../services/clock';
+import { useToday } from '../../services/device/clock';
 import { loadGuidance } from '../../services/content';
 import { useGuidance, usePlan } from '../../services/plan';
 import type { Guidance } from '../../shared/content/guidance';
 import { wordsIn } from '../../shared/i18n/words';
 import { summaryOf } from '../../shared/summary';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 
 function once<T>(make: () => T) {
   let made: T | undefined;

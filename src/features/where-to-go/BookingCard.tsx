@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useToday } from '../../services/clock';
+import { useToday } from '../../services/device/clock';
 import { removeBooking } from '../../services/plan';
+import type { CheckId } from '../../shared/content/ids';
 import { useWords } from '../../shared/i18n';
 import type { Appointment } from '../../shared/stored';
 import { Button, Card, Heading, Text, Wrap } from '../../shared/ui';
-import type { CheckId } from '../../shared/vocabulary';
 import { bookingLine } from '../../shared/wording/answers';
 import { BookingPhone } from './BookingPhone';
 

@@ -1,6 +1,6 @@
-import { CallButton } from '../../services/hand-off';
+import { CallButton } from '../../services/ui/hand-off';
 import { useWords } from '../../shared/i18n';
-import { isMenuOption } from '../../shared/text/phone';
+import { isMenuOption } from '../../shared/wording/phone';
 import { Text } from '../../shared/ui';
 import { usePhoneReader } from './usePhoneReader';
 

@@ -1,9 +1,15 @@
-import { useToday } from '../../services/clock';
-import { changedFields, EditForm, FormScreen, useValues, type Saving } from '../../services/forms';
-import { newId } from '../../services/ids';
+import { useToday } from '../../services/device/clock';
+import {
+  changedFields,
+  EditForm,
+  FormScreen,
+  useValues,
+  type Saving,
+} from '../../services/ui/forms';
+import { newId } from '../../services/device/ids';
 import { savePerson, useCheck, usePerson } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import {
   appointmentFor,
   putAppointment,

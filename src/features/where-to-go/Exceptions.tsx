@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { now } from '../../services/clock';
+import { now } from '../../services/device/clock';
 import { savePerson, useCheck, useProfile } from '../../services/plan';
 import type { Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';

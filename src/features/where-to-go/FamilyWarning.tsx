@@ -41,7 +41,7 @@ export function FamilyWarning({ view: { status, routes, assessment } }: Props) {
           tight
           label={t(sure ? 'where.family.assess' : 'where.family.which')}
           onPress={() =>
-            sure ? navigate('Way', assess) : navigate('Details', { key: 'relativesHad' })
+            sure ? navigate('Route', assess) : navigate('Details', { key: 'relativesHad' })
           }
         />
       )}

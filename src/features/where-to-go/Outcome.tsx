@@ -1,15 +1,15 @@
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { today } from '../../services/clock';
-import { forgetHandOff, useLastHandOff } from '../../services/hand-off';
-import { tell } from '../../services/messages';
+import { tell } from '../../services/app/messages';
+import { today } from '../../services/device/clock';
 import { savePerson, useCheckView, type CheckView } from '../../services/plan';
-import type { Way } from '../../shared/access';
+import { forgetHandOff, useLastHandOff } from '../../services/ui/hand-off';
+import type { ResolvedRoute } from '../../shared/access';
+import type { CheckId } from '../../shared/content/ids';
 import { useWords, type Words } from '../../shared/i18n';
-import type { Callee, StackParams } from '../../shared/navigation';
 import { editSearch, type PersonChange } from '../../shared/stored';
 import { Button, Heading, NoticeBar, Stack, Wrap } from '../../shared/ui';
-import type { CheckId } from '../../shared/vocabulary';
+import type { Callee, StackParams } from '../../shared/ui/navigation';
 
 export const markTried =
   (checkId: CheckId, route: string, failed: boolean): PersonChange =>
@@ -22,7 +22,7 @@ export const markTried =
       searchedOn: today(),
     }))(person);
 
-const noLuckWith = (way: Way, checkId: CheckId, { t }: Words, onSaved?: () => void) =>
+const noLuckWith = (way: ResolvedRoute, checkId: CheckId, { t }: Words, onSaved?: () => void) =>
   savePerson(markTried(checkId, way.key, true), {
     say: t('where.noLuckNoted'),
     undo: markTried(checkId, way.key, false),
@@ -90,7 +90,7 @@ export function OutcomePrompt() {
   const handOff = useLastHandOff();
   const { name, params } = useRoute();
   const onItsScreen =
-    ['Check', 'Way', 'ReadAloud', 'Places', 'Nearby'].includes(name) &&
+    ['Check', 'Route', 'ReadAloud', 'Places', 'Nearby'].includes(name) &&
     (params as { checkId: CheckId }).checkId === handOff?.checkId;
   return handOff && onItsScreen && <Prompt {...handOff} />;
 }

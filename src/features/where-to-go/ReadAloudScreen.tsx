@@ -1,13 +1,13 @@
-import { CallButton, noteHandOff } from '../../services/hand-off';
-import { withCheck } from '../../services/withCheck';
+import { CallButton, noteHandOff } from '../../services/ui/hand-off';
+import { withCheck } from '../../services/ui/withCheck';
 import { callScript } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/navigation';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { AfterFirstPaint, Card, Screen, Section, Stack, Text } from '../../shared/ui';
-import { otherLanguage } from '../../shared/vocabulary';
+import { otherLanguage } from '../../shared/i18n/languages';
 import { CallLanguageSwitch, CopyScript } from './Script';
 import { useCallLanguage } from './useCallLanguage';
-import { MainButton } from './WayActions';
+import { MainButton } from './RouteActions';
 
 export const ReadAloudScreen = withCheck<ScreenProps<'ReadAloud'>>(function ReadAloud({
   route,

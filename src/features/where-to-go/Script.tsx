@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
-import { CopyButton } from '../../services/hand-off';
+import { CopyButton } from '../../services/ui/hand-off';
 import { save, useGuidance } from '../../services/plan';
 import { usageCounts } from '../../services/usage-counts';
 import { callScript, type Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
 import { setSettings } from '../../shared/stored/changes';
 import { Button, Card, Heading, LANGUAGE_OPTIONS, Segments, Text, Wrap } from '../../shared/ui';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 import { useCallLanguage } from './useCallLanguage';
-import type { Errand } from './WayActions';
+import type { Errand } from './RouteActions';
 
 /** Offered only where the services speak both. The choice is remembered for every call. */
 export function CallLanguageSwitch() {

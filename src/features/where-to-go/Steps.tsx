@@ -1,6 +1,6 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { today } from '../../services/clock';
+import { today } from '../../services/device/clock';
 import { savePerson, type CheckView } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import { editSearch, type Search } from '../../shared/stored';
@@ -21,8 +21,8 @@ import { ExceptionsRow } from './Exceptions';
 import { FamilyRuleNote } from './FamilyWarning';
 import { markTried, Outcome } from './Outcome';
 import { Script } from './Script';
-import { MainButton, SecondaryActions } from './WayActions';
-import { WayFacts, WaySources } from './WayFacts';
+import { MainButton, SecondaryActions } from './RouteActions';
+import { RouteFacts, RouteSources } from './RouteFacts';
 
 /** The one thing to do now, the words for it, and what to try if the answer is no. */
 export function Steps({ view }: { view: CheckView }) {
@@ -54,7 +54,7 @@ export function Steps({ view }: { view: CheckView }) {
         <MainButton way={main} errand={errand} kind="primary" />
         <AfterFirstPaint>
           <SecondaryActions way={main} errand={errand} />
-          <WayFacts way={main} kinds={main.steps ? [] : ['hours', 'ready']} />
+          <RouteFacts way={main} kinds={main.steps ? [] : ['hours', 'ready']} />
           {lastTried && (
             <Button
               kind="link"
@@ -65,11 +65,11 @@ export function Steps({ view }: { view: CheckView }) {
           )}
           <Stack gap="none" style={{ marginBottom: -space.m }}>
             <Disclosure small title={t('where.moreFacts')}>
-              <WayFacts
+              <RouteFacts
                 way={main}
                 kinds={main.steps ? ['ready', 'cost', 'hours', 'next'] : ['cost', 'next']}
               />
-              <WaySources way={main} />
+              <RouteSources way={main} />
             </Disclosure>
             <ExceptionsRow situation={situation} />
           </Stack>

@@ -9,7 +9,7 @@ import { BookingCard } from './BookingCard';
 import { ConfirmedExceptions, ExceptionsRow } from './Exceptions';
 import { FamilyRuleNote, FamilyWarning } from './FamilyWarning';
 import { Steps } from './Steps';
-import { OtherWays, WayList } from './WayList';
+import { OtherRoutes, RouteList } from './RouteList';
 
 export function WhereToGo({ view }: { view: CheckView }) {
   const words = useWords();
@@ -45,7 +45,7 @@ export function WhereToGo({ view }: { view: CheckView }) {
             <Text>{t(nothingAhead ? 'where.nothingToBook' : 'where.notYet')}</Text>
           )}
           <FamilyRuleNote view={view} />
-          <WayList
+          <RouteList
             title={t(
               booking
                 ? 'where.bookAgain'
@@ -65,7 +65,7 @@ export function WhereToGo({ view }: { view: CheckView }) {
           <Text preset="small">{t(invitation ? 'where.invited' : 'where.notInvited')}</Text>
         )}
         <Card kind="list">
-          {stepping && <OtherWays journey={journey} errand={{ checkId }} />}
+          {stepping && <OtherRoutes journey={journey} errand={{ checkId }} />}
           <Row
             small
             first={!stepping}

@@ -1,5 +1,5 @@
 import { TODAY } from '../../shared/testing/people';
-import { readTypedPhone } from '../../shared/text/typedPhone';
+import { readTypedPhone } from '../../shared/wording/typedPhone';
 import { bookingProblems, phoneValues, toBooking } from './bookingForm';
 
 const typed = (values) => ({

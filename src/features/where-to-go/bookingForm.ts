@@ -1,6 +1,6 @@
 import { addMonths, dateProblem, isDay, typedTime, type Day } from '../../shared/dates';
 import type { Appointment } from '../../shared/stored';
-import { joinPhone, readExtension, splitPhone } from '../../shared/text/phone';
+import { joinPhone, readExtension, splitPhone } from '../../shared/wording/phone';
 
 const FURTHEST_MONTHS = 36;
 export const MAX_PLACE_LENGTH = 200;

@@ -1,5 +1,5 @@
 export { BookingScreen } from './BookingScreen';
 export { OutcomePrompt } from './Outcome';
 export { ReadAloudScreen } from './ReadAloudScreen';
-export { WayScreen } from './WayScreen';
+export { RouteScreen } from './RouteScreen';
 export { WhereToGo } from './WhereToGo';

@@ -3,7 +3,7 @@ import packFiles from '../../shared/content/generated/packs';
 import { guidanceOf, type Common, type Guidance, type Pack } from '../../shared/content/guidance';
 import { required } from '../../shared/content/lookup';
 import { addStrings, type Strings } from '../../shared/i18n/setup';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 
 const read = async (files: typeof packFiles, name: string) =>
   (await required(files[name], name)()).default;

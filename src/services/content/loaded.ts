@@ -1,6 +1,6 @@
 import type { Common, Guidance } from '../../shared/content/guidance';
 import { fallbackOf } from '../../shared/content/jurisdictions';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 import { hasGuidance, loadGuidance, loadLanguage } from './index';
 
 /** Someone who has not yet said where they live needs only a language. */

@@ -4,7 +4,7 @@ import loaders from '../../shared/content/generated/directories';
 import credits from '../../shared/content/generated/place-credits.json';
 import { useWords } from '../../shared/i18n';
 import { unpack, type Directory, type PackedDirectory } from '../../shared/places';
-import type { Language } from '../../shared/vocabulary';
+import type { Language } from '../../shared/i18n/languages';
 
 const useLoaded = create<Record<string, Directory | 'failed' | undefined>>(() => ({}));
 

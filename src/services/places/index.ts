@@ -1,3 +1,2 @@
-export { AreaPicker } from './AreaPicker';
 export { hasDirectory, loadDirectory, useDirectory, usePlaceCredits } from './directories';
 export { createPlacesProvider } from './provider';

@@ -1,6 +1,6 @@
+import type { CheckId } from '../../shared/content/ids';
 import type { Words } from '../../shared/i18n';
 import { putAppointment, unbook, type Appointment } from '../../shared/stored';
-import type { CheckId } from '../../shared/vocabulary';
 import { savePerson } from './save';
 
 export const removeBooking = (checkId: CheckId, appointment: Appointment, { t }: Words) =>

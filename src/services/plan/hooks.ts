@@ -1,6 +1,6 @@
+import type { CheckId } from '../../shared/content/ids';
 import { byId, required } from '../../shared/content/lookup';
 import type { Answered } from '../../shared/stored';
-import type { CheckId } from '../../shared/vocabulary';
 import type { PlanView } from './planView';
 import { useViewModel, type View } from './viewModel';
 

@@ -1,6 +1,6 @@
 import { forPerson, type Change, type PersonChange } from '../../shared/stored';
 import { loadContent } from '../content/loaded';
-import { tell } from '../messages';
+import { tell } from '../app/messages';
 import { storage } from '../storage';
 import { NotLoadedError } from '../storage/failures';
 import { currentPerson, wantedBy } from './viewModel';

@@ -4,11 +4,11 @@ import { required } from '../../shared/content/lookup';
 import { readLocale } from '../../shared/i18n/locale';
 import { isAnswered, newPerson, type Person, type PersonalData } from '../../shared/stored';
 import { afterPaint } from '../../shared/ui/AfterFirstPaint';
-import type { Language } from '../../shared/vocabulary';
-import { useToday } from '../clock';
+import type { Language } from '../../shared/i18n/languages';
+import { useToday } from '../device/clock';
 import { loadContent, loadedContent, type Wanted } from '../content/loaded';
-import { newId } from '../ids';
-import { deviceLocale } from '../locale';
+import { newId } from '../device/ids';
+import { deviceLocale } from '../device/locale';
 import { storage } from '../storage';
 import { planViewOf, withAllQuestions, type PlanView } from './planView';
 

@@ -1,5 +1,5 @@
 import { build } from '../../shared/content/build';
-import { today } from '../clock';
+import { today } from '../device/clock';
 import { storage } from '../storage';
 import { createUsageCounts, NO_COUNTS } from './createUsageCounts';
 import { postCounts } from './postCounts';

@@ -1,9 +1,9 @@
-import { allThatFit, firstThatFits } from '../conditions';
+import { allThatFit, firstThatFits } from '../content/conditions';
 import { byId } from '../content/lookup';
 import type { Spoken } from '../content/schemas/common';
 import { formatWhen } from '../dates';
 import { interpolate } from '../i18n/setup';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import type { Situation } from './situation';
 
 export const SCRIPT_BLANKS = ['age', 'topic', 'test', 'when', 'due'] as const;

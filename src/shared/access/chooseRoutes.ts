@@ -1,4 +1,4 @@
-import { allThatFit, truthOf } from '../conditions';
+import { allThatFit, truthOf } from '../content/conditions';
 import { byId } from '../content/lookup';
 import type { AccessRoute, Order, PhoneLine } from '../content/schemas/routes';
 import type { Situation } from './situation';
@@ -7,14 +7,14 @@ import type { Situation } from './situation';
 type Role = 'step' | 'needsLetter' | 'also';
 
 /** A route with the numbers and wording that fit one person. */
-export type Way = ReturnType<typeof resolve> & {
+export type ResolvedRoute = ReturnType<typeof resolve> & {
   role: Role;
   /** How "No luck" remembers it. It names the order, so another situation starts afresh. */
   key: string;
 };
 
 /** The ways to get a check, best first, from the first order that fits and keeps a step. */
-export function chooseRoutes(situation: Situation): { order: Order; ways: Way[] } {
+export function chooseRoutes(situation: Situation): { order: Order; ways: ResolvedRoute[] } {
   const { guidance, facts } = situation;
   for (const order of allThatFit(guidance.orders, facts)) {
     const ways = waysOf(order, situation);
@@ -23,7 +23,7 @@ export function chooseRoutes(situation: Situation): { order: Order; ways: Way[] 
   throw new Error(`No order of ${guidance.id} has a step for ${JSON.stringify(facts)}`);
 }
 
-function waysOf(order: Order, situation: Situation): Way[] {
+function waysOf(order: Order, situation: Situation): ResolvedRoute[] {
   const { guidance, facts, status } = situation;
   const roleOf = (id: string): Role => {
     if (order.needsLetter?.includes(id)) return 'needsLetter';

@@ -1,6 +1,6 @@
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
 import { everySituation, PLACES } from '../testing/situations';
-import { dialDigits } from '../text/phone';
+import { dialDigits } from '../wording/phone';
 import { callScript, journeyOf } from '.';
 
 const QUEBEC_WIDE = ['811', '1-877-644-4545', '1-866-527-7383'];

@@ -1,5 +1,5 @@
 export { callLanguage, callScript, SCRIPT_BLANKS } from './callScript';
-export type { Way } from './chooseRoutes';
+export type { ResolvedRoute } from './chooseRoutes';
 export { journeyOf, type Journey } from './journey';
 export { noteAbout, routeToPlace } from './places';
 export { areaOf, situationOf, type CoreFact, type Situation } from './situation';

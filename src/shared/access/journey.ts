@@ -1,11 +1,11 @@
-import { firstThatFits } from '../conditions';
+import { firstThatFits } from '../content/conditions';
 import { required } from '../content/lookup';
 import type { Attempt } from '../stored';
-import { chooseRoutes, type Way } from './chooseRoutes';
+import { chooseRoutes, type ResolvedRoute } from './chooseRoutes';
 import type { Situation } from './situation';
 
 /** Someone to speak to when every step has failed. */
-const lastResortOf = (ways: Way[], { guidance }: Situation) =>
+const lastResortOf = (ways: ResolvedRoute[], { guidance }: Situation) =>
   ways.find(({ lastResort }) => lastResort) ??
   ways.find(({ line }) => line && line.phone === guidance.adviceLine?.phone) ??
   ways.find(({ takesScript }) => takesScript);

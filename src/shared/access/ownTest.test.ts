@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
 import { everySituation, PLACES, situationFor } from '../testing/situations';
-import { LANGUAGES } from '../vocabulary';
+import { LANGUAGES } from '../i18n/languages';
 import { callScript, journeyOf, noteAbout, routeToPlace } from '.';
 
 const NOT_SHOWN = ['id', 'key', 'role', 'when', 'url', 'source', 'kinds', 'mapSearch', 'email'];

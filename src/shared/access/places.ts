@@ -1,8 +1,8 @@
-import { truthOf } from '../conditions';
+import { truthOf } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
+import type { CheckId } from '../content/ids';
 import type { AccessRoute } from '../content/schemas/routes';
 import type { Directory, Place } from '../places';
-import type { CheckId } from '../vocabulary';
 
 /** The route whose script a call to this kind of place takes. One kept for other checks never is. */
 export const routeToPlace = (routes: readonly AccessRoute[], checkId: CheckId, kind: string) =>

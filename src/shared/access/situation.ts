@@ -1,4 +1,4 @@
-import { allThatFit, truthOf, type Facts } from '../conditions';
+import { allThatFit, truthOf, type Facts } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { CheckStatus } from '../screening';

@@ -1,7 +1,7 @@
 import type { Check } from '../content/schemas/check';
 import { addDays, asRoughAs, precisionOf, toDay, type Day } from '../dates';
 import type { Words } from '../i18n/words';
-import type { StackParams } from '../navigation';
+import type { StackParams } from '../ui/navigation';
 import { dayOfTurning, type CheckStatus } from '../screening';
 import type { Appointment, Profile } from '../stored';
 import { alertFor, type Instant, type When } from './times';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { guidanceFor, JURISDICTIONS, statusOf } from '../testing/guidance';
 import { recordOf } from '../testing/people';
-import { dialDigits } from '../text/phone';
-import { LANGUAGES } from '../vocabulary';
+import { dialDigits } from '../wording/phone';
+import { LANGUAGES } from '../i18n/languages';
 import countries from './data/countries.json';
 import quebecPlaces from './data/jurisdictions/quebec/places.json';
 

@@ -1,4 +1,4 @@
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import countryFile from './data/countries.json';
 
 /** `also` holds the other names that people type. */

@@ -1,4 +1,4 @@
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import type { Check } from './schemas/check';
 import type { Areas, Jurisdiction, Nearby } from './schemas/jurisdiction';
 import type { AccessRoute, Order, Scripts } from './schemas/routes';

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../vocabulary';
+import { LANGUAGES } from '../i18n/languages';
 import { countries, type Country } from './countries';
 import type { Listing } from './guidance';
 import { inCountry } from './jurisdictions';

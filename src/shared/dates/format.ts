@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import frenchCanada from 'dayjs/locale/fr-ca';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import { earliestDay, precisionOf, type RoughDate } from './rough';
 
 const FORMATS = {

@@ -48,8 +48,8 @@ test('French counts 0 and 1 as singular where there is no Intl.PluralRules', () 
 test('the source uses every string', () => {
   const used = textsInSource();
   const keys = new Set(en.map(([key]) => key.replace(PLURAL, '')));
-  // `Mishap` imports its own strings, since it shows when they could not be loaded.
-  expect([...keys].filter((key) => !used.has(key) && !key.startsWith('mishap.'))).toEqual([]);
+  // `ErrorScreen` imports its own strings, since it shows when they could not be loaded.
+  expect([...keys].filter((key) => !used.has(key) && !key.startsWith('startUp.'))).toEqual([]);
 });
 
 test.each([

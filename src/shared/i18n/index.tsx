@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { required } from '../content/lookup';
-import type { Language } from '../vocabulary';
+import type { Language } from './languages';
 import { i18n } from './setup';
 import { wordsIn, type Words } from './words';
 

@@ -1,4 +1,4 @@
-import type { Language } from '../vocabulary';
+import type { Language } from './languages';
 
 export function readLocale(tag: string | undefined): { language: Language; countryCode?: string } {
   const [first = '', ...rest] = (tag ?? '').split(/[-_]/);

@@ -1,7 +1,7 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import type english from '../content/generated/strings.json';
-import type { Language } from '../vocabulary';
+import type { Language } from './languages';
 
 export type Strings = typeof english;
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatDate, formatTime, formatWhen, type RoughDate } from '../dates';
-import type { Language } from '../vocabulary';
+import type { Language } from './languages';
 import { i18n } from './setup';
 
 export type Words = {

@@ -1,6 +1,6 @@
 import type { Spoken } from '../content/schemas/common';
 import type { PlacesFile, Position } from '../content/schemas/places';
-import { foldWords } from '../text/fold';
+import { foldWords } from '../wording/fold';
 import { isRural } from './postalCode';
 
 export type Located = {

@@ -1,5 +1,5 @@
 import type { Area } from '../content/schemas/jurisdiction';
-import { FIT, fitOf, foldWords } from '../text/fold';
+import { FIT, fitOf, foldWords } from '../wording/fold';
 import type { Directory } from './directory';
 import { sortedBy } from './distance';
 import { readQuery } from './readQuery';

@@ -1,4 +1,4 @@
-import { FIT } from '../text/fold';
+import { FIT } from '../wording/fold';
 import type { Directory, Located } from './directory';
 import { sortedBy } from './distance';
 import { spaced } from './postalCode';

@@ -1,4 +1,4 @@
-import { sortedByName } from '../text/fold';
+import { sortedByName } from '../wording/fold';
 import type { Place } from './directory';
 import { metresBetween, sortedBy } from './distance';
 import type { Spot } from './lookUp';

@@ -1,4 +1,4 @@
-import { FIT, fold, foldWords } from '../text/fold';
+import { FIT, fold, foldWords } from '../wording/fold';
 import type { Directory, IndexedTown, PostalCode } from './directory';
 import { isRural, postalCodeIn, prefixOf } from './postalCode';
 import { townsInAddress, townsNamed, type TownMatch } from './towns';

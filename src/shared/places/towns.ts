@@ -1,4 +1,4 @@
-import { FIT, fitOf, fold, foldWords } from '../text/fold';
+import { FIT, fitOf, fold, foldWords } from '../wording/fold';
 import type { Directory, IndexedTown } from './directory';
 import { metresBetween, sortedBy } from './distance';
 

@@ -1,4 +1,4 @@
-import { truthOf, type Facts } from '../conditions';
+import { truthOf, type Facts } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
@@ -6,9 +6,9 @@ import { asRoughAs, earliestDay, yearOf } from '../dates';
 import { personFacts } from '../stored';
 import type { CheckRecord } from '../stored/schemas';
 import { ADULT_AGE, currentAge, dayOfTurning, oldestOn } from './age';
-import { decide, type Standing } from './decide';
+import { decide, type CheckContext } from './decide';
 import { intervalsOf } from './dueDate';
-import { historyOf } from './history';
+import { pastTestsOf } from './pastTests';
 import { isFamilyRule, ruleBookOf } from './ruleBook';
 import type { CheckStatus, Decision, Plan, PlanInput, Purpose } from './status';
 
@@ -22,12 +22,12 @@ export function buildPlan(
   for (const record of records) recordsOf.get(record.checkId)?.push(record);
   const statuses = guidance.checks.flatMap((check) => {
     const ownRules = guidance.rules.filter(({ checkId }) => checkId === check.id);
-    const history = historyOf(recordsOf.get(check.id) ?? [], check.tests, today);
-    const rules = ruleBookOf(ownRules, facts, Boolean(history.newest));
+    const pastTests = pastTestsOf(recordsOf.get(check.id) ?? [], check.tests, today);
+    const rules = ruleBookOf(ownRules, facts, Boolean(pastTests.newest));
     const relative = relativeFor(check, facts);
-    const standing = { check, profile, today, age, facts, relative, rules, history };
-    const decision = decide(standing);
-    return decision ? statusOf(decision, standing) : [];
+    const context = { check, profile, today, age, facts, relative, rules, pastTests };
+    const decision = decide(context);
+    return decision ? statusOf(decision, context) : [];
   });
   return { statuses };
 }
@@ -37,14 +37,14 @@ function relativeFor({ familyCancers }: Check, facts: Facts): CheckStatus['relat
   return had === undefined ? 'maybe' : had ? 'had' : 'no';
 }
 
-function statusOf(decision: Decision, standing: Standing): CheckStatus {
-  const { check, profile, today, age, relative, rules, history } = standing;
+function statusOf(decision: Decision, context: CheckContext): CheckStatus {
+  const { check, profile, today, age, relative, rules, pastTests } = context;
   const inForce = rules.at(age);
   const rule = decision.rule ?? inForce ?? rules.nearestTo(age) ?? null;
   const familyRule = rules.familyRuleNear(age) ?? null;
-  const purpose = purposeOf(decision, standing, inForce);
+  const purpose = purposeOf(decision, context, inForce);
   const { state, reason, nextDue = null, startsAtAge = null } = decision;
-  const testedOn = history.newest && earliestDay(history.newest.doneOn);
+  const testedOn = pastTests.newest && earliestDay(pastTests.newest.doneOn);
   // With no interval to go by, a test this year or last is no reason to push another.
   const justTested =
     reason === 'noInterval' && purpose === 'discuss' && yearOf(testedOn ?? '') >= yearOf(today) - 1;
@@ -65,8 +65,8 @@ function statusOf(decision: Decision, standing: Standing): CheckStatus {
     rule,
     ownRules: rules.possible,
     routineAge: inForce?.recommendation === 'recommended',
-    record: decision.record ?? history.newest ?? null,
-    newestRecord: history.newest ?? null,
+    record: decision.record ?? pastTests.newest ?? null,
+    newestRecord: pastTests.newest ?? null,
     relative,
     familyRule: familyRule === rule ? null : familyRule,
     doneEarly: reason === 'done' && oldestOn(profile, testedOn ?? today) < (rule?.minAge ?? 0),
@@ -83,7 +83,7 @@ const carriesOn = (rule: Rule | null, later: Rule | undefined): boolean =>
   intervalsOf(later) !== null &&
   (rule?.recommendation !== 'recommended' || later?.recommendation === 'recommended');
 
-function purposeOf({ state, reason }: Decision, standing: Standing, inForce?: Rule): Purpose {
+function purposeOf({ state, reason }: Decision, context: CheckContext, inForce?: Rule): Purpose {
   switch (reason) {
     case 'toldDate':
     case 'followUp':
@@ -93,7 +93,7 @@ function purposeOf({ state, reason }: Decision, standing: Standing, inForce?: Ru
     case 'relative':
       return 'relative';
     case 'startsLater':
-      return standing.relative === 'had' && standing.age >= ADULT_AGE ? 'relative' : 'ask';
+      return context.relative === 'had' && context.age >= ADULT_AGE ? 'relative' : 'ask';
     case 'organUnspecified':
       return inForce && !inForce.recommendation.startsWith('not_') ? 'discuss' : 'ask';
   }

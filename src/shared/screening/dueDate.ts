@@ -1,3 +1,4 @@
+import { UNSURE_TEST } from '../content/ids';
 import type { Rule } from '../content/schemas/rules';
 import {
   addDays,
@@ -9,8 +10,7 @@ import {
   type RoughDate,
 } from '../dates';
 import type { CheckRecord } from '../stored/schemas';
-import { UNSURE_TEST } from '../vocabulary';
-import type { PastTest } from './history';
+import type { PastTest } from './pastTests';
 import type { Decision } from './status';
 
 const DUE_SOON_DAYS = 90;

@@ -1,5 +1,6 @@
-import type { When } from '../conditions';
+import type { When } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
+import type { CheckId } from '../content/ids';
 import {
   answerBehind,
   declarationOf,
@@ -9,7 +10,6 @@ import {
   type Detail,
   type Profile,
 } from '../stored';
-import type { CheckId } from '../vocabulary';
 import { currentAge } from './age';
 import { buildPlan } from './buildPlan';
 import type { CheckStatus, Plan, PlanInput } from './status';

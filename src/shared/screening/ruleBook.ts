@@ -1,4 +1,4 @@
-import { truthOf, type Facts } from '../conditions';
+import { truthOf, type Facts } from '../content/conditions';
 import type { Rule } from '../content/schemas/rules';
 
 export const yearsOutside = ({ minAge, maxAge }: Rule, age: number): number =>

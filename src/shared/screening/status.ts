@@ -1,8 +1,8 @@
+import type { CheckId } from '../content/ids';
 import type { Rule } from '../content/schemas/rules';
 import type { Day, RoughDate } from '../dates';
 import type { Profile } from '../stored';
 import type { CheckRecord } from '../stored/schemas';
-import type { CheckId } from '../vocabulary';
 
 export type PlanInput = { profile: Profile; records: readonly CheckRecord[]; today: Day };
 

@@ -1,4 +1,4 @@
-import type { CheckId } from '../vocabulary';
+import type { CheckId } from '../content/ids';
 import { edited, type Edit, type PersonChange } from './changes';
 import { outdatedBy, type Profile } from './profile';
 import type { Choices } from './schemas';

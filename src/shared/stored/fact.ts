@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Facts } from '../conditions';
+import type { Facts } from '../content/conditions';
 import type { Day } from '../dates';
 
 /** The first answers that other facts depend on. */

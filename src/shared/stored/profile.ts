@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { factNamed, type Facts } from '../conditions';
+import { factNamed, type Facts } from '../content/conditions';
 import type { Day } from '../dates';
 import type { Derived, Fact } from './fact';
 import { jsonOf } from './fields';

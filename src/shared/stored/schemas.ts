@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LANGUAGES } from '../vocabulary';
+import { LANGUAGES } from '../i18n/languages';
 import type { Counts } from './counts';
 import { DaySchema, Id, OptionalText, RoughDateSchema, TimeSchema } from './fields';
 import type { Profile } from './profile';

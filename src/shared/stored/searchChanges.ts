@@ -1,4 +1,4 @@
-import type { CheckId } from '../vocabulary';
+import type { CheckId } from '../content/ids';
 import { edited, withItem, type Edit, type PersonChange } from './changes';
 import type { Appointment, Person, Search } from './schemas';
 

@@ -1,4 +1,4 @@
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 
 export type Entry = {
   title: string;

@@ -1,7 +1,7 @@
 import { situationOf } from '../access';
 import { buildPlan } from '../screening';
 import { FAMILY_CANCERS } from '../stored';
-import { LANGUAGES } from '../vocabulary';
+import { LANGUAGES } from '../i18n/languages';
 import { guidanceFor, JURISDICTIONS } from './guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from './people';
 

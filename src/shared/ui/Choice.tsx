@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Tappable } from './Tappable';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import english from '../i18n/strings/en/mishap.json';
-import french from '../i18n/strings/fr/mishap.json';
+import english from '../i18n/strings/en/startUp.json';
+import french from '../i18n/strings/fr/startUp.json';
 import { Stack } from './Layout';
 import { Text } from './Text';
 import { paddedColumn } from './theme';

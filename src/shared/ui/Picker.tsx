@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../i18n';
-import { searchOf } from '../text/fold';
+import { searchOf } from '../wording/fold';
 import type { Option } from './Choice';
 import { Dialog } from './Dialog';
-import { Gradually } from './Gradually';
+import { IncrementalList } from './IncrementalList';
 import type { Glyph } from './Icon';
 import { Announced } from './Notice';
 import { Row } from './Row';
@@ -80,9 +80,9 @@ function SearchableList<T>(props: Props<T>) {
       <>
         {message ? <Announced>{message}</Announced> : null}
         <View role="radiogroup" aria-label={title}>
-          <Gradually key={query} first={FIRST_PAINT_ROWS} step={ROWS_AT_A_TIME}>
+          <IncrementalList key={query} first={FIRST_PAINT_ROWS} step={ROWS_AT_A_TIME}>
             {[...rows(matches.options, query ? ChevronRight : null), ...rest]}
-          </Gradually>
+          </IncrementalList>
         </View>
       </>
     );

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import type { GroupProps, Option } from './Choice';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

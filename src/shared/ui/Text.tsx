@@ -1,6 +1,6 @@
 import { createContext, use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import { spokenIn, textSize } from './platform';
 import { fonts, useColors, type Tone } from './theme';
 

@@ -13,7 +13,7 @@ export { Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';
 export { Fact, List } from './Lists';
 export { Loading } from './Loading';
 export { Mark } from './Mark';
-export { Mishap } from './Mishap';
+export { ErrorScreen } from './ErrorScreen';
 export { Announced, FieldError, Notice } from './Notice';
 export { NoticeBar } from './NoticeBar';
 export { Path } from './Path';

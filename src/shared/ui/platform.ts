@@ -8,7 +8,7 @@ import {
   type TextProps,
   type View,
 } from 'react-native';
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import type { Tap } from './doubleTap';
 
 /** Long enough for a new screen's or dialog's native views to be mounted. */

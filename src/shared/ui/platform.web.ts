@@ -1,4 +1,4 @@
-import type { Language } from '../vocabulary';
+import type { Language } from '../i18n/languages';
 import type { Tap } from './doubleTap';
 
 /** In rem, so that text follows the browser's font size. */

@@ -1,4 +1,4 @@
-import type { When } from '../conditions';
+import type { When } from '../content/conditions';
 import { byId } from '../content/lookup';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';

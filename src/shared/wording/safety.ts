@@ -1,5 +1,5 @@
 import type { Situation } from '../access';
-import { firstThatFits } from '../conditions';
+import { firstThatFits } from '../content/conditions';
 import type { Words } from '../i18n/words';
 
 /** Whom to call with symptoms, and in an emergency. */

@@ -1,4 +1,4 @@
-import mishap from '../../../src/shared/i18n/strings/en/mishap.json';
+import startUp from '../../../src/shared/i18n/strings/en/startUp.json';
 import { installTimers, runFor } from './clock';
 import { catchUpWithPhones, nextTurn, provide, vm } from './engine';
 import { installFabric } from './fabric';
@@ -29,7 +29,7 @@ export function start(script: Script): void {
   catchUpWithPhones();
   installTimers();
   watchForErrors();
-  installFabric((text) => text === mishap.title && fail('The error screen was shown.'));
+  installFabric((text) => text === startUp.title && fail('The error screen was shown.'));
   provide({
     RN$Bridgeless: true,
     RN$registerCallableModule: () => undefined,

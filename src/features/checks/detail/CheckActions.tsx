@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { today } from '../../../services/clock';
+import { today } from '../../../services/device/clock';
 import { savePerson, useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { editRecord, setDeclined } from '../../../shared/stored';

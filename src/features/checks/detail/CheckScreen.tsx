@@ -7,9 +7,9 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentType } from 'react';
 import type { CheckView } from '../../../services/plan';
-import { withCheck } from '../../../services/withCheck';
+import { withCheck } from '../../../services/ui/withCheck';
+import type { CheckId } from '../../../shared/content/ids';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
 import {
   AfterFirstPaint,
   BottomBar,
@@ -19,7 +19,7 @@ import {
   ScrollToTop,
   Text,
 } from '../../../shared/ui';
-import type { CheckId } from '../../../shared/vocabulary';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import { EndFollowUp, FoldButton, OpenQuestions, Unfold } from './CheckActions';
 import { StatusBlock } from './StatusBlock';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { LinkButton } from '../../../services/hand-off';
-import { withCheck } from '../../../services/withCheck';
+import { LinkButton } from '../../../services/ui/hand-off';
+import { withCheck } from '../../../services/ui/withCheck';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import {
   AfterFirstPaint,
   Card,

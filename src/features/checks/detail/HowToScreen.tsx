@@ -1,7 +1,7 @@
 import { useGuidance } from '../../../services/plan';
-import { withCheck } from '../../../services/withCheck';
+import { withCheck } from '../../../services/ui/withCheck';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import { Button, Card, Heading, Notice, Path, Screen, Text } from '../../../shared/ui';
 import { AiNotice } from './AiNotice';
 import { ownLines } from './ownLines';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useToday } from '../../../services/clock';
+import { useToday } from '../../../services/device/clock';
 import { useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { Button, Stack, Text, Wrap } from '../../../shared/ui';

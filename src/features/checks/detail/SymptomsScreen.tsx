@@ -1,6 +1,6 @@
-import { withCheck } from '../../../services/withCheck';
+import { withCheck } from '../../../services/ui/withCheck';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import { Card, Heading, List, Notice, Screen, Text } from '../../../shared/ui';
 import { safetyLine } from '../../../shared/wording/safety';
 import { ownLines } from './ownLines';

@@ -1,5 +1,5 @@
 import type { CheckView } from '../../../services/plan';
-import { allThatFit } from '../../../shared/conditions';
+import { allThatFit } from '../../../shared/content/conditions';
 import { Line } from '../../../shared/content/schemas/common';
 
 /** Keeps those of a check's lines that are true for this person and place. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../../services/clock';
+import { useToday } from '../../../services/device/clock';
 import { useGuidance, type CheckView } from '../../../services/plan';
 import { usageCounts } from '../../../services/usage-counts';
 import { useWords } from '../../../shared/i18n';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
-import { useToday } from '../../../services/clock';
+import { useToday } from '../../../services/device/clock';
 import { useGuidance, usePlan, useProfile, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { ADULT_AGE, currentAge } from '../../../shared/screening';
@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import { CheckCard, CheckRow } from './CheckCard';
-import { arrange, standingOf } from './groups';
+import { arrange, overviewOf } from './groups';
 import {
   AgePrompt,
   KeepAdvice,
@@ -26,7 +26,7 @@ import {
   NewGuidancePrompt,
   QuestionsCard,
 } from './Prompts';
-import { Standing } from './Standing';
+import { PlanSummary } from './PlanSummary';
 
 const FIRST_PAINT_CARDS = 3;
 
@@ -74,7 +74,10 @@ export function MyChecksScreen() {
       <AgePrompt />
       <NewGuidancePrompt />
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
-      <Standing standing={standingOf(statuses, shown)} shown={shown.map(({ status }) => status)} />
+      <PlanSummary
+        overview={overviewOf(statuses, shown)}
+        shown={shown.map(({ status }) => status)}
+      />
       <Text preset="caption" style={{ textAlign: 'center', marginVertical: -2 }}>
         {t('checks.banner')}
       </Text>

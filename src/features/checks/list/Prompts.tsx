@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTodo from 'lucide-react-native/icons/list-todo';
-import { now, useToday } from '../../../services/clock';
+import { now, useToday } from '../../../services/device/clock';
 import {
   removeBooking,
   save,

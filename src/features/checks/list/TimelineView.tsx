@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useToday } from '../../../services/clock';
+import { useToday } from '../../../services/device/clock';
 import { useGuidance } from '../../../services/plan';
 import { byId } from '../../../shared/content/lookup';
 import { yearOf } from '../../../shared/dates';

@@ -1,6 +1,6 @@
 import { guidanceFor, planOf } from '../../../shared/testing/guidance';
 import { profileOf, recordOf, TODAY } from '../../../shared/testing/people';
-import { arrange, standingOf } from './groups';
+import { arrange, overviewOf } from './groups';
 
 const { checks } = guidanceFor('international');
 const ids = (statuses) => statuses.map(({ checkId }) => checkId);
@@ -17,7 +17,7 @@ function laidOut(answers, records = [], { progress: given = {}, keep = isCancer 
     groups: groups.map((entry) => [entry.group, ids(entry.statuses)]),
     others: ids(others),
     folded: ids(folded),
-    standing: standingOf(statuses, shown, progress),
+    overview: overviewOf(statuses, shown, progress),
   };
 }
 
@@ -53,25 +53,25 @@ test('"Not for me now" folds a check away, but never its follow-up', () => {
   expect(laidOut({}, [], { progress })).toMatchObject({ groups: [], folded: ['colorectal'] });
   expect(laidOut({}, [abnormal('colorectal', 'fit')], { progress })).toMatchObject({
     folded: [],
-    standing: { kind: 'toDo', toDo: 1 },
+    overview: { kind: 'toDo', toDo: 1 },
   });
 });
 
 test('the empty state shows only when nothing is due, dated or to discuss', () => {
-  const standing = (...given) => laidOut(...given).standing;
-  expect(standing({ age: 19, hasCervix: 'yes' })).toMatchObject({ kind: 'empty', firstAge: 30 });
-  expect(standing({ age: 90 })).toMatchObject({ kind: 'empty', firstAge: null });
-  expect(standing({ age: 45, hasBreasts: 'unspecified' })).toMatchObject({
+  const overview = (...given) => laidOut(...given).overview;
+  expect(overview({ age: 19, hasCervix: 'yes' })).toMatchObject({ kind: 'empty', firstAge: 30 });
+  expect(overview({ age: 90 })).toMatchObject({ kind: 'empty', firstAge: null });
+  expect(overview({ age: 45, hasBreasts: 'unspecified' })).toMatchObject({
     kind: 'nothingNow',
     toDiscuss: 1,
   });
-  expect(standing({ age: 55 }, [fit])).toMatchObject({ kind: 'upToDate', upToDate: 1 });
+  expect(overview({ age: 55 }, [fit])).toMatchObject({ kind: 'upToDate', upToDate: 1 });
 });
 
 test.each([
   ['booked', { booking: { day: '2027-03-18', time: null, place: null, phone: null } }, 1],
   ['folded away', { folded: true }, 0],
 ])('nobody is up to date while a due check is only %s', (_, breast, booked) => {
-  const { standing } = laidOut({ hasBreasts: 'yes' }, [fit], { progress: { breast } });
-  expect(standing).toMatchObject({ kind: 'nothingNow', toDo: 0, upToDate: 1, booked });
+  const { overview } = laidOut({ hasBreasts: 'yes' }, [fit], { progress: { breast } });
+  expect(overview).toMatchObject({ kind: 'nothingNow', toDo: 0, upToDate: 1, booked });
 });

@@ -36,7 +36,7 @@ export function arrange(views: CheckView[]) {
 }
 
 /** How things stand, for the top of My checks. */
-export function standingOf(statuses: CheckStatus[], shown: CheckView[]) {
+export function overviewOf(statuses: CheckStatus[], shown: CheckView[]) {
   const pending = (status: CheckStatus) =>
     ['follow_up', 'due_now', 'due_soon'].includes(groupOf(status));
   const open = shown.filter(({ appointment }) => !appointment).map(({ status }) => status);

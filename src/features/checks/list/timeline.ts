@@ -1,7 +1,7 @@
+import type { CheckId } from '../../../shared/content/ids';
 import { yearOf, type Day } from '../../../shared/dates';
 import { dayOfTurning, type CheckStatus } from '../../../shared/screening';
 import type { Profile } from '../../../shared/stored';
-import type { CheckId } from '../../../shared/vocabulary';
 
 const YEARS_SHOWN = 4;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { now, useToday } from '../../../services/clock';
-import { useValues } from '../../../services/forms';
+import { now, useToday } from '../../../services/device/clock';
+import { useValues } from '../../../services/ui/forms';
 import { useProfile } from '../../../services/plan';
 import { addMonths, monthName, twoDigits, yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { newId } from '../../../services/ids';
-import { tell } from '../../../services/messages';
+import { newId } from '../../../services/device/ids';
+import { tell } from '../../../services/app/messages';
 import { savePerson, useOfferedQuestions, usePlan } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import { editChoices, type Detail } from '../../../shared/stored';
 import { including } from '../../../shared/stored/changes';
 import { BornInPage, ChoicePage, RelativesPage } from './ChoicePages';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { now, useToday } from '../../../services/clock';
-import { useValues } from '../../../services/forms';
+import { now, useToday } from '../../../services/device/clock';
 import { useCheck, usePerson, useProfile } from '../../../services/plan';
+import { useValues } from '../../../services/ui/forms';
+import type { CheckId } from '../../../shared/content/ids';
 import type { Check } from '../../../shared/content/schemas/check';
 import { isRoughDate } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { deleteRecord, recordTest, setLastTest } from '../../../shared/stored';
 import { together } from '../../../shared/stored/changes';
 import { Chips, Field, Revealed } from '../../../shared/ui';
-import type { CheckId } from '../../../shared/vocabulary';
 import { DoneOnField, ResultField, TestField } from '../records/RecordFields';
 import {
   blankRecord,

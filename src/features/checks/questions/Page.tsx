@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { EditForm, FormScreen, useFormControls, useValues } from '../../../services/forms';
+import { EditForm, FormScreen, useFormControls, useValues } from '../../../services/ui/forms';
 import { savePerson } from '../../../services/plan';
 import { required } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';

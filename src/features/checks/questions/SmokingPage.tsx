@@ -1,5 +1,5 @@
-import { now, useToday } from '../../../services/clock';
-import { useValues } from '../../../services/forms';
+import { now, useToday } from '../../../services/device/clock';
+import { useValues } from '../../../services/ui/forms';
 import { useProfile } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { CIGARETTES_IN_A_PACK } from '../../../shared/screening';

@@ -1,7 +1,7 @@
 import { yearOf, type Day } from '../../../shared/dates';
 import { CIGARETTES_IN_A_PACK, currentAge, smokingTotals } from '../../../shared/screening';
 import type { Profile } from '../../../shared/stored';
-import { typedNumber } from '../../../shared/text/numbers';
+import { typedNumber } from '../../../shared/wording/numbers';
 
 export const PACKS = { quarter: 0.25, half: 0.5, one: 1, oneAndHalf: 1.5, two: 2 } as const;
 export const MOST_PER_DAY = 200;

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useGuidance, usePerson } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import {
   AfterFirstPaint,
   Button,

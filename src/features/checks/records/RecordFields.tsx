@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useToday } from '../../../services/clock';
-import { useValues } from '../../../services/forms';
+import { useToday } from '../../../services/device/clock';
 import { useGuidance, useProfile } from '../../../services/plan';
+import { useValues } from '../../../services/ui/forms';
+import { UNSURE_TEST } from '../../../shared/content/ids';
 import type { Check } from '../../../shared/content/schemas/check';
 import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { intervalsOf } from '../../../shared/screening';
 import { Button, Checkbox, Chips, Field, Radios, TextField } from '../../../shared/ui';
-import { UNSURE_TEST } from '../../../shared/vocabulary';
 import { MAX_NOTE_LENGTH, recordLimits, type RecordProblem, type RecordValues } from './recordForm';
 import { RoughDateInput } from './RoughDateInput';
 

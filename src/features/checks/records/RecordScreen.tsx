@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { now, useToday } from '../../../services/clock';
+import { now, useToday } from '../../../services/device/clock';
 import {
   changedFields,
   EditForm,
@@ -8,12 +8,12 @@ import {
   useFormControls,
   useValues,
   type Saving,
-} from '../../../services/forms';
-import { newId } from '../../../services/ids';
+} from '../../../services/ui/forms';
+import { newId } from '../../../services/device/ids';
 import { savePerson, useCheck, usePerson, useProfile } from '../../../services/plan';
 import { isRoughDate, overlap, type Day } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import {
   appointmentFor,
   deleteRecord,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useToday } from '../../../services/clock';
+import { useToday } from '../../../services/device/clock';
 import {
   dateProblem,
   isRoughDate,
@@ -10,7 +10,7 @@ import {
   type RoughDate,
 } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
-import { typedNumber } from '../../../shared/text/numbers';
+import { typedNumber } from '../../../shared/wording/numbers';
 import { Button, Chips, DateInput, Stack, Text, TextField } from '../../../shared/ui';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { When } from '../../conditions';
-import { LANGUAGES, otherLanguage, type Language } from '../../vocabulary';
+import type { When } from '../conditions';
+import { LANGUAGES, otherLanguage, type Language } from '../../i18n/languages';
 
 /**
  * `npm run generate` parses the content with these schemas once for each language, which it gives

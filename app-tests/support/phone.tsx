@@ -1,0 +1,109 @@
+import { native } from './native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { App } from '../../src/App';
+import { useLastHandOff } from '../../src/services/ui/hand-off';
+import { useMessage } from '../../src/services/app/messages';
+import { storage } from '../../src/services/storage';
+import { device } from '../../src/services/storage/device';
+import { opened } from '../../src/services/storage/testing/opened';
+import { toStored } from '../../src/services/storage/testing/storedValues.mjs';
+import { profileOf } from '../../src/shared/testing/people';
+import { useViewModel } from '../../src/services/plan';
+
+/** The whole app, with its real navigator and store. Import this before any of the app's code. */
+
+const inMemory = [storage.store, useViewModel, useMessage, useLastHandOff];
+
+export const isIos = Platform.OS === 'ios';
+export const LAVAL = { jurisdiction: 'quebec', area: '13', hasBreasts: 'yes' };
+
+const appStateListeners = new Set();
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00') });
+  jest.clearAllMocks();
+  Linking.openURL.mockResolvedValue(true);
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  native.open.mockImplementation(() => new Promise((close) => (native.closeDialog = close)));
+  await AsyncStorage.clear();
+});
+
+export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** With no answers, it opens on whatever the device holds. */
+export async function launch(answers, more = {}) {
+  if (answers) await AsyncStorage.setMany(toStored({ profile: profileOf(answers), ...more }));
+  for (const store of inMemory) store.setState(store.getInitialState(), true);
+  render(<App />);
+  await wait();
+}
+
+export function restart() {
+  screen.unmount();
+  return launch();
+}
+
+/** What the next launch would read. */
+export const stored = async () => (await opened(device)).data();
+
+export const control = (name, role = 'button') => screen.getAllByRole(role, { name })[0];
+
+/** A confirmation's Yes is disabled at first. */
+export const enabled = (target) => waitFor(() => expect(target).toBeEnabled(), { timeout: 2000 });
+
+/** Takes a control, or its name. */
+export async function press(what, role) {
+  const target = what.props ? what : control(what, role);
+  if (target.props.accessibilityState?.disabled) await enabled(target);
+  fireEvent.press(target);
+  await wait();
+}
+
+export const pressTab = (name) => press(name, isIos ? 'button' : 'tab');
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+/** The title of the screen in view. */
+export const title = () =>
+  screen.getAllByRole('heading').find(({ props }) => props['aria-level'] === 1).props.children;
+
+export async function openCheck(name, answers = LAVAL, more) {
+  await launch(answers, more);
+  await press(new RegExp(`^${name}`));
+}
+
+export async function setAppState(state) {
+  await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+  await wait();
+}
+
+export async function emit(event, payload) {
+  await act(async () => DeviceEventEmitter.emit(event, payload));
+  await wait();
+}
+
+/** From Welcome, through Quebec and Laval, to the first question. */
+export async function chooseLaval() {
+  await press('Continue');
+  await press(/^Quebec/, 'radio');
+  await press(/Health region/);
+  await type(/^Search by town/, 'Laval');
+  await press(/^Laval/, 'radio');
+  await press('Next');
+}
+
+/** Goes on to the next question and answers it, for each answer in turn. */
+export async function answer(...answers) {
+  for (const choice of answers) {
+    await press('Next');
+    await press(choice, 'radio');
+  }
+}

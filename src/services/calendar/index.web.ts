@@ -1,9 +1,0 @@
-import type { CalendarWay } from '.';
-import type { CalendarEvent } from '../../shared/calendar';
-import { saveFileAs, type SaveOutcome } from '../files';
-import { fileOf } from './file';
-
-export const calendarWay = (): CalendarWay => 'download';
-
-export const addToCalendar = (event: CalendarEvent, name: string): Promise<SaveOutcome> =>
-  saveFileAs(fileOf(event, name));

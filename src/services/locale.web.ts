@@ -1,8 +1,0 @@
-import type { Language } from '../shared/vocabulary';
-
-// Not react-native-localize, which reports "US" for a browser that names no country.
-export const deviceLocale = (): string | undefined => navigator.language;
-
-export function declareLanguage(language: Language): void {
-  document.documentElement.lang = language;
-}

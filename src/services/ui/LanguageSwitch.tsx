@@ -1,0 +1,16 @@
+import { useWords } from '../../shared/i18n';
+import { setSettings } from '../../shared/stored/changes';
+import { LANGUAGE_OPTIONS, Segments } from '../../shared/ui';
+import { save } from '../plan';
+
+export function LanguageSwitch() {
+  const { t, language } = useWords();
+  return (
+    <Segments
+      label={t('settings.language')}
+      options={LANGUAGE_OPTIONS}
+      value={language}
+      onChange={(chosen) => save(setSettings({ language: chosen }))}
+    />
+  );
+}
