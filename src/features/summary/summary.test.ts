@@ -2,24 +2,13 @@ import { loadGuidance, loadLanguage } from '../../services/content';
 import { wordsIn } from '../../shared/i18n/words';
 import { summaryAsText, summaryOf } from '../../shared/summary';
 import { fitNotes } from '../../shared/summary/fitNotes';
-import { EVERYTHING, profileOf, recordOf, TODAY } from '../../shared/testing/people';
+import { appointmentOf, EVERYTHING, personOf, recordOf, TODAY } from '../../shared/testing/people';
 
-async function summarize({
-  answers,
-  records = [],
-  checks = {},
-  withNotes = false,
-  language = 'en',
-}) {
-  const profile = profileOf({ jurisdiction: 'quebec', hasBreasts: 'yes', ...answers });
-  const guidance = await loadGuidance(profile.jurisdiction, language);
-  const progress = { ...NOTHING_STORED.progress, checks };
+async function summarize({ answers, withNotes = false, language = 'en', ...more }) {
+  const person = personOf({ jurisdiction: 'quebec', hasBreasts: 'yes', ...answers }, more);
+  const guidance = await loadGuidance(person.profile.jurisdiction, language);
   const words = wordsIn(language);
-  const summary = summaryOf(
-    { profile, records, progress, today: TODAY, withNotes },
-    guidance,
-    words,
-  );
+  const summary = summaryOf({ person, today: TODAY, withNotes }, guidance, words);
   const part = (id) => summary.sections.find((section) => section.id === id)?.entries ?? [];
   const about = (id, title) => JSON.stringify(part(id).find((entry) => entry.title === title));
   return { summary, guidance, part, about, text: summaryAsText(summary, words) };
@@ -50,8 +39,8 @@ test('it says what is due and why, what is open, and what to ask first', async (
 });
 
 test('a booked check shows its date and needs no question', async () => {
-  const booking = { day: '2027-02-01', time: '14:30', place: null, phone: null };
-  const { about, part } = await summarize({ checks: { breast: { ...NOT_STARTED, booking } } });
+  const appointments = [appointmentOf('breast', '2027-02-01', { time: '14:30' })];
+  const { about, part } = await summarize({ appointments });
   expect(about('due', 'Breast screening')).toMatch(/February\s1, 2027.*2:30/);
   expect(JSON.stringify(part('questions'))).not.toContain('Breast');
 });

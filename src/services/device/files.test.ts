@@ -1,4 +1,5 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { NativeDocumentPicker as picker } from '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
 import { forgetFiles, handOver, pickTextFile, saveFileAs } from './files';
 
 const file = { name: 'a visit.ics', mimeType: 'text/calendar', text: 'Côté; <b>\n' };

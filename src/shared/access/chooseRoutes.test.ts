@@ -1,5 +1,5 @@
 import { recordOf, TODAY } from '../testing/people';
-import { situationFor } from '../testing/situations';
+import { attemptAt, situationFor } from '../testing/situations';
 import { journeyOf } from '.';
 
 const journeyFor = (...person) => journeyOf(situationFor(...person), []);
@@ -78,7 +78,7 @@ test('"No luck" passes over a step that needs the letter, and ends at Info-Sant√
   for (let tries = 0; tries < 3; tries++) {
     const { main, exhausted } = journeyOf(situation, tried);
     seen.push([main.id, exhausted]);
-    tried.push(main.key);
+    tried.push(attemptAt(main));
   }
   expect(seen).toEqual([
     ['breast-centre', false],
@@ -88,7 +88,7 @@ test('"No luck" passes over a step that needs the letter, and ends at Info-Sant√
 });
 
 test('"No luck" in one situation does not carry over to another', () => {
-  const tried = routesFor('breast', { area: '13' }).map(({ key }) => key);
+  const tried = routesFor('breast', { area: '13' }).map(attemptAt);
   const followUp = situationFor('breast', { area: '13' }, flagged('breast', 'mammogram'));
   expect(journeyOf(followUp, tried).main.id).toBe('breast-centre');
 });
@@ -136,7 +136,7 @@ test('an exception counts only for the checks that it bears on', () => {
 
 test('where no route is marked as the last resort, the advice line is', () => {
   const situation = situationFor('colorectal', { jurisdiction: 'ca-sk' });
-  const tried = journeyOf(situation, []).ways.map(({ key }) => key);
+  const tried = journeyOf(situation, []).ways.map(attemptAt);
   expect(journeyOf(situation, tried)).toMatchObject({
     exhausted: true,
     main: { line: { phone: '811' } },

@@ -1,5 +1,5 @@
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
-import { everySituation, PLACES } from '../testing/situations';
+import { attemptAt, everySituation, PLACES } from '../testing/situations';
 import { dialDigits } from '../wording/phone';
 import { callScript, journeyOf } from '.';
 
@@ -60,7 +60,7 @@ function checkJourney(situation, demand) {
     demand(first.cost && first.ready && first.next, `${first.id} lacks a fact`);
   for (; !journey.exhausted; journey = journeyOf(situation, tried)) {
     demand(!journey.main.needsArea || !facts.area, `${journey.main.id} has no number here`);
-    tried.push(journey.main.key);
+    tried.push(attemptAt(journey.main));
   }
   const { lastResort, takesScript } = journey.main;
   demand(lastResort || (takesScript && guidance.id !== 'quebec'), 'it ends with nobody to ask');

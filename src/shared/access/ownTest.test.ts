@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { byId } from '../content/lookup';
 import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
 import { everySituation, PLACES, situationFor } from '../testing/situations';
 import { LANGUAGES } from '../i18n/languages';
@@ -18,14 +19,15 @@ const spaced = (text) => ` ${wordsOf(text).join(' ')} `;
 
 /**
  * What names each check's tests: their whole names, and each word of those that tells them from
- * other checks' tests. A word that two other checks' own pages use is everyday language, and so is
- * one that only qualifies another name, as in "coloscopie virtuelle".
+ * other checks' tests. A word that two other checks' own pages use, in any jurisdiction, is everyday
+ * language, and so is one that only qualifies another name, as in "coloscopie virtuelle".
  */
 function testWordsIn(language) {
   const checks = guidanceFor(JURISDICTIONS[0], language).checks.map((check) => {
     const names = check.tests.map(({ name }) => spaced(name));
     const plain = names.filter((name) => !names.some((it) => it !== name && name.includes(it)));
-    const page = new Set(textsOf(check).flatMap(wordsOf));
+    const everywhere = JURISDICTIONS.map((id) => byId(guidanceFor(id, language).checks, check.id));
+    const page = new Set(textsOf(everywhere).flatMap(wordsOf));
     return { ...check, names, words: plain.flatMap(wordsOf), page };
   });
   return checks.flatMap(({ id, spoken, names, words }) => {

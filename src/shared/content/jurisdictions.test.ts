@@ -1,15 +1,12 @@
-import { profileOf } from '../testing/people';
+import { forPerson, GoneError } from '../stored';
+import { personOf, profileOf } from '../testing/people';
 import index from './generated/languages/en.json';
 import { offerOwnGuidance } from './jurisdictions';
 
 function offered(profile, newGuidance = 'unchecked') {
-  const before = {
-    ...NOTHING_STORED,
-    profile,
-    progress: { ...NOTHING_STORED.progress, newGuidance },
-  };
+  const before = personOf(profile, { choices: { newGuidance } });
   const after = { ...before, ...offerOwnGuidance(index.jurisdictions)(before) };
-  return [after.profile, after.progress.newGuidance];
+  return [after.profile, after.choices.newGuidance];
 }
 
 test('a country with one guidance: moved to it, to be told, with every answer kept', () => {
@@ -36,5 +33,6 @@ test('someone who chose international guidance is left on it', () => {
 });
 
 test('nothing is written once everything was deleted', () => {
-  expect(offerOwnGuidance(index.jurisdictions)(NOTHING_STORED)).toEqual({});
+  const change = forPerson('first', offerOwnGuidance(index.jurisdictions));
+  expect(() => change({ people: [] })).toThrow(GoneError);
 });

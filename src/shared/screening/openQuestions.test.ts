@@ -1,7 +1,7 @@
-import { FAMILY_CANCERS } from '../stored';
+import { FAMILY_CANCERS, NO_CHOICES } from '../stored';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
-import { buildPlan } from '.';
+import { allQuestions, buildPlan, evidentQuestions, openDetails } from '.';
 
 /** Named, so that a new check changes none of the examples. */
 const EXAMPLES = [
@@ -9,16 +9,17 @@ const EXAMPLES = [
   ...['blood_pressure', 'diabetes', 'cholesterol', 'aneurysm', 'bone'],
 ];
 
-function questionsOf(profile, guidance, records = [], progress = NOTHING_STORED.progress) {
+function questionsOf(profile, guidance, records = [], choices = NO_CHOICES) {
   const input = { profile, records, today: TODAY };
-  return openQuestions(input, buildPlan(input, guidance), progress, guidance);
+  const plan = buildPlan(input, guidance);
+  return allQuestions(openDetails(input, plan, guidance), evidentQuestions(input, plan, choices));
 }
 
-function questionsFor(answers, records, progress) {
+function questionsFor(answers, records, choices) {
   const profile = profileOf({ jurisdiction: 'quebec', ...answers });
   const { checks, rules } = guidanceFor(profile.jurisdiction);
   const guidance = { checks: checks.filter(({ id }) => EXAMPLES.includes(id)), rules };
-  return questionsOf(profile, guidance, records, progress);
+  return questionsOf(profile, guidance, records, choices);
 }
 const checksFor = (key, ...person) =>
   questionsFor(...person).find((question) => question.key === key)?.checkIds;
@@ -59,10 +60,10 @@ test.each([
 
 test('the last test is asked until there is a record or an answer', () => {
   const asked = (...rest) => checksFor('lastTest/colorectal', {}, ...rest);
-  const never = setProgress('colorectal', { lastTest: 'never' });
+  const never = { ...NO_CHOICES, lastTests: { colorectal: 'never' } };
   expect(asked()).toEqual(['colorectal']);
   expect(asked([recordOf('colorectal', 'fit', '2019')])).toBeUndefined();
-  expect(asked([], never({ ...NOTHING_STORED, profile: profileOf() }).progress)).toBeUndefined();
+  expect(asked([], never)).toBeUndefined();
 });
 
 test.each(JURISDICTIONS)('in %s, an answer that would change a state is asked for', (id) => {

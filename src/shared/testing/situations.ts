@@ -16,6 +16,9 @@ export function situationFor(checkId, answers = {}, more = {}) {
   return status && situationOf(status, person, guidance);
 }
 
+/** What "No luck" stores for a route. */
+export const attemptAt = ({ key }) => ({ route: key, area: null, phone: null });
+
 /** The answers and records that change a check's routes or words. */
 function peopleFor({ id, tests, requires, shownFromAge = 0 }, { rules, exceptions }) {
   const done = (on, more, test = tests[0].id) => ({ records: [recordOf(id, test, on, more)] });

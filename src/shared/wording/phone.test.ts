@@ -101,7 +101,8 @@ describe('the content', () => {
   /** Every value under one of `keys`, in all of a jurisdiction's files. */
   function valuesOf(id, ...keys) {
     const values = [];
-    for (const file of readdirSync(`${folder}/${id}`)) {
+    const files = readdirSync(`${folder}/${id}`, { recursive: true });
+    for (const file of files.filter((name) => name.endsWith('.json'))) {
       JSON.parse(readFileSync(`${folder}/${id}/${file}`, 'utf8'), (key, value) => {
         if (keys.includes(key) && value) values.push(value);
         return value;

@@ -1,23 +1,22 @@
-import { guidanceFor, planOf } from '../../../shared/testing/guidance';
-import { profileOf, recordOf, TODAY } from '../../../shared/testing/people';
+import { planViewOf } from '../../../services/plan/planView';
+import { guidanceFor } from '../../../shared/testing/guidance';
+import { appointmentOf, personOf, recordOf, TODAY } from '../../../shared/testing/people';
 import { arrange, overviewOf } from './groups';
 
-const { checks } = guidanceFor('international');
-const ids = (statuses) => statuses.map(({ checkId }) => checkId);
+const guidance = guidanceFor('international');
+const ids = (views) => views.map(({ check }) => check.id);
 /** Named, so that a new check changes none of these examples. */
 const CANCERS = ['breast', 'cervix', 'colorectal', 'lung', 'prostate'];
 const isCancer = ({ checkId }) => CANCERS.includes(checkId);
 
-function laidOut(answers, records = [], { progress: given = {}, keep = isCancer } = {}) {
-  const statuses = planOf(profileOf(answers), records).statuses.filter(keep);
-  const entries = Object.entries(given).map(([id, it]) => [id, { ...NOT_STARTED, ...it }]);
-  const progress = { ...NOTHING_STORED.progress, checks: Object.fromEntries(entries) };
-  const { shown, groups, others, folded } = arrange(statuses, checks, progress);
+function laidOut(answers, records = [], { keep = isCancer, ...more } = {}) {
+  const { statuses, checks } = planViewOf(personOf(answers, { records, ...more }), guidance, TODAY);
+  const { shown, groups, others, folded } = arrange(checks.filter(({ status }) => keep(status)));
   return {
-    groups: groups.map((entry) => [entry.group, ids(entry.statuses)]),
+    groups: groups.map((entry) => [entry.group, ids(entry.views)]),
     others: ids(others),
     folded: ids(folded),
-    overview: overviewOf(statuses, shown, progress),
+    overview: overviewOf(statuses.filter(keep), shown),
   };
 }
 
@@ -49,9 +48,9 @@ test('a check beyond cancer is a row, until it needs a follow-up', () => {
 });
 
 test('"Not for me now" folds a check away, but never its follow-up', () => {
-  const progress = { colorectal: { folded: true } };
-  expect(laidOut({}, [], { progress })).toMatchObject({ groups: [], folded: ['colorectal'] });
-  expect(laidOut({}, [abnormal('colorectal', 'fit')], { progress })).toMatchObject({
+  const choices = { declined: { colorectal: TODAY } };
+  expect(laidOut({}, [], { choices })).toMatchObject({ groups: [], folded: ['colorectal'] });
+  expect(laidOut({}, [abnormal('colorectal', 'fit')], { choices })).toMatchObject({
     folded: [],
     overview: { kind: 'toDo', toDo: 1 },
   });
@@ -69,9 +68,9 @@ test('the empty state shows only when nothing is due, dated or to discuss', () =
 });
 
 test.each([
-  ['booked', { booking: { day: '2027-03-18', time: null, place: null, phone: null } }, 1],
-  ['folded away', { folded: true }, 0],
-])('nobody is up to date while a due check is only %s', (_, breast, booked) => {
-  const { overview } = laidOut({ hasBreasts: 'yes' }, [fit], { progress: { breast } });
+  ['booked', { appointments: [appointmentOf('breast', '2027-03-18')] }, 1],
+  ['folded away', { choices: { declined: { breast: TODAY } } }, 0],
+])('nobody is up to date while a due check is only %s', (_, more, booked) => {
+  const { overview } = laidOut({ hasBreasts: 'yes' }, [fit], more);
   expect(overview).toMatchObject({ kind: 'nothingNow', toDo: 0, upToDate: 1, booked });
 });
