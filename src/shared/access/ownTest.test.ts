@@ -5,7 +5,18 @@ import { everySituation, PLACES, situationFor } from '../testing/situations';
 import { LANGUAGES } from '../i18n/languages';
 import { callScript, journeyOf, noteAbout, routeToPlace } from '.';
 
-const NOT_SHOWN = ['id', 'key', 'role', 'when', 'url', 'source', 'kinds', 'mapSearch', 'email'];
+const NOT_SHOWN = [
+  'id',
+  'key',
+  'role',
+  'when',
+  'url',
+  'source',
+  'kinds',
+  'scripts',
+  'mapSearch',
+  'email',
+];
 const textsOf = (value) =>
   typeof value === 'string'
     ? [value]
@@ -13,16 +24,19 @@ const textsOf = (value) =>
         NOT_SHOWN.includes(key) ? [] : textsOf(part),
       );
 
+const stringsIn = (language) => require(`../content/generated/languages/${language}.json`).strings;
+
 const wordsOf = (text) =>
   (text.toLowerCase().match(/[\p{L}\d]+/gu) ?? []).map((word) => word.replace(/(?<=...)s$/, ''));
 const spaced = (text) => ` ${wordsOf(text).join(' ')} `;
 
 /**
  * What names each check's tests: their whole names, and each word of those that tells them from
- * other checks' tests. A word that two other checks' own pages use, in any jurisdiction, is everyday
- * language, and so is one that only qualifies another name, as in "coloscopie virtuelle".
+ * other checks' tests. A word is everyday language if My checks uses it, or two other checks' own
+ * pages do, or it only qualifies another name, as in "coloscopie virtuelle".
  */
 function testWordsIn(language) {
+  const everyday = textsOf(stringsIn(language).checks).flatMap(wordsOf);
   const checks = guidanceFor(JURISDICTIONS[0], language).checks.map((check) => {
     const names = check.tests.map(({ name }) => spaced(name));
     const plain = names.filter((name) => !names.some((it) => it !== name && name.includes(it)));
@@ -34,6 +48,7 @@ function testWordsIn(language) {
     const others = checks.filter((other) => other.id !== id);
     const telling = words.filter(
       (word) =>
+        !everyday.includes(word) &&
         !others.some((other) => other.words.includes(word)) &&
         others.filter(({ page }) => page.has(word)).length < 2,
     );
@@ -89,7 +104,7 @@ test.each(PLACES)("nothing in %s, area %s, names another check's test", (jurisdi
 test.each(LANGUAGES)(
   "in %s, the screens' own words, which every check shares, name no test",
   (language) => {
-    const { strings } = require(`../content/generated/languages/${language}.json`);
+    const strings = stringsIn(language);
     const texts = textsOf([strings.where, strings.script, strings.nearby, strings.centres]);
     expect(texts.length).toBeGreaterThan(50);
     expect(texts.filter((text) => namedIn(text, language).length > 0)).toEqual([]);
