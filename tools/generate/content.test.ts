@@ -16,10 +16,14 @@ describe('content with a fault', () => {
 
   // prettier-ignore
   test.each([
-    ['orders', (orders) => orders[0].steps.push('nowhere'), 'ie: there is no route "nowhere"'],
-    ['orders', (orders) => orders.pop(), 'ie: the last order must have no condition'],
-    ['orders', (orders) => (orders[0].when = { purpos: 'ask' }), 'unknown fact "purpos"'],
-    ['orders', (orders) => (orders[0].when = { not: { checkId: ['bowel'] } }), 'unknown checkId "bowel"'],
+    ['orders', ({ orders }) => orders[0].steps.push('nowhere'), 'ie: there is no route "nowhere"'],
+    ['orders', ({ clinician }) => clinician.steps.push('nowhere'), 'ie: there is no route "nowhere"'],
+    ['orders', (file) => delete file.clinician, 'ie/orders.json: clinician'],
+    ['orders', (file) => (file.clinician = null), 'ie/orders.json: the last order must have no condition'],
+    ['orders', (file) => Object.assign(file, { clinician: null, orders: [{ id: 'all', when: {} }] }), '"all" has no steps'],
+    ['orders', ({ orders }) => (orders[0].id = 'relative'), 'ie/orders.json: "relative" stands twice'],
+    ['orders', ({ orders }) => (orders[0].when = { purpos: 'ask' }), 'unknown fact "purpos"'],
+    ['orders', ({ orders }) => (orders[0].when = { not: { checkId: ['bowel'] } }), 'unknown checkId "bowel"'],
     ['routes', (routes) => routes.pop(), 'ie: there is no route'],
     ['routes', (routes) => routes.push({ ...routes[0], id: 'spare' }), 'no order with the route "spare"'],
     ['routes', (routes) => routes.push(routes[0]), 'stands twice'],
@@ -28,6 +32,7 @@ describe('content with a fault', () => {
     ['routes', (routes) => (routes[0].line = { phone: '811, option 3' }), '0.line.phone'],
     ['routes', (routes) => (routes[0].line = { phone: '811' }), 'has a number with no source'],
     ['routes', (routes) => (routes[0].why.en = 'Say {{name}}.'), 'nothing fills {{name}}'],
+    ['routes', (routes) => (routes[0].scripts = ['hotline']), 'there is no common script "hotline"'],
     ['sources', ({ sources }) => sources.shift(), 'ie: there is no source'],
     ['sources', ({ publishers }) => publishers.shift(), 'ie: there is no publisher'],
     ['rules', (rules) => (rules[0].checkId = 'gills'), 'there is no check "gills"'],
@@ -41,6 +46,26 @@ describe('content with a fault', () => {
     spoil(content);
     writeFileSync(fileOf(name), JSON.stringify(content));
     expect(read).toThrow(cause);
+  });
+
+  test('a new jurisdiction needs only its clinician to have every common order', () => {
+    cpSync(path.dirname(fileOf('orders')), path.join(folder, 'jurisdictions/new'), {
+      recursive: true,
+    });
+    const write = (name, content) =>
+      writeFileSync(path.join(folder, `jurisdictions/new/${name}.json`), JSON.stringify(content));
+    const steps = ['own-clinic', 'community-clinic'];
+    write('orders', { clinician: { steps }, orders: [] });
+    write('routes', [
+      { id: 'own-clinic', name: { en: 'Your GP', fr: 'Votre médecin' }, cost: null },
+    ]);
+    write('scripts', {});
+    const { common, packs } = readContent('en', folder, ['new']);
+    expect(packs[0].orders).toMatchObject(
+      ['advice', 'relative', 'colorectal-relative', 'default'].map((id) => ({ id, steps })),
+    );
+    const { cost, ...inherited } = byId(common.routes, 'own-clinic');
+    expect(packs[0].routes).toEqual([{ ...inherited, name: 'Your GP' }]);
   });
 
   test('is refused when a file is cut short or missing, and read once it is whole', () => {

@@ -8,12 +8,20 @@ import {
   JurisdictionSchema,
   NearbySchema,
 } from '../../src/shared/content/schemas/jurisdiction';
-import { OrdersSchema, RoutesSchema, ScriptsSchema } from '../../src/shared/content/schemas/routes';
+import {
+  CommonOrdersSchema,
+  PackOrdersSchema,
+  RoutesSchema,
+  ScriptsSchema,
+  StoredOrderIdsSchema,
+} from '../../src/shared/content/schemas/routes';
 import { RulesSchema, SourcesSchema } from '../../src/shared/content/schemas/rules';
 import type { Language } from '../../src/shared/i18n/languages';
 import { contentFolder } from '../generated';
 import { changedFields, faultsOfChanges } from './checkChanges';
+import { faultsOfOrders, ordersOf } from './orders';
 import { brokenReferences } from './references';
+import { routesOver, WrittenRoutes } from './routes';
 
 function refuse(faults: string[]): void {
   if (faults.length > 0) throw new Error(faults.join('\n'));
@@ -56,6 +64,16 @@ export function readContent(language: Language, folder = contentFolder, only?: s
     );
   }
 
+  const commonOrders = read('common/orders.json', CommonOrdersSchema);
+  const storedOrderIds = read('common/stored-order-ids.json', StoredOrderIdsSchema);
+  const PackRoutesSchema = routesOver(read('common/routes.json', WrittenRoutes));
+
+  function readOrders(id: string, file: string): Pack['orders'] {
+    const written = read(file, PackOrdersSchema);
+    refuse(faultsOfOrders(written, commonOrders).map((fault) => `${file}: ${fault}`));
+    return ordersOf(id, written, commonOrders, storedOrderIds);
+  }
+
   function readPack(id: string): Pack {
     const file = (name: string) => `jurisdictions/${id}/${name}.json`;
     const pack = {
@@ -63,8 +81,8 @@ export function readContent(language: Language, folder = contentFolder, only?: s
       ...read(file('jurisdiction'), JurisdictionSchema),
       rules: read(file('rules'), RulesSchema),
       ...read(file('sources'), SourcesSchema),
-      routes: read(file('routes'), RoutesSchema),
-      orders: read(file('orders'), OrdersSchema),
+      routes: read(file('routes'), PackRoutesSchema),
+      orders: readOrders(id, file('orders')),
       scripts: read(file('scripts'), ScriptsSchema, {}),
       areas: read(file('areas'), v.nullable(AreasSchema), null),
       nearby: read(file('nearby'), NearbySchema, {}),

@@ -19,16 +19,23 @@ const PERSON: Vocabulary = Object.fromEntries(
   DERIVED.map(({ name, values = null }) => [name, values]),
 );
 
+/** The names by which a route takes common script sentences. */
+const scriptNames = ({ scripts }: Common) =>
+  Object.values(scripts).flatMap((entries) =>
+    entries.flatMap(({ when }) => (when?.script ?? []) as string | string[]),
+  );
+
 /** The facts that only a pack may name, since their values belong to one jurisdiction. */
 const LOCAL_FACTS = ['jurisdiction', 'area', 'ruleId'] as const satisfies CoreFact[];
 type LocalFact = (typeof LOCAL_FACTS)[number];
 
 const sharedVocabulary = (
   common: Common,
-): Record<Exclude<CoreFact, LocalFact> | 'routeId', Vocabulary[string]> => ({
+): Record<Exclude<CoreFact, LocalFact> | 'routeId' | 'script', Vocabulary[string]> => ({
   checkId: ids(common.checks),
   group: ['cancer', 'other'],
   routeId: ids(common.routes),
+  script: scriptNames(common),
   reason: REASONS,
   purpose: PURPOSES,
   relative: ['had', 'maybe', 'no'],
@@ -92,7 +99,7 @@ function packFaults(pack: Pack, common: Common): string[] {
   const vocabulary = packVocabulary(common, pack);
   const missing = (kind: string, wanted: string[], known: string[]) =>
     wanted.filter((id) => !known.includes(id)).map((id) => `there is no ${kind} "${id}"`);
-  const repeated = [rules, sources, publishers, routes, orders].map(ids).flatMap(repeatedIn);
+  const repeated = [rules, sources, publishers, routes].map(ids).flatMap(repeatedIn);
   const named = orders.flatMap(({ steps, also = [] }) => [...steps, ...also]);
   const lineNames = areas?.list.flatMap(({ lines }) => Object.keys(lines)) ?? [];
   const inert = routes.filter(
@@ -123,6 +130,11 @@ function packFaults(pack: Pack, common: Common): string[] {
       ids(publishers),
     ),
     ...missing('route', named, ids([...routes, ...common.routes])),
+    ...missing(
+      'common script',
+      routes.flatMap(({ scripts = [] }) => scripts),
+      scriptNames(common),
+    ),
     ...missing('order with the route', ids(routes), named),
     ...missing(
       'area line',
@@ -132,9 +144,6 @@ function packFaults(pack: Pack, common: Common): string[] {
     ...missing('check', Object.keys(nearby), ids(common.checks)),
     ...inert.map(({ id }) => `route "${id}" has nothing to act on`),
     ...unsourced.map(({ id }) => `route "${id}" has a number with no source`),
-    ...(Object.keys(orders.at(-1)?.when ?? { none: true }).length > 0
-      ? ['the last order must have no condition']
-      : []),
     ...faultsIn(rules, PERSON),
     ...rules
       .flatMap(({ when }) => Object.entries(when ?? {}))

@@ -19,7 +19,8 @@ export function callScript(situation: Situation, routeId: string, language: Lang
   const { scripts } = guidance;
   const check = byId(guidance.checks, status.checkId);
   const record = status.purpose === 'follow_up' ? status.record : status.newestRecord;
-  const facts = { ...situation.facts, routeId, lastTest: record?.test ?? null };
+  const script = guidance.routes.find(({ id }) => id === routeId)?.scripts ?? [];
+  const facts = { ...situation.facts, routeId, script, lastTest: record?.test ?? null };
 
   const values: Record<(typeof SCRIPT_BLANKS)[number], string | null> = {
     age: String(status.ageToday),

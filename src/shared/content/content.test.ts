@@ -10,7 +10,7 @@ import quebecPlaces from './data/jurisdictions/quebec/places.json';
 function textsOf(value, path = '') {
   if (typeof value === 'string') return [[path, value]];
   return Object.entries(value ?? {}).flatMap(([key, part]) =>
-    textsOf(part, `${path}/${part?.id ?? key}`),
+    textsOf(part, `${path}/${key}${part?.id ? `:${part.id}` : ''}`),
   );
 }
 

@@ -66,6 +66,8 @@ const RouteSchema = v.strictObject({
   hasCallBack: Flag,
   /** There is someone to speak to. A route with a number or places always takes a script. */
   takesScript: Flag,
+  /** The common scripts that suit a call to it. Their conditions name each as the fact `script`. */
+  scripts: v.optional(v.array(Id)),
   /** A kit with no assessment first. It is dropped for someone whose relative had this cancer. */
   byPost: Flag,
   /** What to do when every step of an order that lists this route has failed. */
@@ -75,7 +77,7 @@ const RouteSchema = v.strictObject({
 });
 export type AccessRoute = v.InferOutput<typeof RouteSchema>;
 
-/** `routes.json`. An order may also name those in `data/common/routes.json`. */
+/** `routes.json`. An order may also name those in `data/common/routes.json`, or change their fields. */
 export const RoutesSchema = v.array(RouteSchema);
 
 const OrderSchema = v.strictObject({
@@ -91,8 +93,32 @@ const OrderSchema = v.strictObject({
 });
 export type Order = v.InferOutput<typeof OrderSchema>;
 
-/** `orders.json`. The first order that fits and keeps a step is used, so the last has no condition. */
-export const OrdersSchema = v.array(OrderSchema);
+/** With no `steps`, an order takes those of its pack's `clinician`. */
+const WrittenOrders = v.array(v.partial(OrderSchema, ['steps']));
+
+/** `orders.json`. Of `first`, the common orders and `orders`, the first that fits and keeps a step is used. */
+export const PackOrdersSchema = v.strictObject({
+  /** How to reach someone who can assess. Null takes no common order. */
+  clinician: v.nullable(v.pick(OrderSchema, ['steps', 'also'])),
+  first: v.optional(WrittenOrders, []),
+  orders: WrittenOrders,
+});
+export type PackOrders = v.InferOutput<typeof PackOrdersSchema>;
+
+const CommonOrderSchema = v.pick(OrderSchema, ['id', 'when']);
+
+/** `data/common/orders.json`: when to go to a pack's `clinician`, before its `orders` and after them. */
+export const CommonOrdersSchema = v.strictObject({
+  first: v.array(CommonOrderSchema),
+  last: CommonOrderSchema,
+});
+export type CommonOrders = v.InferOutput<typeof CommonOrdersSchema>;
+
+/** `data/common/stored-order-ids.json`: the other ids that devices hold for a common order. */
+export const StoredOrderIdsSchema = v.array(
+  v.strictObject({ order: Id, when: v.optional(WhenSchema), storedAs: Id, in: v.array(Id) }),
+);
+export type StoredOrderIds = v.InferOutput<typeof StoredOrderIdsSchema>;
 
 /** The first entry that fits is used. Null says nothing. */
 const Choices = v.optional(

@@ -1,0 +1,46 @@
+import type {
+  CommonOrders,
+  Order,
+  PackOrders,
+  StoredOrderIds,
+} from '../../src/shared/content/schemas/routes';
+
+type Written = PackOrders['orders'][number];
+
+/** A common order under the id that this jurisdiction's people have it stored by. */
+function asStored(order: Written, ids: StoredOrderIds): Written[] {
+  const renamed = ids.filter((it) => it.order === order.id);
+  return [
+    ...renamed.map(({ storedAs, when }) => ({ id: storedAs, when: { ...order.when, ...when } })),
+    ...(renamed.some(({ when }) => !when) ? [] : [order]),
+  ];
+}
+
+const hasNoCondition = (order: Written | undefined): boolean =>
+  order !== undefined && Object.keys(order.when).length === 0;
+
+/** A jurisdiction's whole list of orders, in which those with no steps take its clinician's. */
+export function ordersOf(
+  jurisdiction: string,
+  { clinician, first, orders }: PackOrders,
+  common: CommonOrders,
+  storedIds: StoredOrderIds,
+): Order[] {
+  const ids = storedIds.filter((it) => it.in.includes(jurisdiction));
+  const shared = (all: Written[]) => (clinician ? all.flatMap((it) => asStored(it, ids)) : []);
+  const last = hasNoCondition(orders.at(-1)) ? [] : [common.last];
+  return [...first, ...shared(common.first), ...orders, ...shared(last)].map((order) =>
+    order.steps ? { ...order, steps: order.steps } : { steps: [], ...clinician, ...order },
+  );
+}
+
+/** An id is stored with each step tried, so no order of a pack's own may share one. */
+export function faultsOfOrders({ clinician, first, orders }: PackOrders, common: CommonOrders) {
+  const own = [...first, ...orders];
+  const ids = [...(clinician ? common.first : []), ...own].map(({ id }) => id);
+  return [
+    ...ids.filter((id, index) => ids.indexOf(id) !== index).map((id) => `"${id}" stands twice`),
+    ...own.filter(({ steps }) => !steps && !clinician).map(({ id }) => `"${id}" has no steps`),
+    ...(clinician || hasNoCondition(own.at(-1)) ? [] : ['the last order must have no condition']),
+  ];
+}
