@@ -62,13 +62,43 @@ test.describe('with location allowed', () => {
   });
 });
 
+test.describe('with location on, far from any town that has a position', () => {
+  // An arbitrary point in inland Gaspésie.
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 49, longitude: -65.5 } });
+  const unknown = 'We do not know how far these places are';
+
+  test('the sites that may be local come first, by town', async ({ page }) => {
+    await launch(page, { profile: person({ area: null }) });
+    await openNearby(page, 'Cervical screening');
+    await tap(page, 'Use my location');
+    await expect(shown(page, unknown)).toBeVisible();
+    await tap(page, /^Murdochville/);
+    await expect(firstPlace(page)).toHaveText('CLSC de Murdochville');
+
+    await search(page, 'Gaspé');
+    await expect(firstPlace(page)).toHaveText('CLSC de Gaspé');
+    await expect(shown(page, unknown)).toBeVisible();
+  });
+
+  test("so they do when a region's list is sorted by distance", async ({ page }) => {
+    await launch(page, { profile: person({ area: '11' }) });
+    await tap(page, 'Cervical screening');
+    await tap(page, 'Choose a CLSC to call');
+    await tap(page, 'Sort by distance');
+    await tap(page, 'Use my location');
+    await expect(shown(page, unknown)).toBeVisible();
+    await tap(page, /^Murdochville/);
+    await expect(firstPlace(page)).toHaveText('CLSC de Murdochville');
+  });
+});
+
 test('a search that finds nothing names the cause and hands over to maps', async ({ page }) => {
   await catchLinks(page);
   await launch(page, { profile: person({ area: '09' }) });
   await openNearby(page);
   for (const [query, cause] of [
     ['90210', 'That postal code is not in Quebec'],
-    ['Blanc-Sablon', 'no place for this check within 100 km'],
+    ['Fermont', 'no place for this check within 100 km'],
     ['Atlantis & co', 'That town is not in our list'],
   ]) {
     await search(page, query);

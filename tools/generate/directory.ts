@@ -47,7 +47,7 @@ export function buildDirectory(
   const respelled = new Set<string>();
 
   /** A town takes the spelling of its first site, and one with no position takes that too. */
-  function townOf({ city: name, area }: Entry, position?: Position) {
+  function townOf({ city: name, area }: Entry, position?: Position | null) {
     const key = townKey(name, area);
     const town = towns.get(key) ?? townAt(name, area);
     if (!respelled.has(key)) town.name = name;
@@ -63,7 +63,7 @@ export function buildDirectory(
   }
 
   const entries = merged(file.places, imported);
-  for (const entry of entries) townOf(entry, entry.at?.position ?? undefined);
+  for (const entry of entries) townOf(entry, entry.at?.position);
   const places = entries.map((entry): Place => {
     const { name, kind, area, neighbourhood, note, postalCode = '' } = entry;
     const part = neighbourhood ? towns.get(townKey(neighbourhood, area)) : townOf(entry);
@@ -71,14 +71,12 @@ export function buildDirectory(
     if (note && !file.notes[note]) throw new Error(`${name} has the unknown note "${note}".`);
     const prefix = postalCodes.find(({ code }) => code === prefixOf(postalCode) && !isRural(code));
     const { position, rough } = entry.at ?? prefix ?? { position: part.position, rough: true };
-    // A search from the person's position would pass over it, even from next door.
-    if (!position) throw new Error(`${name} has no position. Give "${part.name}" one in "towns".`);
 
     const town = townOf(entry, position);
     if (isRural(postalCode)) addRuralCode(part, postalCode.replace(' ', ''), postalCodes);
     return {
       ...{ name, kind, area, position, rough },
-      district: town.district ?? districtAt(position, area, gazetteer),
+      district: town.district ?? (position && districtAt(position, area, gazetteer)),
       city: town.name,
       neighbourhood: neighbourhood ? part.name : null,
       address: entry.address ?? null,
@@ -87,6 +85,7 @@ export function buildDirectory(
       afterDialling: entry.afterDialling ?? null,
       note: note ?? null,
       offers: entry.offers ?? null,
+      borrowed: position && !entry.at && !prefix && part.rough ? true : null,
     };
   });
 

@@ -57,9 +57,6 @@ export function gazetteerOf(file: PlacesFile): Gazetteer {
   const towns = new Map(known.map((town) => [townKey(town.name, town.area), town]));
   function locate({ name, area, at: anchor }: PlacesFile['towns'][number]): Located | undefined {
     if (!anchor) return undefined;
-    if (typeof anchor !== 'string') {
-      return { position: { lat: anchor[0], lon: anchor[1] }, rough: true };
-    }
     const found = prefixes.get(anchor) ?? towns.get(townKey(anchor, area));
     if (!found) throw new Error(`${name} is at "${anchor}", which area ${area} lacks.`);
     return { position: found.position, rough: !prefixes.has(anchor) };

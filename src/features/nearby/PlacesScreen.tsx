@@ -1,15 +1,16 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useMemo, useState } from 'react';
-import { LinkButton } from '../../services/ui/hand-off';
 import { loadDirectory, useDirectory } from '../../services/places';
 import { useGuidance, useProfile } from '../../services/plan';
+import { LinkButton } from '../../services/ui/hand-off';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/ui/navigation';
-import { byDistance, type Directory, type Found } from '../../shared/places';
-import { sortedByName } from '../../shared/wording/fold';
+import { byDistance, withUnplaced, type Directory, type Found } from '../../shared/places';
 import { AfterFirstPaint, Button, Notice, Screen, Stack, Text } from '../../shared/ui';
+import type { ScreenProps } from '../../shared/ui/navigation';
+import { sortedByName } from '../../shared/wording/fold';
 import { PlaceList } from './PlaceList';
+import { SortedList } from './SortedList';
 import { SpotForm, SpotUsed } from './SpotForm';
 import { useSpot } from './useSpot';
 
@@ -78,9 +79,12 @@ function AreaPlaces({ checkId, route, directory, code, name }: Props) {
       ({ kind, area }) => route.lists?.kinds.includes(kind) && (!code || area === code),
     );
     // Those with a number come first, since the step is a call.
-    const inOrder = sortedByName(own, (p) => `${p.phone ? 'a' : 'b'} ${p.city} ${p.name}`);
-    return spot ? byDistance(inOrder, spot) : inOrder;
-  }, [directory, route, code, spot]);
+    return sortedByName(own, (p) => `${p.phone ? 'a' : 'b'} ${p.city} ${p.name}`);
+  }, [directory, route, code]);
+  const nearest = useMemo(
+    () => spot && withUnplaced(byDistance(places, spot), places, spot, directory),
+    [places, spot, directory],
+  );
 
   const area = name ?? guidance.name;
   if (places.length === 0) return <Text preset="strong">{t('centres.none', { area })}</Text>;
@@ -99,7 +103,11 @@ function AreaPlaces({ checkId, route, directory, code, name }: Props) {
       </Stack>
       {sorting && <SpotForm search={search} />}
       <SpotUsed search={search} />
-      <PlaceList {...{ places, routes, directory, checkId }} />
+      {nearest ? (
+        <SortedList {...{ ...nearest, routes, directory, checkId }} />
+      ) : (
+        <PlaceList {...{ places, routes, directory, checkId }} />
+      )}
     </>
   );
 }

@@ -2,9 +2,16 @@ import { useMemo } from 'react';
 import { createPlacesProvider } from '../../services/places';
 import { useGuidance } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import { NEARBY_KM, placesAround, placesBeside, type Directory } from '../../shared/places';
+import {
+  NEARBY_KM,
+  placesAround,
+  placesBeside,
+  withUnplaced,
+  type Directory,
+} from '../../shared/places';
 import { Announced, Heading, Text } from '../../shared/ui';
 import { PlaceList } from './PlaceList';
+import { SortedList } from './SortedList';
 import { TownList } from './TownList';
 import type { SpotSearch } from './useSpot';
 
@@ -30,15 +37,24 @@ function Nearest({ checkId, kinds, directory, found }: Props) {
     }
     return placesAround(ofKinds(directory, kinds), spot);
   }, [found, directory, kinds]);
+  const list = useMemo(
+    () => withUnplaced(places, ofKinds(directory, kinds), found.spot, directory),
+    [places, found, directory, kinds],
+  );
 
-  if (places.length === 0) return <Announced>{t('nearby.none', { km: NEARBY_KM })}</Announced>;
+  if (list.sorted.length + list.unplaced.length === 0) {
+    return <Announced>{t('nearby.none', { km: NEARBY_KM })}</Announced>;
+  }
   return (
-    <>
-      <Text preset="small" tone="muted">
-        {t('nearby.found', { count: places.length })}
-      </Text>
-      <PlaceList key={found.spot.name} {...{ places, checkId, directory, routes }} />
-    </>
+    <SortedList
+      key={found.spot.name}
+      {...{ ...list, checkId, directory, routes }}
+      caption={
+        <Text preset="small" tone="muted">
+          {t('nearby.found', { count: list.sorted.length })}
+        </Text>
+      }
+    />
   );
 }
 

@@ -10,7 +10,6 @@ export type Located = {
 };
 
 export type Place = Located & {
-  position: Position;
   name: string;
   kind: string;
   area: string;
@@ -23,6 +22,8 @@ export type Place = Located & {
   afterDialling: Spoken | null;
   note: string | null;
   offers: string[] | null;
+  /** Its village has no position, so it has that of a town nearby. */
+  borrowed: true | null;
 };
 
 export type Town = Located & {
@@ -54,7 +55,7 @@ export type Directory = Omit<Contents, 'towns'> & { towns: IndexedTown[] };
 const COLUMNS = {
   places: [
     ...['name', 'kind', 'area', 'city', 'address', 'phone', 'district', 'postalCode'],
-    ...['neighbourhood', 'afterDialling', 'note', 'offers'],
+    ...['neighbourhood', 'afterDialling', 'note', 'offers', 'borrowed'],
   ],
   towns: ['name', 'area', 'district', 'ruralCodes'],
   postalCodes: ['code', 'areas'],

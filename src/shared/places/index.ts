@@ -10,3 +10,4 @@ export {
   type PlaceResult,
 } from './nearest';
 export { MAX_QUERY_LENGTH } from './readQuery';
+export { withUnplaced, type Arrangement } from './unplaced';

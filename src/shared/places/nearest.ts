@@ -11,12 +11,19 @@ const ROUGH_KM = 15;
 /** `distanceM` is null unless both ends have a position of their own. */
 export type PlaceResult = Place & { distanceM: number | null };
 
+/** A site with no position goes by its own village, which may be far from its town's centre. */
+const townOf = ({ city, neighbourhood, position }: Place) =>
+  position ? city : (neighbourhood ?? city);
+
 /** A town can be vast: Parent is part of La Tuque, and 150 km from it. */
-const isIn = (spot: Spot, place: Place) =>
-  place.area === spot.area &&
-  spot.name !== null &&
-  (place.city === spot.name || place.neighbourhood === spot.name) &&
-  (!spot.position || metresBetween(spot.position, place.position) < NEARBY_KM * 1000);
+export function isIn(spot: Spot, place: Place): boolean {
+  if (place.area !== spot.area || spot.name === null) return false;
+  if (place.city !== spot.name && place.neighbourhood !== spot.name) return false;
+  if (!spot.position) return true;
+  return place.position
+    ? metresBetween(spot.position, place.position) < NEARBY_KM * 1000
+    : townOf(place) === spot.name;
+}
 
 const sharesDistrict = (spot: Spot, place: Place) =>
   place.area === spot.area && place.district !== null && place.district === spot.district;
@@ -85,7 +92,7 @@ export function placesBeside(places: readonly Place[], spot: Spot) {
 
 /** In the order of the towns' names. */
 export const byTown = (places: readonly Place[]): { town: string; places: Place[] }[] =>
-  sortedByName([...new Set(places.map(({ city }) => city))], (town) => town).map((town) => ({
+  sortedByName([...new Set(places.map(townOf))], (town) => town).map((town) => ({
     town,
-    places: places.filter(({ city }) => city === town),
+    places: places.filter((place) => townOf(place) === town),
   }));

@@ -75,15 +75,8 @@ export const PlacesSchema = v.strictObject({
     /** The town for each prefix that the `zipcodes` package lacks or misplaces. */
     at: v.record(Id, Phrase),
   }),
-  /** Towns that GeoNames lacks. */
-  towns: v.array(
-    v.strictObject({
-      name: Phrase,
-      area: Id,
-      /** A postal prefix, an earlier town in the same area, or a rough latitude and longitude. */
-      at: v.optional(v.union([Phrase, v.strictTuple([v.number(), v.number()])])),
-    }),
-  ),
+  /** Towns that GeoNames lacks. `at` is a postal prefix, or an earlier town in the same area. */
+  towns: v.array(v.strictObject({ name: Phrase, area: Id, at: v.optional(Phrase) })),
   places: v.array(SiteSchema),
 });
 export type PlacesFile = v.InferOutput<typeof PlacesSchema>;

@@ -11,7 +11,7 @@ export const town = (name, area, km, more = {}) => ({
 export const place = (city, area, km, more = {}) => ({
   ...{ name: `CLSC de ${city}`, kind: 'clsc', city, area, position: at(km), rough: false },
   ...{ district: null, address: null, phone: null, postalCode: null, neighbourhood: null },
-  ...{ afterDialling: null, note: null, offers: null },
+  ...{ afterDialling: null, note: null, offers: null, borrowed: null },
   ...more,
 });
 
