@@ -6,8 +6,6 @@ export default defineConfig({
   globalSetup: './e2e/support/setup.mjs',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // The report still names a test that needed its second try.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },

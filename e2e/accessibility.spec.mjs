@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import readability from 'text-readability';
 import { DATA_KEY, toStored } from '../src/services/storage/testing/storedValues.mjs';
 import { drawn, launch, person, record, shown, tap, wordsIn } from './support/app.mjs';
-import { MAN, t, title } from './support/screens.mjs';
+import { answerable, MAN, t, title } from './support/screens.mjs';
 import { activate, take, tour } from './support/tour.mjs';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -32,6 +32,7 @@ async function onEveryScreen(page, language, inspect, press = activate) {
   const found = [];
   const look = async (screen) => {
     await page.getByRole('heading').first().waitFor();
+    await answerable(page);
     await drawn(page);
     found.push(...(await inspect(page)).map((fault) => `${screen}: ${fault}`));
   };

@@ -19,12 +19,9 @@ async function openSettings(page, stored) {
   await tap(page, t('tabs.Settings'), 'tab');
 }
 
-/** Clicks in one place, at a test's speed, would be taken for a double tap. */
-const press = (page, name) => control(page, name).press('Enter');
-
 async function choose(page, contents) {
   const chooser = page.waitForEvent('filechooser');
-  await press(page, t('backup.restore.choose'));
+  await tap(page, t('backup.restore.choose'));
   const buffer = Buffer.from(contents);
   await (await chooser).setFiles({ name: 'a.json', mimeType: 'application/json', buffer });
 }
@@ -52,7 +49,7 @@ test('2,000 records are backed up, deleted and restored, with no request', async
   await tap(page, t('app.restore'));
   await choose(page, readFileSync(await download.path()));
   await expect(shown(page, /Backup of January\s6, 2027/)).toBeVisible();
-  await press(page, t('backup.restore.action'));
+  await tap(page, t('backup.restore.action'));
   await expect(page.getByRole('heading', { level: 1, name: t('tabs.MyChecks') })).toBeVisible();
   await expect(shown(page, t('backup.restore.done'))).toBeVisible();
 
@@ -66,11 +63,11 @@ test('restoring asks before it replaces anything, and keeps an opt-out', async (
   await tap(page, t('app.restore'));
   await choose(page, SAMPLE);
   await expect(shown(page, '2 past tests')).toBeVisible();
-  await press(page, t('backup.restore.action'));
+  await tap(page, t('backup.restore.action'));
   await tap(page, t('common.cancel'));
   expect(await valuesIn(page)).toEqual(toStored(someoneElse));
 
-  await press(page, t('backup.restore.action'));
+  await tap(page, t('backup.restore.action'));
   await tap(page, t('backup.restore.askYes'));
   await expect(shown(page, wordsIn('fr')('backup.restore.done'))).toBeVisible();
   expect(await dataIn(page)).toMatchObject({

@@ -83,6 +83,7 @@ async function measure(page, words, parts) {
   }
 
   await control(page, words('record.allHistory')).waitFor();
+  await drawn(page);
   for (const { id } of checks) {
     if ((await card(page, id, words).count()) === 0) continue;
     await go(card(page, id, words));
@@ -137,6 +138,7 @@ for (const [name, answers] of [
   test(`the checks beyond cancer come after every cancer check, for ${name}`, async ({ page }) => {
     await launch(page, { profile: person(answers) });
     await control(page, t('groups.others'), 'heading').waitFor();
+    await drawn(page);
     const tops = { cancer: [], other: [] };
     for (const { id, group } of checks) {
       if (await card(page, id).count()) tops[group].push((await card(page, id).boundingBox()).y);

@@ -13,7 +13,7 @@ import {
   tap,
   wordsIn,
 } from './support/app.mjs';
-import { serveBuild } from './support/builds.mjs';
+import { BUILDS, serveBuild } from './support/builds.mjs';
 import {
   card,
   choose,
@@ -143,35 +143,39 @@ test('a stool test does not cancel a colonoscopy', async ({ page }) => {
   await expect(shown(page, /Next due.*June\s2034/)).toBeVisible();
 });
 
-test('a jurisdiction and a check added as JSON alone lead to a call script', async ({ page }) => {
-  test.setTimeout(180_000);
-  const content = test.info().outputPath('content');
-  for (const folder of ['src/shared/content/data', 'e2e/support/made-up']) {
-    cpSync(folder, content, { recursive: true });
-  }
-  const { url, close } = await serveBuild('made-up', { content });
-  try {
-    await launch(page, {}, { url });
-    await tap(page, t('common.continue'));
-    await pickCountry(page, 'iceland', 'Iceland');
-    await tap(page, NEXT);
-    await answerQuestions(page, '40', Array(6).fill('no'));
-    await expect(shown(page, "Atlantis's guidance")).toBeVisible();
-    await expect(control(page, 'Gill check')).toContainText(/Due now.*Call the harbour/);
-    await taps(page, 'Gill check', t('record.add'));
-    await choose(page, t('record.otherYear'));
-    await field(page, 'record.year').fill('2019');
-    await choose(page, whole('record.results.normal.label'));
-    await tap(page, SAVE);
-    await expect(shown(page, t('why.overdue.year', { date: 2026 }))).toBeVisible();
-    await expect(mainButton(page)).toHaveAccessibleName('Call 555-0142');
-    await expect(shown(page, 'In an emergency, call 555-0199.')).toBeVisible();
-    await tap(page, whole('handOff.copy'));
-    await expect
-      .poll(() => clipboard(page))
-      .toMatch(/^Hello, I'm 40 .*Is the tide right for a swim test\?/);
-    expect(await clipboard(page)).toContain('My last swim test was in 2019.');
-  } finally {
-    close();
-  }
-});
+test(
+  'a jurisdiction and a check added as JSON alone lead to a call script',
+  BUILDS,
+  async ({ page }) => {
+    test.setTimeout(180_000);
+    const content = test.info().outputPath('content');
+    for (const folder of ['src/shared/content/data', 'e2e/support/made-up']) {
+      cpSync(folder, content, { recursive: true });
+    }
+    const { url, close } = await serveBuild('made-up', { content });
+    try {
+      await launch(page, {}, { url });
+      await tap(page, t('common.continue'));
+      await pickCountry(page, 'iceland', 'Iceland');
+      await tap(page, NEXT);
+      await answerQuestions(page, '40', Array(6).fill('no'));
+      await expect(shown(page, "Atlantis's guidance")).toBeVisible();
+      await expect(control(page, 'Gill check')).toContainText(/Due now.*Call the harbour/);
+      await taps(page, 'Gill check', t('record.add'));
+      await choose(page, t('record.otherYear'));
+      await field(page, 'record.year').fill('2019');
+      await choose(page, whole('record.results.normal.label'));
+      await tap(page, SAVE);
+      await expect(shown(page, t('why.overdue.year', { date: 2026 }))).toBeVisible();
+      await expect(mainButton(page)).toHaveAccessibleName('Call 555-0142');
+      await expect(shown(page, 'In an emergency, call 555-0199.')).toBeVisible();
+      await tap(page, whole('handOff.copy'));
+      await expect
+        .poll(() => clipboard(page))
+        .toMatch(/^Hello, I'm 40 .*Is the tide right for a swim test\?/);
+      expect(await clipboard(page)).toContain('My last swim test was in 2019.');
+    } finally {
+      close();
+    }
+  },
+);

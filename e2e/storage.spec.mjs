@@ -127,11 +127,7 @@ test("a window follows the other's saves, and its deletion", async ({ page, cont
 test('an opt-out is all that survives deleting everything', async ({ page }) => {
   await open(page, toStored({ profile, records }), { url: process.env.FULL_URL });
   await openSettings(page);
-  await page
-    .getByLabel(t('settings.counts'))
-    .or(shown(page, t('settings.counts')))
-    .first()
-    .click();
+  await tap(page, t('settings.counts'), 'checkbox');
   await expect.poll(async () => (await dataIn(page)).settings.sendCounts).toBe(false);
   await deleteAll(page);
   expect(await valuesIn(page)).toEqual(toStored({ settings: { sendCounts: false } }));

@@ -2,8 +2,8 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { serve } from '../bin/serve.mjs';
-import { launch, person, shown, tap } from './support/app.mjs';
-import { serveBuild } from './support/builds.mjs';
+import { exactly, launch, person, shown, tap } from './support/app.mjs';
+import { BUILDS, serveBuild } from './support/builds.mjs';
 
 const FOLDER = path.resolve('build/updates');
 const SITE = path.join(FOLDER, 'site');
@@ -12,8 +12,8 @@ const NEW = "Quebec's revised guidance";
 const NOTE = 'Ask about the left side';
 const DOWNLOADED = { timeout: 30_000 };
 
-// In turn, since they share one site and Vite makes one build at a time.
-test.describe.configure({ mode: 'default' });
+// In turn, since they share one site.
+test.describe.configure({ mode: 'default', ...BUILDS });
 test.use({ serviceWorkers: 'allow' });
 
 let before, after, server, url;
@@ -59,9 +59,26 @@ test.beforeEach(async ({ page }) => {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 });
 
-// Headless Chromium shows every page at all times.
+/**
+ * Headless Chromium shows every page at all times, so the event is made here. The app first decides
+ * whether to reload, and then asks for a new service worker. Resolves to which was seen first.
+ */
 const returnToForeground = (page) =>
-  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        navigation.addEventListener('navigate', ({ navigationType }) => {
+          if (navigationType === 'reload') resolve('reloads');
+        });
+        const { prototype } = ServiceWorkerRegistration;
+        const { update } = prototype;
+        prototype.update = function () {
+          resolve('stays');
+          return update.call(this);
+        };
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  );
 
 const scriptsOf = (build) => readdirSync(`${build}/assets`).filter((file) => file.endsWith('.js'));
 
@@ -79,8 +96,7 @@ test('a visit after a deployment shows the new content', async ({ page }) => {
 });
 
 test('so does a return to the foreground, which otherwise reloads nothing', async ({ page }) => {
-  await returnToForeground(page);
-  await page.waitForTimeout(1000);
+  expect(await returnToForeground(page)).toBe('stays');
   expect(await page.evaluate(() => window.neverReloaded)).toBe(true);
 
   deploy(after);
@@ -95,16 +111,15 @@ test('an open form keeps its input and its chunks, then gives way', async ({ pag
   await other.goto(url);
   await expect(shown(other, NEW)).toBeVisible(DOWNLOADED);
   await other.close();
-  await returnToForeground(page);
-  await page.waitForTimeout(1000);
+  expect(await returnToForeground(page)).toBe('stays');
   await expect(page.getByLabel('Note (optional)')).toHaveValue(NOTE);
 
   const gone = scriptsOf(before).filter((file) => !scriptsOf(after).includes(file));
   expect(gone.length).toBeGreaterThan(10);
   await page.evaluate((files) => Promise.all(files.map((it) => import(`/assets/${it}`))), gone);
 
-  await page.getByRole('radio', { name: 'Today' }).click();
-  await page.getByRole('radio', { name: 'Normal', exact: true }).click();
+  await tap(page, 'Today', 'radio');
+  await tap(page, exactly('Normal'), 'radio');
   await tap(page, 'Save');
   await expect(shown(page, NEW)).toBeVisible();
   expect(JSON.stringify(await page.evaluate(() => ({ ...localStorage })))).toContain(NOTE);
@@ -124,6 +139,7 @@ test('after one visit, every jurisdiction and language loads offline', async ({ 
 for (const colorScheme of ['light', 'dark']) {
   test(`the production build draws a focus ring, in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
+    await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
     await page.keyboard.press('Tab');
     const focused = page.locator(':focus-visible');
     await expect(focused).toHaveCSS('outline-style', 'solid');

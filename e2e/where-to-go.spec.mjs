@@ -146,7 +146,9 @@ for (const [name, check, data, steps] of [
     await launch(page, { profile: person(), ...data });
     await tap(page, t(`check.${check}`));
     for (const step of steps) await tap(page, ...step);
-    expect(await page.evaluate(() => [...window.opened, ...window.dialled])).toHaveLength(1);
+    await expect
+      .poll(() => page.evaluate(() => [...window.opened, ...window.dialled]))
+      .toHaveLength(1);
     const last = (role, label) => page.getByRole(role, { name: label }).last();
     await expect(last('heading', t('where.outcome'))).toBeInViewport(WHOLLY);
     await expect(last('button', NO_LUCK)).toBeInViewport(WHOLLY);

@@ -79,26 +79,19 @@ export async function launch(page, data = {}, { url = process.env.FRESH_URL, now
 
 export const control = (page, name, role = 'button') => page.getByRole(role, { name }).first();
 
-/**
- * Waits only while a tap on `target` would be lost: it is disabled, as a confirmation's Yes is at
- * first, or the tap would be taken for the second half of a double tap.
- */
+/** In the page: stamps clicks a second later from now on, so that the next is no double tap. */
+export function pauseBeforeNextTap() {
+  function stamp(click) {
+    Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + window.pauses * 1000 });
+    window.lastTap = { x: click.x, y: click.y };
+  }
+  if (!window.pauses) window.addEventListener('click', stamp, { capture: true });
+  window.pauses = (window.pauses ?? 0) + 1;
+}
+
+/** Also waits until `target` is enabled, as a confirmation's Yes is not at first. */
 export const readyToTap = (target) =>
-  target.and(target.page().locator(':not(:disabled)')).evaluate(async (element) => {
-    const SAME_TAP = { ms: 360, points: 32 };
-    if (!window.lastTap) {
-      window.lastTap = { at: -Infinity };
-      const note = ({ x, y, detail }) =>
-        detail && (window.lastTap = { x, y, at: performance.now() });
-      addEventListener('click', note, { capture: true });
-    }
-    element.scrollIntoViewIfNeeded();
-    const { x, y, at } = window.lastTap;
-    const { left, right, top, bottom } = element.getBoundingClientRect();
-    const gap = Math.max(left - x, x - right, top - y, y - bottom);
-    if (element.isConnected && gap > SAME_TAP.points) return;
-    while (performance.now() - at < SAME_TAP.ms) await new Promise((go) => setTimeout(go, 20));
-  });
+  target.and(target.page().locator(':not(:disabled)')).evaluate(pauseBeforeNextTap);
 
 export async function tap(page, name, role) {
   await readyToTap(control(page, name, role));

@@ -3,6 +3,9 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { serve } from '../../bin/serve.mjs';
 
+/** For a test that builds: Vite refuses to start while another build of the project is running. */
+export const BUILDS = { lock: 'vite' };
+
 /** Makes a production build under build/, apart from the checkout's own, and serves it. */
 export async function serveBuild(name, options = {}) {
   const { endpoint = '', facilities, municipalities, content, root = 'web' } = options;

@@ -60,6 +60,10 @@ export async function screenText(page) {
   return (await page.locator('body').innerText()).replace(/\s+/g, ' ');
 }
 
+/** Resolves once the Yes of any open confirmation is enabled. */
+export const answerable = (page) =>
+  expect(page.getByRole('dialog').locator('button:disabled')).toHaveCount(0);
+
 /** A tap where the control already is: Playwright's own click would scroll to it first. */
 export async function tapInView(page, target, how = WHOLLY) {
   await expect(target).toBeInViewport(how);
