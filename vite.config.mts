@@ -60,6 +60,8 @@ export default defineConfig({
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: { host: HOST, port: PORT, strictPort: true },
   build: {
+    // The oldest supported browsers, as the README names them.
+    target: ['chrome111', 'edge111', 'firefox114', 'safari16.4', 'ios16.4'],
     outDir: '../dist',
     emptyOutDir: true,
     chunkSizeWarningLimit: 1200,
