@@ -3,8 +3,8 @@ import { factNamed, type When } from '../../src/shared/content/conditions';
 import type { Common, Pack } from '../../src/shared/content/guidance';
 import { UNSURE_TEST } from '../../src/shared/content/ids';
 import ruleStrings from '../../src/shared/i18n/strings/en/rule.json';
-import { PURPOSES, REASONS } from '../../src/shared/screening';
-import { DERIVED } from '../../src/shared/stored';
+import { NEEDS, PURPOSES, REASONS } from '../../src/shared/screening';
+import { DERIVED, HEALTH_FACTS } from '../../src/shared/stored';
 import { clauseName } from '../../src/shared/wording/ruleInWords';
 import { lineIdsIn } from './checkChanges';
 
@@ -38,7 +38,10 @@ const sharedVocabulary = (
   script: scriptNames(common),
   reason: REASONS,
   purpose: PURPOSES,
+  need: NEEDS,
   relative: ['had', 'maybe', 'no'],
+  risk: ['family', ...HEALTH_FACTS],
+  atRisk: YES_NO,
   routineAge: YES_NO,
   due: YES_NO,
   age: null,
@@ -81,7 +84,7 @@ function unknownIn(when: When, vocabulary: Vocabulary): string[] {
 function faultsIn(content: unknown, vocabulary: Vocabulary): string[] {
   const faults: string[] = [];
   const text = JSON.stringify(content, (key, value) => {
-    if ((key === 'when' || key === 'requires') && value)
+    if (['when', 'requires', 'assessIf'].includes(key) && value)
       faults.push(...unknownIn(value, vocabulary));
     return value;
   });

@@ -5,24 +5,31 @@ import Check from 'lucide-react-native/icons/check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { View } from 'react-native';
+import type { CheckView } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
-import { groupOf, isUpToDate, type CheckStatus } from '../../shared/screening';
+import type { Need } from '../../shared/screening';
 import { Icon, space, Text, useColors, type Glyph, type Tone } from '../../shared/ui';
 
 /** An icon, the words' colour and the ground. */
 const LOOKS = {
   follow_up: [Flag, 'attention', 'attentionSoft'],
-  due_now: [BellRing, 'onAccent', 'accent'],
-  due_soon: [CalendarClock, 'attention', 'attentionSoft'],
-  discuss: [MessageCircle, 'talk', 'talkSoft'],
+  due: [BellRing, 'onAccent', 'accent'],
+  assess: [Stethoscope, 'attention', 'attentionSoft'],
+  soon: [CalendarClock, 'attention', 'attentionSoft'],
+  waiting: [Hourglass, 'talk', 'talkSoft'],
+  answer: [MessageCircle, 'attention', 'attentionSoft'],
+  choice: [MessageCircle, 'talk', 'talkSoft'],
+  followed: [Stethoscope, 'talk', 'talkSoft'],
+  covered: [Check, 'accent', 'accentSoft'],
   later: [Clock, 'muted', 'neutralSoft'],
-  not_recommended: [CircleMinus, 'muted', 'neutralSoft'],
-  done: [Check, 'accent', 'accentSoft'],
-  upToDate: [Check, 'accent', 'accentSoft'],
+  none: [CircleMinus, 'muted', 'neutralSoft'],
+  declined: [CircleMinus, 'muted', 'neutralSoft'],
   booked: [CalendarCheck, 'accent', 'accentSoft'],
-} satisfies Record<string, [Glyph, Tone, Tone]>;
+} satisfies Record<Need | 'declined' | 'booked', [Glyph, Tone, Tone]>;
 
 function Chip({ look }: { look: keyof typeof LOOKS }) {
   const { t } = useWords();
@@ -37,21 +44,31 @@ function Chip({ look }: { look: keyof typeof LOOKS }) {
   );
 }
 
-/** The status as an icon, a word and a colour. A booking is added to it, and never changes it. */
-export const StatusChips = ({ status, booked }: { status: CheckStatus; booked: boolean }) => (
-  <>
-    <Chip look={groupOf(status)} />
-    {isUpToDate(status) && status.state !== 'done' && <Chip look="upToDate" />}
-    {booked && <Chip look="booked" />}
-  </>
+const stageLook = ({ stage, declined }: CheckView) =>
+  stage === 'booked' || stage === 'waiting' ? stage : declined ? 'declined' : undefined;
+
+/** For a row, whose group already names its need: what is under way, or else that need. */
+export const StatusChip = ({ view }: { view: CheckView }) => (
+  <Chip look={stageLook(view) ?? view.status.need} />
 );
+
+/** The status as an icon, a word and a colour. What is under way is added, and never changes it. */
+export function StatusChips({ view }: { view: CheckView }) {
+  const { need, state } = view.status;
+  const looks = [
+    need === 'covered' && state === 'later' && 'later',
+    need,
+    stageLook(view),
+  ] as const;
+  return [...new Set(looks)].map((look) => look && <Chip key={look} look={look} />);
+}
 
 const chip = {
   flexDirection: 'row',
   alignItems: 'center',
   gap: 5,
   maxWidth: '100%',
-  paddingVertical: space.xs,
-  paddingHorizontal: space.s + 1,
+  paddingVertical: 2,
+  paddingHorizontal: space.s,
   borderRadius: space.l,
 } as const;

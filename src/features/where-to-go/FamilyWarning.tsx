@@ -19,30 +19,33 @@ export function FamilyRuleNote({ view: { status } }: Props) {
   return <Fact label={t('where.family.rule')}>{familyRule.note}</Fact>;
 }
 
-/** Only for a relative's cancer that concerns this check. It leads to an assessment, at any age. */
-export function FamilyWarning({ view: { status, routes, assessment } }: Props) {
+/** A relative's cancer that concerns this check, or may. Where it puts them at risk, the status says so. */
+export function FamilyWarning({ view: { status, assessment } }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const { checkId, relative } = status;
-  const asked = useProfile().relativesHad !== null;
-  if (!assessment || !familyMatters(status)) return null;
-
-  const assess = { checkId, assessment: true };
-  const sure = relative === 'had' || asked;
+  const { relativesHad, assessed } = useProfile();
+  const { checkId, relative, risks } = status;
+  if (assessment) {
+    return (
+      <Button
+        label={t('where.family.assess')}
+        onPress={() => navigate('Route', { checkId, assessment: true })}
+      />
+    );
+  }
+  if (!familyMatters(status) || risks.length > 0 || assessed[checkId]) return null;
   return (
     <Notice
       tone="attention"
       icon={Users}
       text={t(relative === 'had' ? 'where.family.related' : 'where.family.maybe')}
     >
-      {(!sure || status.waiting || assessment.journey.main.id !== routes.journey.main.id) && (
+      {relativesHad === null && (
         <Button
           kind="link"
           tight
-          label={t(sure ? 'where.family.assess' : 'where.family.which')}
-          onPress={() =>
-            sure ? navigate('Route', assess) : navigate('Details', { key: 'relativesHad' })
-          }
+          label={t('where.family.which')}
+          onPress={() => navigate('Details', { key: 'relativesHad' })}
         />
       )}
     </Notice>

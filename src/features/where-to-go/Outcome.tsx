@@ -99,7 +99,7 @@ type PromptProps = { checkId: CheckId; place?: Callee; routeId?: string };
 
 function Prompt(props: PromptProps) {
   const view = useCheckView(props.checkId);
-  return view && !view.status.waiting && <PromptBar {...props} view={view} />;
+  return view && !view.status.nothingToBook && <PromptBar {...props} view={view} />;
 }
 
 function PromptBar({ view, checkId, place, routeId }: PromptProps & { view: CheckView }) {

@@ -16,11 +16,11 @@ export function WhereToGo({ view }: { view: CheckView }) {
   const { t } = words;
   const { navigate } = useNavigation();
   const { status, appointment: booking } = view;
-  const { checkId, waiting, purpose, rule } = status;
+  const { checkId, nothingToBook, purpose, rule } = status;
   const { situation, journey } = view.routes;
   // While one answer would settle whether it applies, that answer is the main action.
   const undecided = Boolean(view.deciding);
-  const stepping = !booking && !waiting && !undecided;
+  const stepping = !booking && !nothingToBook && !undecided;
   const nothingAhead = purpose === 'ask' && status.state !== 'later';
   // An invitation is to routine screening, and the letter has a question of its own.
   const routine = purpose === 'screen' || status.reason === 'startsLater';

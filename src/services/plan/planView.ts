@@ -5,35 +5,48 @@ import type { Day } from '../../shared/dates';
 import {
   allQuestions,
   buildPlan,
+  canDecline,
   decidingQuestion,
   evidentQuestions,
   openDetails,
+  overviewOf,
+  type CheckProgress,
   type CheckStatus,
   type OpenQuestion,
+  type Overview,
 } from '../../shared/screening';
 import { appointmentFor, searchOf, type Answered } from '../../shared/stored';
 import { unlessEqual, withUnchangedFields } from '../../shared/stored/unchanged';
 
+function stageOf(status: CheckStatus, declined: boolean, booked: boolean): CheckProgress['stage'] {
+  if (booked) return 'booked';
+  if (status.need === 'waiting') return 'waiting';
+  return status.goals.length > 0 && !declined ? 'toDo' : undefined;
+}
+
 function checkViewOf(status: CheckStatus, person: Answered, guidance: Guidance) {
   const { checkId } = status;
   const search = searchOf(person, checkId);
+  const appointment = appointmentFor(person, checkId);
+  const declined = canDecline(status) && checkId in person.choices.declined;
   function routesFor(asked: CheckStatus) {
     const situation = situationOf(asked, person, guidance);
     return { situation, journey: journeyOf(situation, search.tried) };
   }
-  const forAssessment: CheckStatus = { ...status, purpose: 'relative', routineAge: false };
+  const forAssessment: CheckStatus = { ...status, purpose: 'risk', routineAge: false };
   return {
     status,
     check: byId(guidance.checks, checkId),
     search,
-    appointment: appointmentFor(person, checkId),
-    declined: checkId in person.choices.declined,
+    appointment,
+    declined,
+    stage: stageOf(status, declined, Boolean(appointment)),
     lastTest: person.choices.lastTests[checkId],
     /** The key of the question that would settle whether it applies. */
     deciding: decidingQuestion(status, person.profile),
     routes: routesFor(status),
-    /** The ways to have a family history assessed, whatever else is due. */
-    assessment: status.relative === 'no' ? undefined : routesFor(forAssessment),
+    /** The routes to an assessment that is needed beside the test. */
+    assessment: status.goals.length > 1 ? routesFor(forAssessment) : undefined,
   };
 }
 
@@ -46,6 +59,7 @@ export type PlanView = {
   today: Day;
   statuses: CheckStatus[];
   checks: CheckView[];
+  overview: Overview;
   /** The further questions that could change the plan. Undefined until they are worked out. */
   details: OpenQuestion[] | undefined;
   /** Those, or until then the ones that are evident, with the questions on last tests. */
@@ -58,7 +72,7 @@ const inputOf = ({ person: { profile, records }, today }: Pick<PlanView, 'person
   today,
 });
 
-function questionsOf(view: Omit<PlanView, 'questions' | 'checks'>): OpenQuestion[] {
+function questionsOf(view: Omit<PlanView, 'questions' | 'checks' | 'overview'>): OpenQuestion[] {
   const evident = evidentQuestions(inputOf(view), view, view.person.choices);
   return view.details ? allQuestions(view.details, evident) : evident;
 }
@@ -92,6 +106,7 @@ export function planViewOf(person: Answered, guidance: Guidance, today: Day, las
     ...view,
     statuses: unlessEqual(before?.statuses, statuses),
     checks: unlessEqual(before?.checks, checks),
+    overview: unlessEqual(before?.overview, overviewOf(checks, person.profile)),
     questions: unlessEqual(before?.questions, questionsOf(view)),
   };
 }

@@ -31,7 +31,7 @@ function waysOf(order: Order, situation: Situation): ResolvedRoute[] {
   };
   return [...order.steps, ...(order.also ?? [])]
     .map((id) => byId(guidance.routes, id))
-    .filter(({ when, byPost }) => truthOf(when, facts) && !(byPost && status.relative === 'had'))
+    .filter(({ when, byPost }) => truthOf(when, facts) && !(byPost && status.risks.length > 0))
     .map((route) => ({
       ...resolve(route, situation),
       role: roleOf(route.id),

@@ -18,7 +18,11 @@ const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
   ruleId: status.rule?.id ?? null,
   reason: status.reason,
   purpose: status.purpose,
+  need: status.need,
   relative: status.relative,
+  /** Why they are at higher risk. It is empty when they are not. */
+  risk: status.risks,
+  atRisk: status.risks.length > 0,
   routineAge: status.routineAge,
   due: status.state === 'due_now',
   age: status.ageToday,

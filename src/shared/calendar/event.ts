@@ -79,7 +79,7 @@ function dueDate({ status: { nextDue, dueAs }, now }: Subject, _: Choices, words
 /** With no month of birth, the birthday is only known to fall in the year before `day`. */
 function startAge({ status, profile, now }: Subject, { named }: Choices, words: Words) {
   const { t } = words;
-  const age = status.startsAtAge;
+  const age = status.startsAtAge ?? status.recommendedAtAge;
   if (age === null) return null;
   const day = dayOfTurning(profile, age);
   const line = named ? 'turns' : 'starts';

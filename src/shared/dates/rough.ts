@@ -1,4 +1,4 @@
-import { isDay, type Day } from './days';
+import { addDays, addMonths, isDay, type Day } from './days';
 
 /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. It is shown and spoken only as precisely as it was given. */
 export type RoughDate = string;
@@ -10,6 +10,10 @@ export const precisionOf = ({ length }: RoughDate): Precision =>
 
 /** The day that a rough date counts from. */
 export const earliestDay = (date: RoughDate): Day => date + '-01-01'.slice(date.length - 4);
+
+/** The last day that it can mean. */
+export const latestDay = (date: RoughDate): Day =>
+  isDay(date) ? date : addDays(addMonths(earliestDay(date), date.length === 4 ? 12 : 1), -1);
 
 export const isRoughDate = (text: string): boolean =>
   [4, 7, 10].includes(text.length) && isDay(earliestDay(text));

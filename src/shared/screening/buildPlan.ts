@@ -1,103 +1,134 @@
-import { truthOf, type Facts } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
-import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { asRoughAs, earliestDay, yearOf } from '../dates';
-import { personFacts } from '../stored';
-import type { CheckRecord } from '../stored/schemas';
-import { ADULT_AGE, currentAge, dayOfTurning, oldestOn } from './age';
-import { decide, type CheckContext } from './decide';
-import { intervalsOf } from './dueDate';
-import { pastTestsOf } from './pastTests';
-import { isFamilyRule, ruleBookOf } from './ruleBook';
-import type { CheckStatus, Decision, Plan, PlanInput, Purpose } from './status';
+import type { CheckRecord, Goal } from '../stored';
+import { dayOfTurning, oldestOn } from './age';
+import { contextOf, type CheckContext } from './context';
+import { decide } from './decide';
+import { intervalsOf, scheduleOf } from './dueDate';
+import { riskOf, type Risk } from './risk';
+import { callsForAssessment } from './routine';
+import { isFamilyRule } from './ruleBook';
+import {
+  isDue,
+  type CheckStatus,
+  type Decision,
+  type Plan,
+  type PlanInput,
+  type Purpose,
+} from './status';
 
 export function buildPlan(
   { profile, records, today }: PlanInput,
   guidance: Pick<Guidance, 'checks' | 'rules'>,
 ): Plan {
-  const age = currentAge(profile, today);
-  const facts = personFacts(profile, today);
   const recordsOf = new Map(guidance.checks.map(({ id }) => [id, [] as CheckRecord[]]));
   for (const record of records) recordsOf.get(record.checkId)?.push(record);
   const statuses = guidance.checks.flatMap((check) => {
-    const ownRules = guidance.rules.filter(({ checkId }) => checkId === check.id);
-    const pastTests = pastTestsOf(recordsOf.get(check.id) ?? [], check.tests, today);
-    const rules = ruleBookOf(ownRules, facts, Boolean(pastTests.newest));
-    const relative = relativeFor(check, facts);
-    const context = { check, profile, today, age, facts, relative, rules, pastTests };
-    const decision = decide(context);
-    return decision ? statusOf(decision, context) : [];
+    const context = contextOf(
+      check,
+      { profile, records: recordsOf.get(check.id) ?? [], today },
+      guidance.rules.filter(({ checkId }) => checkId === check.id),
+    );
+    const risk = riskOf(context);
+    const decision = decide(context, risk);
+    return decision ? statusOf(decision, context, risk) : [];
   });
   return { statuses };
 }
 
-function relativeFor({ familyCancers }: Check, facts: Facts): CheckStatus['relative'] {
-  const had = familyCancers.length > 0 && truthOf({ relativeHad: familyCancers }, facts);
-  return had === undefined ? 'maybe' : had ? 'had' : 'no';
-}
-
-function statusOf(decision: Decision, context: CheckContext): CheckStatus {
-  const { check, profile, today, age, relative, rules, pastTests } = context;
+function statusOf(decision: Decision, context: CheckContext, risk: Risk): CheckStatus {
+  const { check, profile, today, age, relative, rules, tests } = context;
+  const { state, reason, need, nextDue = null, startsAtAge = null } = decision;
   const inForce = rules.at(age);
   const rule = decision.rule ?? inForce ?? rules.nearestTo(age) ?? null;
   const familyRule = rules.familyRuleNear(age) ?? null;
-  const purpose = purposeOf(decision, context, inForce);
-  const { state, reason, nextDue = null, startsAtAge = null } = decision;
-  const testedOn = pastTests.newest && earliestDay(pastTests.newest.doneOn);
+  const goals = goalsOf(decision, context, risk);
+  const purpose = purposeOf(decision, goals, inForce);
+  const routineAge = inForce?.recommendation === 'recommended';
+  const recommendedAtAge =
+    (need === 'choice' && !routineAge && rules.recommendedAfter(age)?.minAge) || null;
+  const comingAge = startsAtAge ?? recommendedAtAge;
   // With no interval to go by, a test this year or last is no reason to push another.
   const justTested =
-    reason === 'noInterval' && purpose === 'discuss' && yearOf(testedOn ?? '') >= yearOf(today) - 1;
+    reason === 'noInterval' &&
+    yearOf(earliestDay(tests.newest?.doneOn ?? today)) >= yearOf(today) - 1;
   return {
     checkId: check.id,
     state,
     reason,
+    need,
+    goals,
     purpose,
-    waiting: purpose === 'ask' || justTested || (state === 'later' && purpose !== 'relative'),
+    nothingToBook: goals.length === 0 && (need !== 'choice' || purpose === 'ask' || justTested),
     ageToday: age,
     nextDue,
     dueAs: decision.dueAs ?? null,
     startsAtAge,
+    startsWithAssessment: decision.startsWithAssessment ?? false,
+    recommendedAtAge,
     startsIn:
-      startsAtAge && profile.bornIn
-        ? asRoughAs(dayOfTurning(profile, startsAtAge), profile.bornIn)
+      comingAge && profile.bornIn
+        ? asRoughAs(dayOfTurning(profile, comingAge), profile.bornIn)
         : null,
     rule,
     ownRules: rules.possible,
-    routineAge: inForce?.recommendation === 'recommended',
-    record: decision.record ?? pastTests.newest ?? null,
-    newestRecord: pastTests.newest ?? null,
+    routineAge,
+    record: decision.record ?? tests.newest ?? null,
+    newestRecord: tests.newest ?? null,
+    unsettled: tests.unsettled,
+    diagnoses: risk.diagnoses,
+    risks: risk.risks,
     relative,
     familyRule: familyRule === rule ? null : familyRule,
-    doneEarly: reason === 'done' && oldestOn(profile, testedOn ?? today) < (rule?.minAge ?? 0),
+    isReminder: reason === 'dated' && !intervalsOf(rule ?? undefined),
+    mayNeedAssessment:
+      reason === 'noRecord' &&
+      need === 'choice' &&
+      !!inForce &&
+      !profile.assessed[check.id] &&
+      callsForAssessment(inForce, context) === undefined,
     mayBePastAges:
       reason === 'dated' &&
       nextDue !== null &&
       nextDue > today &&
-      !carriesOn(rule, rules.at(oldestOn(profile, nextDue))),
+      !carriesOn(rule, rules.at(oldestOn(profile, nextDue), nextDue), context),
   };
 }
 
 /** A later rule continues this one if it gives intervals, and recommends what this one does. */
-const carriesOn = (rule: Rule | null, later: Rule | undefined): boolean =>
-  intervalsOf(later) !== null &&
+const carriesOn = (rule: Rule | null, later: Rule | undefined, { check }: CheckContext): boolean =>
+  scheduleOf(later, check) !== null &&
   (rule?.recommendation !== 'recommended' || later?.recommendation === 'recommended');
 
-function purposeOf({ state, reason }: Decision, context: CheckContext, inForce?: Rule): Purpose {
+function goalsOf(decision: Decision, { check }: CheckContext, { outside }: Risk): Goal[] {
+  // A routine test that is already booked is no answer to an abnormal result.
+  if (decision.need === 'assess' || decision.need === 'follow_up') return ['assessment'];
+  if (!isDue(decision)) return [];
+  if (outside !== 'higherRisk' || decision.reason === 'toldDate') return ['test'];
+  return check.assessmentReplacesTest ? ['assessment'] : ['test', 'assessment'];
+}
+
+function purposeOf({ state, reason }: Decision, [goal]: Goal[], inForce?: Rule): Purpose {
   switch (reason) {
     case 'toldDate':
     case 'followUp':
+    case 'askNext':
       return 'follow_up';
+    case 'awaitingResult':
+      return 'result';
     case 'hadBefore':
+    case 'followed':
       return 'history';
     case 'relative':
-      return 'relative';
+    case 'higherRisk':
+      return 'risk';
     case 'startsLater':
-      return context.relative === 'had' && context.age >= ADULT_AGE ? 'relative' : 'ask';
+      return 'ask';
     case 'organUnspecified':
       return inForce && !inForce.recommendation.startsWith('not_') ? 'discuss' : 'ask';
   }
   if (state === 'not_recommended' || state === 'done') return 'ask';
-  if (state !== 'discuss') return 'screen';
-  return inForce && isFamilyRule(inForce) ? 'relative' : 'discuss';
+  if (state !== 'discuss') return goal === 'assessment' ? 'risk' : 'screen';
+  return inForce && isFamilyRule(inForce) ? 'risk' : 'discuss';
 }

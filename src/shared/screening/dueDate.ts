@@ -1,4 +1,5 @@
 import { UNSURE_TEST } from '../content/ids';
+import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import {
   addDays,
@@ -18,10 +19,22 @@ const DUE_SOON_DAYS = 90;
 export const intervalsOf = (rule: Rule | undefined) =>
   typeof rule?.schedule === 'object' ? rule.schedule : null;
 
+/** A rule's intervals or, where it recommends a test and gives none, the test's own reminder. */
+export function scheduleOf(
+  rule: Rule | undefined,
+  { tests }: Check,
+): Record<string, number> | null {
+  if (rule?.schedule !== null || rule.recommendation !== 'recommended') return intervalsOf(rule);
+  const reminders = tests.flatMap(({ id, remindMonths }) =>
+    remindMonths ? [[id, remindMonths]] : [],
+  );
+  return reminders.length > 0 ? Object.fromEntries(reminders) : null;
+}
+
 /** Undefined for a test that the rule gives no interval for. */
-function monthsAfter({ record, day }: PastTest, rule: Rule | undefined): number | undefined {
+function monthsAfter({ record, day }: PastTest, rule: Rule | undefined, check: Check) {
   const intervals =
-    rule?.earlier && day < rule.earlier.before ? rule.earlier.schedule : intervalsOf(rule);
+    rule?.earlier && day < rule.earlier.before ? rule.earlier.schedule : scheduleOf(rule, check);
   if (!intervals) return undefined;
   return record.test === UNSURE_TEST || record.result === 'abnormal'
     ? Math.min(...Object.values(intervals))
@@ -33,15 +46,20 @@ const rankOf = (day: Day, from: RoughDate, months: number): number =>
   ((monthNumber(day) + months) * 32 + Number(day.slice(8))) * 16 + from.length;
 
 /** The latest date that any record gives, each by the shorter of this rule and the rule of its day. */
-export function latestDate(tests: PastTest[], rule: Rule, ruleOn: (day: Day) => Rule | undefined) {
+export function latestDate(
+  tests: PastTest[],
+  check: Check,
+  rule: Rule,
+  ruleOn: (day: Day) => Rule | undefined,
+) {
   let best: { from: RoughDate; record: CheckRecord; months: number; rank: number } | undefined;
   for (const test of tests) {
     const { day, record } = test;
     const { doneOn, returnOn } = record;
-    const own = monthsAfter(test, rule);
+    const own = monthsAfter(test, rule, check);
     // The rule of its day can only shorten the wait, so most records lose without it.
     if (own === undefined || (best && rankOf(day, doneOn, own) <= best.rank)) continue;
-    const months = Math.min(own, monthsAfter(test, ruleOn(day)) ?? own);
+    const months = Math.min(own, monthsAfter(test, ruleOn(day), check) ?? own);
     const routine = { from: doneOn, record, months, rank: rankOf(day, doneOn, months) };
     // A test covers no longer than the person was told that it would.
     const told = returnOn && {
@@ -58,8 +76,11 @@ export function latestDate(tests: PastTest[], rule: Rule, ruleOn: (day: Day) => 
   return { nextDue, dueAs: asRoughAs(nextDue, best.from), record: best.record };
 }
 
-export function stateOn(today: Day, due: RoughDate): Decision['state'] {
+/** How a date stands. */
+export function stateOn(today: Day, due: RoughDate): Pick<Decision, 'state' | 'need'> {
   const day = earliestDay(due);
-  if (day <= today) return 'due_now';
-  return day <= addDays(today, DUE_SOON_DAYS) ? 'due_soon' : 'later';
+  if (day <= today) return { state: 'due_now', need: 'due' };
+  return day <= addDays(today, DUE_SOON_DAYS)
+    ? { state: 'due_soon', need: 'soon' }
+    : { state: 'later', need: 'covered' };
 }

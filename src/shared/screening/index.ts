@@ -8,7 +8,7 @@ export {
 } from './age';
 export { buildPlan } from './buildPlan';
 export { intervalsOf } from './dueDate';
-export { awaitsFollowUp, groupOf, GROUPS, isUpToDate } from './groups';
+export { canDecline, overviewOf, type CheckProgress, type Overview } from './overview';
 export {
   allQuestions,
   decidingQuestion,
@@ -16,6 +16,14 @@ export {
   openDetails,
   type OpenQuestion,
 } from './openQuestions';
-export { isFamilyRule, yearsOutside } from './ruleBook';
+export { holdsOn, isFamilyRule, yearsOutside } from './ruleBook';
 export { CIGARETTES_IN_A_PACK, smokingTotals } from './smoking';
-export { PURPOSES, REASONS, type CheckStatus, type PlanInput } from './status';
+export {
+  isDue,
+  NEEDS,
+  PURPOSES,
+  REASONS,
+  type CheckStatus,
+  type Need,
+  type PlanInput,
+} from './status';

@@ -57,16 +57,18 @@ function trials(detail: Detail, { profile, today }: PlanInput): Partial<Profile>
 
 /** The checks that a detail has any way to change, so that no other is worked out again. */
 function checksOn(detail: Detail, { checks, rules }: Rules) {
-  if (detail === 'bornIn' || detail === 'relativesHad') return checks;
+  if (detail === 'bornIn' || detail === 'relativesHad' || detail === 'health') return checks;
   return checks.filter(
-    ({ id, requires }) =>
-      asks(requires, detail) || rules.some((it) => it.checkId === id && asks(it.when, detail)),
+    ({ id, requires, assessIf }) =>
+      asks(requires, detail) ||
+      asks(assessIf, detail) ||
+      rules.some((it) => it.checkId === id && asks(it.when, detail)),
   );
 }
 
 function outcomeOf({ statuses }: Plan, checkId: CheckId): string {
   const status = statuses.find((other) => other.checkId === checkId);
-  return status ? [status.state, status.reason, status.nextDue, status.relative].join() : '';
+  return status ? [status.need, status.reason, status.nextDue, status.relative].join() : '';
 }
 
 /** The next birthday has a key of its own, so that skipping it once does not skip it for good. */

@@ -1,6 +1,6 @@
 import type { Test } from '../content/schemas/check';
 import { addMonths, earliestDay, type Day } from '../dates';
-import type { CheckRecord } from '../stored/schemas';
+import type { CheckRecord } from '../stored';
 
 export type PastTest = { record: CheckRecord; day: Day };
 
@@ -11,52 +11,76 @@ function newestOf(tests: readonly PastTest[]): PastTest | undefined {
   return newest;
 }
 
-/** What one check's records say, whatever the rule. Each part takes one pass over them. */
-export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Test[], today: Day) {
+const lastDayOf = (tests: readonly PastTest[]): Day => newestOf(tests)?.day ?? '';
+
+/** What one check's records say, whatever the rule. Each part takes a pass or two over them. */
+export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Test[]) {
   const all = records.map((record) => ({ record, day: earliestDay(record.doneOn) }));
   const newest = newestOf(all);
   const abnormal = all.filter(({ record }) => record.result === 'abnormal');
-  const lastAbnormalDay = newestOf(abnormal)?.day ?? '';
-  const newestWhere = (wanted: (test: Test) => unknown) => {
-    const ids = tests.filter(wanted).map(({ id }) => id);
-    return newestOf(all.filter(({ record }) => ids.includes(record.test)));
-  };
+  const lastAbnormalDay = lastDayOf(abnormal);
+
+  // A colonoscopy, for one, looks at what the other tests only point to.
+  const definitiveIds = tests.filter((test) => test.settlesFollowUp).map(({ id }) => id);
+  const isDefinitive = ({ record }: PastTest) => definitiveIds.includes(record.test);
+  const definitive = all.filter(isDefinitive);
+  const lastDefinitiveDay = lastDayOf(definitive);
+
+  const settledTo = lastDayOf(
+    definitive.filter(({ record: { result } }) => result === 'normal' || result === 'abnormal'),
+  );
+  const unsettled = abnormal.filter(
+    (test) => !test.record.backToRoutine && (isDefinitive(test) || test.day > settledTo),
+  );
+
+  // Two abnormal results on one day, with no return date, do not put each other in hand.
+  const handledTo = lastDayOf(
+    definitiveIds.length > 0
+      ? definitive.filter(({ record }) => record.returnOn ?? !isOpenAbnormal(record))
+      : all.filter(({ record }) => record.returnOn),
+  );
+  const isInHand = ({ record, day }: PastTest) =>
+    record.followed || day <= handledTo || day < lastDefinitiveDay;
+
+  const returnDates = all
+    .filter(
+      (test) =>
+        test.record.returnOn && test.day === (isDefinitive(test) ? lastDefinitiveDay : newest?.day),
+    )
+    .map((test) => ({
+      ...test,
+      returnOn: test.record.returnOn ?? '',
+      definitive: isDefinitive(test),
+    }))
+    .sort((a, b) => (earliestDay(a.returnOn) < earliestDay(b.returnOn) ? -1 : 1));
 
   return {
+    all,
     newest: newest?.record,
-
     /** The records that can give a date: none from before the newest abnormal one. */
     datable: all.filter(({ day }) => day >= lastAbnormalDay),
+    /** The abnormal records that nothing has settled, and the newest of them. */
+    unsettled: unsettled.map(({ record }) => record),
+    lastUnsettled: newestOf(unsettled)?.record,
+    /** The newest of them that is not in hand either. */
+    followUp: newestOf(unsettled.filter((test) => !isInHand(test)))?.record,
+    pending: newestOf(all.filter(({ record }) => record.result === 'pending'))?.record,
+    /** Those that no later test has closed, the soonest first. */
+    returnDates,
 
-    /** The soonest return date on a record than which none is newer. */
-    toldToReturn: () =>
-      all
-        .flatMap(({ record, day }) =>
-          record.returnOn && day === newest?.day ? { record, returnOn: record.returnOn } : [],
-        )
-        .sort((a, b) => (a.returnOn < b.returnOn ? -1 : 1))[0],
-
-    /** The newest abnormal record that is not settled. */
-    followUp() {
-      if (abnormal.length === 0) return undefined;
-      const settling = tests.filter((test) => test.settlesFollowUp).map(({ id }) => id);
-      const settledTo = newestWhere((test) => test.settlesFollowUp)?.day ?? '';
-      const open = abnormal.filter(
-        ({ record, day }) =>
-          !record.backToRoutine && (settling.includes(record.test) || day > settledTo),
-      );
-      return newestOf(open)?.record;
+    /** The newest record of any such test that still counts as recent on a day, and until when. */
+    recentOn(day: Day, wanted: (test: Test) => unknown) {
+      const recent = tests.filter(wanted).flatMap(({ id, recentMonths }) => {
+        const last = recentMonths && newestOf(all.filter(({ record }) => record.test === id));
+        const until = last && addMonths(last.day, recentMonths);
+        return last && until && until > day ? { ...last, until } : [];
+      });
+      return newestOf(recent) as (PastTest & { until: Day }) | undefined;
     },
-
-    /** The newest record of any such test that still counts as recent. */
-    recent: (wanted: (test: Test) => unknown) =>
-      newestOf(
-        tests.filter(wanted).flatMap((test) => {
-          const last = test.recentMonths && newestWhere((other) => other === test);
-          return last && addMonths(last.day, test.recentMonths ?? 0) > today ? last : [];
-        }),
-      )?.record,
   };
 }
+
+const isOpenAbnormal = ({ result, backToRoutine }: CheckRecord) =>
+  result === 'abnormal' && !backToRoutine;
 
 export type PastTests = ReturnType<typeof pastTestsOf>;

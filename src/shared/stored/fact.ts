@@ -2,15 +2,20 @@ import * as v from 'valibot';
 import type { Facts } from '../content/conditions';
 import type { Day } from '../dates';
 
-/** The first answers that other facts depend on. */
-export type Basics = { age: number; everSmoked: boolean; familyCancer: 'yes' | 'no' | 'unsure' };
+/** The answers that other facts depend on. */
+export type Basics = {
+  age: number;
+  everSmoked: boolean;
+  familyCancer: 'yes' | 'no' | 'unsure';
+  relativesHad: string[] | 'unsure' | null;
+};
 
 /** Something that a rule's condition can ask, worked out from one answer. */
 export type Derived<Answer> = {
   /** What a condition may compare it with. A number has none. */
   values?: readonly (string | boolean)[];
-  /** Undefined is not known. */
-  of(answer: Answer, basics: Basics, today: Day): Facts[string];
+  /** Undefined is not known. `cancer` is that of the check which is being decided. */
+  of(answer: Answer, basics: Basics, today: Day, cancer?: string): Facts[string];
 };
 
 /** All that the app knows of one fact about a person. */

@@ -2,7 +2,14 @@ export * from './answerChanges';
 export * from './changes';
 export * from './counts';
 export * from './profile';
-export { FAMILY_CANCERS, MAX_AGE, type FamilyCancer } from './profileFacts';
+export {
+  FAMILY_CANCERS,
+  HEALTH_FACTS,
+  MAX_AGE,
+  type FamilyCancer,
+  type HealthFact,
+  type Relatives,
+} from './profileFacts';
 export * from './recordChanges';
 export * from './schemas';
 export * from './searchChanges';

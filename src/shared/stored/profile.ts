@@ -50,9 +50,9 @@ export const answerBehind = (key: string): Name | undefined =>
   DERIVED.find(({ name }) => name === factNamed(key))?.from;
 
 /** The facts for conditions. Undefined is not known. */
-export function personFacts(profile: Profile, today: Day): Facts {
+export function personFacts(profile: Profile, today: Day, cancer?: string): Facts {
   const facts: Facts = {};
-  for (const { name, from, of } of DERIVED) facts[name] = of(profile[from], profile, today);
+  for (const { name, from, of } of DERIVED) facts[name] = of(profile[from], profile, today, cancer);
   return facts;
 }
 

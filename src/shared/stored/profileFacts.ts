@@ -1,12 +1,16 @@
 import * as v from 'valibot';
 import { smokingTotals } from '../screening/smoking';
-import { first, further, unasked, type Derived } from './fact';
+import { first, further, unasked, type Basics, type Derived } from './fact';
 import { Amount, DaySchema, Id, RoughDateSchema, Whole } from './fields';
 
 export const MAX_AGE = 120;
 
 export const FAMILY_CANCERS = ['breast', 'ovarian', 'colorectal', 'lung', 'prostate'] as const;
 export type FamilyCancer = (typeof FAMILY_CANCERS)[number];
+
+/** Weak immunity stands for HIV, a transplant or medicines, so that no one has to store which. */
+export const HEALTH_FACTS = ['weak_immunity', 'gene_change', 'pregnancy_diabetes'] as const;
+export type HealthFact = (typeof HEALTH_FACTS)[number];
 
 const YES_OR_NO = ['yes', 'no', 'unspecified'] as const;
 
@@ -35,6 +39,33 @@ const smoked = (
     everSmoked ? (answer ? smokingTotals(answer, today)[total] : undefined) : ifNever,
 });
 
+const RelativesSchema = v.object({
+  /** 2 is two or more. */
+  count: v.picklist([1, 2]),
+  youngestAge: v.nullable(Whole),
+  /** Breast cancer in a man, or in both breasts. */
+  unusual: v.boolean(),
+});
+export type Relatives = v.InferOutput<typeof RelativesSchema>;
+
+/** A relative who is named with no details counts as one, and as young. */
+const NO_DETAILS: Relatives = { count: 1, youngestAge: null, unusual: false };
+
+const cancersIn = ({ familyCancer, relativesHad }: Basics) =>
+  familyCancer === 'no' ? [] : Array.isArray(relativesHad) ? relativesHad : undefined;
+
+const ofRelatives = <T extends number | boolean>(
+  ifNone: T,
+  read: (relatives: Relatives) => T,
+): Derived<Record<string, Relatives>> => ({
+  of(details, basics, _, cancer) {
+    const cancers = cancer ? cancersIn(basics) : [];
+    return cancer && cancers?.includes(cancer)
+      ? read(details[cancer] ?? NO_DETAILS)
+      : cancers && ifNone;
+  },
+});
+
 /** Each fact about a person, in the order asked. docs/content.md says how to add one. */
 export const PROFILE_FACTS = {
   age: first(v.pipe(Whole, v.maxValue(MAX_AGE))),
@@ -48,6 +79,10 @@ export const PROFILE_FACTS = {
   familyCancer: first(v.picklist(['yes', 'no', 'unsure']), { choices: ['yes', 'no', 'unsure'] }),
   hasFamilyDoctor: first(v.boolean(), { choices: [true, false] }),
 
+  health: further(v.array(Id), {
+    extremes: () => [[...HEALTH_FACTS]],
+    derives: { health: { values: HEALTH_FACTS, of: (answer) => answer ?? [] } },
+  }),
   /** In a parent, sibling or child. */
   relativesHad: further(v.union([v.array(Id), v.literal('unsure')]), {
     askedIf: ({ familyCancer }) => familyCancer !== 'no',
@@ -57,8 +92,7 @@ export const PROFILE_FACTS = {
     derives: {
       relativeHad: {
         values: FAMILY_CANCERS,
-        of: (answer, { familyCancer }) =>
-          familyCancer === 'no' ? [] : Array.isArray(answer) ? answer : undefined,
+        of: (_, basics) => cancersIn(basics),
       },
     },
   }),
@@ -86,15 +120,15 @@ export const PROFILE_FACTS = {
   }),
   overweight: further(v.picklist(YES_OR_NO), yesOrNo('overweight')),
 
-  /** For each cancer in the family. A `count` of 2 is two or more. */
-  relativeDetails: unasked(
-    v.record(
-      Id,
-      v.object({ count: v.picklist([1, 2]), youngestAge: v.nullable(Whole), unusual: v.boolean() }),
-    ),
-    { initial: {} },
-  ),
-  health: unasked(v.nullable(v.array(Id)), { initial: null }),
+  /** For each cancer in the family. */
+  relativeDetails: unasked(v.record(Id, RelativesSchema), {
+    initial: {},
+    derives: {
+      relatives: ofRelatives(0, ({ count }) => count),
+      youngestRelative: ofRelatives(Infinity, ({ youngestAge }) => youngestAge ?? 0),
+      unusualRelative: { values: [true, false], ...ofRelatives(false, ({ unusual }) => unusual) },
+    },
+  }),
   /** The checks whose disease they have had. */
   hadBefore: unasked(v.array(Id), { initial: [] }),
   /** By check, what a professional who knows the risk or diagnosis said. */

@@ -2,8 +2,8 @@ import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { Day } from '../dates';
 import type { Words } from '../i18n/words';
-import { buildPlan, groupOf, GROUPS, isUpToDate } from '../screening';
-import { appointmentFor, type Answered } from '../stored';
+import { buildPlan, NEEDS } from '../screening';
+import { appointmentFor, type Answered, type Profile } from '../stored';
 import { bookingInWords } from '../wording/answers';
 import { citationOf } from '../wording/citation';
 import { headlineOf, notesOf, recordLines } from '../wording/explain';
@@ -12,30 +12,30 @@ import type { Entry, Section, Summary } from './document';
 import { lastTestsOf } from './lastTests';
 import { questionsOf, type Item } from './questions';
 
-const LAST_DUE = GROUPS.indexOf('discuss');
+const LAST_DUE = NEEDS.indexOf('choice');
 
-const rankOf = ({ status }: Item) => GROUPS.indexOf(status.state);
+const rankOf = ({ status }: Item) => NEEDS.indexOf(status.need);
 
 const sectionOf = (item: Item): Section['id'] =>
   item.status.purpose === 'follow_up' ? 'followUps' : rankOf(item) <= LAST_DUE ? 'due' : 'notDue';
 
-function statusEntry(item: Item, today: Day, words: Words): Entry {
+function statusEntry(item: Item, profile: Profile, today: Day, words: Words): Entry {
   const { status, check, appointment, declined } = item;
   const { t } = words;
   const { reason, record, relative } = status;
   const isFollowUp = status.purpose === 'follow_up';
   return {
     title: check.name,
-    tag: t(`chips.${isUpToDate(status) ? 'upToDate' : groupOf(status)}`),
+    tag: t(`chips.${status.need}`),
     lines: [
       headlineOf(status, today, words),
       reason === 'followUp' && record && recordLines(record, check, words).join(' · '),
       reason === 'hadBefore' && t('summary.youSaid', { answer: check.hadBefore }),
-      relative === 'had' && status.purpose !== 'relative' && t('summary.relativeHad'),
+      relative === 'had' && status.purpose !== 'risk' && t('summary.relativeHad'),
       appointment && t('booking.reminder', { date: bookingInWords(appointment, words) }),
       declined && !isFollowUp && t('summary.folded'),
     ].filter((line) => typeof line === 'string'),
-    smallPrint: [notesOf(status, check, words).join(' ')].filter(Boolean),
+    smallPrint: [notesOf(status, check, profile, words).join(' ')].filter(Boolean),
   };
 }
 
@@ -81,7 +81,9 @@ export function summaryOf(input: SummaryInput, guidance: Guidance, words: Words)
     }))
     .sort((a, b) => rankOf(a) - rankOf(b));
   const standing = (id: Section['id']) =>
-    items.filter((item) => sectionOf(item) === id).map((item) => statusEntry(item, today, words));
+    items
+      .filter((item) => sectionOf(item) === id)
+      .map((item) => statusEntry(item, profile, today, words));
   const tests = lastTestsOf(
     { records, lastTests: choices.lastTests, checks, statuses, withNotes },
     words,

@@ -10,9 +10,15 @@ export function afterPaint(task: () => void): () => void {
   };
 }
 
+type Props = {
+  /** It turns out to be in view, and so is drawn at once. */
+  unless?: boolean;
+  children: ReactNode;
+};
+
 /** Draws what is below the fold after the top of the screen. From then on it never lags. */
-export function AfterFirstPaint({ children }: { children: ReactNode }) {
+export function AfterFirstPaint({ unless, children }: Props) {
   const [painted, setPainted] = useState(false);
   useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
-  return painted && children;
+  return (painted || unless) && children;
 }

@@ -5,6 +5,7 @@ import { currentAge } from '../screening';
 import {
   declarationOf,
   FAMILY_CANCERS,
+  HEALTH_FACTS,
   type Appointment,
   type Detail,
   type Profile,
@@ -29,6 +30,11 @@ function cancerName(id: string, { t }: Words): string {
   return known ? t(`cancers.${known}.name`) : id;
 }
 
+function healthName(id: string, { t }: Words): string {
+  const known = HEALTH_FACTS.find((fact) => fact === id);
+  return known ? t(`details.health.facts.${known}.short`) : id;
+}
+
 /** An answer as Settings and the summary show it. Undefined for one not given yet. */
 export function answerInWords(
   field: Question | Detail,
@@ -49,6 +55,8 @@ export function answerInWords(
         relativesHad.map((cancer) => cancerName(cancer, words)).join(', ') ||
         t('details.relativesHad.none')
       );
+    case 'health':
+      return profile.health?.map((id) => healthName(id, words)).join(', ') ?? undefined;
     case 'smoking':
       if (!smoking) return undefined;
       return t(smoking.quitYear ? 'details.smoking.former' : 'details.smoking.current', {

@@ -34,7 +34,7 @@ function wholeRun(rule: Rule, all: readonly Rule[]): Rule {
   // Two bands that are only "to discuss" may differ in all that their notes say.
   if (rule.recommendation === 'discuss' && !rule.schedule) return rule;
   const advice = (it: Rule) =>
-    JSON.stringify([it.checkId, it.recommendation, it.schedule, it.when]);
+    JSON.stringify([it.checkId, it.recommendation, it.schedule, it.when, it.from, it.until]);
   const alike = all.filter((other) => advice(other) === advice(rule));
   const before = alike.find(({ maxAge }) => maxAge === rule.minAge - 1);
   const after = alike.find(({ minAge }) => minAge - 1 === rule.maxAge);
@@ -93,6 +93,10 @@ export function ruleInWords(rule: Rule, check: Check, words: Words, all: readonl
         later: span(months, 'later', words),
       }),
     ),
+    ...(rule.from ? [t('rule.from', { date: words.date(rule.from) })] : []),
+    ...(rule.until ? [t('rule.until', { date: words.date(rule.until) })] : []),
+    ...(rule.maxTests ? [t('rule.maxTests', { most: rule.maxTests })] : []),
+    ...(rule.staysInFrom ? [t('rule.staysIn', { date: words.date(rule.staysInFrom) })] : []),
     ...(rule.when?.minPackYears ? [t('rule.packYear', { pack: CIGARETTES_IN_A_PACK })] : []),
   ].join(' ');
 }

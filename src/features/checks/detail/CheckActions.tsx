@@ -3,9 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { today } from '../../../services/device/clock';
 import { savePerson, useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
+import { canDecline } from '../../../shared/screening';
 import { editRecord, setDeclined } from '../../../shared/stored';
 import { Button, Card, ConfirmedButton, Notice, Row } from '../../../shared/ui';
-import { canFold } from '../list/groups';
 
 type Props = { view: CheckView };
 
@@ -61,7 +61,7 @@ export function FoldButton({ view: { status, declined, appointment } }: Props) {
       onSaved: navigation.goBack,
     });
   return (
-    canFold(status) &&
+    canDecline(status) &&
     !declined &&
     !appointment &&
     status.state !== 'not_recommended' && (
@@ -73,8 +73,7 @@ export function FoldButton({ view: { status, declined, appointment } }: Props) {
 export function Unfold({ view: { status, declined } }: Props) {
   const { t } = useWords();
   return (
-    declined &&
-    canFold(status) && (
+    declined && (
       <Notice icon={EyeOff} text={t('checks.isFolded')}>
         <Button
           tight

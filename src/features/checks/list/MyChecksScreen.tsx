@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import Users from 'lucide-react-native/icons/users';
 import { useToday } from '../../../services/device/clock';
-import { useGuidance, usePlan, useProfile, type CheckView } from '../../../services/plan';
+import { useGuidance, usePlan, useProfile } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { ADULT_AGE, currentAge } from '../../../shared/screening';
 import {
@@ -11,48 +10,57 @@ import {
   Card,
   Heading,
   Notice,
-  Row,
   Screen,
   space,
   Stack,
   Text,
+  Wrap,
 } from '../../../shared/ui';
-import { CheckCard, CheckRow } from './CheckCard';
-import { arrange, overviewOf } from './groups';
+import { CheckRow } from './CheckRow';
+import { groupsOf } from './groups';
+import { PlanSummary } from './PlanSummary';
 import {
   AgePrompt,
+  FamilyNotice,
   KeepAdvice,
   LeftOutBookings,
   NewGuidancePrompt,
   QuestionsCard,
+  StaleGuidance,
 } from './Prompts';
-import { PlanSummary } from './PlanSummary';
 
-const FIRST_PAINT_CARDS = 3;
+/** About as many as fit on the first screen. */
+const FIRST_PAINT_ROWS = 4;
 
 export function MyChecksScreen() {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const { checks, guidanceName } = useGuidance();
-  const profile = useProfile();
-  const statuses = usePlan((plan) => plan.statuses);
-  const age = currentAge(profile, useToday());
-  const { shown, groups, others, folded } = arrange(usePlan((plan) => plan.checks));
+  const age = currentAge(useProfile(), useToday());
+  const groups = groupsOf(usePlan((plan) => plan.checks));
   const forYounger = checks.filter(
     ({ shownFromAge = 0 }) => age >= ADULT_AGE && age < shownFromAge,
   );
 
-  // A follow-up stands above even the questions.
-  const pinned = groups[0]?.group === 'follow_up' ? groups[0].views.length : 0;
-  const cards = groups.flatMap(({ group, views }) =>
-    views.map((view, index) => (
-      <Stack key={view.check.id} style={index > 0 && { marginTop: -space.xs }}>
-        {index === 0 && <Heading level={2}>{t(`groups.${group}`)}</Heading>}
-        <CheckCard view={view} />
-      </Stack>
-    )),
-  );
-  const inView = Math.max(pinned, FIRST_PAINT_CARDS);
+  const sections = groups.map(({ group, views }, at) => {
+    const above = groups.slice(0, at).flatMap((other) => other.views).length;
+    const rows = views.map((view, index) => (
+      <CheckRow key={view.check.id} view={view} first={index === 0} />
+    ));
+    const inView = Math.max(0, FIRST_PAINT_ROWS - above);
+    return (
+      <AfterFirstPaint key={group} unless={inView > 0}>
+        <Stack gap="xs">
+          <Heading level={2} preset="smallStrong">
+            {t(`groups.${group}`)}
+          </Heading>
+          <Card kind="list" style={{ paddingHorizontal: space.m }}>
+            {rows}
+          </Card>
+        </Stack>
+      </AfterFirstPaint>
+    );
+  });
 
   return (
     <Screen
@@ -73,50 +81,30 @@ export function MyChecksScreen() {
       </Text>
       <AgePrompt />
       <NewGuidancePrompt />
+      <StaleGuidance />
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
-      <PlanSummary
-        overview={overviewOf(statuses, shown)}
-        shown={shown.map(({ status }) => status)}
-      />
-      <Text preset="caption" style={{ textAlign: 'center', marginVertical: -2 }}>
+      <PlanSummary />
+      <Text preset="caption" style={{ textAlign: 'center', marginVertical: -space.xs }}>
         {t('checks.banner')}
       </Text>
-      {cards.slice(0, pinned)}
       <QuestionsCard />
-      {cards.slice(pinned, inView)}
+      {sections}
       <AfterFirstPaint>
-        {cards.slice(inView)}
         <LeftOutBookings />
-        <Rows title={t('groups.others')} views={others} />
         {forYounger.map(
           ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,
         )}
-        {profile.familyCancer !== 'no' && (
-          <Notice tone="attention" icon={Users} text={t('checks.family')} />
-        )}
-        <Rows title={t('groups.folded')} views={folded} />
-        <Card kind="list">
-          <Row small first title={t('record.allHistory')} onPress={() => navigate('History')} />
-          <Row
-            small
-            title={t('checks.changeAnswers')}
+        <FamilyNotice />
+        <Wrap gap="none" style={{ justifyContent: 'space-between', marginVertical: -space.s }}>
+          <Button kind="link" label={t('record.allHistory')} onPress={() => navigate('History')} />
+          <Button
+            kind="link"
+            label={t('checks.changeAnswers')}
             onPress={() => navigate('Tabs', { screen: 'Settings' })}
           />
-        </Card>
+        </Wrap>
         <KeepAdvice />
       </AfterFirstPaint>
     </Screen>
   );
 }
-
-const Rows = ({ title, views }: { title: string; views: CheckView[] }) =>
-  views.length > 0 && (
-    <Stack>
-      <Heading level={2}>{title}</Heading>
-      <Card kind="list">
-        {views.map((view, index) => (
-          <CheckRow key={view.check.id} view={view} first={index === 0} />
-        ))}
-      </Card>
-    </Stack>
-  );

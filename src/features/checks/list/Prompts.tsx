@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import Users from 'lucide-react-native/icons/users';
 import { now, useToday } from '../../../services/device/clock';
 import {
   removeBooking,
@@ -14,6 +15,7 @@ import {
 } from '../../../services/plan';
 import { useStorageMayBeCleared, useStored } from '../../../services/storage';
 import { fallbackOf, inCountry } from '../../../shared/content/jurisdictions';
+import { addMonths } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { ageIsStale } from '../../../shared/screening';
 import { appointmentFor, editChoices, editProfile } from '../../../shared/stored';
@@ -53,6 +55,34 @@ export function AgePrompt() {
           onPress={() => navigate('EditAnswer', { question: 'age' })}
         />
       </Notice>
+    )
+  );
+}
+
+/** After this long, a rule or a number may well have changed. */
+const TRUSTED_MONTHS = 18;
+
+export function StaleGuidance() {
+  const { t, when } = useWords();
+  const { checkedOn } = useGuidance();
+  return (
+    useToday() > addMonths(checkedOn, TRUSTED_MONTHS) && (
+      <Notice
+        tone="attention"
+        text={t('checks.staleGuidance', { when: when(checkedOn.slice(0, 7)) })}
+      />
+    )
+  );
+}
+
+/** Until they have said which cancer it was. From then on, each check says what follows from it. */
+export function FamilyNotice() {
+  const { t } = useWords();
+  const { familyCancer, relativesHad } = useProfile();
+  return (
+    familyCancer !== 'no' &&
+    !Array.isArray(relativesHad) && (
+      <Notice tone="attention" icon={Users} text={t('checks.family')} />
     )
   );
 }

@@ -10,9 +10,10 @@ export type Stop = { year: number | null; checkIds: CheckId[]; andLater?: boolea
 
 /** Now and four years: those in which something falls, filled out with the nearest others. */
 export function timelineOf(statuses: CheckStatus[], profile: Profile, today: Day): Stop[] {
-  const events = statuses.flatMap(({ checkId, state, reason, nextDue, startsAtAge }) => {
-    if (state === 'due_now' || reason === 'followUp') return { checkId, year: null };
-    const day = nextDue ?? (startsAtAge === null ? null : dayOfTurning(profile, startsAtAge));
+  const events = statuses.flatMap(({ checkId, need, nextDue, ...status }) => {
+    if (need === 'due' || need === 'follow_up' || need === 'assess') return { checkId, year: null };
+    const age = status.startsAtAge ?? status.recommendedAtAge;
+    const day = nextDue ?? (age === null ? null : dayOfTurning(profile, age));
     return day ? { checkId, year: yearOf(day) as number | null } : [];
   });
   if (events.length === 0) return [];

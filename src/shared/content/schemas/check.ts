@@ -17,7 +17,13 @@ const TestSchema = v.strictObject({
   lastOne: Spoken,
   /** How long it counts as recent where a rule gives no interval for it. */
   recentMonths: v.optional(Count),
-  /** It settles an abnormal result of any other test on or before its date. */
+  /** The wait after it where a rule recommends it and gives no interval, and whose figure that is. */
+  remindMonths: v.optional(Count),
+  remindNote: v.optional(Localized),
+  /**
+   * It settles an abnormal result of any other test on or before its date. Only it puts one in hand,
+   * and only another like it closes its return date.
+   */
   settlesFollowUp: Flag,
   /** While it is recent, it gives no date to someone whose relative had this cancer. */
   losesDateWithRelative: Flag,
@@ -49,7 +55,15 @@ export const CheckSchema = v.strictObject({
   shownFromAge: v.optional(Count),
   /** What My checks tells adults under that age. */
   youngerNote: v.optional(Localized),
-  /** The cancers in a relative that concern this check. */
+  /** An adult for whom one of these is true is outside routine screening, and is to be assessed. */
+  riskLines: v.optional(v.array(v.strictObject({ when: WhenSchema })), []),
+  /** For someone at risk, the assessment takes the place of a test that is due. */
+  assessmentReplacesTest: Flag,
+  /** Makes a rule to discuss a thing to do, where that rule has no threshold of its own. */
+  assessIf: v.optional(WhenSchema),
+  /** The other checks whose disease takes this one out of routine screening. */
+  endedBy: v.optional(v.array(Id), []),
+  /** The cancers in a relative that concern this check, its own first. */
   familyCancers: v.array(v.picklist(FAMILY_CANCERS)),
   /** The warning for someone whose relative had one of them: get assessed, at any age. */
   familyNote: v.optional(Localized),
@@ -61,7 +75,7 @@ export const CheckSchema = v.strictObject({
   /** What the person confirms for `hadBefore`: "I have had breast cancer". */
   hadBefore: Localized,
   notFor: Localized,
-  /** What a due date assumes, beyond a normal result. */
+  /** What a due date assumes of their health, until they have said. */
   assumes: v.optional(Localized),
 
   howTo: Lines,

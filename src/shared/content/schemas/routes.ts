@@ -68,7 +68,7 @@ const RouteSchema = v.strictObject({
   takesScript: Flag,
   /** The common scripts that suit a call to it. Their conditions name each as the fact `script`. */
   scripts: v.optional(v.array(Id)),
-  /** A kit with no assessment first. It is dropped for someone whose relative had this cancer. */
+  /** A kit with no assessment first. It is dropped for someone at higher risk. */
   byPost: Flag,
   /** What to do when every step of an order that lists this route has failed. */
   lastResort: v.optional(Localized),

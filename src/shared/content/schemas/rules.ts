@@ -12,6 +12,13 @@ const RuleSchema = v.strictObject({
   minAge: Count,
   maxAge: v.nullable(Count),
   when: v.optional(WhenSchema),
+  /** The first and last days on which it holds. */
+  from: v.optional(DaySchema),
+  until: v.optional(DaySchema),
+  /** With a record from this day on, the years since quitting no longer count. */
+  staysInFrom: v.optional(DaySchema),
+  /** After this many tests it gives no further date. */
+  maxTests: v.optional(Count),
   recommendation: v.picklist(['recommended', 'discuss', 'not_recommended', 'not_offered']),
   schedule: v.nullable(v.union([v.literal('once'), Intervals])),
   /** Replaces the schedule for tests before a day. */
