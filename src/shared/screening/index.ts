@@ -16,7 +16,7 @@ export {
   openDetails,
   type OpenQuestion,
 } from './openQuestions';
-export { holdsOn, isFamilyRule, yearsOutside } from './ruleBook';
+export { isDated, isFamilyRule, yearsOutside } from './ruleBook';
 export { CIGARETTES_IN_A_PACK, smokingTotals } from './smoking';
 export {
   isDue,

@@ -7,7 +7,9 @@ export const yearsOutside = ({ minAge, maxAge }: Rule, age: number): number =>
 
 export const isFamilyRule = ({ when }: Rule): boolean => when?.relativeHad !== undefined;
 
-export const holdsOn = ({ from, until }: Rule, day: Day): boolean =>
+export const isDated = ({ from, until }: Rule): boolean => Boolean(from ?? until);
+
+const holdsOn = ({ from, until }: Rule, day: Day): boolean =>
   (!from || from <= day) && (!until || day <= until);
 
 type Reader = {
@@ -41,7 +43,7 @@ export function ruleBookOf(all: Rule[], { facts, today, testedOn, dayOfTurning }
         (rule) =>
           rule.minAge > age &&
           rule.recommendation === advice &&
-          (!(rule.from ?? rule.until) || holdsOn(rule, dayOfTurning(rule.minAge))),
+          (!isDated(rule) || holdsOn(rule, dayOfTurning(rule.minAge))),
       ),
       age,
     );

@@ -75,6 +75,43 @@ describe.each([
     expect(figures(text).slice(0, 2)).toEqual(run);
   });
 
+  const textOf = (id) => ALL[language].find(({ rule }) => rule.id === id).text;
+
+  test.each([
+    ['qc-colorectal-40', [40, 74]],
+    ['qc-cervix-25-immunity', [25, 65, 3, 1]],
+    ['ca-lung-55-74', [55, 74, 30, 15, 3, 20]],
+    ['au-lung-50-70', [50, 70, 30, 10, 2, 1, 2025, 20]],
+    ['nz-breast-70', [45, 70, 2]],
+    ['nz-breast-71', [71, 2, 1, 2027]],
+    ['nz-breast-73', [73, 2, 1, 2029]],
+    ['nz-breast-74', [74, 2]],
+  ])('%s gives its own figures and days, and those of no other rule', (id, expected) => {
+    expect(figures(textOf(id))).toEqual(expected);
+  });
+
+  test('names the condition of health that it is for', () => {
+    expect([textOf('qc-cervix-25-immunity'), textOf('qc-cervix-25')]).toEqual([
+      expect.stringContaining('immun'),
+      expect.not.stringContaining('immun'),
+    ]);
+  });
+
+  test.each([
+    [{ until: '2028-03-31' }, { until: '2028-03-31' }],
+    [{}, { from: '2028-04-01' }],
+    [{}, { maxTests: 3 }],
+    [{}, { staysInFrom: '2025-07-01' }],
+  ])('with %j is not run together with a next band that has %j', (own, next) => {
+    const { rule, check } = ALL[language].find((one) => one.rule.id === 'qc-breast-50');
+    const bands = [
+      { ...rule, ...own },
+      { ...rule, ...next, minAge: 75, maxAge: 79 },
+    ];
+    const text = ruleInWords(bands[0], check, wordsFor(language), bands);
+    expect(figures(text).slice(0, 2)).toEqual([50, 74]);
+  });
+
   test('gives each interval of more than a year', () => {
     const given = (rule) =>
       Object.values(intervalsOf(rule))

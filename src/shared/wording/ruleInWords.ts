@@ -4,7 +4,7 @@ import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import type { Strings } from '../i18n/setup';
 import type { Words } from '../i18n/words';
-import { ADULT_AGE, CIGARETTES_IN_A_PACK, intervalsOf } from '../screening';
+import { ADULT_AGE, CIGARETTES_IN_A_PACK, intervalsOf, isDated } from '../screening';
 import { answerBehind, type FamilyCancer } from '../stored';
 
 type Clause = Exclude<keyof Strings['rule']['if'], 'relativeHad'>;
@@ -33,9 +33,11 @@ function whom({ when }: Rule, { requires }: Check, words: Words): string {
 function wholeRun(rule: Rule, all: readonly Rule[]): Rule {
   // Two bands that are only "to discuss" may differ in all that their notes say.
   if (rule.recommendation === 'discuss' && !rule.schedule) return rule;
-  const advice = (it: Rule) =>
-    JSON.stringify([it.checkId, it.recommendation, it.schedule, it.when, it.from, it.until]);
-  const alike = all.filter((other) => advice(other) === advice(rule));
+  // A first or last day is true of one band only.
+  if (isDated(rule)) return rule;
+  const advice = ({ checkId, recommendation, schedule, when, maxTests, staysInFrom }: Rule) =>
+    JSON.stringify([checkId, recommendation, schedule, when, maxTests, staysInFrom]);
+  const alike = all.filter((other) => !isDated(other) && advice(other) === advice(rule));
   const before = alike.find(({ maxAge }) => maxAge === rule.minAge - 1);
   const after = alike.find(({ minAge }) => minAge - 1 === rule.maxAge);
   if (!before && !after) return rule;

@@ -1,8 +1,8 @@
 import { statusOf } from '../../../shared/testing/guidance';
 import { ageBands } from './ageBands';
 
-const bands = (checkId, answers) =>
-  ageBands(statusOf(checkId, answers)).map(({ minAge, maxAge, recommendation }) => [
+const bands = (checkId, answers, today = undefined) =>
+  ageBands(statusOf(checkId, answers, [], today)).map(({ minAge, maxAge, recommendation }) => [
     minAge,
     maxAge,
     recommendation,
@@ -30,6 +30,18 @@ test('a rule for relatives shows only once a relative is known to have had that 
   expect(bands('colorectal', { ...family, relativesHad: ['colorectal'] })).toEqual([
     [40, 49, 'discuss'],
     [50, 74, 'recommended'],
+  ]);
+});
+
+test('a rule with a first day shows from that day', () => {
+  const on = (today) => bands('breast', { jurisdiction: 'nz', age: 60 }, today).slice(0, 2);
+  expect(on('2027-09-30')).toEqual([
+    [45, 70, 'recommended'],
+    [71, 73, 'discuss'],
+  ]);
+  expect(on('2027-10-01')).toEqual([
+    [45, 71, 'recommended'],
+    [72, 73, 'discuss'],
   ]);
 });
 
