@@ -114,7 +114,7 @@ const MESSAGE_MS = 8000;
 /** The only controls that may change an answer, a record or a booking. */
 const CONFIRMING = [
   ...['common.save', 'common.next', 'questions.finish', 'common.undo', 'common.delete'],
-  ...['where.confirmException', 'record.backToRoutineYes', 'record.duplicate.action'],
+  ...['where.confirmException', 'record.return.dropYes', 'record.duplicate.action'],
   'booking.remove',
 ].map((key) => t(key));
 

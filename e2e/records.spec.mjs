@@ -82,7 +82,9 @@ test('a record can be changed, settled with its mark kept, deleted and put back'
   await expect(title(page)).toHaveText(t('record.history'));
   await tap(page, BACK);
   await expect(shown(page, /^First contact whoever ordered/)).toBeInViewport();
-  await taps(page, t('record.backToRoutine'), t('record.backToRoutineYes'));
+  await tap(page, t('verdict.tell'));
+  await choose(page, t('verdict.answers.routine'));
+  await tap(page, SAVE);
   await expect(shown(page, 'Next due January 6, 2028')).toBeInViewport();
 
   await tap(page, HISTORY);

@@ -77,6 +77,7 @@ const PAGES: Stacked = {
 const FORMS: Stacked = {
   Record: checks.screen('RecordScreen'),
   Details: checks.screen('DetailsScreen'),
+  Verdict: checks.screen('VerdictScreen'),
   Booking: whereToGo.screen('BookingScreen'),
   EditAnswer: onboarding.screen('EditAnswer'),
   EditRegion: onboarding.screen('EditRegion'),

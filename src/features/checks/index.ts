@@ -6,3 +6,4 @@ export { SymptomsScreen } from './detail/SymptomsScreen';
 export { DetailsScreen } from './questions/DetailsScreen';
 export { HistoryScreen } from './records/HistoryScreen';
 export { RecordScreen } from './records/RecordScreen';
+export { VerdictScreen } from './verdict/VerdictScreen';

@@ -27,3 +27,4 @@ export {
   type Need,
   type PlanInput,
 } from './status';
+export { awaitsVerdict, matterOf } from './verdict';

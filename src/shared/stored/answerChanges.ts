@@ -21,7 +21,7 @@ export const editChoices =
   ({ choices }) => ({ choices: edited(choices, edit) });
 
 /** The map with a key's value replaced, or without the key. */
-export function withEntry<T>(map: Record<string, T>, key: string, value: T | undefined) {
+export function withEntry<T>(map: Record<string, T>, key: string, value: NoInfer<T> | undefined) {
   const { [key]: _, ...others } = map;
   return value === undefined ? others : { ...others, [key]: value };
 }

@@ -13,3 +13,4 @@ export {
 export * from './recordChanges';
 export * from './schemas';
 export * from './searchChanges';
+export * from './verdictChanges';

@@ -18,6 +18,8 @@ export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
     /** One check's past tests, or all of them. */
     History: OfCheck | undefined;
     Record: OfCheck & { recordId?: string; booked?: boolean };
+    /** What a professional decided about a follow-up, a risk or a diagnosis. */
+    Verdict: OfCheck;
     /** One follow-up question by its key, or all that are open. */
     Details: { key: string } | undefined;
     Route: Errand & { routeId?: string };

@@ -30,7 +30,7 @@ function cancerName(id: string, { t }: Words): string {
   return known ? t(`cancers.${known}.name`) : id;
 }
 
-function healthName(id: string, { t }: Words): string {
+export function healthName(id: string, { t }: Words): string {
   const known = HEALTH_FACTS.find((fact) => fact === id);
   return known ? t(`details.health.facts.${known}.short`) : id;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { today } from '../../../services/device/clock';
-import { savePerson, useQuestionsOf, type CheckView } from '../../../services/plan';
+import { savePerson, useProfile, useQuestionsOf, type CheckView } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
-import { canDecline } from '../../../shared/screening';
+import { awaitsVerdict, canDecline } from '../../../shared/screening';
 import { editRecord, setDeclined } from '../../../shared/stored';
-import { Button, Card, ConfirmedButton, Notice, Row } from '../../../shared/ui';
+import { Button, Card, ConfirmedButton, Notice, Row, Text } from '../../../shared/ui';
 
 type Props = { view: CheckView };
 
@@ -31,21 +31,41 @@ export function OpenQuestions({ view: { status, deciding } }: Props) {
   );
 }
 
-/** Ends the follow-up of one result. Its mark stays in the history. */
-export function EndFollowUp({ view }: Props) {
+/** Leads to what a professional decided: to say it, or to change it. */
+export function VerdictLink({ view: { status } }: Props) {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { checkId, unsettled, diagnoses } = status;
+  const said = useProfile().assessed[checkId];
+  const open = () => navigate('Verdict', { checkId });
+  if (awaitsVerdict(status))
+    return <Button tight kind="link" label={t('verdict.tell')} onPress={open} />;
+  if (!said && unsettled.length + diagnoses.length === 0) return null;
+  return (
+    <>
+      {said === 'routine' && <Text preset="small">{t('verdict.saidRoutine')}</Text>}
+      <Button tight kind="link" label={t('verdict.change')} onPress={open} />
+    </>
+  );
+}
+
+export function DropReturnDate({ view }: Props) {
   const { reason, record } = view.status;
   const { t } = useWords();
-  if (reason !== 'followUp' || !record) return null;
-  const end = (backToRoutine: boolean) => editRecord(record.id, { backToRoutine });
+  if (reason !== 'toldDate' || !record) return null;
+  const drop = () =>
+    savePerson(editRecord(record.id, { returnOn: null }), {
+      say: t('record.return.dropped'),
+      undo: editRecord(record.id, { returnOn: record.returnOn }),
+    });
   return (
     <ConfirmedButton
-      tight
       kind="link"
-      label={t('record.backToRoutine')}
-      title={t('record.backToRoutineTitle')}
-      text={t('record.backToRoutineText')}
-      action={t('record.backToRoutineYes')}
-      onConfirm={() => savePerson(end(true), { say: t('record.followUpEnded'), undo: end(false) })}
+      label={t('record.return.drop')}
+      title={t('record.return.dropTitle')}
+      text={t('record.return.dropText')}
+      action={t('record.return.dropYes')}
+      onConfirm={drop}
     />
   );
 }

@@ -20,7 +20,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/navigation';
-import { EndFollowUp, FoldButton, OpenQuestions, Unfold } from './CheckActions';
+import { DropReturnDate, FoldButton, OpenQuestions, Unfold, VerdictLink } from './CheckActions';
 import { StatusBlock } from './StatusBlock';
 
 type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ view: CheckView }> };
@@ -48,7 +48,8 @@ export const CheckScreen = withCheck<Props>(function Check({ navigation, view, W
         {check.summary}
       </Text>
       <StatusBlock view={view} />
-      <EndFollowUp view={view} />
+      <VerdictLink view={view} />
+      <DropReturnDate view={view} />
       <Unfold view={view} />
       <WhereToGo view={view} />
       <AfterFirstPaint>

@@ -8,24 +8,21 @@ import { yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { intervalsOf } from '../../../shared/screening';
 import { Button, Checkbox, Chips, Field, Radios, TextField } from '../../../shared/ui';
-import { MAX_NOTE_LENGTH, recordLimits, type RecordProblem, type RecordValues } from './recordForm';
-import { RoughDateInput } from './RoughDateInput';
+import { doneOnLimits, MAX_NOTE_LENGTH, type RecordProblem, type RecordValues } from './recordForm';
+import { NO_RETURN } from './returnForm';
+import { ReturnInput } from './ReturnInput';
+import { RoughDateInput, YEARS_OFFERED } from './RoughDateInput';
 
 /** The parts of a record, each inside a form of `RecordValues`. */
 
-const YEARS_OFFERED = 5;
 const RESULTS = ['normal', 'abnormal', 'unknown'] as const;
 
 function useRecordForm() {
   const { t } = useWords();
-  const today = useToday();
   const { values, problems, attempted, set } = useValues<RecordValues, RecordProblem>();
   return {
     values,
     set,
-    limits: recordLimits(values, useProfile(), today),
-    years: (step: number) =>
-      Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(today) + index * step),
     errorOf(field: keyof RecordValues) {
       const problem = attempted || field === 'note' ? problems[field] : undefined;
       return problem && t(`record.${problem}`, { max: MAX_NOTE_LENGTH });
@@ -35,15 +32,17 @@ function useRecordForm() {
 
 export function DoneOnField({ label, exact }: { label: string; exact?: boolean }) {
   const { t } = useWords();
-  const { values, set, limits, years, errorOf } = useRecordForm();
+  const today = useToday();
+  const { values, set, errorOf } = useRecordForm();
+  const length = YEARS_OFFERED - Number(Boolean(exact));
   return (
     <Field label={label} hint={t('record.dateHint')} error={errorOf('doneOn')}>
       <RoughDateInput
         exact={exact}
         label={label}
         value={values.doneOn}
-        limits={limits.doneOn}
-        years={years(-1).slice(0, exact ? -1 : undefined)}
+        limits={doneOnLimits(useProfile(), today)}
+        years={Array.from({ length }, (_, index) => yearOf(today) - index)}
         onChange={(doneOn) => set({ doneOn })}
       />
     </Field>
@@ -102,27 +101,19 @@ export function ResultField() {
 
 export function ReturnField() {
   const { t } = useWords();
-  const { values, set, limits, years, errorOf } = useRecordForm();
-  const [open, setOpen] = useState(Boolean(values.returnOn));
-  const label = t('record.return.label');
+  const { values, set } = useRecordForm();
+  const [open, setOpen] = useState(Boolean(values.returnIn));
   if (!open)
     return <Button kind="link" label={t('record.return.add')} onPress={() => setOpen(true)} />;
   const remove = () => {
-    set({ returnOn: '' });
+    set(NO_RETURN);
     setOpen(false);
   };
   return (
-    <Field label={label} hint={t('record.return.hint')} error={errorOf('returnOn')}>
-      <RoughDateInput
-        exact
-        label={label}
-        value={values.returnOn}
-        limits={limits.returnOn}
-        years={years(1)}
-        onChange={(returnOn) => set({ returnOn })}
-      />
-      <Button kind="link" label={t('record.return.remove')} onPress={remove} />
-    </Field>
+    <>
+      <ReturnInput from={values.doneOn} hint={t('record.return.hint')} />
+      <Button tight kind="link" label={t('record.return.remove')} onPress={remove} />
+    </>
   );
 }
 

@@ -61,7 +61,8 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   function onSave(values: RecordValues, { initial, close }: Saving<RecordValues>) {
     const fields = fieldsOf(values);
     const record = { id, checkId, createdAt: now(), followed: false, ...stored, ...fields };
-    const own = Object.fromEntries(changedFields(values, initial).map((key) => [key, fields[key]]));
+    const changed = changedFields(fields, fieldsOf(initial));
+    const own = Object.fromEntries(changed.map((key) => [key, fields[key]]));
     const change = stored
       ? editRecord(stored.id, own)
       : recordTest(record, fitsBooking(record.doneOn) ? wasBooked : booked);

@@ -13,6 +13,7 @@ import { useWords } from '../../../shared/i18n';
 import { typedNumber } from '../../../shared/wording/numbers';
 import { Button, Chips, DateInput, Stack, Text, TextField } from '../../../shared/ui';
 
+export const YEARS_OFFERED = 5;
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const OTHER = 'other';
 

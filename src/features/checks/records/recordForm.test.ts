@@ -4,17 +4,22 @@ import { profileOf, recordOf, TODAY } from '../../../shared/testing/people';
 import {
   blankRecord,
   fieldsOf,
-  recordLimits,
+  doneOnLimits,
   recordProblems,
   twinOf,
   unorderedWith,
   valuesOf,
 } from './recordForm';
+import { returnLimits } from './returnForm';
 
 const { checks } = guidanceFor('quebec');
 const profile = profileOf({ age: 52 });
 const record = recordOf('breast', 'mammogram', '2025-03');
-const entered = (values) => ({ ...valuesOf(record), ...values });
+const entered = (values) => ({
+  ...valuesOf(record),
+  ...(values.returnOn && { returnIn: 'date' }),
+  ...values,
+});
 
 test('a test is preselected only where there is one, and a result never is', () => {
   const problems = (id) => recordProblems(blankRecord(byId(checks, id)), profile, TODAY);
@@ -33,15 +38,43 @@ test.each([
   ['doneOn', '2026-02-31', 'notADate'],
   ['doneOn', '25', 'notADate'],
   ['returnOn', '2026', undefined],
-  ['returnOn', '2025', 'return.tooRough'],
-  ['returnOn', '2025-02', 'return.tooEarly'],
-  ['returnOn', '2048', 'return.tooLate'],
-  ['returnOn', 'soon', 'return.notADate'],
+  ['returnOn', '2025', 'tooRough'],
+  ['returnOn', '2025-02', 'tooEarly'],
+  ['returnOn', '2048', 'tooLate'],
+  ['returnOn', 'soon', 'notADate'],
   ['note', `${'x'.repeat(500)}\n`, undefined],
   ['note', 'x'.repeat(501), 'longNote'],
 ])('%s %j gives %s, and no other problem', (field, value, problem) =>
   expect(recordProblems(entered({ [field]: value }), profile, TODAY)).toEqual({ [field]: problem }),
 );
+
+test.each([
+  ['2026-12-20', '2027', TODAY, 'tooRough'],
+  ['2026-12-20', '2027', '2026-12-21', 'tooRough'],
+  ['2025-11', '2027', TODAY, 'tooRough'],
+  ['2026-12-20', '2026-12', TODAY, 'tooRough'],
+  ['2026-12-20', '2027-06', TODAY, undefined],
+  ['2026-12-20', '2028', TODAY, undefined],
+  ['2022', '2027', TODAY, undefined],
+])('after a test on %s, coming back in %s gives, on %s, %s', (doneOn, returnOn, today, problem) =>
+  expect(recordProblems(entered({ doneOn, returnOn }), profile, today).returnOn).toBe(problem),
+);
+
+test('a rough return date that was stored does not stop a change to the note', () => {
+  const stored = { ...record, doneOn: '2026-12-20', returnOn: '2027' };
+  expect(recordProblems({ ...valuesOf(stored), note: 'new' }, profile, TODAY, stored)).toEqual({});
+});
+
+test.each([
+  ['2026-12-20', 12, '2027-12-20'],
+  ['2026-08-31', 6, '2027-02-28'],
+  ['2026-03', 36, '2029-03'],
+  ['2026', 120, '2036'],
+  ['2026', 6, '2026-07'],
+])('a test on %s and a wait of %i months give %s, and reopen so', (doneOn, returnIn, returnOn) => {
+  expect(fieldsOf(entered({ doneOn, returnIn })).returnOn).toBe(returnOn);
+  expect(valuesOf({ ...record, doneOn, returnOn }).returnIn).toBe(returnIn);
+});
 
 test('with the clock set back, a stored date that is left alone is not refused', () => {
   const earlier = '2024-01-06';
@@ -55,7 +88,7 @@ test('with the clock set back, a stored date that is left alone is not refused',
 test.each(['2025', '2205', '', 'abc'])(
   "with %j as the test's date, no limits are crossed",
   (doneOn) => {
-    const limits = Object.values(recordLimits(entered({ doneOn }), profile, TODAY));
+    const limits = [doneOnLimits(profile, TODAY), returnLimits(doneOn, TODAY)];
     expect(limits.filter(({ min, max }) => min > max)).toEqual([]);
   },
 );

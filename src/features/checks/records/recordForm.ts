@@ -1,27 +1,24 @@
 import type { Check } from '../../../shared/content/schemas/check';
-import {
-  addMonths,
-  dateProblem,
-  earliestDay,
-  isDay,
-  isRoughDate,
-  overlap,
-  type Day,
-} from '../../../shared/dates';
+import { dateProblem, earliestDay, isDay, overlap, type Day } from '../../../shared/dates';
 import { earliestBirthDay } from '../../../shared/screening';
 import type { Profile } from '../../../shared/stored';
 import type { CheckRecord } from '../../../shared/stored/schemas';
+import {
+  NO_RETURN,
+  returnDateOf,
+  returnProblem,
+  returnValues,
+  type ReturnValues,
+} from './returnForm';
 
 export const MAX_NOTE_LENGTH = 500;
-const FURTHEST_RETURN_MONTHS = 240;
 
 /** Dates and the note are as entered. Empty is not given. */
-export type RecordValues = {
+export type RecordValues = ReturnValues & {
   doneOn: string;
   test: string;
   result: CheckRecord['result'] | '';
   backToRoutine: boolean;
-  returnOn: string;
   note: string;
 };
 
@@ -31,43 +28,32 @@ export const blankRecord = ({ tests }: Check, doneOn = ''): RecordValues => ({
   test: tests.length > 1 ? '' : tests[0].id,
   result: '',
   backToRoutine: false,
-  returnOn: '',
+  ...NO_RETURN,
   note: '',
 });
 
-export const valuesOf = ({ doneOn, test, result, backToRoutine, returnOn, note }: CheckRecord) =>
-  ({
-    doneOn,
-    test,
-    result,
-    backToRoutine,
-    returnOn: returnOn ?? '',
-    note: note ?? '',
-  }) as RecordValues;
-
-/** Of values that have no problem. */
-export const fieldsOf = ({
-  doneOn,
-  test,
-  result,
-  backToRoutine,
-  returnOn,
-  note,
-}: RecordValues) => ({
-  doneOn,
-  test,
-  result: result || ('unknown' as const),
-  backToRoutine,
-  returnOn: returnOn || null,
-  note: note.trim() || null,
+export const valuesOf = (record: CheckRecord): RecordValues => ({
+  doneOn: record.doneOn,
+  test: record.test,
+  result: record.result,
+  backToRoutine: record.backToRoutine,
+  ...returnValues(record.returnOn, record.doneOn),
+  note: record.note ?? '',
 });
 
-export const recordLimits = ({ doneOn }: RecordValues, profile: Profile, today: Day) => ({
-  doneOn: { min: earliestBirthDay(profile, today), max: today },
-  returnOn: {
-    min: isRoughDate(doneOn) && doneOn <= today ? earliestDay(doneOn) : today,
-    max: addMonths(today, FURTHEST_RETURN_MONTHS),
-  },
+/** Of values that have no problem. */
+export const fieldsOf = (values: RecordValues) => ({
+  doneOn: values.doneOn,
+  test: values.test,
+  result: values.result || ('unknown' as const),
+  backToRoutine: values.backToRoutine,
+  returnOn: returnDateOf(values, values.doneOn),
+  note: values.note.trim() || null,
+});
+
+export const doneOnLimits = (profile: Profile, today: Day) => ({
+  min: earliestBirthDay(profile, today),
+  max: today,
 });
 
 /** Limits apply on entry only: a stored date that was left alone is never refused. */
@@ -77,26 +63,20 @@ export function recordProblems(
   today: Day,
   stored?: CheckRecord,
 ) {
-  const limits = recordLimits(values, profile, today);
-  // "2027" counts from January 1, so after a test in 2027 it would be due at once.
-  const returnOn =
-    values.returnOn &&
-    (dateProblem(values.returnOn, limits.returnOn) ??
-      (!isDay(values.returnOn) &&
-        earliestDay(values.returnOn) <= limits.returnOn.min &&
-        'tooRough'));
+  const sameDay = values.doneOn === stored?.doneOn;
+  const sameReturn = sameDay && values.returnOn === stored.returnOn;
   return {
-    doneOn:
-      values.doneOn === stored?.doneOn ? undefined : dateProblem(values.doneOn, limits.doneOn),
+    doneOn: sameDay ? undefined : dateProblem(values.doneOn, doneOnLimits(profile, today)),
     test: values.test ? undefined : 'noTest',
     result: values.result ? undefined : 'noResult',
-    returnOn: returnOn ? (`return.${returnOn}` as const) : undefined,
+    returnOn: sameReturn ? undefined : returnProblem(values, values.doneOn, today),
     note: values.note.trim().length > MAX_NOTE_LENGTH ? 'longNote' : undefined,
   } as const;
 }
 
+/** Of every field but the return date, which shows its own. */
 export type RecordProblem = NonNullable<
-  ReturnType<typeof recordProblems>[keyof ReturnType<typeof recordProblems>]
+  ReturnType<typeof recordProblems>['doneOn' | 'test' | 'result' | 'note']
 >;
 
 /**
