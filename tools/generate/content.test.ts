@@ -61,9 +61,10 @@ describe('content with a fault', () => {
     ]);
     write('scripts', {});
     const { common, packs } = readContent('en', folder, ['new']);
-    expect(packs[0].orders).toMatchObject(
-      ['advice', 'relative', 'colorectal-relative', 'default'].map((id) => ({ id, steps })),
-    );
+    expect(packs[0].orders).toMatchObject([
+      { id: 'result', steps: ['test-provider', ...steps] },
+      ...['advice', 'relative', 'done-early', 'default'].map((id) => ({ id, steps })),
+    ]);
     const { cost, ...inherited } = byId(common.routes, 'own-clinic');
     expect(packs[0].routes).toEqual([{ ...inherited, name: 'Your GP' }]);
   });

@@ -5,13 +5,17 @@ import type {
   StoredOrderIds,
 } from '../../src/shared/content/schemas/routes';
 
-type Written = PackOrders['orders'][number];
+type Written = PackOrders['orders'][number] & Pick<CommonOrders['last'], 'startsWith'>;
 
 /** A common order under the id that this jurisdiction's people have it stored by. */
 function asStored(order: Written, ids: StoredOrderIds): Written[] {
   const renamed = ids.filter((it) => it.order === order.id);
   return [
-    ...renamed.map(({ storedAs, when }) => ({ id: storedAs, when: { ...order.when, ...when } })),
+    ...renamed.map(({ storedAs, when }) => ({
+      ...order,
+      id: storedAs,
+      when: { ...order.when, ...when },
+    })),
     ...(renamed.some(({ when }) => !when) ? [] : [order]),
   ];
 }
@@ -29,8 +33,11 @@ export function ordersOf(
   const ids = storedIds.filter((it) => it.in.includes(jurisdiction));
   const shared = (all: Written[]) => (clinician ? all.flatMap((it) => asStored(it, ids)) : []);
   const last = hasNoCondition(orders.at(-1)) ? [] : [common.last];
-  return [...first, ...shared(common.first), ...orders, ...shared(last)].map((order) =>
-    order.steps ? { ...order, steps: order.steps } : { steps: [], ...clinician, ...order },
+  const all: Written[] = [...first, ...shared(common.first), ...orders, ...shared(last)];
+  return all.map(({ startsWith = [], ...order }) =>
+    order.steps
+      ? { ...order, steps: order.steps }
+      : { ...clinician, ...order, steps: [...startsWith, ...(clinician?.steps ?? [])] },
   );
 }
 

@@ -1,4 +1,4 @@
-import { SCRIPT_BLANKS, type CoreFact } from '../../src/shared/access';
+import { LASTING_FACTS, SCRIPT_BLANKS, type CoreFact } from '../../src/shared/access';
 import { factNamed, type When } from '../../src/shared/content/conditions';
 import type { Common, Pack } from '../../src/shared/content/guidance';
 import { UNSURE_TEST } from '../../src/shared/content/ids';
@@ -32,6 +32,7 @@ type LocalFact = (typeof LOCAL_FACTS)[number];
 const sharedVocabulary = (
   common: Common,
 ): Record<Exclude<CoreFact, LocalFact> | 'routeId' | 'script', Vocabulary[string]> => ({
+  ...Object.fromEntries(LASTING_FACTS.map((name) => [name, PERSON[name]])),
   checkId: ids(common.checks),
   group: ['cancer', 'other'],
   routeId: ids(common.routes),
@@ -42,6 +43,7 @@ const sharedVocabulary = (
   relative: ['had', 'maybe', 'no'],
   risk: ['family', ...HEALTH_FACTS],
   atRisk: YES_NO,
+  aboutFamily: YES_NO,
   routineAge: YES_NO,
   due: YES_NO,
   age: null,

@@ -12,7 +12,7 @@ export const RouteScreen = withCheck<ScreenProps<'Route'>>(function Route({ rout
   const { t } = useWords();
   const { routeId, ...errand } = route.params;
   const { situation, journey } = (errand.assessment && view.assessment) || view.routes;
-  const { familyNote } = view.check;
+  const familyNote = situation.facts.aboutFamily ? view.check.familyNote : undefined;
   const way = journey.ways.find(({ id }) => id === routeId) ?? journey.main;
   return (
     <Screen title={way.name}>

@@ -30,7 +30,7 @@ test('smoking and relatives come up only where the call needs them', () => {
   expect(script('fit-phone', 'en', 'colorectal', had('breast'))).not.toMatch(/smok|relative/);
   expect(script('lung-centre', 'en', 'lung', had('breast'))).toMatch(/history of smoking/);
   expect(script('fit-phone', 'en', 'colorectal', { ...had('colorectal'), age: 45 })).toMatch(
-    /a close relative of mine had cancer/,
+    /A close relative of mine had colorectal cancer\./,
   );
 });
 

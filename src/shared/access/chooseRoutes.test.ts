@@ -21,7 +21,7 @@ test.each([
   ['colorectal', relative, {}, 'clic-sante fit-phone gap | info-sante gamf'],
   ['cervix', {}, {}, 'clic-sante clsc gap rvsq np-clinic | info-sante services-quebec gamf'],
   ['lung', {}, {}, 'lung-centre gap | quit-line info-sante gamf'],
-  ['lung', relative, {}, 'gap rvsq np-clinic | info-sante gamf'],
+  ['lung', relative, {}, 'info-sante gap | gamf'],
   ['prostate', {}, {}, 'gap rvsq np-clinic | clic-sante info-sante gamf'],
   ['breast', {}, flagged('breast', 'mammogram'), 'breast-centre gap | info-sante gamf'],
   ['lung', {}, flagged('lung', 'ct'), 'lung-centre gap | info-sante gamf'],
@@ -123,7 +123,7 @@ test.each(AREAS)(
 test('someone who is up to date and not registered as a woman has nothing to book', () => {
   const records = [recordOf('breast', 'mammogram', TODAY)];
   const { status } = situationFor('breast', {}, { records, exceptions: ['unregistered'] });
-  expect(status).toMatchObject({ state: 'later', waiting: true });
+  expect(status).toMatchObject({ state: 'later', nothingToBook: true });
 });
 
 test('an exception counts only for the checks that it bears on', () => {

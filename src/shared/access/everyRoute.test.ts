@@ -14,7 +14,21 @@ const CLAIMS = [
     /(don't have a|no) (family )?(doctor|GP)|not (registered|enrolled)|I don't have one/,
     ({ hasDoctor }) => !hasDoctor,
   ],
-  [/relative of mine had|(parent|relative).* had /, ({ relative }) => relative === 'had'],
+  [/relatives? of mine had|(parent|relative).* had /, ({ relative }) => relative === 'had'],
+  [
+    /relative|close family|family history/,
+    ({ atRisk, risk }) => !atRisk || risk.includes('family'),
+  ],
+  [/two close relatives/, ({ relatives }) => relatives === 2],
+  [/cancer(, the youngest)? at \d/, ({ youngestRelative }) => youngestRelative > 0],
+  [/both breasts/, ({ unusualRelative }) => unusualRelative],
+  [/ovarian/, ({ relativeHad }) => relativeHad.includes('ovarian')],
+  [/immune/, ({ health, checkId }) => health.includes('weak_immunity') && checkId === 'cervix'],
+  [/gene change/, ({ risk }) => risk.includes('gene_change')],
+  [/pregnancy/, ({ risk }) => risk.includes('pregnancy_diabetes')],
+  [/haven't had my result/, ({ purpose }) => purpose === 'result'],
+  [/needed follow-up/, ({ reason }) => reason === 'askNext'],
+  [/before the usual age/, ({ reason }) => reason === 'doneEarly'],
   [/I have my (invitation )?letter/, ({ hasLetter }) => hasLetter],
   [/I don't have my (invitation )?letter/, ({ hasLetter }) => !hasLetter],
   [/RAMQ card/, ({ noRamq }) => noRamq],
@@ -22,10 +36,24 @@ const CLAIMS = [
   [/needs follow-up/, ({ reason }) => reason === 'followUp'],
   [/told to come back/, ({ reason }) => reason === 'toldDate'],
   [/my medical history/, ({ reason }) => reason === 'hadBefore'],
+  [/I am followed/, ({ need }) => need === 'followed'],
   [/My last|had it already/, ({ lastTest }) => lastTest !== null],
   [/history of smoking|I (have )?smoked/, ({ checkId }) => checkId === 'lung'],
   [/and I have one/, ({ reason }) => reason !== 'organUnspecified'],
 ];
+
+/** What a call must say in English, unless it only asks to join a list or for a number. */
+const MUST_SAY = [
+  [({ purpose }) => purpose === 'result', /my result/],
+  [({ reason, purpose }) => reason === 'organUnspecified' && purpose !== 'ask', /applies to me/],
+  [({ reason }) => reason === 'doneEarly', /before the usual age/],
+  [({ reason }) => reason === 'askNext', /follow-up/],
+  [
+    ({ purpose, atRisk }) => purpose === 'risk' && atRisk,
+    /relative|ovarian|immune|gene change|pregnancy/,
+  ],
+];
+const ONLY_A_LIST = /registry|connect|inform-line|us-211|quit-line/;
 
 const areaNumbers = ({ lines }) =>
   Object.values(lines)
@@ -64,13 +92,13 @@ function checkJourney(situation, demand) {
   }
   const { lastResort, takesScript } = journey.main;
   demand(lastResort || (takesScript && guidance.id !== 'quebec'), 'it ends with nobody to ask');
-  if (status.relative === 'had' || ['ask', 'follow_up', 'history'].includes(status.purpose)) {
+  if (facts.atRisk || !['screen', 'discuss'].includes(status.purpose)) {
     demand(!ways.some(({ byPost }) => byPost), `a kit by post for ${status.purpose}`);
   }
   return ways;
 }
 
-function checkWay(way, { guidance, area }, foreign, demand) {
+function checkWay(way, { guidance, area, facts }, foreign, demand) {
   const { id, line, otherLines, takesScript, source } = way;
   const own = area ? areaNumbers(area) : [LUNG_OUTSIDE_TWO_REGIONS];
   for (const number of numbersOf(way)) {
@@ -88,15 +116,22 @@ function checkWay(way, { guidance, area }, foreign, demand) {
       source?.startsWith('https://') && (!line || line.label),
       `${id} lacks a source or a label`,
     );
+  const words = [way.nextStep, way.why, way.ready, way.next, way.steps].join(' ');
+  if (facts.atRisk && !facts.risk.includes('family'))
+    demand(!/relative|family history/.test(words), `${id} speaks of family`);
+  if (facts.atRisk && facts.checkId === 'colorectal' && facts.purpose === 'risk')
+    demand(!/\bkit\b|RSOSi/.test(words), `${id} books the stool test`);
+  if (facts.purpose === 'screen' && facts.group === 'cancer')
+    demand(!/risk assessed/.test(way.nextStep), `${id} holds up a due test`);
   if (!guidance.country) demand(!way.link && !line, `${id} belongs to one country`);
 }
 
 function checkScript(situation, id, language, demand) {
   const { facts } = situation;
-  const { sentences, replies } = callScript(situation, id, language);
+  const { parts, sentences, replies } = callScript(situation, id, language);
   const said = [...sentences, ...replies.map(({ youSay }) => youSay)].join(' ');
   const all = [said, ...replies.map(({ theySay }) => theySay)].join(' ');
-  const count = sentences.join(' ').match(/[.?](\s|$)/g)?.length;
+  const count = sentences.join(' ').match(/[.?](\s|$)/g)?.length - (parts.reason ? 1 : 0);
   demand(
     count >= 2 && count <= (facts.jurisdiction === 'quebec' ? 3 : 4),
     `${id} has ${count} sentences`,
@@ -111,6 +146,9 @@ function checkScript(situation, id, language, demand) {
   demand(!facts.hasDoctor || !/pas de médecin/.test(said), `${id} denies having a doctor`);
   for (const [claim, holds] of language === 'en' ? CLAIMS : []) {
     if (claim.test(said)) demand(holds(facts), `${id} claims ${claim.exec(said)[0]}`);
+  }
+  for (const [applies, words] of language === 'en' && !ONLY_A_LIST.test(id) ? MUST_SAY : []) {
+    if (applies(facts)) demand(words.test(sentences.join(' ')), `${id} does not say ${words}`);
   }
   return all;
 }

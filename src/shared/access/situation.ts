@@ -2,12 +2,27 @@ import { allThatFit, truthOf, type Facts } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
 import { byId } from '../content/lookup';
 import type { CheckStatus } from '../screening';
-import { searchOf, type Answered, type Profile } from '../stored';
+import { personFacts, searchOf, type Answered, type Profile } from '../stored';
 
 type Asker = Pick<Answered, 'profile' | 'searches' | 'choices'>;
 
 export const areaOf = ({ area }: Pick<Profile, 'area'>, { areas }: Pick<Guidance, 'areas'>) =>
   areas?.list.find(({ code }) => code === area);
+
+/** Those of a person's own facts that no date changes. `cancer` is the check's own. */
+function lastingFacts(profile: Profile, cancer: string | undefined): Facts {
+  const facts = personFacts(profile, profile.ageAnsweredOn, cancer);
+  return Object.fromEntries(LASTING_FACTS.map((name) => [name, facts[name]]));
+}
+
+export const LASTING_FACTS = [
+  'sex',
+  'health',
+  'relativeHad',
+  'relatives',
+  'youngestRelative',
+  'unusualRelative',
+];
 
 /** What conditions on routes, scripts and a check's lines can ask, besides a jurisdiction's own facts. */
 const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
@@ -23,6 +38,8 @@ const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
   /** Why they are at higher risk. It is empty when they are not. */
   risk: status.risks,
   atRisk: status.risks.length > 0,
+  /** Their risk is the family's. With no risk, whether a relative had or may have had this cancer. */
+  aboutFamily: status.risks.length > 0 ? status.risks.includes('family') : status.relative !== 'no',
   routineAge: status.routineAge,
   due: status.state === 'due_now',
   age: status.ageToday,
@@ -36,7 +53,12 @@ export type CoreFact = keyof ReturnType<typeof coreFacts>;
 /** The plan's decision for one check, and where the person stands, as facts for conditions. */
 export function situationOf(status: CheckStatus, person: Asker, guidance: Guidance) {
   const area = areaOf(person.profile, guidance);
-  const core = { ...coreFacts(status, person, guidance), ...guidance.areas?.facts, ...area?.facts };
+  const core = {
+    ...lastingFacts(person.profile, byId(guidance.checks, status.checkId).familyCancers[0]),
+    ...coreFacts(status, person, guidance),
+    ...guidance.areas?.facts,
+    ...area?.facts,
+  };
   const confirmed = (id: string) => person.choices.exceptions.includes(id);
   const facts: Facts = { ...core };
   for (const { id, when } of guidance.exceptions)

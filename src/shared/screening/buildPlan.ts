@@ -126,7 +126,7 @@ function purposeOf({ state, reason }: Decision, [goal]: Goal[], inForce?: Rule):
     case 'startsLater':
       return 'ask';
     case 'organUnspecified':
-      return inForce && !inForce.recommendation.startsWith('not_') ? 'discuss' : 'ask';
+      return inForce && !inForce.recommendation.startsWith('not_') ? 'applies' : 'ask';
   }
   if (state === 'not_recommended' || state === 'done') return 'ask';
   if (state !== 'discuss') return goal === 'assessment' ? 'risk' : 'screen';

@@ -53,6 +53,7 @@ export type Need = (typeof NEEDS)[number];
 export const PURPOSES = [
   'screen',
   'discuss',
+  'applies',
   'risk',
   'ask',
   'follow_up',

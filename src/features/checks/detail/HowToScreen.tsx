@@ -13,7 +13,7 @@ export const HowToScreen = withCheck<ScreenProps<'HowTo'>>(function HowTo({ view
   const { coverage } = useGuidance();
   return (
     <Screen title={t('test.howTo')} about={check.name}>
-      {(purpose === 'follow_up' || purpose === 'history') && (
+      {purpose !== 'screen' && purpose !== 'discuss' && purpose !== 'ask' && (
         <Notice tone="attention" text={t(`test.notRoutine.${purpose}`)} />
       )}
       <Path

@@ -70,8 +70,8 @@ export const CheckSchema = v.strictObject({
   /** The main test first. */
   tests: v.tupleWithRest([TestSchema], TestSchema),
 
-  /** For a call: "It's about {{topic}} screening: where can I get {{test}}?" */
-  spoken: v.strictObject({ topic: Spoken, test: Spoken }),
+  /** For a call: "It's about {{topic}} screening: where can I get {{test}}? A relative had {{cancer}}." */
+  spoken: v.strictObject({ topic: Spoken, test: Spoken, cancer: v.optional(Spoken) }),
   /** What the person confirms for `hadBefore`: "I have had breast cancer". */
   hadBefore: Localized,
   notFor: Localized,

@@ -105,7 +105,11 @@ export const PackOrdersSchema = v.strictObject({
 });
 export type PackOrders = v.InferOutput<typeof PackOrdersSchema>;
 
-const CommonOrderSchema = v.pick(OrderSchema, ['id', 'when']);
+const CommonOrderSchema = v.strictObject({
+  ...v.pick(OrderSchema, ['id', 'when']).entries,
+  /** Steps that come before the clinician's. */
+  startsWith: v.optional(v.array(Id)),
+});
 
 /** `data/common/orders.json`: when to go to a pack's `clinician`, before its `orders` and after them. */
 export const CommonOrdersSchema = v.strictObject({
@@ -128,7 +132,8 @@ const Choices = v.optional(
 
 /**
  * `scripts.json`. A jurisdiction's entries come before those in `data/common/scripts.json`. The
- * blanks are `age`, `topic`, `test`, `when` (of the last test) and `due` (a told return date).
+ * blanks are `age`, `topic`, `test`, `when` (of the last test), `due` (a told return date), and
+ * `cancer` and `relativeAge` (of the youngest relative who had it).
  */
 export const ScriptsSchema = v.strictObject({
   /** Stands above the first step, and is not spoken. */
@@ -137,6 +142,10 @@ export const ScriptsSchema = v.strictObject({
   tests: Choices,
   greetings: Choices,
   requests: Choices,
+  /** Clauses with no capital or full stop. The first that fits about each subject joins the sentence. */
+  reasons: v.optional(v.array(v.strictObject({ about: Id, when: WhenSchema, text: Spoken })), []),
+  /** The calls that have no need to hear a reason. */
+  noReason: v.optional(v.array(v.strictObject({ when: WhenSchema })), []),
   /** With none that fits, the test's own `lastOne` is used. */
   lastTests: Choices,
   /** All that fit are shown. */
