@@ -7,7 +7,6 @@ import { contextOf, type CheckContext } from './context';
 import { decide } from './decide';
 import { intervalsOf, scheduleOf } from './dueDate';
 import { riskOf, type Risk } from './risk';
-import { callsForAssessment } from './routine';
 import { isFamilyRule } from './ruleBook';
 import {
   isDue,
@@ -82,12 +81,7 @@ function statusOf(decision: Decision, context: CheckContext, risk: Risk): CheckS
     relative,
     familyRule: familyRule === rule ? null : familyRule,
     isReminder: reason === 'dated' && !intervalsOf(rule ?? undefined),
-    mayNeedAssessment:
-      reason === 'noRecord' &&
-      need === 'choice' &&
-      !!inForce &&
-      !profile.assessed[check.id] &&
-      callsForAssessment(inForce, context) === undefined,
+    hangsOnAnswer: decision.hangsOnAnswer ?? false,
     mayBePastAges:
       reason === 'dated' &&
       nextDue !== null &&

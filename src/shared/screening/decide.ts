@@ -23,7 +23,7 @@ export function decide(context: CheckContext, risk: Risk): Decision | null {
 /** What the records leave open comes before any guidance. */
 function byRecords(context: CheckContext, outside: Risk['outside']): Decision | undefined {
   const { check, profile, tests, today } = context;
-  const { followUp, pending, lastUnsettled, returnDates } = tests;
+  const { followUp, pending, unsettled, lastUnsettled, returnDates } = tests;
   if (followUp) return discuss('followUp', 'follow_up', { record: followUp });
 
   const [soonest] = returnDates;
@@ -38,12 +38,18 @@ function byRecords(context: CheckContext, outside: Risk['outside']): Decision | 
   if (pending)
     return { state: 'later', reason: 'awaitingResult', need: 'waiting', record: pending };
   if (!told) {
-    const need = profile.assessed[check.id] === 'followed' ? 'followed' : 'assess';
+    // A word about something that is over does not take in a later result.
+    const followed =
+      profile.assessed[check.id] === 'followed' &&
+      (outside === 'followed' || unsettled.every((record) => record.followed));
+    const need = followed ? 'followed' : 'assess';
     return lastUnsettled && discuss('askNext', need, { record: lastUnsettled });
   }
 
-  const unanswered = outside === 'hadBefore' || outside === 'higherRisk';
-  if (unanswered && !lastUnsettled && !returnDates.some(({ definitive }) => definitive)) {
+  // A date for a routine test says nothing of a risk. One set after a finding or a closer look does.
+  const underCare =
+    unsettled.some(({ returnOn }) => returnOn) || returnDates.some(({ definitive }) => definitive);
+  if (!underCare && (outside === 'hadBefore' || outside === 'higherRisk')) {
     return discuss(outside, 'assess');
   }
   return (lastUnsettled ?? outside) ? { ...told, need: 'followed' } : told;
@@ -53,7 +59,9 @@ function byGuidance(context: CheckContext, { outside, risks }: Risk): Decision |
   const { check, profile, facts, relative, tests, today } = context;
   if (outside === 'hadBefore') return discuss('hadBefore', 'assess');
   if (outside === 'followed') return discuss('followed', 'followed');
-  if (!truthOf(check.requires, facts)) return discuss('organUnspecified', 'choice');
+  if (!truthOf(check.requires, facts)) {
+    return discuss('organUnspecified', 'choice', { hangsOnAnswer: outside === 'higherRisk' });
+  }
 
   const unassessed = relative === 'maybe' && !profile.assessed[check.id] && risks.length === 0;
   const recent = unassessed && tests.recentOn(today, (test) => test.losesDateWithRelative);

@@ -21,7 +21,6 @@ const knowsTheirRisks = (profile: Profile): boolean =>
 const isAtRest = ({ status, stage }: CheckProgress): boolean =>
   (status.need === 'later' || status.need === 'none' || status.need === 'choice') &&
   !status.routineAge &&
-  !status.mayNeedAssessment &&
   stage !== 'toDo';
 
 /** How things stand. "Up to date" is said only of what is known to be so. */
@@ -46,7 +45,7 @@ export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
     if (counts.toDo > 0) return 'toDo';
     if (checks.every(({ status: { need } }) => need === 'later' || need === 'none')) return 'empty';
     if (counts.booked + counts.waiting > 0) return 'underWay';
-    if (!knowsTheirRisks(profile) || open.some(({ status }) => needsAnswer(status)))
+    if (!knowsTheirRisks(profile) || checks.some(({ status }) => needsAnswer(status)))
       return 'unknown';
     return counts.covered > 0 && open.length === 0 ? 'upToDate' : 'nothingNow';
   }
@@ -54,7 +53,6 @@ export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
   return { kind: kind(), counts, firstAge: ages.length > 0 ? Math.min(...ages) : null } as const;
 }
 
-const needsAnswer = ({ need, mayNeedAssessment }: CheckStatus) =>
-  need === 'answer' || mayNeedAssessment;
+const needsAnswer = ({ need, hangsOnAnswer }: CheckStatus) => need === 'answer' || hangsOnAnswer;
 
 export type Overview = ReturnType<typeof overviewOf>;

@@ -1,5 +1,5 @@
 import type { Test } from '../content/schemas/check';
-import { addMonths, earliestDay, type Day } from '../dates';
+import { addMonths, earliestDay, type Day, type RoughDate } from '../dates';
 import type { CheckRecord } from '../stored';
 
 export type PastTest = { record: CheckRecord; day: Day };
@@ -10,6 +10,9 @@ function newestOf(tests: readonly PastTest[]): PastTest | undefined {
   for (const test of tests) if (!newest || test.day > newest.day) newest = test;
   return newest;
 }
+
+/** Of two dates that count from one day, the rougher comes first. */
+const orderOf = (date: RoughDate): string => earliestDay(date) + date;
 
 const lastDayOf = (tests: readonly PastTest[]): Day => newestOf(tests)?.day ?? '';
 
@@ -52,13 +55,13 @@ export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Tes
       returnOn: test.record.returnOn ?? '',
       definitive: isDefinitive(test),
     }))
-    .sort((a, b) => (earliestDay(a.returnOn) < earliestDay(b.returnOn) ? -1 : 1));
+    .sort((a, b) => (orderOf(a.returnOn) < orderOf(b.returnOn) ? -1 : 1));
 
   return {
     all,
     newest: newest?.record,
-    /** The records that can give a date: none from before the newest abnormal one. */
-    datable: all.filter(({ day }) => day >= lastAbnormalDay),
+    /** Those that can give a date: none from before the newest abnormal one, nor one never cleared. */
+    datable: all.filter(({ record, day }) => day >= lastAbnormalDay && !isOpenAbnormal(record)),
     /** The abnormal records that nothing has settled, and the newest of them. */
     unsettled: unsettled.map(({ record }) => record),
     lastUnsettled: newestOf(unsettled)?.record,

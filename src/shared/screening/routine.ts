@@ -1,11 +1,11 @@
 import { truthOf } from '../content/conditions';
 import type { Rule } from '../content/schemas/rules';
-import { latestDay, type Day } from '../dates';
+import { addDays, latestDay, type Day } from '../dates';
 import { answerBehind } from '../stored';
 import { ageOn, dayOfTurning, oldestOn } from './age';
 import type { CheckContext } from './context';
 import { latestDate, scheduleOf, stateOn } from './dueDate';
-import { discuss, type Decision } from './status';
+import { discuss, isDue, type Decision } from './status';
 
 /** The lines for someone at average risk. */
 
@@ -19,7 +19,12 @@ export function routineOf(context: CheckContext): Decision {
   const { rules, age, today } = context;
   const rule = rules.at(age);
   const decision = rule ? byRule(rule, context, today) : withNoRule(context);
-  return decision.nextDue && decision.nextDue > today ? neverLate(decision, context) : decision;
+  const dated =
+    decision.nextDue && decision.nextDue > today ? neverLate(decision, context) : decision;
+  // A rule for people who are overweight, say, comes first, and they have not said.
+  const other = rule && !isDue(dated) ? rules.couldBeAt(age) : undefined;
+  const hangsOnAnswer = other && other !== rule && isDue(byRule(other, context, today));
+  return hangsOnAnswer ? { ...dated, hangsOnAnswer } : dated;
 }
 
 function withNoRule(context: CheckContext): Decision {
@@ -66,7 +71,9 @@ function byRule(rule: Rule, context: CheckContext, day: Day): Decision {
     return { state: 'due_now', reason: 'noRecord', need: 'due' };
   }
   const assess = !tests.newest && callsForAssessment(rule, context);
-  return discuss('noRecord', assess ? untilAssessed(context) : 'choice');
+  return discuss('noRecord', assess ? untilAssessed(context) : 'choice', {
+    hangsOnAnswer: assess === undefined && untilAssessed(context) !== 'choice',
+  });
 }
 
 function untilAssessed({ check, profile }: CheckContext): Decision['need'] {
@@ -78,7 +85,7 @@ function untilAssessed({ check, profile }: CheckContext): Decision['need'] {
  * Whether a rule that is only to discuss is a thing to do for this person: it has a threshold of
  * its own, which they meet, or else they meet the check's. Undefined until they have answered.
  */
-export function callsForAssessment(rule: Rule, { check: { assessIf }, facts }: CheckContext) {
+function callsForAssessment(rule: Rule, { check: { assessIf }, facts }: CheckContext) {
   if (!assessIf) return false;
   const about = Object.keys(assessIf).map(answerBehind);
   const own = Object.keys(rule.when ?? {}).some((key) => about.includes(answerBehind(key)));
@@ -111,6 +118,7 @@ function turningDays({ rules, profile, age, today }: CheckContext, before: Day):
   return [
     ...[...new Set(ages)].map((turning) => dayOfTurning(profile, turning)),
     ...rules.all.flatMap(({ from }) => from ?? []),
+    ...rules.all.flatMap(({ until }) => (until ? addDays(until, 1) : [])),
   ]
     .filter((day) => day > today && day < before)
     .sort();
@@ -128,7 +136,8 @@ function neverLate(decision: Decision, context: CheckContext): Decision {
     if (!nextDue || nextDue >= (earliest.nextDue ?? '')) continue;
     // A birthday is known only to the month.
     const dueAs = atOnce ? day.slice(0, 7) : then?.dueAs;
-    earliest = { ...decision, ...stateOn(today, nextDue), rule, nextDue, dueAs };
+    const record = then?.record ?? decision.record;
+    earliest = { ...decision, ...stateOn(today, nextDue), rule, record, nextDue, dueAs };
   }
   return earliest;
 }

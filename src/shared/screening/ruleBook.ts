@@ -55,6 +55,13 @@ export function ruleBookOf(all: Rule[], { facts, today, testedOn, dayOfTurning }
     at: (age: number, day: Day = today) => covering(usable, age, day),
     /** A rule for this age that an answer could still bring in. */
     undecidedAt: (age: number) => covering(possible, age, today),
+    /** The first for this age that their own answers leave possible. No relative is supposed. */
+    couldBeAt: (age: number) =>
+      covering(
+        possible.filter((rule) => !isFamilyRule(rule) || sure.includes(rule)),
+        age,
+        today,
+      ),
     recommendedAfter: (age: number) => next(age, 'recommended'),
     after: (age: number) => next(age, 'recommended') ?? next(age, 'discuss'),
     nearestTo: (age: number) => nearest(current(possible), age) ?? nearest(all, age),

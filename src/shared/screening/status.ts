@@ -106,8 +106,8 @@ export type CheckStatus = {
   mayBePastAges: boolean;
   /** The date comes from the test's `remindMonths`, since the rule gives no interval. */
   isReminder: boolean;
-  /** An answer that was not given could turn this choice into a thing to do. */
-  mayNeedAssessment: boolean;
+  /** There is nothing to do, but an answer that was not given could change that. */
+  hangsOnAnswer: boolean;
 };
 
 export type Plan = { statuses: CheckStatus[] };
@@ -117,7 +117,13 @@ export type Decision = Pick<CheckStatus, 'state' | 'reason' | 'need'> &
   Partial<
     Pick<
       CheckStatus,
-      'nextDue' | 'dueAs' | 'startsAtAge' | 'startsWithAssessment' | 'rule' | 'record'
+      | 'nextDue'
+      | 'dueAs'
+      | 'startsAtAge'
+      | 'startsWithAssessment'
+      | 'hangsOnAnswer'
+      | 'rule'
+      | 'record'
     >
   >;
 
