@@ -67,6 +67,15 @@ test.each([
   ),
 );
 
+test('a date on a clear test since an abnormal one also ends the assessment of a risk', () => {
+  const records = [
+    abnormal('breast', 'mammogram', '2025'),
+    recordOf('breast', 'mammogram', '2026'),
+  ];
+  const after = told(someone({ health: ['gene_change'] }, { records }), 'breast', 'date');
+  expect(statusOf(after, 'breast')).toMatchObject({ reason: 'toldDate', need: 'followed' });
+});
+
 test('a diagnosis is assessed under its own id, from any check that it ends', () => {
   const after = told(someone({ hadBefore: ['diabetes'] }), 'blood_pressure', 'followed');
   expect(after.profile.assessed).toEqual({ diabetes: 'followed' });

@@ -73,9 +73,13 @@ function effectsOf(matter: Matter, verdict: Verdict, returnOn: RoughDate | null,
     case 'followed':
       return [assess(all, () => verdict, at), mark(unsettled, () => ({ followed: true }))];
     case 'date':
-      // After an abnormal result the date alone holds it, so the next test asks again what is next.
+      // On an abnormal result the date alone holds it, so the next test asks again what is next.
       return [
-        assess(matter.outside && unsettled.length === 0 ? ids : [], () => 'followed', at),
+        assess(
+          matter.outside && !unsettled.some((it) => it === dated) ? ids : [],
+          () => 'followed',
+          at,
+        ),
         mark(dated ? [dated] : [], () => ({ returnOn })),
       ];
     case 'undecided':
