@@ -17,10 +17,22 @@ export const toDay = (instant: Date): Day => dayjs(instant).format(DAY);
 /** Noon, so that no clock change can move the date that a picker shows. */
 export const toDate = (day: Day): Date => dayjs(day).hour(12).toDate();
 
-export const addDays = (day: Day, days: number): Day => dayjs(day).add(days, 'day').format(DAY);
+const twoDigits = (part: number) => String(part).padStart(2, '0');
 
-export const addMonths = (day: Day, months: number): Day =>
-  dayjs(day).add(months, 'month').format(DAY);
+/** A month or day past its range rolls over. Every plan adds many, so this does without dayjs. */
+function shifted(day: Day, months: number, date: number): Day {
+  const sum = new Date(Date.UTC(yearOf(day), Number(day.slice(5, 7)) - 1 + months, date));
+  return `${sum.getUTCFullYear()}-${twoDigits(sum.getUTCMonth() + 1)}-${twoDigits(sum.getUTCDate())}`;
+}
+
+export const addDays = (day: Day, days: number): Day =>
+  shifted(day, 0, Number(day.slice(8)) + days);
+
+/** A day that the month lacks becomes its last. */
+export function addMonths(day: Day, months: number): Day {
+  const sum = shifted(day, months, Number(day.slice(8)));
+  return sum.slice(8) === day.slice(8) ? sum : shifted(day, months + 1, 0);
+}
 
 export const daysBetween = (from: Day, to: Day): number =>
   dayjs(toDate(to)).diff(toDate(from), 'day');

@@ -7,7 +7,7 @@ import { contextOf, type CheckContext } from './context';
 import { decide } from './decide';
 import { intervalsOf, scheduleOf } from './dueDate';
 import { riskOf, type Risk } from './risk';
-import { isFamilyRule } from './ruleBook';
+import { isFamilyRule, nearest } from './ruleBook';
 import {
   isDue,
   type CheckStatus,
@@ -40,13 +40,14 @@ function statusOf(decision: Decision, context: CheckContext, risk: Risk): CheckS
   const { check, profile, today, age, relative, rules, tests } = context;
   const { state, reason, need, nextDue = null, startsAtAge = null } = decision;
   const inForce = rules.at(age);
-  const rule = decision.rule ?? inForce ?? rules.nearestTo(age) ?? null;
-  const familyRule = rules.familyRuleNear(age) ?? null;
+  const rule =
+    decision.rule ?? inForce ?? nearest(rules.possible, age) ?? nearest(rules.all, age) ?? null;
+  const familyRule = nearest(rules.family, age) ?? null;
   const goals = goalsOf(decision, context, risk);
   const purpose = purposeOf(decision, goals, inForce);
   const routineAge = inForce?.recommendation === 'recommended';
   const recommendedAtAge =
-    (need === 'choice' && !routineAge && rules.recommendedAfter(age)?.minAge) || null;
+    (need === 'choice' && !routineAge && rules.after(age, 'recommended')?.minAge) || null;
   const comingAge = startsAtAge ?? recommendedAtAge;
   // With no interval to go by, a test this year or last is no reason to push another.
   const justTested =

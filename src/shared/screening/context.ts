@@ -3,7 +3,7 @@ import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { earliestDay, type Day } from '../dates';
 import { personFacts, type CheckRecord, type Profile } from '../stored';
-import { currentAge, dayOfTurning } from './age';
+import { currentAge } from './age';
 import { pastTestsOf, type PastTests } from './pastTests';
 import { ruleBookOf, type RuleBook } from './ruleBook';
 import type { CheckStatus } from './status';
@@ -45,7 +45,7 @@ export function contextOf(
       facts,
       today,
       testedOn: tests.newest && earliestDay(tests.newest.doneOn),
-      dayOfTurning: (age) => dayOfTurning(profile, age),
+      profile,
     }),
   };
 }

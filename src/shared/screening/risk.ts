@@ -7,6 +7,7 @@ const causeOf = ({ health }: When): string => (typeof health === 'string' ? heal
 
 /** The causes of the risk lines that are true at an age. A professional's word ends them all. */
 function risksAt(age: number, { check, profile, facts }: CheckContext): string[] {
+  if (check.riskLines.length === 0) return [];
   if (age < ADULT_AGE || profile.assessed[check.id] === 'routine') return [];
   const atAge = { ...facts, age };
   const lines = check.riskLines.filter(({ when }) => truthOf(when, atAge));

@@ -28,18 +28,19 @@ export function routineOf(context: CheckContext): Decision {
 }
 
 function withNoRule(context: CheckContext): Decision {
-  const { rules, age, profile, today } = context;
+  const { rules, age, profile, tests, today } = context;
   const undecided = rules.undecidedAt(age);
   if (undecided) return discuss('needsAnswer', 'answer', { rule: undecided });
 
-  const coming = rules.after(age);
+  const coming = rules.after(age, 'recommended') ?? rules.after(age, 'discuss');
   if (!coming) {
     const ahead = rules.all.some(({ maxAge }) => (maxAge ?? Infinity) >= age);
     return notRecommended(ahead ? 'notEligible' : 'pastAges');
   }
   const startsAtAge = coming.minAge;
-  const first = rules.at(startsAtAge, dayOfTurning(profile, startsAtAge)) ?? coming;
-  const dated = datedBy(first, context, today);
+  const dated =
+    tests.newest &&
+    datedBy(rules.at(startsAtAge, dayOfTurning(profile, startsAtAge)) ?? coming, context, today);
   return dated && ageOn(profile, dated.nextDue) >= startsAtAge
     ? dated
     : { state: 'later', reason: 'startsLater', need: 'later', startsAtAge, rule: coming };

@@ -1,6 +1,8 @@
 import { truthOf, type Facts } from '../content/conditions';
 import type { Rule } from '../content/schemas/rules';
 import type { Day } from '../dates';
+import type { Profile } from '../stored';
+import { dayOfTurning } from './age';
 
 export const yearsOutside = ({ minAge, maxAge }: Rule, age: number): number =>
   Math.max(0, minAge - age, age - (maxAge ?? Infinity));
@@ -12,60 +14,58 @@ export const isDated = ({ from, until }: Rule): boolean => Boolean(from ?? until
 const holdsOn = ({ from, until }: Rule, day: Day): boolean =>
   (!from || from <= day) && (!until || day <= until);
 
+const covering = (rules: Rule[], age: number, day: Day) =>
+  rules.find((rule) => !yearsOutside(rule, age) && holdsOn(rule, day));
+
+export const nearest = (rules: Rule[], age: number): Rule | undefined =>
+  [...rules].sort((a, b) => yearsOutside(a, age) - yearsOutside(b, age))[0];
+
 type Reader = {
   facts: Facts;
   today: Day;
   /** The day of their newest record. */
   testedOn: Day | undefined;
-  dayOfTurning: (age: number) => Day;
+  profile: Profile;
 };
 
-/** One check's rules, in their order, as they bear on one person. */
-export function ruleBookOf(all: Rule[], { facts, today, testedOn, dayOfTurning }: Reader) {
-  function truthFor({ when, staysInFrom }: Rule) {
-    const staysIn = staysInFrom && testedOn && testedOn >= staysInFrom;
-    return truthOf(when, staysIn ? { ...facts, yearsSinceQuit: 0 } : facts);
-  }
-  const sure = all.filter(truthFor);
-  const possible = all.filter((rule) => truthFor(rule) !== false);
-  // Someone with a record is already being screened, so a condition not yet known does not stop them.
-  const usable = testedOn ? [...sure, ...possible.filter((rule) => !isFamilyRule(rule))] : sure;
-  const current = (rules: Rule[]) => rules.filter((rule) => holdsOn(rule, today));
-  const covering = (rules: Rule[], age: number, day: Day) =>
-    rules.find((rule) => !yearsOutside(rule, age) && holdsOn(rule, day));
-  const nearest = (rules: Rule[], age: number) =>
-    [...rules].sort((a, b) => yearsOutside(a, age) - yearsOutside(b, age))[0];
+function truthFor({ when, staysInFrom }: Rule, { facts, testedOn }: Reader) {
+  const staysIn = staysInFrom && testedOn && testedOn >= staysInFrom;
+  return truthOf(when, staysIn ? { ...facts, yearsSinceQuit: 0 } : facts);
+}
 
-  /** The youngest rule of this kind that starts after this age, and will hold by then. */
-  const next = (age: number, advice: Rule['recommendation']) =>
-    nearest(
-      possible.filter(
-        (rule) =>
-          rule.minAge > age &&
-          rule.recommendation === advice &&
-          (!isDated(rule) || holdsOn(rule, dayOfTurning(rule.minAge))),
-      ),
-      age,
-    );
+/** One check's rules, in their order, as they bear on one person. */
+export function ruleBookOf(all: Rule[], reader: Reader) {
+  const { today, testedOn, profile } = reader;
+  const possible = all.filter((rule) => truthFor(rule, reader) !== false);
+  const sure = possible.filter((rule) => truthFor(rule, reader));
+  // A relative is never supposed.
+  const supposable = possible.filter((rule) => !isFamilyRule(rule) || sure.includes(rule));
+  // Someone with a record is already being screened, so a condition not yet known does not stop them.
+  const usable = testedOn ? [...sure, ...supposable] : sure;
+  const current = possible.filter((rule) => holdsOn(rule, today));
 
   return {
     all,
-    /** Those that are, or could be, this person's at some age. */
-    possible: current(possible),
+    /** Those that hold today and are, or could be, this person's at some age. */
+    possible: current,
+    /** Those of them that are for people with such a relative as they have. */
+    family: current.filter((rule) => isFamilyRule(rule) && sure.includes(rule)),
     at: (age: number, day: Day = today) => covering(usable, age, day),
-    /** A rule for this age that an answer could still bring in. */
-    undecidedAt: (age: number) => covering(possible, age, today),
-    /** The first for this age that their own answers leave possible. No relative is supposed. */
-    couldBeAt: (age: number) =>
-      covering(
-        possible.filter((rule) => !isFamilyRule(rule) || sure.includes(rule)),
+    /** The first for this age that an answer about themselves could bring in. */
+    couldBeAt: (age: number) => covering(supposable, age, today),
+    /** The first for this age that any answer could bring in. */
+    undecidedAt: (age: number) => covering(current, age, today),
+    /** The youngest with this advice that starts after this age, and will hold by then. */
+    after: (age: number, advice: Rule['recommendation']) =>
+      nearest(
+        possible.filter(
+          (rule) =>
+            rule.minAge > age &&
+            rule.recommendation === advice &&
+            (!isDated(rule) || holdsOn(rule, dayOfTurning(profile, rule.minAge))),
+        ),
         age,
-        today,
       ),
-    recommendedAfter: (age: number) => next(age, 'recommended'),
-    after: (age: number) => next(age, 'recommended') ?? next(age, 'discuss'),
-    nearestTo: (age: number) => nearest(current(possible), age) ?? nearest(all, age),
-    familyRuleNear: (age: number) => nearest(current(sure).filter(isFamilyRule), age),
   };
 }
 
