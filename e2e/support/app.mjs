@@ -22,6 +22,10 @@ export const wordsIn =
 export const contentOf = (jurisdiction, file) =>
   readJson(`content/data/jurisdictions/${jurisdiction}/${file}`);
 
+/** How the health checklist words a check's own disease. */
+export const diagnosis = (checkId, language = 'en') =>
+  readJson(`content/data/checks/${checkId}`).hadBefore[language];
+
 /** A name that matches whole, where a plain string matches any part. */
 export const exactly = (text) =>
   new RegExp(`^${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s')}$`);

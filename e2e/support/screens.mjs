@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { contentOf, control, drawn, exactly, readyToTap, tap, wordsIn } from './app.mjs';
+import { contentOf, control, diagnosis, drawn, exactly, readyToTap, tap, wordsIn } from './app.mjs';
 
 export const t = wordsIn('en');
 
@@ -104,4 +104,14 @@ export async function pickCountry(page, typed, name, words = t) {
   await drawn(page);
   await readyToTap(control(page.getByRole('dialog'), name, 'radio'));
   await control(page.getByRole('dialog'), name, 'radio').click();
+}
+
+/** On the health checklist: ticks a diagnosis, and says whether someone follows it. */
+export async function tickDiagnosis(page, checkId, followed, language = 'en') {
+  const label = diagnosis(checkId, language);
+  await tap(page, exactly(label), 'checkbox');
+  const name = wordsIn(language)(followed ? 'answers.yes' : 'answers.no');
+  const answer = page.getByRole('radiogroup', { name: label }).getByRole('radio', { name });
+  await readyToTap(answer);
+  await answer.click();
 }

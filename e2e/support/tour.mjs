@@ -1,4 +1,4 @@
-import { contentOf, control, exactly, readyToTap, shown, wordsIn } from './app.mjs';
+import { contentOf, control, diagnosis, exactly, readyToTap, shown, wordsIn } from './app.mjs';
 
 const QUESTIONS = [
   'hasBreasts',
@@ -20,6 +20,7 @@ export function tour(language) {
   const whole = (key) => exactly(t(key));
   const step = (tap, shows, screen) => ({ tap, shows, screen });
   const radio = (...args) => ({ ...step(...args), role: 'radio' });
+  const tick = (...args) => ({ ...step(...args), role: 'checkbox' });
   const tab = (name, shows) => ({ ...step(t(`tabs.${name}`), shows, name), role: 'tab' });
   const back = (...args) => step(whole('common.back'), ...args);
   const next = (...args) => step(whole('common.next'), ...args);
@@ -52,16 +53,19 @@ export function tour(language) {
       radio(whole(question === 'hasFamilyDoctor' ? 'answers.no' : 'answers.yes')),
     ]),
     step(t('questions.finish'), home, 'My checks'),
-    step(t('details.card'), t('details.skip'), 'First follow-up question'),
+    step(t('details.card'), t('details.health.why'), 'Health checklist'),
+    tick(exactly(diagnosis('diabetes', language)), t('details.health.followed'), 'A diagnosis'),
+    tick(exactly(diagnosis('diabetes', language))),
+    next(t('details.health.unanswered'), 'Health checklist, unanswered'),
     back(home),
   ];
 
   const whereToGo = [
     step(t('check.breast'), where, 'Check detail'),
     step(t('where.family.which'), t('details.relativesHad.why'), 'Which cancer'),
-    { ...step(t('cancers.lung.name')), role: 'checkbox' },
-    { ...step(t('cancers.ovarian.name')), role: 'checkbox' },
-    save(t('where.family.related'), 'Family warning'),
+    tick(t('cancers.lung.name')),
+    tick(t('cancers.ovarian.name')),
+    save(t('where.family.assess'), 'Family warning'),
     step(t('where.family.assess'), t('script.title'), 'Assessment'),
     back(where),
     step(t('where.moreFacts'), t('where.cost'), 'Cost and sources'),
@@ -104,6 +108,7 @@ export function tour(language) {
     back(home),
   ];
 
+  const colonoscopy = language === 'en' ? /^Colonoscopy/ : /^Coloscopie/;
   const recording = [
     step(t('check.colorectal'), where, 'Online booking'),
     step(t('record.add'), t('record.date'), 'Record'),
@@ -111,6 +116,7 @@ export function tour(language) {
     radio('2024', t('record.addMonth')),
     step(t('record.addMonth'), t('record.noMonth')),
     step(t('record.return.add'), t('record.return.hint'), 'Months and a return date'),
+    radio(t('record.return.date'), t('record.orExactDay'), 'A date to come back'),
     step(t('record.return.remove'), t('record.return.add')),
     radio(t('record.today')),
     radio(whole('answers.unsure')),
@@ -120,6 +126,15 @@ export function tour(language) {
     save(t('chips.follow_up'), 'Follow-up'),
     step(t('verdict.tell'), t('verdict.why'), 'What they decided'),
     save(t('problems.unanswered'), 'What they decided, unanswered'),
+    back(where),
+    step(t('record.add'), t('record.date')),
+    radio('2027'),
+    radio(colonoscopy),
+    radio(t('record.results.pending.label')),
+    save(t('record.order.text'), 'Which came first'),
+    radio(RegExp(t('record.results.pending.short'))),
+    step(t('common.continue'), t('record.addResult'), 'A result is awaited'),
+    step(t('record.addResult'), t('record.result'), 'Add a result'),
     back(where),
     back(home, 'My checks with a follow-up and a booking'),
     step(whole('checks.summary'), t('summary.title'), 'Summary'),
@@ -137,8 +152,18 @@ export function tour(language) {
     step(RegExp(`^${t('region.short')}`), t('region.why'), 'Edit region'),
     back(answers),
     step(RegExp(`^${t('details.smoking.short')}`), t('details.smoking.why'), 'Smoking'),
+    tick(t('details.smoking.cutDown'), t('details.smoking.heavyYears')),
     save(t('details.smoking.problems.notYears'), 'Smoking errors'),
+    tick(t('details.smoking.cutDown')),
     back(answers),
+    step(t('details.relativesHad.short'), t('details.relativesHad.why')),
+    tick(t('cancers.breast.name')),
+    save(t('details.relatives.unusual'), 'Relatives'),
+    save(t('details.relatives.notAnAge'), 'Relatives errors'),
+    radio(t('details.relatives.counts.2')),
+    tick(t('details.relatives.ageUnknown')),
+    radio(t('details.relatives.notUnusual')),
+    save(answers),
     step(t('record.allHistory'), t('record.results.abnormal.short'), 'All past tests'),
     step(t('record.results.abnormal.short'), t('record.edit'), 'Change a record'),
     step(t('record.delete'), t('record.deleteText'), 'Delete a record'),

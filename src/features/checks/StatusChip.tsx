@@ -28,8 +28,9 @@ const LOOKS = {
   later: [Clock, 'muted', 'neutralSoft'],
   none: [CircleMinus, 'muted', 'neutralSoft'],
   declined: [CircleMinus, 'muted', 'neutralSoft'],
+  setAside: [CircleMinus, 'muted', 'neutralSoft'],
   booked: [CalendarCheck, 'accent', 'accentSoft'],
-} satisfies Record<Need | 'declined' | 'booked', [Glyph, Tone, Tone]>;
+} satisfies Record<Need | 'declined' | 'setAside' | 'booked', [Glyph, Tone, Tone]>;
 
 function Chip({ look }: { look: keyof typeof LOOKS }) {
   const { t } = useWords();
@@ -44,8 +45,14 @@ function Chip({ look }: { look: keyof typeof LOOKS }) {
   );
 }
 
-const stageLook = ({ stage, declined }: CheckView) =>
-  stage === 'booked' || stage === 'waiting' ? stage : declined ? 'declined' : undefined;
+const stageLook = ({ stage, declined, declinedOn }: CheckView) =>
+  stage === 'booked' || stage === 'waiting'
+    ? stage
+    : declinedOn
+      ? 'declined'
+      : declined
+        ? 'setAside'
+        : undefined;
 
 /** For a row, whose group already names its need: what is under way, or else that need. */
 export const StatusChip = ({ view }: { view: CheckView }) => (

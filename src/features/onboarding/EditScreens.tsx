@@ -3,7 +3,7 @@ import { EditForm, FormScreen, useFormControls, type Saving } from '../../servic
 import { savePerson, useCommon, useGuidance, useProfile } from '../../services/plan';
 import { useWords } from '../../shared/i18n';
 import type { ScreenProps } from '../../shared/ui/navigation';
-import { ageAnswer, currentAge } from '../../shared/screening';
+import { ageAnswer, currentAge, editAnswers } from '../../shared/screening';
 import { editChoices, editProfile, type Question } from '../../shared/stored';
 import { together } from '../../shared/stored/changes';
 import { parseAge, problemOf, type Answers } from './answers';
@@ -14,12 +14,14 @@ import { RegionFields } from './RegionFields';
 export function EditAnswer({ route }: ScreenProps<'EditAnswer'>) {
   const { question } = route.params;
   const profile = useProfile();
+  const { checks } = useGuidance();
   const edit = (answers: Partial<Answers>) =>
-    editProfile(
+    editAnswers(
       (before) =>
         question === 'age'
           ? ageAnswer(Number(parseAge(answers.age)), today(), before)
           : { [question]: answers[question] },
+      checks,
       now(),
     );
   return (

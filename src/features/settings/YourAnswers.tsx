@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../services/device/clock';
-import { useGuidance, useOpenQuestions, usePerson, useProfile } from '../../services/plan';
+import { useGuidance, useProfile } from '../../services/plan';
 import { areaOf } from '../../shared/access';
 import { countryByCode } from '../../shared/content/countries';
 import { useWords } from '../../shared/i18n';
-import { DETAILS, QUESTIONS, stillMatters } from '../../shared/stored';
+import { QUESTIONS } from '../../shared/stored';
 import { Card, Row, Section } from '../../shared/ui';
 import { answerInWords } from '../../shared/wording/answers';
+import { useDetailRows } from './useDetailRows';
 
 export function YourAnswers() {
   const words = useWords();
@@ -44,38 +45,14 @@ export function YourAnswers() {
   );
 }
 
-/** The follow-up questions: those answered, and those that would change the plan. */
 export function YourDetails() {
-  const words = useWords();
-  const { t } = words;
-  const { navigate } = useNavigation();
-  const profile = useProfile();
-  const today = useToday();
-  const { checks } = useGuidance();
-  const open = useOpenQuestions();
-  const lastTests = usePerson(({ choices }) => choices.lastTests);
-  const records = usePerson((person) => person.records);
-
-  const rows = [
-    ...DETAILS.filter((detail) => stillMatters(detail, profile)).map((detail) => ({
-      key: open.find(({ about }) => about === detail)?.key ?? detail,
-      title: t(`details.${detail}.short`),
-      answer: answerInWords(detail, profile, today, words),
-    })),
-    ...checks
-      .filter(({ id }) => !records.some(({ checkId }) => checkId === id))
-      .map(({ id, name }) => {
-        const lastTest = lastTests[id];
-        const answer = lastTest ? t(`details.lastTest.${lastTest}`) : undefined;
-        return { key: `lastTest/${id}`, title: t('details.lastTest.of', { name }), answer };
-      }),
-  ].filter(({ key, answer }) => answer ?? open.some((question) => question.key === key));
-
+  const { t } = useWords();
+  const rows = useDetailRows();
   return (
     rows.length > 0 && (
       <Section title={t('settings.details')}>
         <Card kind="list">
-          {rows.map(({ key, title, answer }, index) => (
+          {rows.map(({ key, title, answer, open }, index) => (
             <Row
               small
               key={key}
@@ -83,7 +60,7 @@ export function YourDetails() {
               title={title}
               detail={answer ?? t('details.notAnswered')}
               action={t(answer ? 'common.change' : 'details.answer')}
-              onPress={() => navigate('Details', { key })}
+              onPress={open}
             />
           ))}
         </Card>

@@ -1,31 +1,20 @@
 import { useState } from 'react';
-import { now } from '../../services/device/clock';
-import { savePerson, useCheck, useProfile } from '../../services/plan';
+import { savePerson } from '../../services/plan';
 import type { Situation } from '../../shared/access';
 import { useWords } from '../../shared/i18n';
-import { editChoices, editProfile } from '../../shared/stored';
+import { editChoices } from '../../shared/stored';
 import { including } from '../../shared/stored/changes';
 import { Button, Card, Dialog, Row, Text, Wrap } from '../../shared/ui';
 
-/** What would make the usual routes refuse this person: the disease itself, and the place's own cases. */
-function useExceptions({ status: { checkId }, exceptions }: Situation) {
+/** The place's own cases in which the usual routes would refuse this person. */
+function useExceptions({ exceptions }: Situation) {
   const { t } = useWords();
-  return [
-    ...exceptions.map((exception) => ({
-      ...exception,
-      hint: t('where.exceptionsHint', { label: exception.label }),
-      change: (on: boolean) =>
-        editChoices((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
-    })),
-    {
-      label: useCheck(checkId).hadBefore,
-      hint: t('where.hadBeforeHint'),
-      effect: t('where.hadBeforeEffect'),
-      confirmed: useProfile().hadBefore.includes(checkId),
-      change: (on: boolean) =>
-        editProfile((before) => ({ hadBefore: including(before.hadBefore, checkId, on) }), now()),
-    },
-  ];
+  return exceptions.map((exception) => ({
+    ...exception,
+    hint: t('where.exceptionsHint', { label: exception.label }),
+    change: (on: boolean) =>
+      editChoices((before) => ({ exceptions: including(before.exceptions, exception.id, on) })),
+  }));
 }
 
 /** The ones that they confirmed, by name, each with a way back. */

@@ -1,5 +1,6 @@
 import type { CheckId } from '../../shared/content/ids';
 import { byId, required } from '../../shared/content/lookup';
+import { isOffered } from '../../shared/screening';
 import type { Answered } from '../../shared/stored';
 import type { PlanView } from './planView';
 import { useViewModel, type View } from './viewModel';
@@ -34,10 +35,8 @@ export const useOpenQuestions = () => usePlan(({ questions }) => questions);
 export const useQuestionsOf = (checkId: CheckId) =>
   useOpenQuestions().filter(({ checkIds }) => checkIds.includes(checkId));
 
-/** Those that My checks offers: none that was skipped, or is only about what was declined. */
+/** Those that My checks offers. */
 export function useOfferedQuestions() {
-  const { skipped, declined } = usePerson(({ choices }) => choices);
-  return useOpenQuestions().filter(
-    ({ key, checkIds }) => !skipped.includes(key) && checkIds.some((id) => !(id in declined)),
-  );
+  const choices = usePerson((person) => person.choices);
+  return useOpenQuestions().filter((question) => isOffered(question, choices));
 }

@@ -40,6 +40,8 @@ function checkViewOf(status: CheckStatus, person: Answered, guidance: Guidance) 
     search,
     appointment,
     declined,
+    /** A check that was folded away in an earlier release has no day, and was no firm decision. */
+    declinedOn: declined ? person.choices.declined[checkId] : null,
     stage: stageOf(status, declined, Boolean(appointment)),
     lastTest: person.choices.lastTests[checkId],
     /** The key of the question that would settle whether it applies. */
@@ -73,7 +75,7 @@ const inputOf = ({ person: { profile, records }, today }: Pick<PlanView, 'person
 });
 
 function questionsOf(view: Omit<PlanView, 'questions' | 'checks' | 'overview'>): OpenQuestion[] {
-  const evident = evidentQuestions(inputOf(view), view, view.person.choices);
+  const evident = evidentQuestions(inputOf(view), view, view.person.choices, view.guidance);
   return view.details ? allQuestions(view.details, evident) : evident;
 }
 

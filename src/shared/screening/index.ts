@@ -13,11 +13,13 @@ export {
   allQuestions,
   decidingQuestion,
   evidentQuestions,
+  isOffered,
   openDetails,
   type OpenQuestion,
 } from './openQuestions';
 export { isDated, isFamilyRule, yearsOutside } from './ruleBook';
-export { CIGARETTES_IN_A_PACK, smokingTotals } from './smoking';
+export { checklistOf, editAnswers } from './riskAnswers';
+export { CIGARETTES_IN_A_PACK, smokingConflict, smokingTotals } from './smoking';
 export {
   isDue,
   NEEDS,

@@ -1,7 +1,7 @@
 import { FAMILY_CANCERS, NO_CHOICES } from '../stored';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
-import { allQuestions, buildPlan, evidentQuestions, openDetails } from '.';
+import { allQuestions, buildPlan, evidentQuestions, isOffered, openDetails } from '.';
 
 /** Named, so that a new check changes none of the examples. */
 const EXAMPLES = [
@@ -12,7 +12,10 @@ const EXAMPLES = [
 function questionsOf(profile, guidance, records = [], choices = NO_CHOICES) {
   const input = { profile, records, today: TODAY };
   const plan = buildPlan(input, guidance);
-  return allQuestions(openDetails(input, plan, guidance), evidentQuestions(input, plan, choices));
+  return allQuestions(
+    openDetails(input, plan, guidance),
+    evidentQuestions(input, plan, choices, guidance),
+  );
 }
 
 function questionsFor(answers, records, choices) {
@@ -24,13 +27,51 @@ function questionsFor(answers, records, choices) {
 const checksFor = (key, ...person) =>
   questionsFor(...person).find((question) => question.key === key)?.checkIds;
 
-test('a young adult is asked nothing', () => {
-  expect(questionsFor({ age: 22, hasBreasts: 'yes' })).toEqual([]);
+const keysFor = (...person) => questionsFor(...person).map(({ key }) => key);
+
+test('a young adult is asked only about their health, and a minor nothing', () => {
+  expect(keysFor({ age: 22, hasBreasts: 'yes' })).toEqual(['health']);
+  expect(keysFor({ age: 22, hasBreasts: 'yes', health: [] })).toEqual([]);
+  expect(keysFor({ age: 17, hasBreasts: 'yes' })).toEqual([]);
+});
+
+test.each(JURISDICTIONS)('in %s, health and which cancer are evident at any adult age', (id) => {
+  for (const age of [18, 45, 80, 100]) {
+    const profile = profileOf({ jurisdiction: id, age, familyCancer: 'unsure' });
+    const input = { profile, records: [], today: TODAY };
+    const evident = evidentQuestions(input, planOf(profile), NO_CHOICES, guidanceFor(id));
+    expect(evident.slice(0, 2).map(({ key }) => key)).toEqual(['health', 'relativesHad']);
+  }
+});
+
+test('those two alone stay on offer after a Skip', () => {
+  const questions = questionsFor({ age: 58, familyCancer: 'yes', everSmoked: true });
+  const choices = { ...NO_CHOICES, skipped: questions.map(({ key }) => key) };
+  expect(questions.filter((it) => isOffered(it, choices)).map(({ key }) => key)).toEqual([
+    'health',
+    'relativesHad',
+  ]);
+});
+
+test.each([
+  [{}, ['relatives/breast', 'relatives/colorectal']],
+  [{ hasBreasts: 'no' }, ['relatives/colorectal']],
+  [
+    { relativeDetails: { breast: { count: 1, youngestAge: null, unusual: false } } },
+    ['relatives/colorectal'],
+  ],
+  [{ familyCancer: 'no' }, []],
+  [{ age: 75 }, []],
+])('with every cancer named and %j, details are asked for %j', (answers, keys) => {
+  const family = { familyCancer: 'yes', relativesHad: [...FAMILY_CANCERS] };
+  const asked = keysFor({ ...EVERYTHING, ...family, ...answers });
+  expect(asked.filter((key) => key.startsWith('relatives/'))).toEqual(keys);
 });
 
 test('details come before past tests, and only those that bear on this plan', () => {
   const answers = { age: 58, hasBreasts: 'yes', hasCervix: 'yes', everSmoked: true };
   expect(questionsFor({ ...answers, familyCancer: 'yes' }).map(({ key }) => key)).toEqual([
+    'health',
     'relativesHad',
     'smoking',
     'lastTest/breast',
@@ -42,6 +83,7 @@ test('details come before past tests, and only those that bear on this plan', ()
 
 test.each([
   ['bornIn/50', { age: 49 }, ['colorectal']],
+  ['bornIn/50', { age: 49, hasBreasts: 'yes' }, ['breast', 'colorectal']],
   ['bornIn/53', { age: 52 }, undefined],
   ['bornIn/50', { age: 49, bornIn: '1977-06' }, undefined],
   ['sex', { age: 66 }, ['aneurysm', 'bone']],

@@ -1,8 +1,7 @@
-import type { When } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
 import type { CheckId } from '../content/ids';
+import { byId } from '../content/lookup';
 import {
-  answerBehind,
   declarationOf,
   DETAILS,
   stillMatters,
@@ -10,13 +9,14 @@ import {
   type Detail,
   type Profile,
 } from '../stored';
-import { currentAge } from './age';
+import { ADULT_AGE, currentAge } from './age';
 import { buildPlan } from './buildPlan';
+import { asks, cancerToDetail } from './riskAnswers';
 import type { CheckStatus, Plan, PlanInput } from './status';
 
 /** A question whose answer would change this plan, with the checks that it would change. */
 export type OpenQuestion = { key: string; checkIds: CheckId[] } & (
-  { about: Detail } | { about: 'lastTest'; checkId: CheckId }
+  { about: Detail | 'relatives' } | { about: 'lastTest'; checkId: CheckId }
 );
 
 type Rules = Pick<Guidance, 'checks' | 'rules'>;
@@ -24,18 +24,46 @@ type Rules = Pick<Guidance, 'checks' | 'rules'>;
 const unanswered = (profile: Profile) =>
   DETAILS.filter((detail) => profile[detail] === null && stillMatters(detail, profile));
 
-const asks = (when: When | undefined, detail: Detail): boolean =>
-  Object.keys(when ?? {}).some((key) => answerBehind(key) === detail);
-
 /** The question that would settle a check which waits on an answer, if it is still open. */
 export const decidingQuestion = ({ reason, rule }: CheckStatus, profile: Profile) =>
   reason === 'needsAnswer'
     ? unanswered(profile).find((detail) => asks(rule?.when, detail))
     : undefined;
 
+/** "Up to date" is never said without these, so they are asked whatever the plan, and stay on offer. */
+const isEssential = (about: OpenQuestion['about']) =>
+  about === 'health' || about === 'relativesHad';
+
+/** Whether My checks offers a question: not one that was skipped, or is only about what was declined. */
+export const isOffered = ({ key, about, checkIds }: OpenQuestion, { skipped, declined }: Choices) =>
+  isEssential(about) || (!skipped.includes(key) && checkIds.some((id) => !(id in declined)));
+
+/** The questions on an adult's health and family, in the order asked. */
+function riskQuestions({ profile, today }: PlanInput, { statuses }: Plan, { checks }: Rules) {
+  const age = currentAge(profile, today);
+  if (age < ADULT_AGE) return [];
+  const essential = unanswered(profile)
+    .filter(isEssential)
+    .map((about): OpenQuestion => {
+      const bearing = statuses.filter(({ relative }) => about === 'health' || relative === 'maybe');
+      return { key: about, about, checkIds: bearing.map(({ checkId }) => checkId) };
+    });
+  const relatives = statuses.flatMap(({ checkId }): OpenQuestion | [] => {
+    const cancer = cancerToDetail(byId(checks, checkId), profile, age);
+    return cancer && !profile.relativeDetails[cancer]
+      ? { key: `relatives/${cancer}`, about: 'relatives', checkIds: [checkId] }
+      : [];
+  });
+  return [...essential, ...relatives];
+}
+
+const optional = (profile: Profile) => unanswered(profile).filter((about) => !isEssential(about));
+
 /** The questions that the plan itself shows to be open, with no other plan worked out. */
-export function evidentQuestions({ profile }: PlanInput, { statuses }: Plan, choices: Choices) {
-  const details = unanswered(profile).flatMap((about): OpenQuestion | [] => {
+export function evidentQuestions(input: PlanInput, plan: Plan, choices: Choices, guidance: Rules) {
+  const { profile } = input;
+  const { statuses } = plan;
+  const details = optional(profile).flatMap((about): OpenQuestion | [] => {
     const waiting = statuses.filter((status) => decidingQuestion(status, profile) === about);
     const checkIds = waiting.map(({ checkId }) => checkId);
     return checkIds.length > 0 ? { key: about, about, checkIds } : [];
@@ -45,7 +73,7 @@ export function evidentQuestions({ profile }: PlanInput, { statuses }: Plan, cho
     .map(({ checkId }): OpenQuestion => {
       return { key: `lastTest/${checkId}`, about: 'lastTest', checkId, checkIds: [checkId] };
     });
-  return [...details, ...lastTests];
+  return [...riskQuestions(input, plan, guidance), ...details, ...lastTests];
 }
 
 /** The answers to try. A month of birth changes the plan only if the next birthday does. */
@@ -57,7 +85,7 @@ function trials(detail: Detail, { profile, today }: PlanInput): Partial<Profile>
 
 /** The checks that a detail has any way to change, so that no other is worked out again. */
 function checksOn(detail: Detail, { checks, rules }: Rules) {
-  if (detail === 'bornIn' || detail === 'relativesHad' || detail === 'health') return checks;
+  if (detail === 'bornIn') return checks;
   return checks.filter(
     ({ id, requires, assessIf }) =>
       asks(requires, detail) ||
@@ -68,17 +96,17 @@ function checksOn(detail: Detail, { checks, rules }: Rules) {
 
 function outcomeOf({ statuses }: Plan, checkId: CheckId): string {
   const status = statuses.find((other) => other.checkId === checkId);
-  return status ? [status.need, status.reason, status.nextDue, status.relative].join() : '';
+  return status ? [status.need, status.reason, status.nextDue].join() : '';
 }
 
 /** The next birthday has a key of its own, so that skipping it once does not skip it for good. */
 const keyOf = (detail: Detail, { profile, today }: PlanInput): string =>
   detail === 'bornIn' ? `bornIn/${currentAge(profile, today) + 1}` : detail;
 
-/** The further questions that could change this plan, found by building it with other answers. */
+/** The other further questions that could change this plan, found by building it with other answers. */
 export function openDetails(input: PlanInput, plan: Plan, guidance: Rules): OpenQuestion[] {
   const { profile } = input;
-  return unanswered(profile).flatMap((detail) => {
+  return optional(profile).flatMap((detail) => {
     const checks = checksOn(detail, guidance);
     const plans = trials(detail, input).map((answer) =>
       buildPlan({ ...input, profile: { ...profile, ...answer } }, { ...guidance, checks }),
@@ -92,8 +120,9 @@ export function openDetails(input: PlanInput, plan: Plan, guidance: Rules): Open
   });
 }
 
-/** Details come first, since they can bring a check in or take one away. */
+/** Risks come first and past tests last, since an answer can bring a check in or take one away. */
 export const allQuestions = (details: OpenQuestion[], evident: OpenQuestion[]): OpenQuestion[] => [
+  ...evident.filter(({ about }) => isEssential(about) || about === 'relatives'),
   ...details,
   ...evident.filter(({ about }) => about === 'lastTest'),
 ];

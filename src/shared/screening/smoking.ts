@@ -14,3 +14,12 @@ export function smokingTotals({ perDay, quitYear, answeredOn, ...answer }: Answe
     yearsSinceQuit: quitYear === null ? 0 : Math.max(0, yearOf(today) - quitYear),
   };
 }
+
+/** Why an answer cannot be true of someone who is this age on a day. */
+export function smokingConflict(answer: Answer, age: number, day: Day) {
+  const { years, yearsSinceQuit } = smokingTotals(answer, day);
+  if (years > age) return 'longerThanLife';
+  const ageAtQuitting = age - yearsSinceQuit + 1;
+  if (ageAtQuitting < 0) return 'quitBeforeBirth';
+  return years > ageAtQuitting ? 'quitTooEarly' : undefined;
+}

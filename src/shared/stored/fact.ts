@@ -5,6 +5,11 @@ import type { Day } from '../dates';
 /** The answers that other facts depend on. */
 export type Basics = {
   age: number;
+  ageAnsweredOn: Day;
+  jurisdiction: string;
+  hasBreasts: string;
+  hasCervix: string;
+  hasProstate: string;
   everSmoked: boolean;
   familyCancer: 'yes' | 'no' | 'unsure';
   relativesHad: string[] | 'unsure' | null;

@@ -3,6 +3,7 @@ export * from './changes';
 export * from './counts';
 export * from './profile';
 export {
+  cancersIn,
   FAMILY_CANCERS,
   HEALTH_FACTS,
   MAX_AGE,

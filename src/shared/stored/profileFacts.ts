@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { smokingTotals } from '../screening/smoking';
+import { smokingConflict, smokingTotals } from '../screening/smoking';
 import { first, further, unasked, type Basics, type Derived } from './fact';
 import { Amount, DaySchema, Id, RoughDateSchema, Whole } from './fields';
 
@@ -51,7 +51,8 @@ export type Relatives = v.InferOutput<typeof RelativesSchema>;
 /** A relative who is named with no details counts as one, and as young. */
 const NO_DETAILS: Relatives = { count: 1, youngestAge: null, unusual: false };
 
-const cancersIn = ({ familyCancer, relativesHad }: Basics) =>
+/** The cancers that a relative had. Undefined is not known. */
+export const cancersIn = ({ familyCancer, relativesHad }: Basics) =>
   familyCancer === 'no' ? [] : Array.isArray(relativesHad) ? relativesHad : undefined;
 
 const ofRelatives = <T extends number | boolean>(
@@ -65,6 +66,14 @@ const ofRelatives = <T extends number | boolean>(
       : cancers && ifNone;
   },
 });
+
+const DECIDE_THE_CHECKS = [
+  'jurisdiction',
+  'hasBreasts',
+  'hasCervix',
+  'hasProstate',
+  'everSmoked',
+] as const;
 
 /** Each fact about a person, in the order asked. docs/content.md says how to add one. */
 export const PROFILE_FACTS = {
@@ -80,13 +89,14 @@ export const PROFILE_FACTS = {
   hasFamilyDoctor: first(v.boolean(), { choices: [true, false] }),
 
   health: further(v.array(Id), {
-    extremes: () => [[...HEALTH_FACTS]],
+    // "None" was none of another list. A risk that they named is never forgotten.
+    outdated: (answer, before, after) =>
+      answer?.length === 0 && DECIDE_THE_CHECKS.some((name) => before[name] !== after[name]),
     derives: { health: { values: HEALTH_FACTS, of: (answer) => answer ?? [] } },
   }),
   /** In a parent, sibling or child. */
   relativesHad: further(v.union([v.array(Id), v.literal('unsure')]), {
     askedIf: ({ familyCancer }) => familyCancer !== 'no',
-    extremes: () => [[], [...FAMILY_CANCERS]],
     outdated: (answer, before, after) =>
       before.familyCancer !== after.familyCancer && !(Array.isArray(answer) && answer.length > 0),
     derives: {
@@ -100,7 +110,10 @@ export const PROFILE_FACTS = {
     askedIf: ({ everSmoked }) => everSmoked,
     extremes: (today) =>
       [0, 100].map((years) => ({ years, perDay: 100, quitYear: null, answeredOn: today })),
-    outdated: (answer, before, after) => !answer && before.everSmoked !== after.everSmoked,
+    outdated: (answer, before, { age, ageAnsweredOn, everSmoked }) =>
+      answer
+        ? age !== before.age && Boolean(smokingConflict(answer, age, ageAnsweredOn))
+        : everSmoked !== before.everSmoked,
     derives: {
       yearsSmoked: smoked('years', 0),
       packYears: smoked('packYears', 0),

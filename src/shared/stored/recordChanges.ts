@@ -1,4 +1,4 @@
-import { earliestDay } from '../dates';
+import { earliestDay, latestDay } from '../dates';
 import { setDeclined } from './answerChanges';
 import { GoneError, together, withItem, type PersonChange } from './changes';
 import type { CheckRecord } from './schemas';
@@ -9,12 +9,20 @@ export const putRecord =
   (record: CheckRecord): PersonChange =>
   ({ records }) => ({ records: withItem(records, record) });
 
+/** A test from before they decided against the check leaves that decision standing. */
+const endRefusal =
+  ({ checkId, doneOn }: CheckRecord): PersonChange =>
+  (person) =>
+    latestDay(doneOn) < (person.choices.declined[checkId] ?? '')
+      ? {}
+      : setDeclined(checkId, undefined)(person);
+
 /**
  * Adds a test that the person had. Only the booked visit ends an appointment, and only that visit
  * or a test since the search began ends the search: an older test changes neither.
  */
 export const recordTest = (record: CheckRecord, wasBooked = false): PersonChange =>
-  together(putRecord(record), setDeclined(record.checkId, undefined), (person) => {
+  together(putRecord(record), endRefusal(record), (person) => {
     const { checkId, doneOn } = record;
     const appointment = appointmentFor(person, checkId);
     if (appointment && (wasBooked || appointment.day === doneOn)) {

@@ -17,11 +17,12 @@ export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
     Tabs: NavigatorScreenParams<TabParams> | undefined;
     /** One check's past tests, or all of them. */
     History: OfCheck | undefined;
-    Record: OfCheck & { recordId?: string; booked?: boolean };
+    /** `resultOnly` completes a record whose result was awaited. */
+    Record: OfCheck & { recordId?: string; booked?: boolean; resultOnly?: boolean };
     /** What a professional decided about a follow-up, a risk or a diagnosis. */
     Verdict: OfCheck;
-    /** One follow-up question by its key, or all that are open. */
-    Details: { key: string } | undefined;
+    /** One further question by its key, or all that are open. `review` reopens the details that follow it. */
+    Details: { key: string; review?: boolean } | undefined;
     Route: Errand & { routeId?: string };
     Places: OfCheck & { routeId: string };
     ReadAloud: Errand & { routeId: string; place?: Callee };

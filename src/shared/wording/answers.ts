@@ -1,7 +1,8 @@
+import type { Guidance } from '../content/guidance';
 import type { Day } from '../dates';
 import type { Strings } from '../i18n/setup';
 import type { Words } from '../i18n/words';
-import { currentAge } from '../screening';
+import { checklistOf, currentAge } from '../screening';
 import {
   declarationOf,
   FAMILY_CANCERS,
@@ -10,6 +11,7 @@ import {
   type Detail,
   type Profile,
   type Question,
+  type Relatives,
 } from '../stored';
 
 export type Choice = boolean | keyof Strings['answers'];
@@ -35,6 +37,32 @@ export function healthName(id: string, { t }: Words): string {
   return known ? t(`details.health.facts.${known}.short`) : id;
 }
 
+/** The checklist's answer, a line for each thing ticked. "None" says what it was none of. */
+export function healthInWords(profile: Profile, today: Day, guidance: Guidance, words: Words) {
+  const { health, hadBefore } = profile;
+  const { facts, diagnoses } = checklistOf(profile, today, guidance);
+  const ticked = [
+    ...(health ?? []).map((id) => healthName(id, words)),
+    ...hadBefore.map((id) => diagnoses.find((check) => check.id === id)?.hadBefore ?? id),
+  ];
+  if (ticked.length > 0) return ticked.join('\n');
+  if (!health) return undefined;
+  return words.t('details.health.noneOf', {
+    facts: facts.map((id) => healthName(id, words).toLowerCase()).join(', '),
+    checks: diagnoses.map(({ shortName }) => shortName.toLowerCase()).join(', '),
+  });
+}
+
+export const relativesInWords = ({ count, youngestAge, unusual }: Relatives, { t }: Words) =>
+  [
+    youngestAge === null
+      ? t('details.relatives.noAge', { count })
+      : t('details.relatives.atAge', { count, age: youngestAge }),
+    unusual && t('details.relatives.wasUnusual'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
 /** An answer as Settings and the summary show it. Undefined for one not given yet. */
 export function answerInWords(
   field: Question | Detail,
@@ -53,7 +81,7 @@ export function answerInWords(
       if (!Array.isArray(relativesHad)) return relativesHad ? t('answers.unsure') : undefined;
       return (
         relativesHad.map((cancer) => cancerName(cancer, words)).join(', ') ||
-        t('details.relativesHad.none')
+        t('details.relativesHad.noneOf')
       );
     case 'health':
       return profile.health?.map((id) => healthName(id, words)).join(', ') ?? undefined;
@@ -61,7 +89,7 @@ export function answerInWords(
       if (!smoking) return undefined;
       return t(smoking.quitYear ? 'details.smoking.former' : 'details.smoking.current', {
         count: smoking.years,
-        perDay: smoking.perDay,
+        perDay: Math.max(1, Math.round(smoking.perDay)),
         year: smoking.quitYear ?? smoking.answeredOn.slice(0, 4),
       });
     default: {

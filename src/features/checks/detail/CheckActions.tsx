@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { today } from '../../../services/device/clock';
-import { savePerson, useProfile, useQuestionsOf, type CheckView } from '../../../services/plan';
+import {
+  savePerson,
+  usePerson,
+  useProfile,
+  useQuestionsOf,
+  type CheckView,
+} from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { awaitsVerdict, canDecline } from '../../../shared/screening';
 import { editRecord, setDeclined } from '../../../shared/stored';
 import { Button, Card, ConfirmedButton, Notice, Row, Text } from '../../../shared/ui';
+import { testName } from '../../../shared/wording/explain';
 
 type Props = { view: CheckView };
 
@@ -70,38 +77,71 @@ export function DropReturnDate({ view }: Props) {
   );
 }
 
-export function FoldButton({ view: { status, declined, appointment } }: Props) {
+/** One button for each result that is awaited, whatever else the check needs. */
+export function AddResult({ view: { check, status } }: Props) {
+  const words = useWords();
+  const { navigate } = useNavigation();
+  const pending = usePerson(({ records }) => records).filter(
+    ({ checkId, result }) => checkId === check.id && result === 'pending',
+  );
+  // The status above names the test only when it is the one thing awaited.
+  const named = status.reason === 'awaitingResult' && pending.length === 1;
+  return pending.map((record) => (
+    <Button
+      key={record.id}
+      label={words.t(named ? 'record.addResult' : 'record.addResultOf', {
+        test: testName(record, check, words),
+        date: words.date(record.doneOn),
+      })}
+      onPress={() =>
+        navigate('Record', { checkId: check.id, recordId: record.id, resultOnly: true })
+      }
+    />
+  ));
+}
+
+/** One that an earlier release folded away can still be decided against. */
+export function DeclineButton({ view: { status, declined, declinedOn, appointment } }: Props) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { checkId } = status;
-  const foldAway = () =>
+  const { checkId, need, state } = status;
+  const nothingAhead = need === 'none' || need === 'followed' || state === 'done';
+  if (!canDecline(status) || nothingAhead || declinedOn || appointment) return null;
+  const decline = () =>
     savePerson(setDeclined(checkId, today()), {
-      say: t('checks.folded'),
-      undo: setDeclined(checkId, undefined),
+      say: t('checks.decline.saved'),
+      undo: setDeclined(checkId, declined ? null : undefined),
       onSaved: navigation.goBack,
     });
   return (
-    canDecline(status) &&
-    !declined &&
-    !appointment &&
-    status.state !== 'not_recommended' && (
-      <Button tight kind="link" icon={EyeOff} label={t('checks.fold')} onPress={foldAway} />
-    )
+    <Button
+      tight
+      kind="link"
+      icon={CircleMinus}
+      label={t('checks.decline.action')}
+      onPress={decline}
+    />
   );
 }
 
-export function Unfold({ view: { status, declined } }: Props) {
-  const { t } = useWords();
+export function DeclinedNotice({ view: { status, declined, declinedOn } }: Props) {
+  const { t, when } = useWords();
+  if (!declined) return null;
+  const putBack = () =>
+    savePerson(setDeclined(status.checkId, undefined), {
+      say: t('checks.decline.isBack'),
+      undo: setDeclined(status.checkId, declinedOn ?? null),
+    });
   return (
-    declined && (
-      <Notice icon={EyeOff} text={t('checks.isFolded')}>
-        <Button
-          tight
-          kind="link"
-          label={t('checks.unfold')}
-          onPress={() => savePerson(setDeclined(status.checkId, undefined))}
-        />
-      </Notice>
-    )
+    <Notice
+      icon={CircleMinus}
+      text={
+        declinedOn
+          ? t('checks.decline.on', { when: when(declinedOn) })
+          : t('checks.decline.undated')
+      }
+    >
+      <Button tight kind="link" label={t('checks.decline.putBack')} onPress={putBack} />
+    </Notice>
   );
 }

@@ -20,7 +20,14 @@ import {
   Text,
 } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/navigation';
-import { DropReturnDate, FoldButton, OpenQuestions, Unfold, VerdictLink } from './CheckActions';
+import {
+  AddResult,
+  DeclineButton,
+  DeclinedNotice,
+  DropReturnDate,
+  OpenQuestions,
+  VerdictLink,
+} from './CheckActions';
 import { StatusBlock } from './StatusBlock';
 
 type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ view: CheckView }> };
@@ -48,13 +55,14 @@ export const CheckScreen = withCheck<Props>(function Check({ navigation, view, W
         {check.summary}
       </Text>
       <StatusBlock view={view} />
+      <AddResult view={view} />
       <VerdictLink view={view} />
       <DropReturnDate view={view} />
-      <Unfold view={view} />
+      <DeclinedNotice view={view} />
       <WhereToGo view={view} />
       <AfterFirstPaint>
         <OpenQuestions view={view} />
-        <FoldButton view={view} />
+        <DeclineButton view={view} />
       </AfterFirstPaint>
     </Screen>
   );

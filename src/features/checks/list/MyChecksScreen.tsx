@@ -28,6 +28,7 @@ import {
   QuestionsCard,
   StaleGuidance,
 } from './Prompts';
+import { WelcomeBack } from './WelcomeBack';
 
 /** About as many as fit on the first screen. */
 const FIRST_PAINT_ROWS = 4;
@@ -79,6 +80,7 @@ export function MyChecksScreen() {
       <Text preset="small" tone="muted" style={{ marginTop: -space.s - 2 }}>
         {t('checks.basedOn', { count: age, guidance: guidanceName })}
       </Text>
+      <WelcomeBack />
       <AgePrompt />
       <NewGuidancePrompt />
       <StaleGuidance />

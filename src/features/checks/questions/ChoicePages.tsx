@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { now, useToday } from '../../../services/device/clock';
+import { useToday } from '../../../services/device/clock';
 import { useValues } from '../../../services/ui/forms';
 import { useProfile } from '../../../services/plan';
 import { addMonths, monthName, twoDigits, yearOf } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { currentAge, dayOfTurning } from '../../../shared/screening';
-import { editProfile, FAMILY_CANCERS, type Detail, type Profile } from '../../../shared/stored';
+import { FAMILY_CANCERS, type Detail, type Profile } from '../../../shared/stored';
 import { including } from '../../../shared/stored/changes';
 import { Checkbox, Chips, Radios, Stack } from '../../../shared/ui';
 import { optionsOf, type Choice } from '../../../shared/wording/answers';
-import { mustAnswer, Page, Unanswered } from './Page';
+import { mustAnswer, Page, Unanswered, useEditAnswers } from './Page';
 
 type Answer<D extends Detail> = { answer: Profile[D] };
 
@@ -23,13 +23,14 @@ function DetailPage({
   children: ReactNode;
 }) {
   const { t } = useWords();
+  const edit = useEditAnswers();
   return (
     <Page
       title={title ?? t(`details.${detail}.title`)}
       why={t(`details.${detail}.why`)}
       initialValues={{ answer: useProfile()[detail] }}
       validate={mustAnswer}
-      toChange={({ answer }) => editProfile({ [detail]: answer }, now())}
+      toChange={({ answer }) => edit({ [detail]: answer })}
     >
       {children}
       <Unanswered />
@@ -57,7 +58,7 @@ function Options({ detail }: { detail: Detail }) {
   );
 }
 
-export const RelativesPage = () => (
+export const CancersPage = () => (
   <DetailPage detail="relativesHad">
     <Cancers />
   </DetailPage>
@@ -82,7 +83,7 @@ function Cancers() {
         />
       ))}
       <Checkbox
-        label={t('details.relativesHad.none')}
+        label={t('details.none')}
         checked={ticked?.length === 0}
         onChange={(on) => set({ answer: on ? [] : null })}
       />

@@ -21,10 +21,8 @@ import { Page, useRun } from './Page';
 
 const NO_DATE = ['never', 'long_ago', 'unknown'] as const;
 
-/** A date wins over `noDate`, which is cleared of meaning as soon as one is chosen. */
+/** Choosing a year clears `noDate`, and the other way round. */
 type Values = RecordValues & { noDate: (typeof NO_DATE)[number] | null };
-
-const hasNoDate = ({ noDate, doneOn }: Values) => noDate !== null && !doneOn;
 
 export function LastTestPage({ checkId }: { checkId: CheckId }) {
   const { t } = useWords();
@@ -33,6 +31,7 @@ export function LastTestPage({ checkId }: { checkId: CheckId }) {
   const today = useToday();
   const id = `${useRun().id}/${checkId}`;
   const given = usePerson(({ records }) => records.find((record) => record.id === id));
+  const undated = usePerson(({ choices }) => choices.lastTests[checkId]);
   return (
     <Page<Values>
       title={t('details.lastTest.title')}
@@ -40,11 +39,11 @@ export function LastTestPage({ checkId }: { checkId: CheckId }) {
       why={check.summary}
       initialValues={{
         ...(given ? valuesOf(given) : blankRecord(check)),
-        noDate: usePerson(({ choices }) => choices.lastTests[checkId]) ?? null,
+        noDate: given ? null : (undated ?? null),
       }}
-      validate={(values) => (hasNoDate(values) ? {} : recordProblems(values, profile, today))}
+      validate={(values) => (values.noDate ? {} : recordProblems(values, profile, today))}
       toChange={(values) =>
-        values.noDate && hasNoDate(values)
+        values.noDate
           ? together(deleteRecord(id), setLastTest(checkId, values.noDate))
           : recordTest({ ...fieldsOf(values), id, checkId, followed: false, createdAt: now() })
       }
@@ -60,12 +59,16 @@ function Fields({ check }: { check: Check }) {
   const [cleared, setCleared] = useState(0);
   return (
     <>
-      <DoneOnField key={cleared} label={t('details.lastTest.year')} />
+      <DoneOnField
+        key={cleared}
+        label={t('details.lastTest.year')}
+        onChange={() => set({ noDate: null })}
+      />
       <Field label={t('details.lastTest.or')}>
         <Chips<Values['noDate']>
           label={t('details.lastTest.or')}
           options={NO_DATE.map((value) => ({ value, label: t(`details.lastTest.${value}`) }))}
-          value={hasNoDate(values) ? values.noDate : null}
+          value={values.noDate}
           onChange={(noDate) => {
             set({ noDate, doneOn: '' });
             setCleared(cleared + 1);

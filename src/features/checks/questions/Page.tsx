@@ -1,14 +1,18 @@
 import { createContext, use, type ReactNode } from 'react';
 import { EditForm, FormScreen, useFormControls, useValues } from '../../../services/ui/forms';
-import { savePerson } from '../../../services/plan';
+import { now } from '../../../services/device/clock';
+import { savePerson, useGuidance } from '../../../services/plan';
 import { required } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
-import type { PersonChange } from '../../../shared/stored';
+import { editAnswers } from '../../../shared/screening';
+import type { Edit, PersonChange, Profile } from '../../../shared/stored';
 import { Button, FieldError, ProgressBar, Text } from '../../../shared/ui';
 
 /** Where a question stands in its run. With no `step`, it was opened by itself. */
 export type Run = {
   step?: { number: number; total: number };
+  /** The main button's label, where that is not Save. */
+  action?: string;
   /** Begins the id of each record made in this run, so that answering again replaces it. */
   id: string;
   onBack?: () => void;
@@ -20,13 +24,19 @@ export const RunContext = createContext<Run | undefined>(undefined);
 
 export const useRun = (): Run => required(use(RunContext), 'run of questions');
 
+/** Makes the change that saves an answer. */
+export function useEditAnswers() {
+  const { checks } = useGuidance();
+  return (edit: Edit<Profile>) => editAnswers(edit, checks, now());
+}
+
 type Props<T> = {
   title: string;
   about?: string;
   why: string;
   initialValues: T;
   validate: (values: T) => object;
-  toChange: (values: T) => PersonChange;
+  toChange: (values: T, initial: T) => PersonChange;
   children: ReactNode;
 };
 
@@ -36,7 +46,9 @@ export function Page<T extends object>({ initialValues, validate, toChange, ...p
     <EditForm
       initialValues={initialValues}
       validate={validate}
-      onSave={(values, { close }) => savePerson(toChange(values), { onSaved: close })}
+      onSave={(values, { initial, close }) =>
+        savePerson(toChange(values, initial), { onSaved: close })
+      }
       onFinished={useRun().onAnswered}
     >
       <PageScreen {...page} />
@@ -50,7 +62,7 @@ function PageScreen({
   ...screen
 }: Pick<Props<never>, 'title' | 'about' | 'why' | 'children'>) {
   const { t } = useWords();
-  const { step, onBack, onSkip } = useRun();
+  const { step, action, onBack, onSkip } = useRun();
   const { abandon } = useFormControls();
   return (
     <FormScreen
@@ -60,7 +72,7 @@ function PageScreen({
       corner={
         step && <Button kind="link" label={t('details.skip')} onPress={() => abandon(onSkip)} />
       }
-      action={step && t(step.number < step.total ? 'common.next' : 'questions.finish')}
+      action={action}
     >
       <Text tone="muted">{why}</Text>
       {children}

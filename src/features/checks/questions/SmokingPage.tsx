@@ -1,17 +1,18 @@
-import { now, useToday } from '../../../services/device/clock';
+import { useToday } from '../../../services/device/clock';
 import { useValues } from '../../../services/ui/forms';
 import { useProfile } from '../../../services/plan';
 import { useWords } from '../../../shared/i18n';
 import { CIGARETTES_IN_A_PACK } from '../../../shared/screening';
-import { editProfile } from '../../../shared/stored';
-import { Chips, Field, TextField } from '../../../shared/ui';
-import { Page } from './Page';
+import { Checkbox, Chips, Field, Text, TextField } from '../../../shared/ui';
+import { Page, useEditAnswers } from './Page';
 import {
+  averagePerDay,
   MOST_PER_DAY,
   PACKS,
   smokingProblems,
   smokingValues,
   toSmoking,
+  type Amount,
   type SmokingProblem,
   type SmokingValues,
 } from './smokingForm';
@@ -22,27 +23,35 @@ export function SmokingPage() {
   const { t } = useWords();
   const profile = useProfile();
   const today = useToday();
+  const edit = useEditAnswers();
   return (
     <Page
       title={t('details.smoking.title')}
       why={t('details.smoking.why')}
       initialValues={smokingValues(profile, today)}
       validate={(values) => smokingProblems(values, profile, today)}
-      toChange={(values) => editProfile({ smoking: toSmoking(values, today) }, now())}
+      toChange={(values) => edit({ smoking: toSmoking(values, today) })}
     >
       <Fields />
     </Page>
   );
 }
 
-function Fields() {
+function useSmokingForm() {
   const { t } = useWords();
   const { values, problems, attempted, set } = useValues<SmokingValues, SmokingProblem>();
   const errorOf = (field: keyof SmokingValues) => {
     const problem = attempted ? problems[field] : undefined;
     return problem && t(`details.smoking.problems.${problem}`, { max: MOST_PER_DAY });
   };
-  const number = (field: 'years' | 'perDay' | 'quitYear') => (
+  return { t, values, set, errorOf };
+}
+
+type Typed = 'years' | 'perDay' | 'heavyYears' | 'heavyPerDay' | 'quitYear';
+
+function NumberField({ field }: { field: Typed }) {
+  const { t, values, set, errorOf } = useSmokingForm();
+  return (
     <TextField
       label={t(`details.smoking.${field}`)}
       inputMode="numeric"
@@ -53,25 +62,57 @@ function Fields() {
       onChangeText={(typed) => set({ [field]: typed })}
     />
   );
+}
+
+function AmountField({ heavy, label }: { heavy?: boolean; label: string }) {
+  const { t, values, set, errorOf } = useSmokingForm();
+  const field = heavy ? 'heavyAmount' : 'amount';
+  const hint = t('details.smoking.amountHint', { pack: CIGARETTES_IN_A_PACK });
   return (
     <>
-      {number('years')}
       <Field
-        label={t('details.smoking.amount')}
-        hint={t('details.smoking.amountHint', { pack: CIGARETTES_IN_A_PACK })}
-        error={errorOf('amount')}
+        label={label}
+        hint={heavy || !values.cutDown ? hint : undefined}
+        error={errorOf(field)}
       >
-        <Chips<SmokingValues['amount']>
-          label={t('details.smoking.amount')}
+        <Chips<Amount>
+          label={label}
           options={AMOUNTS.map((value) => ({
             value,
             label: t(`details.smoking.amounts.${value}`),
           }))}
-          value={values.amount}
-          onChange={(amount) => set({ amount })}
+          value={values[field]}
+          onChange={(amount) => set({ [field]: amount })}
         />
       </Field>
-      {values.amount === 'other' && number('perDay')}
+      {values[field] === 'other' && <NumberField field={heavy ? 'heavyPerDay' : 'perDay'} />}
+    </>
+  );
+}
+
+function Fields() {
+  const { t, values, set, errorOf } = useSmokingForm();
+  const { cutDown } = values;
+  const average = Math.round(averagePerDay(values));
+  return (
+    <>
+      <NumberField field="years" />
+      <Checkbox
+        label={t('details.smoking.cutDown')}
+        hint={t('details.smoking.cutDownHint')}
+        checked={cutDown}
+        onChange={(on) => set({ cutDown: on })}
+      />
+      {cutDown && (
+        <>
+          <NumberField field="heavyYears" />
+          <AmountField heavy label={t('details.smoking.heavyAmount')} />
+        </>
+      )}
+      <AmountField label={t(cutDown ? 'details.smoking.lightAmount' : 'details.smoking.amount')} />
+      {cutDown && average > 0 && Number.isFinite(average) && (
+        <Text preset="smallStrong">{t('details.smoking.average', { perDay: average })}</Text>
+      )}
       <Field label={t('details.smoking.quit')} error={errorOf('quit')}>
         <Chips<boolean | null>
           label={t('details.smoking.quit')}
@@ -83,7 +124,7 @@ function Fields() {
           onChange={(quit) => set({ quit })}
         />
       </Field>
-      {values.quit && number('quitYear')}
+      {values.quit && <NumberField field="quitYear" />}
     </>
   );
 }

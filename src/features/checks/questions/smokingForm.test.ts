@@ -3,14 +3,20 @@ import { smokingProblems, smokingValues, toSmoking } from './smokingForm';
 
 const profile = profileOf({ age: 60, everSmoked: true });
 const typed = (values) => ({
+  ...smokingValues(profile, TODAY),
   years: '30',
   amount: 'one',
-  perDay: '',
   quit: false,
-  quitYear: '',
   ...values,
 });
 const other = (perDay) => ({ amount: 'other', perDay });
+const cutDown = (years, heavyYears) => ({
+  years,
+  cutDown: true,
+  heavyYears,
+  heavyAmount: 'one',
+  amount: 'quarter',
+});
 const quitIn = (quitYear) => ({ quit: true, quitYear });
 
 test.each([
@@ -20,6 +26,10 @@ test.each([
     { years: 12.5, perDay: 10 },
   ],
   [other('15 cigarettes a day'), { perDay: 15 }],
+  [cutDown('38', '30'), { years: 38, perDay: 16.9 }],
+  // Exactly 20 pack-years, which 12.9 a day would fall short of.
+  [{ ...cutDown('31', '14,5'), ...other('6.67') }, { perDay: 13 }],
+  [{ ...cutDown('38', 'left over'), cutDown: false }, { perDay: 5 }],
   [quitIn('en 2015'), { quitYear: 2015 }],
   [
     { quit: false, quitYear: 'left over', perDay: 'left over' },
@@ -37,6 +47,11 @@ test.each([
   [
     { amount: '', quit: null },
     { amount: 'unanswered', quit: 'unanswered' },
+  ],
+  [cutDown('20', '30'), { heavyYears: 'longerThanAll' }],
+  [
+    { ...cutDown('20', ''), heavyAmount: '' },
+    { heavyYears: 'notYears', heavyAmount: 'unanswered' },
   ],
   [other('0'), { perDay: 'notAnAmount' }],
   [other('201'), { perDay: 'notAnAmount' }],

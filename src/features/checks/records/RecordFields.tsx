@@ -15,7 +15,7 @@ import { RoughDateInput, YEARS_OFFERED } from './RoughDateInput';
 
 /** The parts of a record, each inside a form of `RecordValues`. */
 
-const RESULTS = ['normal', 'abnormal', 'unknown'] as const;
+const RESULTS = ['normal', 'abnormal', 'pending', 'unknown'] as const;
 
 function useRecordForm() {
   const { t } = useWords();
@@ -30,7 +30,9 @@ function useRecordForm() {
   };
 }
 
-export function DoneOnField({ label, exact }: { label: string; exact?: boolean }) {
+type DoneOnProps = { label: string; exact?: boolean; onChange?: () => void };
+
+export function DoneOnField({ label, exact, onChange }: DoneOnProps) {
   const { t } = useWords();
   const today = useToday();
   const { values, set, errorOf } = useRecordForm();
@@ -43,7 +45,10 @@ export function DoneOnField({ label, exact }: { label: string; exact?: boolean }
         value={values.doneOn}
         limits={doneOnLimits(useProfile(), today)}
         years={Array.from({ length }, (_, index) => yearOf(today) - index)}
-        onChange={(doneOn) => set({ doneOn })}
+        onChange={(doneOn) => {
+          set({ doneOn });
+          onChange?.();
+        }}
       />
     </Field>
   );

@@ -20,17 +20,19 @@ import {
   editRecord,
   putRecord,
   recordTest,
+  together,
 } from '../../../shared/stored';
 import type { CheckRecord } from '../../../shared/stored/schemas';
-import { AfterFirstPaint, Checkbox, Confirm, ConfirmedButton } from '../../../shared/ui';
+import { AfterFirstPaint, Checkbox, Confirm, ConfirmedButton, Text } from '../../../shared/ui';
 import { testName } from '../../../shared/wording/explain';
+import { unorderedPairs } from './order';
+import { OrderQuestion } from './OrderQuestion';
 import { DoneOnField, NoteField, ResultField, ReturnField, TestField } from './RecordFields';
 import {
   blankRecord,
   fieldsOf,
   recordProblems,
   twinOf,
-  unorderedWith,
   valuesOf,
   type RecordValues,
 } from './recordForm';
@@ -38,13 +40,14 @@ import {
 export function RecordScreen({ route }: ScreenProps<'Record'>) {
   const words = useWords();
   const { t } = words;
-  const { checkId, recordId, booked } = route.params;
+  const { checkId, recordId, booked, resultOnly } = route.params;
   const check = useCheck(checkId);
   const profile = useProfile();
   const today = useToday();
   const records = usePerson((person) => person.records);
   const booking = usePerson((person) => appointmentFor(person, checkId));
   const [stored] = useState(() => records.find(({ id }) => id === recordId));
+  const awaited = resultOnly && stored;
   // One id for the life of the form, so that saving twice adds no second record.
   const [id] = useState(newId);
   const [wasBooked, setWasBooked] = useState(true);
@@ -63,25 +66,22 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
     const record = { id, checkId, createdAt: now(), followed: false, ...stored, ...fields };
     const changed = changedFields(fields, fieldsOf(initial));
     const own = Object.fromEntries(changed.map((key) => [key, fields[key]]));
-    const change = stored
-      ? editRecord(stored.id, own)
-      : recordTest(record, fitsBooking(record.doneOn) ? wasBooked : booked);
-    const nameOf = (it: CheckRecord) => testName(it, check, words);
-    const commit = () =>
-      savePerson(change, {
-        say: t('record.saved', { test: nameOf(record), date: words.date(record.doneOn) }),
-        onSaved: close,
-      });
+    const ended = fitsBooking(record.doneOn) ? wasBooked : booked;
 
-    const unordered = unorderedWith(record, records, check);
-    const other = unordered ?? (stored ? undefined : twinOf(record, records));
-    if (!other) return commit();
-    const [first, second] =
-      unordered?.result === 'abnormal' && record.result !== 'abnormal'
-        ? [other, record]
-        : [record, other];
-    const blanks = { when: words.when(other.doneOn), first: nameOf(first), second: nameOf(second) };
-    setDoubt({ kind: unordered ? 'order' : 'duplicate', blanks, commit });
+    function commit(narrowed: CheckRecord[] = []) {
+      const saved = narrowed.find((it) => it.id === record.id) ?? record;
+      const change = together(
+        stored ? editRecord(stored.id, own) : recordTest(record, ended),
+        ...narrowed.map(({ id: other, doneOn }) => editRecord(other, { doneOn })),
+      );
+      const blanks = { test: testName(saved, check, words), date: words.date(saved.doneOn) };
+      return savePerson(change, { say: t('record.saved', blanks), onSaved: close });
+    }
+    // A test whose order is in doubt is asked only that: one question is enough.
+    if (unorderedPairs(record, records, check, today).length > 0)
+      return setDoubt({ record, commit });
+    const twin = stored ? undefined : twinOf(record, records);
+    return twin ? setDoubt({ record, twin, commit }) : commit();
   }
 
   return (
@@ -90,8 +90,15 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
       validate={(values) => recordProblems(values, profile, today, stored)}
       onSave={onSave}
     >
-      <FormScreen title={t(stored ? 'record.edit' : 'record.add')} about={check.name}>
-        <DoneOnField exact label={t('record.date')} />
+      <FormScreen
+        title={t(awaited ? 'record.addResult' : stored ? 'record.edit' : 'record.add')}
+        about={check.name}
+      >
+        {awaited ? (
+          <Text tone="muted">{`${testName(awaited, check, words)}, ${words.date(awaited.doneOn)}`}</Text>
+        ) : (
+          <DoneOnField exact label={t('record.date')} />
+        )}
         {booking && (
           <BookedVisit
             day={booking.day}
@@ -100,12 +107,12 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
             onChange={setWasBooked}
           />
         )}
-        <AfterFirstPaint>
-          <TestField check={check} />
+        <AfterFirstPaint unless={Boolean(awaited)}>
+          {!awaited && <TestField check={check} />}
           <ResultField />
           <ReturnField />
           <NoteField />
-          {stored && <DeleteRecord id={stored.id} />}
+          {stored && !awaited && <DeleteRecord id={stored.id} />}
         </AfterFirstPaint>
         {doubt && <Question {...doubt} onClose={() => setDoubt(undefined)} />}
       </FormScreen>
@@ -113,23 +120,25 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   );
 }
 
-/** Something to ask before a record is saved. */
+/** Something to ask before a record is saved: whether it repeats its twin, or else which came first. */
 type Doubt = {
-  kind: 'duplicate' | 'order';
-  blanks: Record<'when' | 'first' | 'second', string>;
-  commit: () => Promise<boolean>;
+  record: CheckRecord;
+  twin?: CheckRecord;
+  commit: (narrowed?: CheckRecord[]) => Promise<boolean>;
 };
 
-function Question({ kind, blanks, commit, onClose }: Doubt & { onClose: () => void }) {
-  const { t } = useWords();
-  return (
+function Question({ record, twin, commit, onClose }: Doubt & { onClose: () => void }) {
+  const { t, when } = useWords();
+  return twin ? (
     <Confirm
-      title={t(`record.${kind}.title`)}
-      text={t(`record.${kind}.text`, blanks)}
-      action={t(`record.${kind}.action`)}
+      title={t('record.duplicate.title')}
+      text={t('record.duplicate.text', { when: when(twin.doneOn) })}
+      action={t('record.duplicate.action')}
       onConfirm={commit}
       onClose={onClose}
     />
+  ) : (
+    <OrderQuestion record={record} onAnswered={commit} onClose={onClose} />
   );
 }
 

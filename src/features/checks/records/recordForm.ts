@@ -1,5 +1,5 @@
 import type { Check } from '../../../shared/content/schemas/check';
-import { dateProblem, earliestDay, isDay, overlap, type Day } from '../../../shared/dates';
+import { dateProblem, overlap, type Day } from '../../../shared/dates';
 import { earliestBirthDay } from '../../../shared/screening';
 import type { Profile } from '../../../shared/stored';
 import type { CheckRecord } from '../../../shared/stored/schemas';
@@ -78,33 +78,6 @@ export function recordProblems(
 export type RecordProblem = NonNullable<
   ReturnType<typeof recordProblems>['doneOn' | 'test' | 'result' | 'note']
 >;
-
-/**
- * A record that, with this one, makes an abnormal result count as settled by a test whose rough
- * date may in truth have come before it.
- */
-export function unorderedWith(
-  record: CheckRecord,
-  records: readonly CheckRecord[],
-  { tests }: Check,
-) {
-  const settles = ({ test }: CheckRecord) =>
-    tests.some((it) => it.id === test && it.settlesFollowUp);
-  const inDoubt = (abnormal: CheckRecord, other: CheckRecord) =>
-    abnormal.result === 'abnormal' &&
-    !abnormal.backToRoutine &&
-    !settles(abnormal) &&
-    settles(other) &&
-    !isDay(abnormal.doneOn) &&
-    overlap(abnormal.doneOn, other.doneOn) &&
-    earliestDay(other.doneOn) >= earliestDay(abnormal.doneOn);
-  return records.find(
-    (other) =>
-      other.id !== record.id &&
-      other.checkId === record.checkId &&
-      (inDoubt(record, other) || inDoubt(other, record)),
-  );
-}
 
 /** Another record of the same test on what may be the same day. */
 export const twinOf = (record: CheckRecord, records: readonly CheckRecord[]) =>
