@@ -41,14 +41,24 @@ const readPerson = (person: Document & { id: string }, read: Read): Person => ({
   choices: read('progress', Choices, person.choices) ?? NO_CHOICES,
 });
 
+/** Two people with one id would be stored as one, so the second cannot be read. */
+function readPeople(list: unknown, read: Read): Person[] {
+  const people = readEach(read, 'other', AnyPerson, list);
+  return people.flatMap((person, at) =>
+    people.findIndex(({ id }) => id === person.id) === at
+      ? readPerson(person, read)
+      : (read('other', v.never(), person) ?? []),
+  );
+}
+
 const readItems = (document: Document, read: Read): Contents => ({
   settings: read('settings', Settings, document.settings) ?? SETTINGS_WHEN_UNREADABLE,
-  people: readEach(read, 'other', AnyPerson, document.people).map((it) => readPerson(it, read)),
+  people: readPeople(document.people, read),
   quarantined: readEach(read, 'other', QuarantinedSchema, document.quarantined),
 });
 
-/** Items are never changed in place, so one that has passed its schema need not pass it again. */
-const sound = new WeakSet<object>();
+/** The schema that each item has passed. Items are never changed in place, so once is enough. */
+const passed = new WeakMap<object, v.GenericSchema>();
 
 const isObject = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
@@ -61,7 +71,7 @@ export function migrate(format: number, document: Document): Contents {
   const read: Read = (part, schema, value) => {
     const { success, output } = v.safeParse(schema, value);
     if (!success) return void found.push({ part, raw: JSON.stringify(value), told: false });
-    if (isObject(output)) sound.add(output);
+    if (isObject(output)) passed.set(output, schema);
     return output;
   };
   const current = STEPS.slice(format - 1).reduce((older, step) => step(older, read), document);
@@ -72,8 +82,8 @@ export function migrate(format: number, document: Document): Contents {
 /** Throws a ValiError for any item that could not be read back once it is saved. */
 export function assertReadable(contents: Contents): void {
   readItems(contents, (_, schema, value) => {
-    if (!isObject(value) || !sound.has(value)) v.assert(schema, value);
-    if (isObject(value)) sound.add(value);
+    if (!isObject(value) || passed.get(value) !== schema) v.assert(schema, value);
+    if (isObject(value)) passed.set(value, schema);
     return value as v.InferOutput<typeof schema>;
   });
 }

@@ -1,3 +1,4 @@
+import { newPerson } from '../../../shared/stored';
 import type { Document } from '../../../shared/stored/formats/step';
 import { damageIn, type Entry, type Lines, type Opened } from './lines';
 
@@ -8,17 +9,21 @@ import { damageIn, type Entry, type Lines, type Opened } from './lines';
 
 const LIST = '[]';
 
-/** Every field that a format in this layout has had. Any other name is damage. */
-const FIELDS = new Set([
-  ...['settings', 'quarantined[]', 'name', 'profile', 'draft', 'choices'],
-  ...['records[]', 'searches[]', 'appointments[]'],
-]);
+const nameOf = ([field, value]: [string, unknown]) => (Array.isArray(value) ? field + LIST : field);
+
+/** Any other name is damage, so a format that drops or renames a field lists its old name here. */
+const NAMES = {
+  shared: new Set<unknown>(['settings', 'quarantined[]']),
+  personal: new Set<unknown>(
+    Object.entries(newPerson(''))
+      .filter(([field]) => field !== 'id')
+      .map(nameOf),
+  ),
+};
 
 const fieldEntries = (fields: object, ...owner: string[]): Entry[] =>
-  Object.entries(fields).flatMap(([field, value]) =>
-    Array.isArray(value)
-      ? value.map((item) => [...owner, field + LIST, item])
-      : [[...owner, field, value]],
+  Object.entries(fields).flatMap((field) =>
+    [field[1]].flat().map((item) => [...owner, nameOf(field), item]),
   );
 
 export const entriesOf = ({ people, ...fields }: { people: { id: string }[] }): Entry[] => [
@@ -26,28 +31,30 @@ export const entriesOf = ({ people, ...fields }: { people: { id: string }[] }): 
   ...people.flatMap(({ id, ...own }) => fieldEntries(own, id)),
 ];
 
+function put(owner: Document, name: string, item: unknown) {
+  if (!name.endsWith(LIST)) owner[name] = item;
+  else ((owner[name.slice(0, -LIST.length)] ??= []) as unknown[]).push(item);
+}
+
 export function openItems({ entries, damaged }: Lines): Opened {
   const document: Document = {};
   const people = new Map<unknown, Document>();
   const strays: Entry[] = [];
+  const lines = new Map<unknown, number>();
+  for (const [id] of entries) lines.set(id, (lines.get(id) ?? 0) + 1);
 
-  function ownerOf(entry: Entry): Document {
-    if (entry.length === 2) return document;
-    const [id] = entry;
-    const person = people.get(id) ?? { id };
-    people.set(id, person);
-    return person;
+  function ownerOf({ 0: id, 1: name, length }: Entry): Document | undefined {
+    if (length === 2) return NAMES.shared.has(id) ? document : undefined;
+    // Everyone has several lines, so an id that is on only one is a damaged id.
+    if (length > 3 || !NAMES.personal.has(name) || lines.get(id) === 1) return undefined;
+    if (!people.has(id)) people.set(id, { id });
+    return people.get(id);
   }
 
   for (const entry of entries) {
-    const name = entry.at(-2);
-    if (typeof name !== 'string' || !FIELDS.has(name)) {
-      strays.push(entry);
-      continue;
-    }
     const owner = ownerOf(entry);
-    if (!name.endsWith(LIST)) owner[name] = entry.at(-1);
-    else ((owner[name.slice(0, -LIST.length)] ??= []) as unknown[]).push(entry.at(-1));
+    if (owner) put(owner, String(entry.at(-2)), entry.at(-1));
+    else strays.push(entry);
   }
   return {
     document: { ...document, people: [...people.values()] },
