@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { build } from 'vite';
+import { oldCopyIn, quotaOf } from '../src/services/storage/testing/inChromium.mjs';
 import {
   DATA_KEY,
   dataIn,
   fromStored,
+  seedOldCopy,
   seedValues,
   toStored,
   valuesIn,
@@ -14,7 +16,7 @@ import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
 const t = wordsIn('en');
 const sample = (format) =>
   JSON.parse(readFileSync(`src/services/storage/testing/format-${format}.json`, 'utf8'));
-const { profile, records } = fromStored(sample(2));
+const { profile, records } = fromStored(sample(3));
 
 async function open(page, values, options) {
   await seedValues(page, values);
@@ -30,22 +32,11 @@ async function deleteAll(page) {
   await expect(control(page, t('common.continue'))).toBeVisible();
 }
 
-/** Uses up the browser's real quota, to the last character. */
-const fillStorage = (page) =>
-  page.addInitScript(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', (localStorage.filler ?? '') + 'x'.repeat(size));
-      } catch {
-        // A smaller piece may still fit.
-      }
-    }
-  });
-
 test('what 0.1.0 stored opens, and is migrated', async ({ page }) => {
-  await open(page, sample(1));
+  await seedOldCopy(page, sample(1));
+  await launch(page);
   await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
-  await expect.poll(() => valuesIn(page)).not.toHaveProperty(['checkup-guide/profile']);
+  await expect.poll(() => oldCopyIn(page)).not.toHaveProperty(['checkup-guide/profile']);
   expect(await dataIn(page)).toMatchObject({
     profile: { jurisdiction: 'quebec', area: '13' },
     records: [{ result: 'unknown' }, { result: 'abnormal' }],
@@ -53,19 +44,19 @@ test('what 0.1.0 stored opens, and is migrated', async ({ page }) => {
 });
 
 test('with the storage full, what 0.1.0 stored opens and is left as it was', async ({ page }) => {
-  await seedValues(page, sample(1));
-  await fillStorage(page);
+  await seedOldCopy(page, sample(1));
+  await (await quotaOf(page)).fill();
   await launch(page);
   await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
-  expect(await valuesIn(page)).toMatchObject(sample(1));
+  expect(await oldCopyIn(page)).toEqual(sample(1));
 });
 
 test('with the storage full, a damaged record costs only itself', async ({ page }) => {
   const damaged = toStored({ profile, records })[DATA_KEY].replace('"fit"', 'fit');
-  await seedValues(page, { [DATA_KEY]: damaged });
-  await fillStorage(page);
-  await launch(page);
+  const quota = await quotaOf(page);
+  await open(page, { [DATA_KEY]: damaged });
   await expect(myChecks(page)).toBeVisible();
+  await quota.fill();
   await expect(shown(page, 'could not be read (a past test)')).toBeVisible();
   await tap(page, t('common.close'));
   await expect(shown(page, 'could not be read (')).toBeHidden();
@@ -88,7 +79,7 @@ test('two windows that save at the same moments lose nothing', async ({ context 
     },
   });
   const windows = [await context.newPage(), await context.newPage()];
-  // A long value takes longer to reach the other process.
+  // A long value keeps each transaction open for longer.
   const earlier = Array.from({ length: 500 }, (_, id) => ({ ...records[0], id: `earlier-${id}` }));
   await seedValues(windows[0], toStored({ profile, records: earlier }));
   for (const page of windows) {
@@ -100,12 +91,13 @@ test('two windows that save at the same moments lose nothing', async ({ context 
 
   const saveMany = async (record) => {
     for (let count = 0; count < 100; count++) {
-      await app.storage.save(app.putRecord({ ...record, id: crypto.randomUUID() }));
+      const add = app.putRecord({ ...record, id: crypto.randomUUID() });
+      await app.storage.save(app.forPerson('first', add));
     }
   };
   await Promise.all(windows.map((page) => page.evaluate(saveMany, records[0])));
   for (const page of windows) {
-    const count = () => page.evaluate(() => app.storage.store.getState().records.length);
+    const count = () => page.evaluate(() => app.storage.store.getState().people[0].records.length);
     await expect.poll(count).toBe(700);
   }
 });
@@ -137,7 +129,7 @@ test('a deletion that fails says so', async ({ page }) => {
   await open(page, toStored({ profile }));
   await openSettings(page);
   await page.evaluate(() => {
-    Storage.prototype.removeItem = () => {
+    IDBObjectStore.prototype.delete = () => {
       throw new DOMException('Denied', 'SecurityError');
     };
   });
@@ -151,7 +143,14 @@ test('a newer format that appears while the app is open is named', async ({ page
   await expect(myChecks(page)).toBeVisible();
   const other = await context.newPage();
   await launch(other);
-  await other.evaluate((key) => localStorage.setItem(key, '{"format":3,"data":[]}'), DATA_KEY);
+  await expect(myChecks(other)).toBeVisible();
+  await other.evaluate((key) => {
+    indexedDB.open('checkup-guide').onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('values', 'readwrite');
+      transaction.objectStore('values').put('{"format":99,"data":[]}', key);
+      transaction.oncomplete = () => new BroadcastChannel('checkup-guide').postMessage(null);
+    };
+  }, DATA_KEY);
   await expect(shown(page, t('storage.newerFormat'))).toBeVisible();
 });
 
@@ -163,8 +162,10 @@ test('the browser is asked to keep the data, once there is some', async ({ page,
   await launch(page);
   await expect(control(page, t('common.continue'))).toBeVisible();
   expect(await page.evaluate(() => window.asked)).toBe(0);
-  await open(await context.newPage(), toStored({ profile }));
-  await expect(myChecks(page)).toBeVisible();
+  const other = await context.newPage();
+  await seedOldCopy(other, sample(2));
+  await launch(other);
+  await expect(myChecks(page, wordsIn('fr'))).toBeVisible();
   expect(await page.evaluate(() => window.asked)).toBe(1);
 });
 

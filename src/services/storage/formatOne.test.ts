@@ -1,51 +1,30 @@
 import { putRecord } from '../../shared/stored';
+import { FORMAT } from '../../shared/stored/formats';
 import { recordOf } from '../../shared/testing/people';
 import { KEYS, OLD_KEYS } from './keys';
+import { STORED_IN_FORMAT_1 as MIGRATED } from './testing/expected';
 import formatOne from './testing/format-1.json';
 import { memoryStorage } from './testing/memoryStorage';
 import { opened } from './testing/opened';
 import { fromStored } from './testing/storedValues.mjs';
 
-const old = (key) => JSON.parse(formatOne[key]).data;
-const { region, healthRegion, ...answers } = old(OLD_KEYS.profile);
-const MIGRATED = {
-  profile: { ...answers, ...NO_DETAILS, jurisdiction: 'quebec', area: '13' },
-  records: old(KEYS.data).map(({ needsFollowUp, ...record }, index) => ({
-    ...record,
-    result: ['unknown', 'abnormal'][index],
-    backToRoutine: false,
-    returnOn: null,
-  })),
-  settings: { ...NOTHING_STORED.settings, language: 'fr', locationRefused: true },
-  progress: {
-    ...NOTHING_STORED.progress,
-    checks: {
-      cervix: {
-        ...NOT_STARTED,
-        tried: ['quebec/cervix/clic-sante'],
-        searchedOn: '2027-01-06',
-        booking: { day: '2027-02-01', time: null, place: null, phone: null },
-      },
-    },
-  },
-  draft: null,
-  counts: old(KEYS.counts),
-};
+const [person] = MIGRATED.people;
 const changed = (key, edit) => memoryStorage({ ...formatOne, [key]: edit(formatOne[key]) });
 
-test('what format 1 stored opens whole, and is stored as format 2', async () => {
+test('what format 1 stored opens whole, and is stored in the current format', async () => {
   const device = memoryStorage(formatOne);
   const app = await opened(device);
-  expect([app.data(), app.state().damaged]).toEqual([MIGRATED, []]);
+  expect([app.data(), app.damaged()]).toEqual([MIGRATED, []]);
   expect([...device.values.keys()]).toEqual([KEYS.data, KEYS.counts]);
-  expect(fromStored(Object.fromEntries(device.values))).toEqual(MIGRATED);
+  const { settings, people, counts } = fromStored(Object.fromEntries(device.values));
+  expect({ settings, people, counts }).toEqual(MIGRATED);
 });
 
 test('0.1.0 reads the migrated value as a newer format', async () => {
   const device = memoryStorage(formatOne);
   await opened(device);
   expect(JSON.parse(device.values.get('checkup-guide/records'))).toEqual({
-    format: 2,
+    format: FORMAT,
     data: expect.any(Array),
   });
 });
@@ -70,11 +49,11 @@ test('with no room to migrate, the app opens, and migrates once there is room', 
   const app = await opened(device);
   expect([app.state().phase, app.state().failure, app.data()]).toEqual(['ready', null, MIGRATED]);
   const add = putRecord(recordOf('lung', 'ct', '2026'));
-  expect([await app.save(add), app.state().failure]).toEqual([false, 'full']);
+  expect([await app.savePerson(add), app.state().failure]).toEqual([false, 'full']);
   expect(Object.fromEntries(device.values)).toEqual(formatOne);
   device.leaveRoom(2000);
-  expect(await app.save(add)).toBe(true);
-  expect([(await opened(device)).state().records.length, device.values.size]).toEqual([3, 2]);
+  expect(await app.savePerson(add)).toBe(true);
+  expect([(await opened(device)).person().records.length, device.values.size]).toEqual([3, 2]);
 });
 
 test('with no room to migrate, deleting everything still works and keeps an opt-out', async () => {
@@ -83,7 +62,7 @@ test('with no room to migrate, deleting everything still works and keeps an opt-
   device.leaveRoom(0);
   expect(await (await opened(device)).deleteAll()).toBe(true);
   expect((await opened(device)).state()).toMatchObject({
-    profile: null,
+    people: [],
     settings: { sendCounts: false },
   });
   expect(device.values.size).toBe(1);
@@ -99,8 +78,9 @@ test.each([
   const device = changed(KEYS.data, damage);
   await opened(device);
   const app = await opened(device);
-  expect(app.data()).toEqual({ ...MIGRATED, records: sound.map((at) => MIGRATED.records[at]) });
-  expect(app.state().damaged).toEqual(['records']);
+  const records = sound.map((at) => person.records[at]);
+  expect(app.data()).toEqual({ ...MIGRATED, people: [{ ...person, records }] });
+  expect(app.damaged()).toEqual(['records']);
 });
 
 test.each([
@@ -110,20 +90,23 @@ test.each([
   const device = changed(OLD_KEYS.progress, damage);
   await opened(device);
   const app = await opened(device);
-  expect([app.data(), app.state().damaged]).toEqual([MIGRATED, ['progress']]);
-  expect(app.state().keptAside).toContain('{"tried":7');
+  expect([app.data(), app.damaged()]).toEqual([MIGRATED, ['progress']]);
+  expect(app.quarantined()).toEqual([expect.stringContaining('{"tried":7')]);
 });
 
 test('unreadable settings never turn usage counts back on', async () => {
   const app = await opened(changed(OLD_KEYS.settings, (raw) => raw.slice(0, 20)));
-  expect(app.state()).toMatchObject({ settings: { sendCounts: false }, damaged: ['settings'] });
+  expect([app.state().settings.sendCounts, app.damaged()]).toEqual([false, ['settings']]);
+});
+
+test('settings that were never changed are no opt-out', async () => {
+  const app = await opened(changed(OLD_KEYS.settings, () => null));
+  expect([app.state().settings.sendCounts, app.damaged()]).toEqual([true, []]);
 });
 
 test('what format 1 kept aside stays kept', async () => {
   const device = changed(OLD_KEYS.keptAside, () => '{"key":"a","raw":"b"}\n');
   await opened(device);
-  expect((await opened(device)).state()).toMatchObject({
-    damaged: [],
-    keptAside: '{"key":"a","raw":"b"}\n',
-  });
+  const app = await opened(device);
+  expect([app.damaged(), app.quarantined()]).toEqual([[], ['{"key":"a","raw":"b"}\n']]);
 });

@@ -1,22 +1,64 @@
 import { readBackup, restore, writeBackup } from './backup';
-import sample from './testing/backup-2.json';
+import { NO_COUNTS } from './counts';
+import { FORMAT } from './formats';
+import { DEFAULT_SETTINGS } from './schemas';
+import backupTwo from './testing/backup-2.json';
+import sample from './testing/backup-3.json';
+import { IN_FORMAT_2, IN_FORMAT_3 } from './testing/expected';
 
+const madeOn = '2027-01-06';
 const text = JSON.stringify(sample, null, 2);
-const backup = { madeOn: '2027-01-06', data: sample.data };
+const textOfTwo = JSON.stringify(backupTwo, null, 2);
+const NOBODY = { settings: DEFAULT_SETTINGS, people: [] };
+const [helene] = sample.data.people;
 const reversed = (_, value) =>
   value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
-test('a backup is the kept sample, and holds no usage counts', () => {
-  const stored = { ...NOTHING_STORED, ...sample.data, keptAside: 'x' };
-  expect(writeBackup(stored, '2027-01-06')).toBe(`${text}\n`);
+test('a backup is the kept sample, and holds no usage counts or unreadable items', () => {
+  const stored = { ...sample.data, counts: NO_COUNTS, quarantined: [{ raw: 'x' }] };
+  expect(writeBackup(stored, madeOn)).toBe(`${text}\n`);
 });
 
-test.each([
-  ['as it was written', text],
-  ['saved on Windows', `\ufeff${text.replaceAll('\n', '\r\n')}`],
-  ['on one line with its keys in another order', JSON.stringify(sample, reversed)],
-])('the sample %s is read whole', (_, file) => {
-  expect(readBackup(file)).toEqual(backup);
+describe.each([
+  [2, textOfTwo, IN_FORMAT_2],
+  [3, text, IN_FORMAT_3],
+])('the sample of format %i', (_, file, data) => {
+  test.each([
+    ['as it was written', file],
+    ['saved on Windows', `\ufeff${file.replaceAll('\n', '\r\n')}`],
+    ['on one line with its keys in another order', JSON.stringify(JSON.parse(file), reversed)],
+  ])('%s is read whole', (_, saved) => {
+    expect(readBackup(saved)).toEqual({ madeOn, data });
+  });
+
+  test('is read whole when an editor has decomposed its accents', () => {
+    const decomposed = file.normalize('NFD');
+    expect(decomposed).not.toBe(file);
+    const composed = JSON.stringify(readBackup(decomposed)).normalize('NFC');
+    expect(JSON.parse(composed)).toEqual({ madeOn, data });
+  });
+
+  test('is refused wherever it is cut', () => {
+    for (let length = file.indexOf('"format"'); length < file.length; length++) {
+      expect([length, readBackup(file.slice(0, length))]).toEqual([length, 'damaged']);
+    }
+  });
+
+  test.each([3000, 100_000])('with a key nested %i deep is read whole or refused', (depth) => {
+    const deep = `${'{"a":'.repeat(depth)}0${'}'.repeat(depth)}`;
+    const outcomes = new Set();
+    for (const { index } of file.matchAll(/\{(?=\n)/g)) {
+      const read = readBackup(`${file.slice(0, index + 1)}"a":${deep},${file.slice(index + 1)}`);
+      if (read !== 'damaged') expect(read).toEqual({ madeOn, data });
+      outcomes.add(typeof read);
+    }
+    expect(outcomes.size).toBe(2);
+  });
+
+  test('keeps a cancer that this release does not know', () => {
+    const later = file.replace(/"relativesHad": \[[^\]]*\]/, '"relativesHad": ["pancreatic"]');
+    expect(readBackup(later).data.people[0].profile.relativesHad).toEqual(['pancreatic']);
+  });
 });
 
 test.each([
@@ -24,45 +66,29 @@ test.each([
   ['notABackup', 'a picture', '\ufffdPNG\r\n'],
   ['notABackup', "another app's file", '{"format":9,"data":{}}'],
   ['notABackup', 'null', 'null'],
-  ['damaged', 'a file cut short', text.slice(0, -200)],
-  ['damaged', 'a changed year', text.replace('"2025"', '"2026"')],
-  ['damaged', 'lost accents', text.replaceAll('é', '\ufffd')],
+  ['damaged', 'February 31', text.replace('2025-05-02', '2025-02-31')],
+  ['damaged', 'February 31 in format 2', textOfTwo.replace('2025-05-02', '2025-02-31')],
+  ['damaged', 'no answers', writeBackup(NOBODY, madeOn)],
   [
     'damaged',
-    'a missing record',
-    JSON.stringify({ ...sample, data: { ...sample.data, records: [] } }),
+    'two people with one id',
+    writeBackup({ ...NOBODY, people: [helene, { ...helene, name: 'Luc' }] }, madeOn),
   ],
-  [
-    'damaged',
-    'a sound sum over February 31',
-    writeBackup(
-      { ...sample.data, records: [{ ...sample.data.records[0], doneOn: '2026-02-31' }] },
-      '2027-01-06',
-    ),
-  ],
-  ['damaged', 'no answers', writeBackup(NOTHING_STORED, '2027-01-06')],
-  ['newer', 'a later format', '{"kind":"checkup-guide-backup","format":3,"sealed":""}'],
+  ['newer', 'a later format', `{"kind":"checkup-guide-backup","format":${FORMAT + 1},"sealed":""}`],
 ])('%s: %s', (problem, _, file) => {
   expect(readBackup(file)).toBe(problem);
 });
 
-test('an older format goes through the same migration as stored data', () => {
-  const { jurisdiction, area, ...answers } = sample.data.profile;
-  const profile = { ...answers, region: jurisdiction, healthRegion: area };
-  const file = writeBackup(
-    {
-      profile,
-      records: [],
-      settings: sample.data.settings,
-      progress: { noRamq: true, checks: {} },
-      draft: null,
-    },
-    '2027-01-06',
-  );
-  expect(readBackup(file.replace('"format": 2', '"format": 1')).data).toMatchObject({
-    profile: { jurisdiction: 'quebec', area: '06' },
-    progress: { exceptions: ['noRamq'] },
-  });
+test('format 1 goes through the same steps as stored data', () => {
+  const { jurisdiction, area, ...answers } = backupTwo.data.profile;
+  const data = {
+    profile: { ...answers, region: jurisdiction, healthRegion: area },
+    settings: backupTwo.data.settings,
+    progress: { noRamq: true, checks: {} },
+  };
+  expect(readBackup(JSON.stringify({ ...backupTwo, format: 1, data })).data.people).toMatchObject([
+    { profile: { jurisdiction: 'quebec', area: '06' }, choices: { exceptions: ['noRamq'] } },
+  ]);
 });
 
 test.each([
@@ -71,6 +97,7 @@ test.each([
   [true, false, false],
 ])('counts on here %s and in the file %s: on after restoring is %s', (here, inFile, after) => {
   const choosing = (data, sendCounts) => ({ ...data, settings: { ...data.settings, sendCounts } });
-  const change = restore({ ...backup, data: choosing(sample.data, inFile) });
-  expect(change(choosing(NOTHING_STORED, here))).toMatchObject(choosing(sample.data, after));
+  const change = restore({ madeOn, data: choosing(sample.data, inFile) });
+  const stored = { ...choosing(NOBODY, here), counts: NO_COUNTS };
+  expect(change(stored)).toMatchObject(choosing(sample.data, after));
 });

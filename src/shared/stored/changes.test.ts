@@ -1,45 +1,59 @@
-import { profileOf, recordOf } from '../testing/people';
-import { editProfile } from './answerChanges';
-import { GoneError, setSettings } from './changes';
+import { appointmentOf, personOf, recordOf } from '../testing/people';
+import { editProfile, setDeclined } from './answerChanges';
+import { forPerson, GoneError, setSettings } from './changes';
 import { editRecord, putRecord, recordTest } from './recordChanges';
+import { DEFAULT_SETTINGS } from './schemas';
 
-const searching = { ...NOT_STARTED, tried: ['a/b/c'], hasLetter: true, searchedOn: '2027-01-04' };
-const booked = {
-  ...searching,
-  booking: { day: '2027-03-18', time: null, place: null, phone: null },
-};
+const search = (checkId) => ({
+  checkId,
+  tried: [{ route: 'a/b/c', area: '13', phone: null }],
+  hasLetter: true,
+  waits: [],
+  searchedOn: '2027-01-04',
+});
+const visit = (checkId) => appointmentOf(checkId, '2027-03-18');
+
+// How far breast screening has come. Cervical screening is booked throughout.
+const over = { searches: [search('cervix')], appointments: [visit('cervix')] };
+const searching = { ...over, searches: [...over.searches, search('breast')] };
+const booked = { ...searching, appointments: [...over.appointments, visit('breast')] };
+
 const old = recordOf('breast', 'mammogram', '2024-01-01', { result: 'abnormal' });
 const mammogram = (doneOn) => recordOf('breast', 'mammogram', doneOn);
 
-function after(change, breast = booked) {
-  const stored = {
-    ...NOTHING_STORED,
-    profile: profileOf({ area: '13' }),
-    records: [old],
-    progress: { ...NOTHING_STORED.progress, checks: { breast, cervix: booked } },
-  };
-  return { ...stored, ...change(stored) };
+function after(change, progress = booked) {
+  const person = personOf({ area: '13' }, { records: [old], ...progress });
+  return { ...person, ...change(person) };
 }
 
 test.each([
   ['an older test keeps a booking and the letter', booked, '2023', false, booked],
   ['a test on another day keeps a booking', booked, '2027-01-06', false, booked],
-  ['a test on the booked day ends the booking', booked, '2027-03-18', false, NOT_STARTED],
-  ['the booked visit ends the booking, on any day', booked, '2027-01-06', true, NOT_STARTED],
+  ['a test on the booked day ends the booking', booked, '2027-03-18', false, over],
+  ['the booked visit ends the booking, on any day', booked, '2027-01-06', true, over],
   ['an older test keeps a search', searching, '2027-01-03', false, searching],
-  ['a test since the search began ends it', searching, '2027-01-04', false, NOT_STARTED],
-])('%s', (_, before, doneOn, wasBooked, breast) => {
-  const { records, progress } = after(recordTest(mammogram(doneOn), wasBooked), before);
+  ['a test since the search began ends it', searching, '2027-01-04', false, over],
+])('%s', (_, before, doneOn, wasBooked, left) => {
+  const { records, searches, appointments } = after(
+    recordTest(mammogram(doneOn), wasBooked),
+    before,
+  );
   expect(records).toEqual([old, mammogram(doneOn)]);
-  expect(progress.checks).toEqual({ breast, cervix: booked });
+  expect({ searches, appointments }).toEqual(left);
+});
+
+test('a visit for two checks stays booked for the one that was not done', () => {
+  const checks = [...visit('cervix').checks, ...visit('breast').checks];
+  const both = { appointments: [{ ...visit('cervix'), checks }] };
+  expect(after(recordTest(mammogram('2027-03-18')), both).appointments).toEqual([visit('cervix')]);
 });
 
 test.each([{ area: '06' }, { area: null }, { jurisdiction: 'elsewhere', area: null }])(
   'a move to %j keeps every booking',
   (move) => {
-    const { profile, progress } = after(editProfile(move, 'now'));
+    const { profile, searches, appointments } = after(editProfile(move, 'now'));
     expect(profile).toMatchObject({ ...move, updatedAt: 'now' });
-    expect(progress.checks).toEqual({ breast: booked, cervix: booked });
+    expect({ searches, appointments }).toEqual(booked);
   },
 );
 
@@ -57,15 +71,24 @@ test.each([
   putRecord(old),
   editRecord(old.id, {}),
   editProfile({ age: 60 }, 'now'),
-  setProgress('breast', { folded: true }),
+  setDeclined('breast', '2027-01-06'),
 ])('a personal change is refused once everything is deleted (%#)', (change) => {
-  expect(() => change(NOTHING_STORED)).toThrow(GoneError);
+  expect(() => forPerson('first', change)({ people: [] })).toThrow(GoneError);
+});
+
+test("a change for one person leaves the others' data as it was", () => {
+  const people = [personOf(), personOf({}, { id: 'second' })];
+  const changed = forPerson('second', putRecord(old))({ people }).people;
+  expect(changed[0]).toBe(people[0]);
+  expect(changed[1].records).toEqual([old]);
 });
 
 test('opting out clears pending counts', () => {
   const counts = { pending: [{ event: 'share' }], lastTriedOn: '2027-01-06' };
-  expect(setSettings({ sendCounts: false })({ ...NOTHING_STORED, counts }).counts).toEqual({
-    pending: [],
-    lastTriedOn: '2027-01-06',
-  });
+  expect(setSettings({ sendCounts: false })({ settings: DEFAULT_SETTINGS, counts }).counts).toEqual(
+    {
+      pending: [],
+      lastTriedOn: '2027-01-06',
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { forPerson } from '../../../shared/stored';
 import { createStore } from '../createStore';
 
 /** The app, launched on a device. */
@@ -5,9 +6,17 @@ export async function opened(device) {
   const app = createStore(device);
   await app.load();
   const state = () => app.store.getState();
-  const data = () => {
-    const { phase, quarantined, failure, ...stored } = state();
-    return stored;
+  return {
+    ...app,
+    state,
+    data() {
+      const { phase, quarantined, failure, ...stored } = state();
+      return stored;
+    },
+    person: () => state().people[0],
+    savePerson: (change) => app.save(forPerson(state().people[0].id, change)),
+    /** The parts that the notice about damage names. */
+    damaged: () => state().quarantined.flatMap(({ part, told }) => (told ? [] : part)),
+    quarantined: () => state().quarantined.map(({ raw }) => raw),
   };
-  return { ...app, state, data };
 }
