@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { valuesIn } from '../src/services/storage/testing/storedValues.mjs';
 import {
   ABROAD,
   answerQuestions,
@@ -8,6 +9,7 @@ import {
   launch,
   person,
   record,
+  savesDone,
   shown,
   stored,
   tap,
@@ -197,7 +199,12 @@ for (const locale of ['en-CA', 'en-US']) {
       expect(await stored(page, 'records')).toHaveLength(1);
       await taps(page, t('settings.deleteAll'), t('settings.deleteYes'));
       await expect(shown(page, t('disclaimers.advice.title'))).toBeVisible();
-      expect(await page.evaluate(() => localStorage.length)).toBe(0);
+      await savesDone(page);
+      expect(await valuesIn(page)).toEqual({});
+      // All that is left is the marker which stops an earlier release from writing.
+      expect(await page.evaluate(() => Object.values(localStorage))).toEqual([
+        '{"format":3,"movedTo":"IndexedDB"}',
+      ]);
     });
 
     test('10. counts are sent while on, and never after opting out', async ({ page }) => {

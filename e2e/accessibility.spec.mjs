@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import readability from 'text-readability';
 import { DATA_KEY, toStored } from '../src/services/storage/testing/storedValues.mjs';
-import { drawn, launch, person, record, shown, tap, wordsIn } from './support/app.mjs';
+import { drawn, launch, person, record, savesDone, shown, tap, wordsIn } from './support/app.mjs';
 import { answerable, MAN, t, title } from './support/screens.mjs';
 import { activate, take, tour } from './support/tour.mjs';
 
@@ -19,13 +19,24 @@ const moved = { jurisdiction: 'us', countryCode: 'US', area: null, ageAnsweredOn
 const OTHER_SCREENS = [
   ['Empty state', woman({ age: 17, familyCancer: 'yes' })],
   ['Up to date', toStored(allDone)],
-  ['New guidance and an old age', woman(moved, { progress: { newGuidance: 'moved' } })],
+  ['New guidance and an old age', woman(moved, { choices: { newGuidance: 'moved' } })],
   ['Last test', woman(), 'check.cervix', 'details.lastTest.title'],
   ['Month of birth', woman({ age: 49 }), 'details.card'],
   ['Sex at birth', woman({ ...MAN, age: 66 }), 'check.aneurysm', 'details.answerOne'],
   ['Damaged data', { [DATA_KEY]: toStored(allDone)[DATA_KEY].replace('"hpv"', '7') }],
-  ['Cannot open', { [DATA_KEY]: '{"format":3,"data":[]}' }],
+  ['Cannot open', { [DATA_KEY]: '{"format":999,"data":[]}' }],
 ];
+
+/** In the page: leaves these values in the database, and no others. */
+const replaceStored = (values) =>
+  new Promise((done) => {
+    indexedDB.open('checkup-guide').onsuccess = ({ target: { result: database } }) => {
+      const store = database.transaction('values', 'readwrite').objectStore('values');
+      store.clear();
+      for (const [key, value] of Object.entries(values)) store.put(value, key);
+      store.transaction.oncomplete = () => done();
+    };
+  });
 
 /** Runs `inspect` on every screen, and gives what it found as "screen: fault". */
 async function onEveryScreen(page, language, inspect, press = activate) {
@@ -42,10 +53,8 @@ async function onEveryScreen(page, language, inspect, press = activate) {
     if (step.screen) await look(step.screen);
   }
   for (const [screen, values, ...keys] of OTHER_SCREENS) {
-    await page.evaluate((entries) => {
-      localStorage.clear();
-      Object.assign(localStorage, entries);
-    }, values);
+    await savesDone(page);
+    await page.evaluate(replaceStored, values);
     await page.reload();
     for (const key of keys) await tap(page, wordsIn(language)(key));
     await look(screen);
@@ -57,7 +66,7 @@ async function onEveryScreen(page, language, inspect, press = activate) {
 function clipped() {
   const leaves = [...document.querySelectorAll('[dir=auto], input, textarea, svg')];
   return leaves.flatMap((leaf) => {
-    if (!leaf.checkVisibility()) return [];
+    if (!leaf.checkVisibility({ visibilityProperty: true })) return [];
     const box = leaf.getBoundingClientRect();
     let cut = leaf.matches('[dir]:not(input)') && leaf.scrollWidth > leaf.clientWidth + 1;
     let scrolls = false;
@@ -79,7 +88,11 @@ function clipped() {
 function tooSmall() {
   const controls = 'button, input, [role=link], [role=radio], [role=checkbox], [role=tab]';
   return [...document.querySelectorAll(controls)]
-    .filter((it) => it.checkVisibility() && Math.min(it.offsetWidth, it.offsetHeight) < 48)
+    .filter(
+      (it) =>
+        it.checkVisibility({ visibilityProperty: true }) &&
+        Math.min(it.offsetWidth, it.offsetHeight) < 48,
+    )
     .map((it) => `under 48 points: ${it.textContent}`);
 }
 
@@ -87,7 +100,11 @@ function tooSmall() {
 function brokenNumbers() {
   const texts = [...document.querySelectorAll('button[aria-label] [dir=auto]')];
   return texts.flatMap((text) => {
-    if (!text.checkVisibility() || !/^\d[\d -]{2,}$/.test(text.textContent)) return [];
+    if (
+      !text.checkVisibility({ visibilityProperty: true }) ||
+      !/^\d[\d -]{2,}$/.test(text.textContent)
+    )
+      return [];
     const lines = text.offsetHeight / parseFloat(getComputedStyle(text).fontSize);
     return lines >= 2 || text.scrollWidth > text.clientWidth ? `broken: ${text.textContent}` : [];
   });

@@ -9,12 +9,14 @@ import {
   launch,
   person,
   record,
+  savesDone,
   stored,
   tap,
 } from './support/app.mjs';
 import {
   answerable,
   BACK,
+  booked,
   booking,
   catchCalls,
   choose,
@@ -28,6 +30,7 @@ import {
   taps,
   title,
   whole,
+  WITH_LETTER,
 } from './support/screens.mjs';
 
 test.describe('at 360 by 740', () => {
@@ -77,10 +80,9 @@ test.describe('at 360 by 740', () => {
     expect(await stored(page)).toMatchObject({
       profile: person(),
       records: [{ doneOn: '2024' }],
-      progress: {
-        exceptions: [],
-        checks: { cervix: { tried: [expect.any(String)], booking: booking('2027-03-18') } },
-      },
+      choices: { exceptions: [] },
+      searches: [{ checkId: 'cervix', tried: [{ route: expect.any(String) }] }],
+      appointments: [booking('cervix', '2027-03-18')],
     });
   });
 
@@ -128,7 +130,9 @@ function controlAt({ share, avoided }) {
     ...within.querySelectorAll('button:enabled, [role=radio], [role=checkbox], [role=tab]'),
   ];
   const weighted = all
-    .filter((it) => it.checkVisibility() && !avoided.includes(it.textContent))
+    .filter(
+      (it) => it.checkVisibility({ visibilityProperty: true }) && !avoided.includes(it.textContent),
+    )
     .flatMap((it) => Array(/^(Back|Save|Next|Close)$/.test(it.textContent) ? 3 : 1).fill(it));
   return weighted[Math.floor(share * weighted.length)];
 }
@@ -136,14 +140,14 @@ function controlAt({ share, avoided }) {
 /** In the page: which screen and dialog are showing, and what is chosen or open on them. */
 const view = () =>
   [...document.querySelectorAll('h1, [role=dialog], [aria-checked=true], [aria-expanded=true]')]
-    .filter((it) => it.checkVisibility())
+    .filter((it) => it.checkVisibility({ visibilityProperty: true }))
     .map((it) => it.ariaLabel ?? it.textContent);
 
-const precious = ({ profile, records, progress: { exceptions, checks } }) => ({
+const precious = ({ profile, records, appointments, choices: { exceptions } }) => ({
   profile,
   records,
   exceptions,
-  bookings: Object.entries(checks).flatMap(([id, it]) => (it.booking ? [[id, it.booking]] : [])),
+  appointments,
 });
 
 for (const [seed, width, height] of [
@@ -167,10 +171,11 @@ for (const [seed, width, height] of [
           record('cervix', 'pap', '2019'),
           record('colorectal', 'fit', '2026-05', { result: 'abnormal' }),
         ],
-        progress: { checks: { breast: { hasLetter: true, booking: booking('2027-03-18') } } },
+        ...WITH_LETTER,
+        ...booked('breast', '2027-03-18'),
       });
       async function settled() {
-        await stored(page);
+        await savesDone(page);
         await title(page).waitFor({ state: 'attached' });
         // Else the machine's speed would decide whether a message is gone, or a Yes enabled.
         await page.clock.fastForward(MESSAGE_MS);

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { seedValues } from '../src/services/storage/testing/storedValues.mjs';
+import { seedOldCopy } from '../src/services/storage/testing/storedValues.mjs';
 import {
   answerQuestions,
   control,
@@ -186,7 +186,7 @@ test.describe('someone whom 0.1.0 stored as international', () => {
       healthRegion: null,
       updatedAt: '2027-01-06T15:00:00.000Z',
     };
-    await seedValues(page, { 'checkup-guide/profile': JSON.stringify({ format: 1, data }) });
+    await seedOldCopy(page, { 'checkup-guide/profile': JSON.stringify({ format: 1, data }) });
     await launch(page);
   }
 

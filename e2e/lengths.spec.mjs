@@ -57,7 +57,9 @@ const SITUATIONS = {
 
 /** In the page: how many windows the screen would fill, bars and all, if nothing scrolled. */
 function screensLong() {
-  let page = [...document.querySelectorAll('h1')].find((it) => it.checkVisibility());
+  let page = [...document.querySelectorAll('h1')].find((it) =>
+    it.checkVisibility({ visibilityProperty: true }),
+  );
   while (getComputedStyle(page).overflowY !== 'auto') page = page.parentElement;
   return 1 + (page.scrollHeight - page.clientHeight) / innerHeight;
 }

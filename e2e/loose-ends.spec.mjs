@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { control, launch, person, record, shown, stored, tap } from './support/app.mjs';
 import {
   BACK,
-  booking,
+  booked,
   CANCEL,
   card,
   choose,
@@ -17,7 +17,6 @@ import {
 
 const NORMAL = whole('record.results.normal.label');
 const ABNORMAL = t('record.results.abnormal.label');
-const progress = async (page, checkId) => (await stored(page, 'progress')).checks[checkId];
 
 test('Back in the follow-up questions reopens the last answer, and changing it replaces it', async ({
   page,
@@ -70,10 +69,8 @@ for (const wasBooked of [true, false]) {
   test(`a test in the year of a past booking ${wasBooked ? 'ends' : 'keeps'} it, as the person says`, async ({
     page,
   }) => {
-    await launch(page, {
-      profile: person(),
-      progress: { checks: { breast: { booking: booking('2027-01-04') } } },
-    });
+    const { appointments } = booked('breast', '2027-01-04');
+    await launch(page, { profile: person(), appointments });
     await taps(page, t('check.breast'), whole('record.add'));
     await choose(page, '2027');
     const visit = control(page, 'This was my appointment', 'checkbox');
@@ -82,25 +79,22 @@ for (const wasBooked of [true, false]) {
     await choose(page, NORMAL);
     await tap(page, SAVE);
     await shown(page, t('chips.upToDate')).waitFor();
-    expect((await progress(page, 'breast')).booking).toEqual(
-      wasBooked ? null : booking('2027-01-04'),
-    );
+    expect(await stored(page, 'appointments')).toEqual(wasBooked ? [] : appointments);
   });
 }
 
 test('recording a test brings a folded check back', async ({ page }) => {
-  await launch(page, { profile: person(), progress: { checks: { breast: { folded: true } } } });
+  await launch(page, { profile: person(), choices: { declined: { breast: null } } });
   await taps(page, t('check.breast'), t('record.add'));
   await choose(page, t('record.today'));
   await choose(page, NORMAL);
   await tap(page, SAVE);
   await shown(page, t('chips.upToDate')).waitFor();
-  expect((await progress(page, 'breast')).folded).toBe(false);
+  expect((await stored(page, 'choices')).declined).toEqual({});
 });
 
 test('a booking still shows when its check has left the plan', async ({ page }) => {
-  const checks = { breast: { booking: booking('2027-03-18') } };
-  await launch(page, { profile: person({ hasBreasts: 'no' }), progress: { checks } });
+  await launch(page, { profile: person({ hasBreasts: 'no' }), ...booked('breast', '2027-03-18') });
   await expect(shown(page, /no longer in your plan.*March\s18, 2027/)).toBeVisible();
 });
 

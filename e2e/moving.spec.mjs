@@ -8,7 +8,6 @@ async function pickOntario(page) {
   await openTab(page, 'Settings');
   await tap(page, t('region.short'));
   await choose(page, /^Canada/);
-  await tap(page, t('region.part'));
   await choose(page, 'Ontario');
 }
 

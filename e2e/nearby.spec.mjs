@@ -1,5 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { ABROAD, catchLinks, control, launch, person, shown, stored, tap } from './support/app.mjs';
+import { valuesIn } from '../src/services/storage/testing/storedValues.mjs';
+import {
+  ABROAD,
+  catchLinks,
+  control,
+  launch,
+  person,
+  shown,
+  savesDone,
+  stored,
+  tap,
+} from './support/app.mjs';
 
 const firstPlace = (page) => page.getByRole('heading', { level: 2 }).first();
 
@@ -56,7 +67,9 @@ test.describe('with location allowed', () => {
     );
     await tap(page, 'Directions');
     await tap(page, 'Search in Maps for clinics');
-    const kept = await page.evaluate(() => JSON.stringify([window.opened, localStorage]));
+    await savesDone(page);
+    const inPage = await page.evaluate(() => [window.opened, { ...localStorage }]);
+    const kept = JSON.stringify([inPage, await valuesIn(page)]);
     expect(decodeURIComponent(kept)).toContain('150, avenue Rouleau, Rimouski');
     expect(kept).not.toMatch(/48\.4|68\.5/);
   });

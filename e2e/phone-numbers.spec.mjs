@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { control, exactly, launch, person, shown, tap } from './support/app.mjs';
 import {
-  booking,
+  booked,
   catchCalls,
   field,
   SAVE,
@@ -9,6 +9,7 @@ import {
   t,
   taps,
   whole,
+  WITH_LETTER,
 } from './support/screens.mjs';
 
 const BOOKED = whole('where.booked');
@@ -16,7 +17,7 @@ const READER = /typedPhone-.*\.js$/;
 
 const bookedWith = (phone) => ({
   profile: person(),
-  progress: { checks: { breast: { booking: { ...booking('2027-03-18'), phone } } } },
+  ...booked('breast', '2027-03-18', { phone }),
 });
 const then = (steps) => exactly(t('handOff.afterDialling', { steps }));
 
@@ -94,7 +95,7 @@ test('an extension has its own field, and can be changed alone', async ({ page }
 test("a booking made after calling a centre keeps the centre's extension", async ({ page }) => {
   await launch(page, {
     profile: person({ area: '11' }),
-    progress: { checks: { breast: { hasLetter: true } } },
+    ...WITH_LETTER,
   });
   await taps(page, t('check.breast'), 'Choose a centre to call', 'Call 418-368-3301');
   await page.getByRole('button', { name: BOOKED }).last().click();

@@ -1,6 +1,16 @@
 import { expect, test } from '@playwright/test';
 import { seedValues, toStored, valuesIn } from '../src/services/storage/testing/storedValues.mjs';
-import { clipboard, control, launch, person, record, shown, stored, tap } from './support/app.mjs';
+import {
+  clipboard,
+  control,
+  launch,
+  person,
+  record,
+  savesDone,
+  shown,
+  stored,
+  tap,
+} from './support/app.mjs';
 import {
   BACK,
   booking,
@@ -14,6 +24,7 @@ import {
   UNDO,
   whole,
   WHOLLY,
+  WITH_LETTER,
 } from './support/screens.mjs';
 
 const lastYear = record('breast', 'mammogram', '2026-01-06');
@@ -107,10 +118,10 @@ test('an old record leaves the booking and the letter', async ({ page }) => {
   await field(page, 'record.year').fill('2023');
   await saveNormal(page);
   await expect(control(page, 'Booked for March 18, 2027', 'heading')).toBeVisible();
-  expect(await stored(page, 'records')).toMatchObject([{ doneOn: '2023' }]);
-  expect((await stored(page, 'progress')).checks.breast).toMatchObject({
-    hasLetter: true,
-    booking: booking('2027-03-18'),
+  expect(await stored(page)).toMatchObject({
+    records: [{ doneOn: '2023' }],
+    ...WITH_LETTER,
+    appointments: [booking('breast', '2027-03-18')],
   });
 });
 
@@ -166,11 +177,11 @@ test('a failed save says so, keeps the form, and can be tried again', async ({ p
   await openForm(page);
   await choose(page, t('record.today'));
   await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = () => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('full', 'QuotaExceededError');
     };
-    window.makeRoom = () => void (Storage.prototype.setItem = setItem);
+    window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
   });
   await saveNormal(page);
   await expect(page.getByRole('alert')).toContainText(t('storage.failures.full'));
@@ -188,7 +199,7 @@ test('a truncated record is kept aside, and the person is told once', async ({ p
   await expect(page.getByRole('alert')).toContainText(/could not be read \(a past test/);
   await expect(shown(page, /^Age 52/)).toBeVisible();
   await tap(page, t('common.close'));
-  await stored(page);
+  await savesDone(page);
   await page.reload();
   await expect(shown(page, /^Age 52/)).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
@@ -196,7 +207,7 @@ test('a truncated record is kept aside, and the person is told once', async ({ p
 });
 
 test('data from a newer release is not opened or touched', async ({ page }) => {
-  const newer = { 'checkup-guide/records': '{"format":3,"data":"new"}' };
+  const newer = { 'checkup-guide/records': '{"format":999,"data":"new"}' };
   await seedValues(page, newer);
   await launch(page);
   await expect(shown(page, t('storage.newerFormat'))).toBeVisible();

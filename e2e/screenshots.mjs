@@ -6,11 +6,10 @@ import { serveBuild } from './support/builds.mjs';
 
 const hpv = record('cervix', 'hpv', '2025-06');
 const bloodPressure = record('blood_pressure', 'bp', '2026-11');
-const never = { lastTest: 'never' };
 const twoDue = {
   profile: person(),
   records: [hpv, bloodPressure],
-  progress: { checks: { breast: never, colorectal: never } },
+  choices: { lastTests: { breast: 'never', colorectal: 'never' } },
 };
 const allDone = {
   profile: person(),

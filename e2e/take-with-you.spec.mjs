@@ -1,30 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import ICAL from 'ical.js';
-import { seedValues, toStored } from '../src/services/storage/testing/storedValues.mjs';
-import { clipboard, control, launch, shown, tap } from './support/app.mjs';
+import { clipboard, control, launch, person, record, shown, tap } from './support/app.mjs';
+import { booked } from './support/screens.mjs';
 
 const DATA = 'src/shared/content/data';
 const TYPED = 'Hôpital Côté, 2e étage; <img src="/x"> & <b>B</b>\nporte \\n 3';
-const { profile: sample } = JSON.parse(
-  readFileSync('src/shared/stored/testing/backup-2.json', 'utf8'),
-).data;
-const profile = {
-  ...sample,
-  ...{ age: 52, ageAnsweredOn: '2027-01-05', bornIn: null, jurisdiction: 'quebec', area: '13' },
-  ...{ hasBreasts: 'yes', hasCervix: 'yes', hasProstate: 'no', everSmoked: false },
-  ...{ familyCancer: 'no', relativesHad: null, smoking: null, hadBefore: [] },
-};
-const record = (checkId, test, doneOn, more) => ({
-  ...{ id: `${checkId}-${doneOn}`, checkId, test, doneOn, result: 'normal' },
-  ...{ backToRoutine: false, returnOn: null, note: null, createdAt: '2027-01-05T15:00:00.000Z' },
-  ...more,
-});
+const profile = person({ ageAnsweredOn: '2027-01-05' });
 
 /** Returns the requests for anything but the app's own scripts and its tab icon. */
 async function open(page, data) {
-  await seedValues(page, toStored({ profile, settings: { language: 'en' }, ...data }));
-  await launch(page);
+  await launch(page, { profile, settings: { language: 'en' }, ...data });
   await expect(control(page, 'Summary')).toBeVisible();
   const requests = [];
   page.on('request', (request) => {
@@ -61,14 +47,14 @@ for (const [timezoneId, start] of [
     test.use({ timezoneId });
 
     test('each kind of event is read back on its own day', async ({ page }) => {
-      const booking = { day: '2027-04-04', time: '23:30', place: TYPED, phone: '450 555-0100' };
+      const details = { time: '23:30', place: TYPED, phone: '450 555-0100' };
       const requests = await open(page, {
         profile: { ...profile, age: 46, bornIn: '1980-05' },
         records: [
           record('cervix', 'hpv', '2026-03-31'),
           record('blood_pressure', 'bp', '2026-12', { returnOn: '2027-09' }),
         ],
-        progress: { checks: { breast: { booking } } },
+        ...booked('breast', '2027-04-04', details),
       });
       const events = [];
       for (const check of [/^Breast/, /^Cervical/, /^Blood pressure/, /^Colorectal/]) {

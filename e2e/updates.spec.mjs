@@ -2,7 +2,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { serve } from '../bin/serve.mjs';
-import { exactly, launch, person, shown, tap } from './support/app.mjs';
+import { exactly, launch, person, shown, stored, tap } from './support/app.mjs';
 import { BUILDS, serveBuild } from './support/builds.mjs';
 
 const FOLDER = path.resolve('build/updates');
@@ -122,7 +122,7 @@ test('an open form keeps its input and its chunks, then gives way', async ({ pag
   await tap(page, exactly('Normal'), 'radio');
   await tap(page, 'Save');
   await expect(shown(page, NEW)).toBeVisible();
-  expect(JSON.stringify(await page.evaluate(() => ({ ...localStorage })))).toContain(NOTE);
+  expect(await stored(page, 'records')).toMatchObject([{ note: NOTE }]);
 });
 
 test('after one visit, every jurisdiction and language loads offline', async ({ page }) => {

@@ -14,7 +14,7 @@ import {
 } from './support/app.mjs';
 import {
   BACK,
-  booking,
+  booked,
   card,
   catchCalls,
   choose,
@@ -37,13 +37,12 @@ import {
   UNDO,
   whole,
   WHOLLY,
+  WITH_LETTER,
 } from './support/screens.mjs';
 
 const CENTRES = contentOf('quebec', 'routes').find(({ id }) => id === 'mammography-centre').lists;
 const NO_LUCK = t('where.noLuck');
 const BOOKED = whole('where.booked');
-const withLetter = { progress: { checks: { breast: { hasLetter: true } } } };
-const progressOf = async (page, checkId) => (await stored(page, 'progress')).checks[checkId];
 
 async function expectToDial(page, button, digits) {
   const request = page.waitForRequest(/^tel:/);
@@ -91,7 +90,7 @@ for (const language of ['en', 'fr']) {
     }
 
     test('with the letter, a centre is three taps away', async ({ page }) => {
-      await open(page, 'breast', {}, withLetter);
+      await open(page, 'breast', {}, WITH_LETTER);
       await tapInView(page, control(page, CENTRES.label[language]));
       await expect(calls(page)).toHaveCount(4);
       await expectToDial(page, calls(page).first(), '5148666622');
@@ -138,7 +137,7 @@ for (const [name, check, data, steps] of [
   ['a call', 'breast', {}, [[/^Call \d/]]],
   ['a booking site', 'colorectal', {}, [['Clic Santé', 'link']]],
   ['a call from Read aloud', 'breast', {}, [[t('script.readAloud')], [/^Call \d/]]],
-  ['a call to a centre', 'breast', withLetter, [[CENTRES.label.en], [/^Call \d/]]],
+  ['a call to a centre', 'breast', WITH_LETTER, [[CENTRES.label.en], [/^Call \d/]]],
 ]) {
   test(`"How did it go?" is in view after ${name}`, async ({ page }) => {
     await catchLinks(page);
@@ -177,14 +176,12 @@ test('a booking shows on the card, stays due, and later becomes a record', async
   await choose(page, whole('record.results.normal.label'));
   await tap(page, SAVE);
   await expect(shown(page, 'Next due February 1, 2029')).toBeVisible();
-  expect((await progressOf(page, 'breast'))?.booking ?? null).toBeNull();
+  expect(await stored(page, 'appointments')).toEqual([]);
 });
 
 test.describe('a booking and a letter', () => {
-  const kept = { hasLetter: true, booking: booking('2027-03-18') };
-  test.beforeEach(({ page }) =>
-    launch(page, { profile: person(), progress: { checks: { breast: kept } } }),
-  );
+  const kept = { ...WITH_LETTER, ...booked('breast', '2027-03-18') };
+  test.beforeEach(({ page }) => launch(page, { profile: person(), ...kept }));
 
   test('outlast a change of health region, and a move abroad', async ({ page }) => {
     await tap(page, t('check.breast'));
@@ -195,7 +192,7 @@ test.describe('a booking and a letter', () => {
       await tap(page, /^Health region/);
       await pickArea(page, typed, name);
       await expect.poll(() => stored(page, 'profile')).toMatchObject({ area });
-      expect(await progressOf(page, 'breast')).toMatchObject(kept);
+      expect(await stored(page)).toMatchObject(kept);
     }
     await tap(page, BACK);
     await openTab(page, 'Settings');
@@ -205,7 +202,7 @@ test.describe('a booking and a letter', () => {
     await openTab(page, 'MyChecks');
     await expect(shown(page, 'International guidance')).toBeVisible();
     await expect(card(page, 'breast')).toContainText(/Booked for March\s18/);
-    expect(await progressOf(page, 'breast')).toMatchObject(kept);
+    expect(await stored(page)).toMatchObject(kept);
   });
 
   test('come back when Remove is undone', async ({ page }) => {
@@ -213,7 +210,7 @@ test.describe('a booking and a letter', () => {
     await expect(mainRoute(page)).toBeVisible();
     await tapInView(page, control(page, UNDO));
     await expect(control(page, 'Booked for March 18', 'heading')).toBeInViewport();
-    expect(await progressOf(page, 'breast')).toMatchObject(kept);
+    expect(await stored(page)).toMatchObject(kept);
   });
 });
 
@@ -233,7 +230,7 @@ test('an English speaker gets the French script with its meaning', async ({ page
 test('the language of the call is kept for the centres, other checks and the next visit', async ({
   page,
 }) => {
-  await launch(page, { profile: person(), ...withLetter });
+  await launch(page, { profile: person(), ...WITH_LETTER });
   await tap(page, t('check.breast'));
   await choose(page, 'Français');
   await taps(page, CENTRES.label.en, t('nearby.whatToSay'));
@@ -276,7 +273,7 @@ test('someone up to date who is not registered as a woman has nothing to book ye
   await launch(page, { profile: person(), records: [record('breast', 'mammogram', '2026-12-04')] });
   await tap(page, t('check.breast'));
   await confirmException(page, exceptionLabel('unregistered'));
-  await expect.poll(async () => (await stored(page, 'progress')).exceptions).toHaveLength(1);
+  await expect.poll(async () => (await stored(page, 'choices')).exceptions).toHaveLength(1);
   expect(await screenText(page)).toContain(t('where.notYet'));
   await expect(mainRoute(page)).toHaveCount(0);
   await expect(control(page, BOOKED)).toHaveCount(0);

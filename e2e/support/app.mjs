@@ -134,8 +134,25 @@ export async function doubleTap(page, target, position) {
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-/** What is on the device once the saves under way are done: one part, or all of it. */
+/**
+ * In the page: waits for a turn in the app's own queue of saves, and gives it up unused. Importing a
+ * script that has already run only hands over its exports, among which is the storage service.
+ */
+async function takeATurn() {
+  const scripts = document.querySelectorAll('script[type=module], link[rel=modulepreload]');
+  for (const { src, href } of scripts) {
+    const storage = Object.values(await import(src ?? href)).find((it) => it?.saveQuietly);
+    if (storage) return storage.saveQuietly(() => ({}), { prepare: () => Promise.reject() });
+  }
+  throw new Error('No script of this page exports the storage service.');
+}
+
+/** Resolves once every save that this window has asked for is done, begun or not. */
+export const savesDone = (page) => page.evaluate(takeATurn);
+
+/** What is on the device once this window's saves are done: one part, or all of it. */
 export async function stored(page, part) {
+  await savesDone(page);
   const data = await dataIn(page);
   return part ? data[part] : data;
 }

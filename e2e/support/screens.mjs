@@ -18,7 +18,18 @@ export const smoker = (years) => ({
   smoking: { years, perDay: 20, quitYear: null, answeredOn: '2027-01-06' },
 });
 
-export const booking = (day) => ({ day, time: null, place: null, phone: null });
+/** It has no id, so that it also matches one that the app made. */
+export const booking = (checkId, day) => ({
+  checks: [{ checkId, goal: 'test' }],
+  ...{ day, time: null, place: null, phone: null, extension: null },
+});
+
+/** What to store for someone with one appointment. */
+export const booked = (checkId, day, more) => ({
+  appointments: [{ id: `${checkId}-${day}`, ...booking(checkId, day), ...more }],
+});
+
+export const WITH_LETTER = { searches: [{ checkId: 'breast', hasLetter: true }] };
 
 /** A jurisdiction's own choice on the Region screen. The international one follows the country. */
 export const offered = (id, language = 'en') =>
