@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { control, exactly, launch, person, shown, tap } from './support/app.mjs';
+import { control, exactly, launch, person, readyToTap, shown, tap } from './support/app.mjs';
 import {
   booked,
   catchCalls,
@@ -98,7 +98,9 @@ test("a booking made after calling a centre keeps the centre's extension", async
     ...WITH_LETTER,
   });
   await taps(page, t('check.breast'), 'Choose a centre to call', 'Call 418-368-3301');
-  await page.getByRole('button', { name: BOOKED }).last().click();
+  const booked = page.getByRole('button', { name: BOOKED }).last();
+  await readyToTap(booked);
+  await booked.click();
   await field(page, 'booking.day').fill('2027-03-18');
   await tap(page, SAVE);
   await expect(shown(page, /Booked for March\s18/)).toBeVisible();
