@@ -61,6 +61,8 @@ test('a booking is picked from today on', async () => {
   expect(days(min, max)).toEqual(['Wed Jan 06 2027', 'Sun Jan 06 2030']);
   await confirmPicker('2027-03-18T23:30:00');
   await press('Save');
-  expect((await stored()).progress.checks.breast.booking.day).toBe('2027-03-18');
+  expect((await stored()).appointments).toMatchObject([
+    { day: '2027-03-18', checks: [{ checkId: 'breast' }] },
+  ]);
   expect(screen.getByText(/^Booked for March\s18,\s2027/)).toBeOnTheScreen();
 });

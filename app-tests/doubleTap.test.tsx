@@ -11,6 +11,7 @@ import {
   wait,
 } from './support/phone';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { searchOf } from '../src/shared/stored';
 
 const SPOT = { pageX: 180, pageY: 600 };
 const ELSEWHERE = { pageX: 180, pageY: 520 };
@@ -54,7 +55,7 @@ test('"Yes, delete everything" takes no answer in its first second, and then doe
   expect((await stored()).profile).toMatchObject(LAVAL);
   await wait();
   await touch(control('Yes, delete everything'), SPOT, 1020);
-  expect((await stored()).profile).toBeNull();
+  expect((await stored()).people).toEqual([]);
 });
 
 test('Cancel works at once, and asking again waits again', async () => {
@@ -91,7 +92,7 @@ test('a double tap on No luck gives up one way', async () => {
   await openCheck('Breast screening');
   await touch(control('No luck'), SPOT);
   await touch(control('No luck'), SPOT, 200);
-  expect((await stored()).progress.checks.breast.tried).toHaveLength(1);
+  expect(searchOf(await stored(), 'breast').tried).toHaveLength(1);
 });
 
 test("a screen reader's presses are never taken for a double tap", async () => {
@@ -99,5 +100,5 @@ test("a screen reader's presses are never taken for a double tap", async () => {
   await click(control('Delete all my data'));
   await enabled(control('Yes, delete everything'));
   await click(control('Yes, delete everything'));
-  expect((await stored()).profile).toBeNull();
+  expect((await stored()).people).toEqual([]);
 });

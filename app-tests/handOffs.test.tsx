@@ -2,6 +2,7 @@ import { isIos, LAVAL, openCheck, press, setAppState, stored, title } from './su
 import Clipboard from '@react-native-clipboard/clipboard';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { searchOf } from '../src/shared/stored';
 import { pickDay } from './support/datePicker';
 import { native } from './support/native';
 
@@ -26,7 +27,9 @@ describe('the dialler', () => {
     await press('Save');
     expect(title()).toBe('Breast screening');
     expect(screen.queryByText('How did it go?')).toBeNull();
-    expect((await stored()).progress.checks.breast.booking.day).toBe('2027-03-18');
+    expect((await stored()).appointments).toMatchObject([
+      { day: '2027-03-18', checks: [{ checkId: 'breast' }] },
+    ]);
   });
 
   test('on return, No luck moves on to the next way, and can be undone', async () => {
@@ -34,10 +37,10 @@ describe('the dialler', () => {
     await press(pinned('No luck'));
     expect(isPinned()).toBe(false);
     expect(screen.getByText('Try this next')).toBeOnTheScreen();
-    expect((await stored()).progress.checks.breast.tried).toHaveLength(1);
+    expect(searchOf(await stored(), 'breast').tried).toHaveLength(1);
     await press('Undo');
     expect(screen.getByText('Start here')).toBeOnTheScreen();
-    expect((await stored()).progress.checks.breast.tried).toEqual([]);
+    expect(searchOf(await stored(), 'breast').tried).toEqual([]);
   });
 
   test('the question is not asked of another check', async () => {

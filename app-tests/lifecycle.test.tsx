@@ -16,6 +16,7 @@ import {
 } from './support/phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { appointmentOf } from '../src/shared/testing/people';
 
 describe('a restart', () => {
   test('keeps a record and the language', async () => {
@@ -115,8 +116,7 @@ describe('a return from the background', () => {
   });
 
   test('asks about a booking that has passed', async () => {
-    const booking = { day: '2027-03-18', time: null, place: null, phone: null };
-    await launch(LAVAL, { progress: { checks: { breast: { booking } } } });
+    await launch(LAVAL, { appointments: [appointmentOf('breast', '2027-03-18')] });
     await returnOn('2027-03-19T10:00:00');
     expect(screen.getByText(/^Did you have this check on March\s18/)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { LAVAL, openCheck, press } from './phone';
 import { FileSystem } from 'react-native-file-access';
 import { readBack } from '../../src/shared/calendar/testing/readBack';
-import { recordOf } from '../../src/shared/testing/people';
+import { appointmentOf, recordOf } from '../../src/shared/testing/people';
 
 export const PLACE = 'Côté, 2e étage; <b>B</b>\nLaval';
 export const disk = FileSystem.filesystem;
@@ -10,14 +10,13 @@ export const disk = FileSystem.filesystem;
 export const eventAt = (url) => readBack(disk.get(decodeURI(url).replace('file://', '')));
 
 export async function openBooking(more) {
-  const booking = {
-    day: '2027-02-01',
+  const booking = appointmentOf('breast', '2027-02-01', {
     time: '14:30',
     place: PLACE,
     phone: '450 555-0100',
     ...more,
-  };
-  await openCheck('Breast screening', LAVAL, { progress: { checks: { breast: { booking } } } });
+  });
+  await openCheck('Breast screening', LAVAL, { appointments: [booking] });
   await press('Add to calendar');
 }
 

@@ -1,6 +1,7 @@
 import { native } from './native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '../../src/App';
 import { useLastHandOff } from '../../src/services/ui/hand-off';
@@ -19,11 +20,15 @@ const inMemory = [storage.store, useViewModel, useMessage, useLastHandOff];
 export const isIos = Platform.OS === 'ios';
 export const LAVAL = { jurisdiction: 'quebec', area: '13', hasBreasts: 'yes' };
 
+/** Called at each React commit. */
+export const onCommit = jest.fn();
+
 const appStateListeners = new Set();
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00') });
   jest.clearAllMocks();
+  onCommit.mockReset();
   Linking.openURL.mockResolvedValue(true);
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener);
@@ -35,11 +40,22 @@ beforeEach(async () => {
 
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+async function forgetWhatIsInMemory() {
+  // The store also remembers the text that it last read.
+  jest.spyOn(device, 'read').mockResolvedValueOnce({});
+  await storage.load();
+  for (const store of inMemory) store.setState(store.getInitialState(), true);
+}
+
 /** With no answers, it opens on whatever the device holds. */
 export async function launch(answers, more = {}) {
   if (answers) await AsyncStorage.setMany(toStored({ profile: profileOf(answers), ...more }));
-  for (const store of inMemory) store.setState(store.getInitialState(), true);
-  render(<App />);
+  await forgetWhatIsInMemory();
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App />
+    </Profiler>,
+  );
   await wait();
 }
 
@@ -48,8 +64,11 @@ export function restart() {
   return launch();
 }
 
-/** What the next launch would read. */
-export const stored = async () => (await opened(device)).data();
+/** What the next launch would read, with the first person's fields at the top as well. */
+export async function stored() {
+  const data = (await opened(device)).data();
+  return { ...data.people[0], ...data };
+}
 
 export const control = (name, role = 'button') => screen.getAllByRole(role, { name })[0];
 

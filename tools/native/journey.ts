@@ -89,7 +89,7 @@ async function saveABackup() {
   await shown(backup.saved);
   const { name, text } = await until('the saved file', () => handedOver.savedFiles[0]);
   await shown(name);
-  const profile = JSON.stringify(JSON.parse(text).data.profile);
+  const profile = JSON.stringify(JSON.parse(text).data.people[0].profile);
   for (const part of ['"age":52', '"hasCervix":"yes"', `"area":"${laval?.code}"`])
     expectIn(profile, part);
 }
