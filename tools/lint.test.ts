@@ -5,8 +5,8 @@ import ts from 'typescript';
 const [feature, other] = readdirSync('src/features');
 const otherFile = readdirSync(`src/features/${other}`).find((file) => file.endsWith('.tsx'));
 const IN_FEATURE = `src/features/${feature}/planted.ts`;
-const IN_SHARED = 'src/shared/text/planted.ts';
-const IN_SERVICES = 'src/services/planted.ts';
+const IN_SHARED = 'src/shared/wording/planted.ts';
+const IN_SERVICES = 'src/services/device/planted.ts';
 const IN_CONTROL = 'src/shared/ui/planted.web.ts';
 const BOUNDARY = 'boundaries/dependencies';
 const GLOBALS = `location sessionStorage localStorage indexedDB caches window self navigator fetch
@@ -31,15 +31,15 @@ const cases = [
   [IN_SHARED, "export * from 'node:fs';", ['import-x/no-nodejs-modules']],
   [IN_SHARED, use('[setTimeout, Map, Promise]'), []],
   [IN_CONTROL, use('document.activeElement as HTMLElement'), []],
-  ['src/services/planted.web.ts', use('[location, sessionStorage]'), []],
+  ['src/services/device/planted.web.ts', use('[location, sessionStorage]'), []],
 
   [IN_FEATURE, `import '../${other}/${otherFile}';`, [BOUNDARY]],
   [IN_FEATURE, `export * from '../${other}';`, [BOUNDARY]],
   [IN_FEATURE, `export type * from '../${other}';`, [BOUNDARY]],
   [IN_FEATURE, use(`import('../${other}')`), [BOUNDARY]],
-  [IN_SERVICES, `import '../features/${other}/${otherFile}';`, [BOUNDARY]],
-  [IN_SHARED, "import '../../services/updates';", [BOUNDARY]],
-  [IN_FEATURE, "import '../../services/updates';", []],
+  [IN_SERVICES, `import '../../features/${other}/${otherFile}';`, [BOUNDARY]],
+  [IN_SHARED, "import '../../services/app/updates';", [BOUNDARY]],
+  [IN_FEATURE, "import '../../services/app/updates';", []],
   [`src/features/${other}/planted.ts`, `import './${otherFile}';`, []],
 ];
 

@@ -1,6 +1,7 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { NativeDocumentPicker as picker } from '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
-import { forgetFiles, handOver, pickTextFile, saveFileAs } from './files';
+import { forgetFiles, pickTextFile, saveFileAs } from './files';
+import { handOver } from './outgoing';
 
 const file = { name: 'a visit.ics', mimeType: 'text/calendar', text: 'Côté; <b>\n' };
 const url = expect.stringMatching(`^file://${Dirs.CacheDir}/outgoing/[\\w-]+/a%20visit.ics$`);

@@ -1,46 +1,16 @@
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
-import { Dirs, FileSystem } from 'react-native-file-access';
-import { newId } from './ids';
+import { FileSystem } from 'react-native-file-access';
+import { inCache, newFolder, outgoingFolder, remove } from './outgoing';
 
 export type TextFile = { name: string; mimeType: string; text: string };
 export type SaveOutcome = 'saved' | 'cancelled' | 'failed';
 export type Picked = { text: string } | 'cancelled' | 'tooLarge' | 'failed';
 
-const folder = () => `${Dirs.CacheDir}/outgoing`;
-
-const remove = (path: string) => FileSystem.unlink(path).catch(() => undefined);
-
 /** Removes the app's own copies of the files that it handed over. */
-export const forgetFiles = (): Promise<void> => remove(folder());
+export const forgetFiles = (): Promise<void> => remove(outgoingFolder());
 
 const whyNot = (error: unknown) =>
   isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED ? 'cancelled' : 'failed';
-
-/** In a folder of its own, so that it replaces no file that another app has yet to read. */
-async function inCache({ name, text }: TextFile, own: string): Promise<string> {
-  await FileSystem.mkdir(own);
-  await FileSystem.writeFile(`${own}/${name}`, text);
-  return encodeURI(`file://${own}/${name}`);
-}
-
-const newFolder = () => `${folder()}/${newId()}`;
-
-/**
- * Gives a file's address to `send`, which passes it to another app. No answer tells when that app
- * has read it, so the file stays until the next launch, unless `send` fails.
- */
-export async function handOver(
-  file: TextFile,
-  send: (url: string) => Promise<SaveOutcome>,
-): Promise<SaveOutcome> {
-  const own = newFolder();
-  try {
-    return await send(await inCache(file, own));
-  } catch {
-    await remove(own);
-    return 'failed';
-  }
-}
 
 /** Puts a file in the folder that the person chooses. Android's share sheet offers no folder. */
 export async function saveFileAs(file: TextFile): Promise<SaveOutcome> {

@@ -1,7 +1,8 @@
 import { Platform, Share } from 'react-native';
 import type { CalendarWay } from '.';
 import { endOf, startOf, type CalendarEvent } from '../../../shared/calendar';
-import { handOver, type SaveOutcome } from '../files';
+import type { SaveOutcome } from '../files';
+import { handOver } from '../outgoing';
 import { fileOf } from './file';
 import EventEditor from './NativeEventEditor';
 

@@ -1,6 +1,7 @@
 import { viewDocument } from '@react-native-documents/viewer';
 import type { CalendarEvent } from '../../../shared/calendar';
-import { handOver, type SaveOutcome } from '../files';
+import type { SaveOutcome } from '../files';
+import { handOver } from '../outgoing';
 import { fileOf } from './file';
 
 /** How an event reaches the calendar on this device. None needs a permission. */
