@@ -3,8 +3,9 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import path from 'node:path';
 import { devDependencies } from '../../package.json';
 import { runCommand } from '../command';
-import { compile, runUnderHermes } from './hermes';
+import { runUnderHermes } from './hermes';
 import { unnoticedPlants } from './planted';
+import { buildRelease } from './release';
 
 const OUT = 'build/native';
 const MAX_BYTECODE_MB = 3.6;
@@ -62,14 +63,10 @@ runCommand(async () => {
       `${platform}: codegen`,
     );
 
-    // Gradle and Xcode give Hermes a bundle that is not minified.
-    const bundle = `${out}.js`;
-    reactNative(
-      `bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle}`,
-    );
-
+    const { bundle, bytecode } = buildRelease(platform, path.join(out, 'release'));
     const run = { ...JOURNEY, platform, bundle };
     runUnderHermes(run);
+    runUnderHermes({ ...run, nameless: true });
     console.log(
       `${platform}: under Hermes, the journey reaches a call, the summary, the calendar and a backup`,
     );
@@ -79,8 +76,7 @@ runCommand(async () => {
       `${platform}: the run ${unnoticed ? `misses ${unnoticed}` : 'fails on each planted toSorted'}`,
     );
 
-    compile(bundle, `${out}.hbc`);
-    const megabytes = statSync(`${out}.hbc`).size / 1e6;
+    const megabytes = statSync(bytecode).size / 1e6;
     report(
       megabytes <= MAX_BYTECODE_MB,
       `${platform}: Hermes bytecode is ${megabytes.toFixed(2)} MB (limit ${MAX_BYTECODE_MB})`,

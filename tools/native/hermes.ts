@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,23 +7,10 @@ import { buildSync } from 'esbuild';
 import type { Outcome, Phone } from './host/types';
 
 const BIN = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const COMPILER = `node_modules/hermes-compiler/hermesc/${BIN}/hermesc`;
+export const COMPILER = `node_modules/hermes-compiler/hermesc/${BIN}/hermesc`;
 /** The compiler's package has no VM. This one is older, so it takes JavaScript and not that bytecode. */
 const VM = `node_modules/hermes-engine-cli/${BIN}/hermes`;
 const TIME_LIMIT_MS = 600_000;
-
-/** With the compiler and the flags of a release build. */
-export function compile(bundle: string, bytecode: string): void {
-  execFileSync(COMPILER, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    '-out',
-    bytecode,
-    bundle,
-  ]);
-}
 
 /** The host and the script as one file, lowered as the app is: the VM has no classes or block scope. */
 function hostWith(script: string, phone: Phone): string {
@@ -53,16 +40,20 @@ export type Run = Phone & {
   bundle: string;
   /** A file whose default export drives the app through `host/index.ts`. */
   script: string;
+  /** Strips function names, as a release does. A failure's stack is then hard to read. */
+  nameless?: boolean;
 };
 
 /** Gives what the script returned. A failure is thrown, with the texts that were on screen. */
-export function runUnderHermes({ bundle, script, ...phone }: Run): unknown {
+export function runUnderHermes({ bundle, script, nameless, ...phone }: Run): unknown {
   const folder = mkdtempSync(path.join(tmpdir(), 'hermes-'));
   try {
     const file = path.join(folder, 'run.js');
     writeFileSync(file, `${hostWith(script, phone)}\n${readFileSync(bundle, 'utf8')}`);
     // As on a phone, all of it is compiled before any of it runs.
-    const { stdout, stderr, error } = spawnSync(VM, ['-w', '-eager', '-Xmicrotask-queue', file], {
+    const flags = ['-w', '-eager', '-Xmicrotask-queue'];
+    if (nameless) flags.push('-fstrip-function-names');
+    const { stdout, stderr, error } = spawnSync(VM, [...flags, file], {
       encoding: 'utf8',
       // With no zone named, each date reads the system's again, and is ten times slower.
       env: { ...process.env, TZ: 'America/Toronto' },
