@@ -9,7 +9,7 @@ import {
 import { FORMAT } from '../../shared/stored/formats';
 import { assertReadable, migrate, type Contents } from '../../shared/stored/migrate';
 import { NewerFormatError } from './failures';
-import { hasOldKeys, KEYS, type StoredValues } from './keys';
+import { hasOldKeys, KEYS, LATE_COPY, type StoredValues } from './keys';
 import { openFormat1 } from './layouts/format1';
 import { openFormat2 } from './layouts/format2';
 import { entriesOf, openItems } from './layouts/items';
@@ -21,7 +21,9 @@ const statedFormat = (text: string) => Number(/^\{\s*"format":\s*(\d+)/.exec(tex
 
 /** Whether the values are just as a save would leave them. */
 export const isCurrent = (values: StoredValues): boolean =>
-  !hasOldKeys(values) && statedFormat(values[KEYS.data] ?? `{"format":${FORMAT}`) === FORMAT;
+  !hasOldKeys(values) &&
+  !values[LATE_COPY] &&
+  statedFormat(values[KEYS.data] ?? `{"format":${FORMAT}`) === FORMAT;
 
 function open(values: StoredValues): (Opened & { format: number }) | undefined {
   const text = values[KEYS.data];
@@ -43,6 +45,8 @@ export function decode(values: StoredValues): Contents {
   if (!opened) return NOTHING;
   const contents = migrate(opened.format, opened.document);
   const damaged = opened.damaged.map((item): Quarantined => ({ ...item, told: false }));
+  const late = values[LATE_COPY];
+  if (late) damaged.push({ part: 'other', raw: late, told: false });
   return { ...contents, quarantined: [...contents.quarantined, ...damaged] };
 }
 

@@ -9,7 +9,7 @@ import {
 import type { Contents } from '../../shared/stored/migrate';
 import { withUnchangedFields } from '../../shared/stored/unchanged';
 import { decode, decodeCounts, encode, encodeCounts, isCurrent, NOTHING } from './codec';
-import { causeOf, NewerFormatError, type Failure } from './failures';
+import { causeOf, type Failure } from './failures';
 import { KEYS, type Device, type StoredValues } from './keys';
 
 export type StoreState = Contents &
@@ -81,9 +81,9 @@ export function createStore(device: Device) {
       edit = change(store.getState());
       const { settings, people, quarantined, counts } = { ...store.getState(), ...edit };
       const migrating = !isCurrent(values);
-      const personal = edit.settings ?? edit.people;
-      data = migrating || personal ? encode({ settings, people, quarantined }) : undefined;
-      return { data, counts: migrating || edit.counts ? encodeCounts(counts) : undefined };
+      const edited = Boolean(edit.settings ?? edit.people);
+      data = migrating || edited ? encode({ settings, people, quarantined }) : undefined;
+      return { data, edited, counts: migrating || edit.counts ? encodeCounts(counts) : undefined };
     });
     shown = data ?? shown;
     store.setState({ ...edit, ...andThen });
@@ -122,7 +122,7 @@ export function createStore(device: Device) {
           return read;
         });
       } catch (error) {
-        if (error instanceof NewerFormatError) store.setState({ phase: 'newerFormat' });
+        if (causeOf(error) === 'newerFormat') store.setState({ phase: 'newerFormat' });
         else if (store.getState().phase !== 'ready') store.setState({ phase: 'readFailed' });
         return;
       }

@@ -1,80 +1,77 @@
-import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { inTransaction, reading, type Values } from './database.web';
 import { causeOf } from './failures';
-import { KEYS, type Device, type StoredValues } from './keys';
-import { readOldCopy, replaceOldCopy } from './oldCopy.web';
+import { KEYS, LATE_COPY, type Device, type StoredValues } from './keys';
+import { hasMoved, readOldCopy, replaceOldCopy, resetOldCopy } from './oldCopy.web';
 
-const NAME = 'checkup-guide';
-const STORE = 'values';
-
-/** The fingerprint of the old copy that the data was made from. */
+/** The fingerprint of the last old copy that a transaction has dealt with. */
 const MOVED_FROM = 'movedFrom';
 
-/** Strict: a transaction is not complete until it is on the disk. */
-const DURABLE = { durability: 'strict' } as const;
+/** What last happened to the data: `moved`, `edited` or `erased`. */
+const LAST = 'last';
 
-const otherWindows = new BroadcastChannel(NAME);
-
-let connection: Promise<IDBPDatabase> | undefined;
-
-function database(): Promise<IDBPDatabase> {
-  const forget = () => (connection = undefined);
-  if (!connection) {
-    connection = openDB(NAME, 1, {
-      upgrade: (db) => db.createObjectStore(STORE),
-      terminated: forget,
-    });
-    connection.catch(forget);
-  }
-  return connection;
-}
+type Current = { values: StoredValues; fingerprint?: string; isOldCopy?: boolean };
 
 /**
- * An old copy in localStorage is the data until a transaction has been made from it. After that it
- * is only left over, even if a browser that was killed brings it back.
+ * An old copy in localStorage is the data until a transaction has been made from it. Browsers put
+ * localStorage on the disk late, so a kill can bring the copy back, even in an earlier state. It
+ * then never takes the place of a later edit or deletion.
  */
-async function current(store: { get(key: string): Promise<string | undefined> }) {
-  const [data, counts, movedFrom] = await Promise.all(
-    [KEYS.data, KEYS.counts, MOVED_FROM].map((key) => store.get(key)),
+async function current(store: Pick<Values, 'get'>): Promise<Current> {
+  const [data, counts, movedFrom, last] = await Promise.all(
+    [KEYS.data, KEYS.counts, MOVED_FROM, LAST].map((key) => store.get(key)),
   );
+  const values = { [KEYS.data]: data, [KEYS.counts]: counts };
   const old = readOldCopy();
-  if (old && old.fingerprint !== movedFrom) return old;
-  // Only here has the new copy been read back.
-  if (data !== undefined) replaceOldCopy();
-  const values: StoredValues = { [KEYS.data]: data, [KEYS.counts]: counts };
-  return { values, fingerprint: undefined };
+  if (old && old.fingerprint !== movedFrom) {
+    const { fingerprint } = old;
+    if (old.replacedMarker || !last || last === 'moved') {
+      return { values: old.values, fingerprint, isOldCopy: true };
+    }
+    if (last === 'edited') return { values: { ...values, [LATE_COPY]: old.text }, fingerprint };
+  }
+  try {
+    // Only here has the new copy been read back.
+    if (data ?? last) replaceOldCopy();
+  } catch {
+    // The data is safe, and the next read tries again.
+  }
+  return { values };
 }
 
 async function read(): Promise<StoredValues> {
   try {
-    return (await current((await database()).transaction(STORE).store)).values;
+    return (await current(await reading())).values;
   } catch (error) {
     // With no room even to make the database, the old copy is all that there is.
-    if (causeOf(error) === 'full') return readOldCopy()?.values ?? {};
+    if (causeOf(error) === 'full' && !hasMoved()) return readOldCopy()?.values ?? {};
     throw error;
   }
 }
 
-type Store = IDBPObjectStore<unknown, [typeof STORE], typeof STORE, 'readwrite'>;
+const putAll = (store: Values, values: StoredValues) =>
+  Promise.all(Object.entries(values).map(async ([key, value]) => value && store.put(value, key)));
 
-async function inTransaction<T>(work: (store: Store) => Promise<T>): Promise<T> {
-  const transaction = (await database()).transaction(STORE, 'readwrite', DURABLE);
-  const [result] = await Promise.all([work(transaction.store), transaction.done]);
-  otherWindows.postMessage(null);
-  return result;
+/** Clearing needs no room, and localStorage has a quota of its own. */
+async function eraseWithNoRoom(data?: string) {
+  await inTransaction((store) => store.clear()).catch((error: unknown) => {
+    if (hasMoved()) throw error;
+  });
+  resetOldCopy(data);
 }
-
-const putAll = (store: Store, values: StoredValues) =>
-  Promise.all(Object.entries(values).map(([key, value]) => value && store.put(value, key)));
 
 export const device: Device = {
   read,
 
   async update(change) {
     const isFirstCopy = await inTransaction(async (store) => {
-      const { values, fingerprint } = await current(store);
-      const { data, counts } = change(values);
-      const movedFrom = data && fingerprint;
-      await putAll(store, { [KEYS.data]: data, [KEYS.counts]: counts, [MOVED_FROM]: movedFrom });
+      const { values, fingerprint, isOldCopy } = await current(store);
+      const { data, counts, edited } = change(values);
+      await putAll(store, {
+        [KEYS.data]: data,
+        [KEYS.counts]: counts,
+        [MOVED_FROM]: data && fingerprint,
+        [LAST]: data && (edited ? 'edited' : isOldCopy ? 'moved' : undefined),
+      });
       return data && (fingerprint ?? !values[KEYS.data]);
     });
     // Reading it back is what replaces the old copy. If that fails, the next read does it.
@@ -82,18 +79,21 @@ export const device: Device = {
   },
 
   async erase(data) {
-    await inTransaction(async (store) => {
-      const { fingerprint } = await current(store);
-      await Promise.all(Object.values(KEYS).map((key) => store.delete(key)));
-      await putAll(store, { [KEYS.data]: data, [MOVED_FROM]: fingerprint });
-    });
+    try {
+      await inTransaction(async (store) => {
+        const { fingerprint } = await current(store);
+        await Promise.all(Object.values(KEYS).map(async (key) => store.delete(key)));
+        await putAll(store, { [KEYS.data]: data, [MOVED_FROM]: fingerprint, [LAST]: 'erased' });
+      });
+    } catch (error) {
+      if (causeOf(error) === 'full') return eraseWithNoRoom(data);
+      throw error;
+    }
     replaceOldCopy();
   },
 };
 
-export function onChangeElsewhere(listener: () => void) {
-  otherWindows.addEventListener('message', listener);
-}
+export { onChangeElsewhere } from './database.web';
 
 /** Safari clears a site after seven idle days, unless it grants this or is on the Home Screen. */
 export async function askToKeep(): Promise<boolean> {

@@ -25,6 +25,8 @@ export function causeOf(error: unknown): Failure {
   if (error instanceof NotLoadedError) return 'notLoaded';
   if (error instanceof GoneError) return 'gone';
   if (error instanceof ValiError) return 'invalid';
+  // A later release has upgraded the browser's database.
+  if (String(error).startsWith('VersionError')) return 'newerFormat';
   // A browser says QuotaExceededError, and SQLite "database or disk is full".
   return /quota|disk is full/i.test(String(error)) ? 'full' : 'blocked';
 }

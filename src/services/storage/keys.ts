@@ -19,13 +19,21 @@ export const OLD_KEYS = {
 /** Every key that the app ever wrote. */
 export const ALL_KEYS: string[] = [...Object.values(OLD_KEYS), KEYS.counts, KEYS.data];
 
+/** Under this, a device gives a copy that an older release left beside data edited since. */
+export const LATE_COPY = 'lateCopy';
+
 export type StoredValues = Record<string, string | null | undefined>;
 
 export const hasOldKeys = (values: StoredValues): boolean =>
   Object.values(OLD_KEYS).some((key) => typeof values[key] === 'string');
 
 /** What a save writes. A part that is left out stays as it is. */
-export type Written = { data?: string; counts?: string };
+export type Written = {
+  data?: string;
+  counts?: string;
+  /** The data holds a change, and is not only migrated. */
+  edited: boolean;
+};
 
 /** Where the values are kept. */
 export type Device = {
