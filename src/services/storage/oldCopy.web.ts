@@ -2,8 +2,8 @@ import { ALL_KEYS, KEYS, type StoredValues } from './keys';
 
 /** What releases up to 0.2.0 left in localStorage. */
 
-/** They read this as a newer format, and so write nothing. */
-const MARKER = '{"format":3,"movedTo":"IndexedDB"}';
+/** They read this as a newer format, and so write nothing. 0.1.0 does only if it has `data`. */
+const MARKER = '{"format":3,"data":"moved to IndexedDB"}';
 
 /** Holds the marker too, where they cannot remove it. */
 const MARKED = 'checkup-guide/moved';

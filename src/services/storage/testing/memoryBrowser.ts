@@ -1,4 +1,5 @@
 import * as fake from 'fake-indexeddb';
+import { opened } from './opened';
 
 /**
  * A browser's device, over an IndexedDB and a localStorage in memory. Each write first calls
@@ -6,7 +7,7 @@ import * as fake from 'fake-indexeddb';
  */
 export function memoryBrowser(initial = {}) {
   const local = new Map(Object.entries(initial));
-  const browser = { local, beforeWrite: () => undefined, window: newWindow, databaseValues };
+  const browser = { local, beforeWrite: () => undefined, launch, databaseValues };
   const indexedDB = new fake.IDBFactory();
 
   const guarded = (where, write) =>
@@ -30,15 +31,15 @@ export function memoryBrowser(initial = {}) {
     BroadcastChannel: jest.fn(() => ({ postMessage: jest.fn() })),
   });
 
-  /** The device of a newly opened window, with a connection of its own. */
-  function newWindow() {
+  /** The app in a new window, which has a connection of its own. */
+  function launch() {
     let device;
-    jest.isolateModules(() => ({ device } = require('../device.web')));
-    return device;
+    jest.isolateModules(() => ({ device } = jest.requireActual('../device.web')));
+    return opened(device);
   }
 
   async function databaseValues() {
-    const database = await require('idb').openDB('checkup-guide');
+    const database = await jest.requireActual('idb').openDB('checkup-guide');
     const values = await database.getAll('values');
     database.close();
     return values;
