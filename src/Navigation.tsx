@@ -9,14 +9,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
-import { useLastHandOff } from './services/ui/hand-off/lastHandOff';
-import { linking } from './services/device/browserHistory';
-import { MessageBar } from './services/ui/MessageBar';
 import { screenChanged } from './services/app/messages';
 import { onDemand } from './services/app/onDemand';
+import { linking } from './services/device/browserHistory';
 import { currentPerson } from './services/plan';
+import { MessageBar } from './services/ui/MessageBar';
 import { useWords } from './shared/i18n';
-import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
 import { QUESTIONS } from './shared/stored';
 import {
   afterPaint,
@@ -26,6 +24,7 @@ import {
   TabBar,
   useColors,
 } from './shared/ui';
+import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
@@ -44,7 +43,6 @@ const { onboarding, checks, whereToGo, nearby, summary, sources, settings } = fe
 
 const CheckScreen = checks.screen('CheckScreen');
 const WhereToGo = whereToGo.screen('WhereToGo');
-const OutcomePrompt = whereToGo.screen('OutcomePrompt');
 const RestoreScreen = settings.screen('RestoreScreen');
 
 const TABS = {
@@ -62,7 +60,9 @@ const PAGES: Stacked = {
   Rule: checks.screen('RuleScreen'),
   Symptoms: checks.screen('SymptomsScreen'),
   History: checks.screen('HistoryScreen'),
-  Route: whereToGo.screen('RouteScreen'),
+  Step: whereToGo.screen('StepScreen'),
+  Steps: whereToGo.screen('StepsScreen'),
+  Appointment: whereToGo.screen('AppointmentScreen'),
   ReadAloud: whereToGo.screen('ReadAloudScreen'),
   Places: nearby.screen('PlacesScreen'),
   Nearby: nearby.screen('NearbyScreen'),
@@ -79,6 +79,7 @@ const FORMS: Stacked = {
   Details: checks.screen('DetailsScreen'),
   Verdict: checks.screen('VerdictScreen'),
   Booking: whereToGo.screen('BookingScreen'),
+  Interpreter: whereToGo.screen('InterpreterScreen'),
   EditAnswer: onboarding.screen('EditAnswer'),
   EditRegion: onboarding.screen('EditRegion'),
 };
@@ -102,13 +103,7 @@ const preloadFeatures = () => Object.values(features).forEach(({ preload }) => p
 
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
-const Notices = () => (
-  <>
-    <MessageBar />
-    {useLastHandOff() && <OutcomePrompt />}
-  </>
-);
-const notices = <Notices />;
+const notices = <MessageBar />;
 
 export function Navigation({ answered }: { answered: boolean }) {
   const { t } = useWords();

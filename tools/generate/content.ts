@@ -13,7 +13,7 @@ import {
   PackOrdersSchema,
   RoutesSchema,
   ScriptsSchema,
-  StoredOrderIdsSchema,
+  WaitsSchema,
 } from '../../src/shared/content/schemas/routes';
 import { RulesSchema, SourcesSchema } from '../../src/shared/content/schemas/rules';
 import type { Language } from '../../src/shared/i18n/languages';
@@ -65,13 +65,12 @@ export function readContent(language: Language, folder = contentFolder, only?: s
   }
 
   const commonOrders = read('common/orders.json', CommonOrdersSchema);
-  const storedOrderIds = read('common/stored-order-ids.json', StoredOrderIdsSchema);
   const PackRoutesSchema = routesOver(read('common/routes.json', WrittenRoutes));
 
-  function readOrders(id: string, file: string): Pack['orders'] {
+  function readOrders(file: string): Pack['orders'] {
     const written = read(file, PackOrdersSchema);
     refuse(faultsOfOrders(written, commonOrders).map((fault) => `${file}: ${fault}`));
-    return ordersOf(id, written, commonOrders, storedOrderIds);
+    return ordersOf(written, commonOrders);
   }
 
   function readPack(id: string): Pack {
@@ -82,8 +81,9 @@ export function readContent(language: Language, folder = contentFolder, only?: s
       rules: read(file('rules'), RulesSchema),
       ...read(file('sources'), SourcesSchema),
       routes: read(file('routes'), PackRoutesSchema),
-      orders: readOrders(id, file('orders')),
+      orders: readOrders(file('orders')),
       scripts: read(file('scripts'), ScriptsSchema, {}),
+      waits: read(file('waits'), WaitsSchema, []),
       areas: read(file('areas'), v.nullable(AreasSchema), null),
       nearby: read(file('nearby'), NearbySchema, {}),
       checkFields: readCheckFields(`jurisdictions/${id}/checks`),
@@ -99,6 +99,7 @@ export function readContent(language: Language, folder = contentFolder, only?: s
       },
     ),
     checks,
+    waits: read('common/waits.json', WaitsSchema),
     routes: read('common/routes.json', RoutesSchema),
     scripts: read('common/scripts.json', ScriptsSchema),
   };

@@ -1,37 +1,13 @@
-import type {
-  CommonOrders,
-  Order,
-  PackOrders,
-  StoredOrderIds,
-} from '../../src/shared/content/schemas/routes';
+import type { CommonOrders, Order, PackOrders } from '../../src/shared/content/schemas/routes';
 
 type Written = PackOrders['orders'][number] & Pick<CommonOrders['last'], 'startsWith'>;
-
-/** A common order under the id that this jurisdiction's people have it stored by. */
-function asStored(order: Written, ids: StoredOrderIds): Written[] {
-  const renamed = ids.filter((it) => it.order === order.id);
-  return [
-    ...renamed.map(({ storedAs, when }) => ({
-      ...order,
-      id: storedAs,
-      when: { ...order.when, ...when },
-    })),
-    ...(renamed.some(({ when }) => !when) ? [] : [order]),
-  ];
-}
 
 const hasNoCondition = (order: Written | undefined): boolean =>
   order !== undefined && Object.keys(order.when).length === 0;
 
 /** A jurisdiction's whole list of orders, in which those with no steps take its clinician's. */
-export function ordersOf(
-  jurisdiction: string,
-  { clinician, first, orders }: PackOrders,
-  common: CommonOrders,
-  storedIds: StoredOrderIds,
-): Order[] {
-  const ids = storedIds.filter((it) => it.in.includes(jurisdiction));
-  const shared = (all: Written[]) => (clinician ? all.flatMap((it) => asStored(it, ids)) : []);
+export function ordersOf({ clinician, first, orders }: PackOrders, common: CommonOrders): Order[] {
+  const shared = (all: Written[]) => (clinician ? all : []);
   const last = hasNoCondition(orders.at(-1)) ? [] : [common.last];
   const all: Written[] = [...first, ...shared(common.first), ...orders, ...shared(last)];
   return all.map(({ startsWith = [], ...order }) =>
@@ -41,7 +17,6 @@ export function ordersOf(
   );
 }
 
-/** An id is stored with each step tried, so no order of a pack's own may share one. */
 export function faultsOfOrders({ clinician, first, orders }: PackOrders, common: CommonOrders) {
   const own = [...first, ...orders];
   const ids = [...(clinician ? common.first : []), ...own].map(({ id }) => id);

@@ -6,6 +6,7 @@ import ruleStrings from '../../src/shared/i18n/strings/en/rule.json';
 import { NEEDS, PURPOSES, REASONS } from '../../src/shared/screening';
 import { DERIVED, HEALTH_FACTS } from '../../src/shared/stored';
 import { clauseName } from '../../src/shared/wording/ruleInWords';
+import { AWAITED } from '../../src/shared/wording/steps';
 import { lineIdsIn } from './checkChanges';
 
 /** The values that each fact can take. Null allows any. */
@@ -50,6 +51,8 @@ const sharedVocabulary = (
   lastTest: [null, UNSURE_TEST, ...common.checks.flatMap(({ tests }) => ids(tests))],
   hasDoctor: YES_NO,
   hasLetter: YES_NO,
+  awaits: AWAITED,
+  chasing: [null, ...AWAITED],
 });
 
 function packVocabulary(common: Common, pack: Pack): Vocabulary {
@@ -94,7 +97,9 @@ function faultsIn(content: unknown, vocabulary: Vocabulary): string[] {
   return [
     ...faults,
     ...blanks.flatMap((name) =>
-      SCRIPT_BLANKS.some((known) => known === name) ? [] : `nothing fills {{${name}}}`,
+      [...SCRIPT_BLANKS, 'interpreter'].some((known) => known === name)
+        ? []
+        : `nothing fills {{${name}}}`,
     ),
   ];
 }

@@ -54,10 +54,28 @@ const stageLook = ({ stage, declined, declinedOn }: CheckView) =>
         ? 'setAside'
         : undefined;
 
-/** For a row, whose group already names its need: what is under way, or else that need. */
-export const StatusChip = ({ view }: { view: CheckView }) => (
-  <Chip look={stageLook(view) ?? view.status.need} />
-);
+/** For a row: what is under way, or else the need, as an icon and a word that the text runs on from. */
+export function StatusLine({ view, children }: { view: CheckView; children: string }) {
+  const { t } = useWords();
+  const look = stageLook(view) ?? view.status.need;
+  const [glyph, onGround, ground] = LOOKS[look];
+  const tone = onGround === 'onAccent' ? ground : onGround;
+  return (
+    <View style={line}>
+      <View style={{ paddingTop: 2 }}>
+        <Icon glyph={glyph} tone={tone} size={15} />
+      </View>
+      <Text preset="caption" tone="muted" style={{ flexShrink: 1 }}>
+        <Text preset="captionStrong" tone={tone}>
+          {t(`chips.${look}`)}
+        </Text>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const line = { flexDirection: 'row', gap: space.xs } as const;
 
 /** The status as an icon, a word and a colour. What is under way is added, and never changes it. */
 export function StatusChips({ view }: { view: CheckView }) {

@@ -1,27 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import { CallButton, LinkButton, MapButton, noteHandOff } from '../../services/ui/hand-off';
 import { useGuidance } from '../../services/plan';
+import { CallButton, LinkButton, MapButton } from '../../services/ui/hand-off';
 import { noteAbout } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import type { Directory, Place } from '../../shared/places';
 import { Button, Card, Heading, space, Stack, Text, Wrap } from '../../shared/ui';
+import type { StackParams, StepParams } from '../../shared/ui/navigation';
 
 type Props = {
   place: Place & { distanceM?: number | null };
   directory: Directory;
   checkId: string;
+  /** A call to its number gave no luck. */
+  saidNo: boolean;
   /** The route whose script fits a call to this place, if one does. */
   route: AccessRoute | undefined;
 };
 
-export function PlaceCard({ place, directory, checkId, route }: Props) {
+export function PlaceCard({ place, directory, checkId, route, saidNo }: Props) {
   const { t, language } = useWords();
-  const { navigate } = useNavigation();
+  const { navigate } = useNavigation<NavigationProp<StackParams>>();
   const { name, address, city, postalCode, phone, distanceM = null } = place;
   const afterDialling = place.afterDialling?.[language];
   const note = noteAbout(place, checkId, directory, useGuidance())?.[language];
+  const { goal } = useRoute().params as StepParams;
+  const openStep = () =>
+    navigate(
+      'Step',
+      { checkId, goal, routeId: route?.id, place: { name, phone, afterDialling } },
+      { pop: true },
+    );
   return (
     <Card gap="xs" style={{ paddingBottom: space.xs }}>
       <Stack gap="none" style={{ marginBottom: space.xs }}>
@@ -36,6 +46,11 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
             {t('nearby.distance', { km: Math.max(1, Math.round(distanceM / 1000)) })}
           </Text>
         )}
+        {saidNo && (
+          <Text preset="smallStrong" tone="attention">
+            {t('nearby.saidNo')}
+          </Text>
+        )}
         {place.offers?.includes(checkId) && (
           <Text preset="smallStrong" tone="accent">
             {t('nearby.offers')}
@@ -47,7 +62,7 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
           phone={phone}
           afterDialling={afterDialling}
           about={name}
-          onOpened={() => noteHandOff(checkId, { name, phone, afterDialling }, route?.id)}
+          onOpened={route && openStep}
         />
       )}
       {note ? <Text preset="small">{note}</Text> : null}
@@ -59,13 +74,7 @@ export function PlaceCard({ place, directory, checkId, route }: Props) {
             icon={ALargeSmall}
             label={t('nearby.whatToSay')}
             about={name}
-            onPress={() =>
-              navigate('ReadAloud', {
-                checkId,
-                routeId: route.id,
-                place: { name, phone, afterDialling },
-              })
-            }
+            onPress={openStep}
           />
         )}
         {address && (

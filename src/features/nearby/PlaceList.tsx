@@ -1,11 +1,12 @@
-import { useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
+import { useCheckView } from '../../services/plan';
 import { routeToPlace } from '../../shared/access';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Place } from '../../shared/places';
-import { searchOf } from '../../shared/wording/fold';
 import { Announced, TextField } from '../../shared/ui';
 import { IncrementalList } from '../../shared/ui/IncrementalList';
+import { searchOf } from '../../shared/wording/fold';
 import { PlaceCard } from './PlaceCard';
 
 const LONGEST_UNFILTERED = 10;
@@ -29,16 +30,24 @@ export function PlaceList({ places, routes, directory, checkId }: Props) {
     () => searchOf(places, (p) => [p.name, p.city, p.neighbourhood ?? '', p.address ?? '']),
     [places],
   );
+  const tried = useCheckView(checkId)?.errands[0].search.tried;
+  const saidNo = useCallback(
+    ({ phone }: Place) => Boolean(phone && tried?.some((it) => it.phone === phone)),
+    [tried],
+  );
   const cards = useMemo(
     () =>
-      search(filter).map((place) => (
-        <PlaceCard
-          key={keyOf(place)}
-          {...{ place, directory, checkId }}
-          route={routeToPlace(routes, checkId, place.kind)}
-        />
-      )),
-    [search, filter, directory, checkId, routes],
+      [...search(filter)]
+        .sort((a, b) => Number(saidNo(a)) - Number(saidNo(b)))
+        .map((place) => (
+          <PlaceCard
+            key={keyOf(place)}
+            {...{ place, directory, checkId }}
+            saidNo={saidNo(place)}
+            route={routeToPlace(routes, checkId, place.kind)}
+          />
+        )),
+    [search, filter, directory, checkId, routes, saidNo],
   );
 
   return (

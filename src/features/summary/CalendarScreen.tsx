@@ -5,24 +5,46 @@ import { useState } from 'react';
 import { addToCalendar, calendarMethod } from '../../services/device/calendar';
 import { now } from '../../services/device/clock';
 import type { SaveOutcome } from '../../services/device/files';
-import { useProfile, type CheckView } from '../../services/plan';
-import { withCheck } from '../../services/ui/withCheck';
+import { useGuidance, usePlan } from '../../services/plan';
 import { eventOf } from '../../shared/calendar';
+import type { EventSubject } from '../../shared/calendar/event';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/ui/navigation';
 import { Button, Checkbox, Notice, Screen, Stack, Text } from '../../shared/ui';
+import type { ScreenProps, StackParams } from '../../shared/ui/navigation';
 import { EventPreview } from './EventPreview';
 
-function Calendar({ route, navigation, view }: ScreenProps<'Calendar'> & { view: CheckView }) {
+/** Undefined once its check has left the plan. */
+function useSubject(params: StackParams['Calendar']): EventSubject | undefined {
+  const { checks, person } = usePlan((plan) => plan);
+  const guidance = useGuidance();
+  if (params.event === 'booking') {
+    const booking = person.appointments.find(({ id }) => id === params.appointmentId);
+    const names = booking?.checks.map(
+      ({ checkId }) => guidance.checks.find(({ id }) => id === checkId)?.name,
+    );
+    return { kind: 'booking', booking, name: [...new Set(names)].filter(Boolean).join(', ') };
+  }
+  const view = checks.find(({ check }) => check.id === params.checkId);
+  return (
+    view && {
+      kind: params.event,
+      status: view.status,
+      profile: person.profile,
+      name: view.check.name,
+    }
+  );
+}
+
+export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const words = useWords();
   const { t } = words;
-  const { event: kind } = route.params;
-  const { check, status, appointment: booking } = view;
-  const subject = { kind, check, status, booking, profile: useProfile() };
+  const subject = useSubject(route.params);
+  const booking = subject?.kind === 'booking' ? subject.booking : undefined;
   const [choices, setChoices] = useState({ named: false, withPlace: true });
   const [outcome, setOutcome] = useState<SaveOutcome>();
   const [asOf, setAsOf] = useState(now);
-  const eventAt = (instant: string) => eventOf({ ...subject, now: instant }, choices, words);
+  const eventAt = (instant: string) =>
+    subject && eventOf({ ...subject, now: instant }, choices, words);
   const event = eventAt(asOf);
   const way = calendarMethod();
 
@@ -73,7 +95,7 @@ function Calendar({ route, navigation, view }: ScreenProps<'Calendar'> & { view:
         checked={choices.named}
         onChange={(named) => choose({ named })}
       />
-      {kind === 'booking' && (booking?.place ?? booking?.phone) ? (
+      {(booking?.place ?? booking?.phone) ? (
         <Checkbox
           label={t('calendar.withPlace')}
           hint={t('calendar.withPlaceHint')}
@@ -87,5 +109,3 @@ function Calendar({ route, navigation, view }: ScreenProps<'Calendar'> & { view:
     </Screen>
   );
 }
-
-export const CalendarScreen = withCheck<ScreenProps<'Calendar'>>(Calendar);

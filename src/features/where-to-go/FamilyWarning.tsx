@@ -20,19 +20,11 @@ export function FamilyRuleNote({ view: { status } }: Props) {
 }
 
 /** A relative's cancer that concerns this check, or may. Where it puts them at risk, the status says so. */
-export function FamilyWarning({ view: { status, assessment } }: Props) {
+export function FamilyWarning({ view: { status } }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const { relativesHad, assessed } = useProfile();
   const { checkId, relative, risks } = status;
-  if (assessment) {
-    return (
-      <Button
-        label={t('where.family.assess')}
-        onPress={() => navigate('Route', { checkId, assessment: true })}
-      />
-    );
-  }
   if (!familyMatters(status) || risks.length > 0 || assessed[checkId]) return null;
   return (
     <Notice

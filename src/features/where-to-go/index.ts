@@ -1,5 +1,7 @@
-export { BookingScreen } from './BookingScreen';
-export { OutcomePrompt } from './Outcome';
-export { ReadAloudScreen } from './ReadAloudScreen';
-export { RouteScreen } from './RouteScreen';
+export { AppointmentScreen } from './appointment/AppointmentScreen';
+export { BookingScreen } from './appointment/BookingScreen';
+export { InterpreterScreen } from './step/InterpreterScreen';
+export { ReadAloudScreen } from './step/ReadAloudScreen';
+export { StepScreen } from './step/StepScreen';
+export { StepsScreen } from './step/StepsScreen';
 export { WhereToGo } from './WhereToGo';

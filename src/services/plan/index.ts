@@ -1,4 +1,3 @@
-export { removeBooking } from './appointments';
 export * from './hooks';
 export type { CheckView, PlanView } from './planView';
 export { save, savePerson } from './save';

@@ -1,13 +1,20 @@
-import { journeyOf, situationOf } from '../../shared/access';
+import {
+  errandsOf,
+  soonestFirst,
+  stepsOf,
+  waitsOf,
+  type Errand,
+  type Step,
+} from '../../shared/access';
 import type { Guidance } from '../../shared/content/guidance';
 import { byId } from '../../shared/content/lookup';
 import type { Day } from '../../shared/dates';
 import {
   allQuestions,
   buildPlan,
-  canDecline,
   decidingQuestion,
   evidentQuestions,
+  isDeclined,
   openDetails,
   overviewOf,
   type CheckProgress,
@@ -15,40 +22,37 @@ import {
   type OpenQuestion,
   type Overview,
 } from '../../shared/screening';
-import { appointmentFor, searchOf, type Answered } from '../../shared/stored';
+import { appointmentFor, type Answered, type Appointment } from '../../shared/stored';
 import { unlessEqual, withUnchangedFields } from '../../shared/stored/unchanged';
 
-function stageOf(status: CheckStatus, declined: boolean, booked: boolean): CheckProgress['stage'] {
-  if (booked) return 'booked';
-  if (status.need === 'waiting') return 'waiting';
-  return status.goals.length > 0 && !declined ? 'toDo' : undefined;
+/** The furthest from done of its errands. An appointment that has passed needs an answer. */
+function stageOf(
+  errands: Errand[],
+  appointment: Appointment | undefined,
+  today: Day,
+): CheckProgress['stage'] {
+  const isAt = (stage: Errand['stage']) => errands.some((errand) => errand.stage === stage);
+  if (isAt('toDo') || (appointment && appointment.day < today)) return 'toDo';
+  return isAt('waiting') ? 'waiting' : appointment && 'booked';
 }
 
-function checkViewOf(status: CheckStatus, person: Answered, guidance: Guidance) {
+function checkViewOf(status: CheckStatus, person: Answered, guidance: Guidance, today: Day) {
   const { checkId } = status;
-  const search = searchOf(person, checkId);
+  const errands = errandsOf(status, person, guidance, today);
   const appointment = appointmentFor(person, checkId);
-  const declined = canDecline(status) && checkId in person.choices.declined;
-  function routesFor(asked: CheckStatus) {
-    const situation = situationOf(asked, person, guidance);
-    return { situation, journey: journeyOf(situation, search.tried) };
-  }
-  const forAssessment: CheckStatus = { ...status, purpose: 'risk', routineAge: false };
+  const declined = isDeclined(status, person.choices);
   return {
     status,
     check: byId(guidance.checks, checkId),
-    search,
+    errands,
     appointment,
     declined,
     /** A check that was folded away in an earlier release has no day, and was no firm decision. */
     declinedOn: declined ? person.choices.declined[checkId] : null,
-    stage: stageOf(status, declined, Boolean(appointment)),
+    stage: stageOf(errands, appointment, today),
     lastTest: person.choices.lastTests[checkId],
     /** The key of the question that would settle whether it applies. */
     deciding: decidingQuestion(status, person.profile),
-    routes: routesFor(status),
-    /** The routes to an assessment that is needed beside the test. */
-    assessment: status.goals.length > 1 ? routesFor(forAssessment) : undefined,
   };
 }
 
@@ -62,6 +66,12 @@ export type PlanView = {
   statuses: CheckStatus[];
   checks: CheckView[];
   overview: Overview;
+  errands: Errand[];
+  steps: Step[];
+  /** The errands whose chase day is still to come, the soonest first. */
+  waits: Errand[];
+  /** The soonest first. */
+  appointments: Appointment[];
   /** The further questions that could change the plan. Undefined until they are worked out. */
   details: OpenQuestion[] | undefined;
   /** Those, or until then the ones that are evident, with the questions on last tests. */
@@ -74,7 +84,9 @@ const inputOf = ({ person: { profile, records }, today }: Pick<PlanView, 'person
   today,
 });
 
-function questionsOf(view: Omit<PlanView, 'questions' | 'checks' | 'overview'>): OpenQuestion[] {
+function questionsOf(
+  view: Pick<PlanView, 'person' | 'today' | 'statuses' | 'details' | 'guidance'>,
+): OpenQuestion[] {
   const evident = evidentQuestions(inputOf(view), view, view.person.choices, view.guidance);
   return view.details ? allQuestions(view.details, evident) : evident;
 }
@@ -95,8 +107,9 @@ export function planViewOf(person: Answered, guidance: Guidance, today: Day, las
         unlessEqual(earlier(status.checkId)?.status, status),
       );
   const checks = statuses.map((status) =>
-    withUnchangedFields(earlier(status.checkId), checkViewOf(status, person, guidance)),
+    withUnchangedFields(earlier(status.checkId), checkViewOf(status, person, guidance, today)),
   );
+  const errands = checks.flatMap((check) => check.errands);
   const view = {
     person,
     guidance,
@@ -109,6 +122,10 @@ export function planViewOf(person: Answered, guidance: Guidance, today: Day, las
     statuses: unlessEqual(before?.statuses, statuses),
     checks: unlessEqual(before?.checks, checks),
     overview: unlessEqual(before?.overview, overviewOf(checks, person.profile)),
+    errands: unlessEqual(before?.errands, errands),
+    steps: unlessEqual(before?.steps, stepsOf(errands)),
+    waits: unlessEqual(before?.waits, waitsOf(errands)),
+    appointments: unlessEqual(before?.appointments, soonestFirst(person.appointments)),
     questions: unlessEqual(before?.questions, questionsOf(view)),
   };
 }

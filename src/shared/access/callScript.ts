@@ -22,7 +22,9 @@ export type CallScript = {
   parts: Record<'greeting' | 'request' | 'reason' | 'lastTest', string | undefined>;
   /** The parts that say something. */
   sentences: string[];
-  replies: { theySay: string; youSay: string }[];
+  /** Its test, as a sentence would name it. */
+  test: string;
+  replies: { theySay: string; youSay: string; forOneCheck?: true }[];
 };
 
 const AND = { en: ', and ', fr: ', et ' };
@@ -68,14 +70,16 @@ export function callScript(situation: Situation, routeId: string, language: Lang
 
   const parts = {
     greeting: say(firstThatFits(scripts.greetings, facts)),
-    request: say(firstThatFits(scripts.requests, facts)),
+    request: say(firstThatFits(scripts.chases, facts) ?? firstThatFits(scripts.requests, facts)),
     reason: sentenceOf(reasonsFor(scripts, facts).map(fill), language),
     lastTest: say(record && (firstThatFits(scripts.lastTests, facts) ?? ownWords)),
   };
   return {
     parts,
     sentences: Object.values(parts).filter((part) => part !== undefined),
-    replies: allThatFit(scripts.replies, facts).map(({ theySay, youSay }) => ({
+    test: values.test ?? '',
+    replies: allThatFit(scripts.replies, facts).map(({ theySay, youSay, forOneCheck }) => ({
+      forOneCheck,
       theySay: fill(theySay),
       youSay: fill(youSay),
     })),

@@ -1,42 +1,48 @@
 import { allThatFit, truthOf } from '../content/conditions';
-import { byId } from '../content/lookup';
 import type { AccessRoute, Order, PhoneLine } from '../content/schemas/routes';
+import { dialDigits } from '../wording/phone';
 import type { Situation } from './situation';
 
 /** A step is tried in turn. One that waits for the letter, or is also listed, is never "next". */
 type Role = 'step' | 'needsLetter' | 'also';
 
 /** A route with the numbers and wording that fit one person. */
-export type ResolvedRoute = ReturnType<typeof resolve> & {
-  role: Role;
-  /** How "No luck" remembers it. It names the order, so another situation starts afresh. */
-  key: string;
-};
+export type ResolvedRoute = ReturnType<typeof resolve> & { role: Role };
 
-/** The ways to get a check, best first, from the first order that fits and keeps a step. */
-export function chooseRoutes(situation: Situation): { order: Order; ways: ResolvedRoute[] } {
+/** The routes to a check, best first, from the first order that fits and keeps a step. */
+export function chooseRoutes(situation: Situation): { order: Order; routes: ResolvedRoute[] } {
   const { guidance, facts } = situation;
   for (const order of allThatFit(guidance.orders, facts)) {
-    const ways = waysOf(order, situation);
-    if (ways.some(({ role }) => role === 'step')) return { order, ways };
+    const routes = routesOf(order, situation);
+    if (routes.some(({ role }) => role === 'step')) return { order, routes };
   }
   throw new Error(`No order of ${guidance.id} has a step for ${JSON.stringify(facts)}`);
 }
 
-function waysOf(order: Order, situation: Situation): ResolvedRoute[] {
-  const { guidance, facts, status } = situation;
+function routesOf(order: Order, situation: Situation): ResolvedRoute[] {
   const roleOf = (id: string): Role => {
     if (order.needsLetter?.includes(id)) return 'needsLetter';
     return order.steps.includes(id) ? 'step' : 'also';
   };
-  return [...order.steps, ...(order.also ?? [])]
-    .map((id) => byId(guidance.routes, id))
-    .filter(({ when, byPost }) => truthOf(when, facts) && !(byPost && status.risks.length > 0))
-    .map((route) => ({
-      ...resolve(route, situation),
-      role: roleOf(route.id),
-      key: `${guidance.id}/${order.id}/${route.id}`,
-    }));
+  return [...order.steps, ...(order.also ?? [])].flatMap(
+    (id) => routeFor(situation, id, roleOf(id)) ?? [],
+  );
+}
+
+/** Any of the jurisdiction's routes, unless it is not for this person. */
+export function routeFor(situation: Situation, id: string, role: Role = 'also') {
+  const { guidance, facts, status } = situation;
+  const route = guidance.routes.find((other) => other.id === id);
+  const suits = route && truthOf(route.when, facts) && !(route.byPost && status.risks.length > 0);
+  return suits ? { ...resolve(route, situation), role } : undefined;
+}
+
+/** A number and its menu option, a site or a kind of place, whatever the route's id. */
+function destinationOf({ id, lists, link, mapSearch, areaLines }: AccessRoute, line?: PhoneLine) {
+  if (lists) return `places ${lists.kinds.join()}`;
+  if (line) return `phone ${dialDigits(line.phone)} ${line.afterDialling ?? ''}`;
+  if (link && !areaLines) return `site ${link.url}`;
+  return mapSearch ? `map ${mapSearch}` : `route ${id}`;
 }
 
 function resolve({ variants = [], ...base }: AccessRoute, { facts, area, guidance }: Situation) {
@@ -51,6 +57,7 @@ function resolve({ variants = [], ...base }: AccessRoute, { facts, area, guidanc
   ];
   return {
     ...route,
+    destination: destinationOf(route, line),
     line,
     otherLines: [...(moreLines as PhoneLine[]), ...(route.otherLines ?? [])],
     areaLinks: (areaLinks ? area?.links?.[areaLinks] : undefined) ?? [],

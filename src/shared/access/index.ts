@@ -1,5 +1,10 @@
 export { callLanguage, callScript, SCRIPT_BLANKS } from './callScript';
 export type { ResolvedRoute } from './chooseRoutes';
-export { journeyOf, type Journey } from './journey';
+export { errandsOf, type Errand } from './errand';
+export { journeyOf, routeIdOf, type Journey } from './journey';
+export * from './outcomes';
 export { noteAbout, routeToPlace } from './places';
 export { areaOf, LASTING_FACTS, situationOf, type CoreFact, type Situation } from './situation';
+export { stepScript, type Caller } from './stepScript';
+export * from './steps';
+export { visitFor } from './visit';

@@ -48,10 +48,18 @@ const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
   hasLetter: searchOf(person, status.checkId).hasLetter,
 });
 
-export type CoreFact = keyof ReturnType<typeof coreFacts>;
+export type CoreFact = keyof ReturnType<typeof coreFacts> | 'chasing';
 
-/** The plan's decision for one check, and where the person stands, as facts for conditions. */
-export function situationOf(status: CheckStatus, person: Asker, guidance: Guidance) {
+/**
+ * The plan's decision for one check, and where the person stands, as facts for conditions.
+ * `chasing` is what they have waited too long for.
+ */
+export function situationOf(
+  status: CheckStatus,
+  person: Asker,
+  guidance: Guidance,
+  chasing: string | null = null,
+) {
   const area = areaOf(person.profile, guidance);
   const core = {
     ...lastingFacts(person.profile, byId(guidance.checks, status.checkId).familyCancers[0]),
@@ -60,7 +68,7 @@ export function situationOf(status: CheckStatus, person: Asker, guidance: Guidan
     ...area?.facts,
   };
   const confirmed = (id: string) => person.choices.exceptions.includes(id);
-  const facts: Facts = { ...core };
+  const facts: Facts = { ...core, chasing };
   for (const { id, when } of guidance.exceptions)
     facts[id] = confirmed(id) && !!truthOf(when, core);
   return {

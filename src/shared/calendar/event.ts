@@ -1,9 +1,8 @@
-import type { Check } from '../content/schemas/check';
 import { addDays, asRoughAs, precisionOf, toDay, type Day } from '../dates';
 import type { Words } from '../i18n/words';
-import type { StackParams } from '../ui/navigation';
 import { dayOfTurning, type CheckStatus } from '../screening';
 import type { Appointment, Profile } from '../stored';
+import { phoneOf } from '../wording/answers';
 import { alertFor, type Instant, type When } from './times';
 
 export type CalendarEvent = When & {
@@ -13,15 +12,15 @@ export type CalendarEvent = When & {
   alert: Instant;
 };
 
-type Subject = {
-  kind: StackParams['Calendar']['event'];
-  check: Check;
-  status: CheckStatus;
-  booking: Appointment | undefined;
-  profile: Profile;
-  /** An ISO instant. */
-  now: string;
+type Reminder = { kind: 'due' | 'start'; status: CheckStatus; profile: Profile };
+
+export type EventSubject = (Reminder | { kind: 'booking'; booking: Appointment | undefined }) & {
+  /** The check, or an appointment's checks. */
+  name: string;
 };
+
+/** `now` is an ISO instant. */
+type Timed = { now: string };
 
 /** Calendars are synced and shared, so without `named` none of our words tells which check it is. */
 type Choices = { named: boolean; withPlace: boolean };
@@ -29,24 +28,28 @@ type Choices = { named: boolean; withPlace: boolean };
 const DAYS_TO_BOOK = [56, 28];
 
 /** Null when there is no such date ahead. */
-export function eventOf(subject: Subject, choices: Choices, words: Words): CalendarEvent | null {
-  const { kind, check, now } = subject;
-  const event = { booking: appointment, due: dueDate, start: startAge }[kind](
-    subject,
-    choices,
-    words,
-  );
+export function eventOf(
+  subject: EventSubject & Timed,
+  choices: Choices,
+  words: Words,
+): CalendarEvent | null {
+  const { kind, name, now } = subject;
+  const event =
+    kind === 'booking'
+      ? appointment(subject.booking, choices, words)
+      : { due: dueDate, start: startAge }[kind](subject, choices, words);
   const alert = event && alertFor(event, Date.parse(now));
   if (!alert) return null;
   const title = words.t(`calendar.titles.${kind}.${choices.named ? 'named' : 'plain'}`, {
-    check: check.name,
+    check: name,
   });
   return { ...event, title, alert };
 }
 
-function appointment({ booking }: Subject, { withPlace }: Choices, { t }: Words) {
+function appointment(booking: Appointment | undefined, { withPlace }: Choices, { t }: Words) {
   if (!booking) return null;
-  const { day, time, place, phone } = booking;
+  const { day, time, place } = booking;
+  const phone = phoneOf(booking);
   return {
     day,
     time,
@@ -69,7 +72,7 @@ function reminder(due: Day, lines: string[], now: string, { t }: Words) {
 }
 
 /** Naming the check adds no history: what the date rests on and assumes stays in the app. */
-function dueDate({ status: { nextDue, dueAs }, now }: Subject, _: Choices, words: Words) {
+function dueDate({ status: { nextDue, dueAs }, now }: Reminder & Timed, _: Choices, words: Words) {
   const { t } = words;
   if (!nextDue || !dueAs) return null;
   const rough = precisionOf(dueAs) === 'day' ? [] : [t('calendar.rough')];
@@ -77,7 +80,7 @@ function dueDate({ status: { nextDue, dueAs }, now }: Subject, _: Choices, words
 }
 
 /** With no month of birth, the birthday is only known to fall in the year before `day`. */
-function startAge({ status, profile, now }: Subject, { named }: Choices, words: Words) {
+function startAge({ status, profile, now }: Reminder & Timed, { named }: Choices, words: Words) {
   const { t } = words;
   const age = status.startsAtAge ?? status.recommendedAtAge;
   if (age === null) return null;

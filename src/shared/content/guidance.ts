@@ -1,7 +1,7 @@
 import type { Language } from '../i18n/languages';
 import type { Check } from './schemas/check';
 import type { Areas, Jurisdiction, Nearby } from './schemas/jurisdiction';
-import type { AccessRoute, Order, Scripts } from './schemas/routes';
+import type { AccessRoute, Order, Scripts, Waits } from './schemas/routes';
 import type { Publisher, Rule, Source } from './schemas/rules';
 
 /** One jurisdiction in one language, as `npm run generate` writes it. */
@@ -12,6 +12,7 @@ export type Pack = Jurisdiction & {
   routes: AccessRoute[];
   orders: Order[];
   scripts: Scripts;
+  waits: Waits;
   areas: Areas | null;
   nearby: Nearby;
   /** By check, the fields that differ here from the shared ones. */
@@ -30,6 +31,7 @@ export type Common = {
   checks: Check[];
   routes: AccessRoute[];
   scripts: Scripts;
+  waits: Waits;
 };
 
 /** All the content for one person. */
@@ -40,6 +42,7 @@ export const guidanceOf = (pack: Pack, common: Common, language: Language): Guid
   language,
   checks: common.checks.map((check) => ({ ...check, ...pack.checkFields[check.id] })),
   routes: [...pack.routes, ...common.routes],
+  waits: [...pack.waits, ...common.waits],
   scripts: Object.fromEntries(
     Object.entries(pack.scripts).map(([part, own]) => [
       part,

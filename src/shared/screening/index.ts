@@ -8,7 +8,7 @@ export {
 } from './age';
 export { buildPlan } from './buildPlan';
 export { intervalsOf } from './dueDate';
-export { canDecline, overviewOf, type CheckProgress, type Overview } from './overview';
+export { canDecline, isDeclined, overviewOf, type CheckProgress, type Overview } from './overview';
 export {
   allQuestions,
   decidingQuestion,

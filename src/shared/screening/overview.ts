@@ -1,9 +1,12 @@
-import type { Profile } from '../stored';
+import type { Choices, Profile } from '../stored';
 import type { CheckStatus, Need } from './status';
 
 /** A follow-up cannot be declined, whatever was chosen before it came. */
 export const canDecline = ({ purpose }: CheckStatus): boolean =>
   purpose !== 'follow_up' && purpose !== 'result';
+
+export const isDeclined = (status: CheckStatus, { declined }: Choices): boolean =>
+  canDecline(status) && status.checkId in declined;
 
 /** One check, and what the person has done about it. */
 export type CheckProgress = {

@@ -1,8 +1,8 @@
-import { earliestDay, latestDay } from '../dates';
+import { latestDay } from '../dates';
 import { setDeclined } from './answerChanges';
 import { GoneError, together, withItem, type PersonChange } from './changes';
-import type { CheckRecord } from './schemas';
-import { appointmentFor, endSearch, searchOf, unbook } from './searchChanges';
+import type { CheckGoal, CheckRecord } from './schemas';
+import { endSearch, searchOf, unbook } from './searchChanges';
 
 /** Adds a record, or replaces it when it is saved twice. It touches nothing else. */
 export const putRecord =
@@ -18,19 +18,15 @@ const endRefusal =
       : setDeclined(checkId, undefined)(person);
 
 /**
- * Adds a test that the person had. Only the booked visit ends an appointment, and only that visit
- * or a test since the search began ends the search: an older test changes neither.
+ * Adds a test that the person had. Only the `visit` that it was ends an appointment, and only that
+ * or a test that may be since the search began ends the search: an older test changes neither.
  */
-export const recordTest = (record: CheckRecord, wasBooked = false): PersonChange =>
+export const recordTest = (record: CheckRecord, visit?: CheckGoal): PersonChange =>
   together(putRecord(record), endRefusal(record), (person) => {
     const { checkId, doneOn } = record;
-    const appointment = appointmentFor(person, checkId);
-    if (appointment && (wasBooked || appointment.day === doneOn)) {
-      return together(endSearch(checkId), unbook(checkId))(person);
-    }
+    if (visit) return together(endSearch(checkId), unbook(visit))(person);
     const { searchedOn } = searchOf(person, checkId);
-    const ends = !appointment && searchedOn && earliestDay(doneOn) >= searchedOn;
-    return ends ? endSearch(checkId)(person) : {};
+    return searchedOn && latestDay(doneOn) >= searchedOn ? endSearch(checkId)(person) : {};
   });
 
 export const editRecord =

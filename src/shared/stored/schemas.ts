@@ -42,9 +42,11 @@ export type CheckRecord = v.InferOutput<typeof CheckRecordSchema>;
 const GoalSchema = v.picklist(['test', 'assessment']);
 export type Goal = v.InferOutput<typeof GoalSchema>;
 
+export type CheckGoal = { checkId: string; goal: Goal };
+
 /** A route, or one number on it, that gave no luck. */
 const AttemptSchema = v.object({
-  /** `jurisdiction/orderId/routeId` */
+  /** `jurisdiction/routeId`. One that came from format 2 has the id of an order between them. */
   route: v.string(),
   /** The area in which it was tried. */
   area: v.nullable(Id),

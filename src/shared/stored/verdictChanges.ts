@@ -1,10 +1,10 @@
 import type { CheckId } from '../content/ids';
-import type { RoughDate } from '../dates';
+import { toDay, type Day, type RoughDate } from '../dates';
 import { editProfile, withEntry } from './answerChanges';
 import { together, type PersonChange } from './changes';
 import type { Profile } from './profile';
-import type { Answered, Appointment, CheckRecord, Goal } from './schemas';
-import { editSearch, putAppointment, searchOf } from './searchChanges';
+import type { Answered, CheckRecord, Goal } from './schemas';
+import { appointmentFor, putAppointment, putSearch, searchOf, unbook } from './searchChanges';
 
 /** What a professional decided about a follow-up, a risk or a diagnosis. */
 export type Verdict = 'routine' | 'followed' | 'date' | 'undecided';
@@ -45,20 +45,21 @@ const mark =
 const isAssessmentOf = (id: CheckId) => (item: { checkId: CheckId; goal: Goal }) =>
   item.checkId === id && item.goal === 'assessment';
 
-/** A test that is booked or awaited for the same check stays. */
+/**
+ * The visit for it is over. A test that is booked or awaited for the same check stays, and so does
+ * a later visit or a call that is owed, while nothing is decided.
+ */
 const endAssessment =
-  (checkId: CheckId): PersonChange =>
-  ({ appointments, searches }) => ({
-    appointments: appointments.flatMap((appointment): Appointment | [] => {
-      const checks = appointment.checks.filter((item) => !isAssessmentOf(checkId)(item));
-      return checks.length > 0 ? { ...appointment, checks } : [];
-    }),
-    searches: searches.map((search) =>
-      search.checkId === checkId
-        ? { ...search, waits: search.waits.filter(({ goal }) => goal !== 'assessment') }
-        : search,
-    ),
-  });
+  (checkId: CheckId, verdict: Verdict, today: Day): PersonChange =>
+  (person) => {
+    const goal = { checkId, goal: 'assessment' } as const;
+    const search = searchOf(person, checkId);
+    const waits = search.waits.filter((wait) => wait.goal !== goal.goal);
+    if (verdict !== 'undecided')
+      return together(unbook(goal), putSearch({ ...search, waits }))(person);
+    const day = appointmentFor(person, checkId, goal.goal)?.day;
+    return day && day <= today ? unbook(goal)(person) : {};
+  };
 
 function effectsOf(matter: Matter, verdict: Verdict, returnOn: RoughDate | null, at: string) {
   const { checkId, ids, unsettled, dated } = matter;
@@ -94,12 +95,14 @@ export const setVerdict = (
   { verdict, returnOn = null }: { verdict: Verdict; returnOn?: RoughDate | null },
   updatedAt: string,
 ): PersonChange =>
-  together(...effectsOf(matter, verdict, returnOn, updatedAt), endAssessment(matter.checkId));
+  together(
+    ...effectsOf(matter, verdict, returnOn, updatedAt),
+    endAssessment(matter.checkId, verdict, toDay(new Date(updatedAt))),
+  );
 
 /** Puts back only what a verdict can change. `before` is the person as they were without it. */
 export function undoVerdict(matter: Matter, before: Answered, updatedAt: string): PersonChange {
   const { checkId, ids, unsettled, dated } = matter;
-  const { waits } = searchOf(before, checkId);
   return together(
     assess([...ids, checkId], (id) => before.profile.assessed[id], updatedAt),
     mark(unsettled, ({ backToRoutine, followed }) => ({ backToRoutine, followed })),
@@ -107,6 +110,6 @@ export function undoVerdict(matter: Matter, before: Answered, updatedAt: string)
     ...before.appointments
       .filter(({ checks }) => checks.some(isAssessmentOf(checkId)))
       .map(putAppointment),
-    ...(waits.length > 0 ? [editSearch(checkId, { waits })] : []),
+    putSearch(searchOf(before, checkId)),
   );
 }

@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Layout';
-import { textWidth } from './platform';
+import { oneLine, textWidth } from './platform';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { InBar, Text } from './Text';
 import { MIN_TARGET, space, themedStyles } from './theme';
 
 type Props = Pick<PressableProps, 'aria-expanded' | 'role' | 'aria-checked'> & {
@@ -16,6 +16,8 @@ type Props = Pick<PressableProps, 'aria-expanded' | 'role' | 'aria-checked'> & {
   lead?: ReactNode;
   title: string;
   detail?: string;
+  /** A phone number before the detail, which is never broken over two lines. */
+  number?: string;
   /** Stands in place of the chevron. */
   icon?: Glyph | null;
   /** The word for what a tap does, such as "Change". */
@@ -30,6 +32,7 @@ export function Row({
   lead,
   title,
   detail,
+  number,
   icon = ChevronRight,
   action,
   first,
@@ -51,11 +54,20 @@ export function Row({
       {lead}
       <View style={styles.words}>
         <Text preset={small ? 'smallStrong' : 'strong'}>{title}</Text>
-        {detail ? (
-          <Text preset="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <View style={styles.details}>
+          {number ? (
+            <InBar value>
+              <Text preset="small" tone="muted" {...oneLine}>
+                {detail ? `${number},\u00a0` : number}
+              </Text>
+            </InBar>
+          ) : null}
+          {detail ? (
+            <Text preset="small" tone="muted" style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {action ? (
         <Text preset="smallStrong" tone="accent">
@@ -108,6 +120,8 @@ const useStyles = themedStyles((colors) => ({
   },
   small: { minHeight: MIN_TARGET, paddingVertical: space.s },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(150) },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
+  detail: { flexShrink: 1 },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   pressed: { opacity: 0.6 },
   opened: { paddingBottom: space.l },

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CheckId } from '../content/ids';
-import type { Question } from '../stored';
+import type { CheckGoal, Goal, Question } from '../stored';
 
 /** A place to phone, from a list. */
 export type Callee = { name: string; phone: string | null; afterDialling?: string | null };
@@ -9,26 +9,46 @@ export type Callee = { name: string; phone: string | null; afterDialling?: strin
 export type TabParams = { MyChecks: undefined; Sources: undefined; Settings: undefined };
 
 type OfCheck = { checkId: CheckId };
-/** `assessment` takes the ways to have a family history assessed, in place of the check's own. */
-type Errand = OfCheck & { assessment?: boolean };
+
+/** The step that one goal of a check is in. With no goal, its first. */
+export type StepParams = OfCheck & {
+  goal?: Goal;
+  /** Another of its routes than the one to take now. */
+  routeId?: string;
+  /** The one place that is being called, on a route that lists several. */
+  place?: Callee;
+  /** The checks that were ticked off the step, or on. */
+  toggled?: string[];
+};
 
 export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
   Record<'Check' | 'HowTo' | 'Expect' | 'Rule' | 'Symptoms' | 'Nearby', OfCheck> & {
     Tabs: NavigatorScreenParams<TabParams> | undefined;
     /** One check's past tests, or all of them. */
     History: OfCheck | undefined;
-    /** `resultOnly` completes a record whose result was awaited. */
-    Record: OfCheck & { recordId?: string; booked?: boolean; resultOnly?: boolean };
+    /** With a `goal`, the test was had at the appointment for it. `resultOnly` completes one that was awaited. */
+    Record: OfCheck & { recordId?: string; goal?: Goal; resultOnly?: boolean };
     /** What a professional decided about a follow-up, a risk or a diagnosis. */
     Verdict: OfCheck;
     /** One further question by its key, or all that are open. `review` reopens the details that follow it. */
     Details: { key: string; review?: boolean } | undefined;
-    Route: Errand & { routeId?: string };
-    Places: OfCheck & { routeId: string };
-    ReadAloud: Errand & { routeId: string; place?: Callee };
-    /** `kit` asks only for the day on which they mean to use a home kit. */
-    Booking: OfCheck & { place?: Callee; kit?: boolean };
-    Calendar: OfCheck & { event: 'booking' | 'due' | 'start' };
+    Step: StepParams;
+    Steps: undefined;
+    Places: StepParams & { routeId: string };
+    ReadAloud: StepParams;
+    Interpreter: undefined;
+    Appointment: { id: string };
+    Booking: {
+      checks: CheckGoal[];
+      /** Others that it may cover too. */
+      offered?: CheckGoal[];
+      /** The appointment to change. Without it, the form starts empty. */
+      appointmentId?: string;
+      place?: Callee;
+      /** Asks only for the day on which they mean to use a home kit. */
+      kit?: boolean;
+    };
+    Calendar: (OfCheck & { event: 'due' | 'start' }) | { event: 'booking'; appointmentId: string };
     Summary: undefined;
     OtherSources: { jurisdiction: string };
     EditAnswer: { question: Question };

@@ -13,6 +13,7 @@ import {
   type Question,
   type Relatives,
 } from '../stored';
+import { joinPhone } from './phone';
 
 export type Choice = boolean | keyof Strings['answers'];
 
@@ -98,6 +99,10 @@ export function answerInWords(
     }
   }
 }
+
+/** Its number with its extension. One from format 2 may hold both as they were typed. */
+export const phoneOf = ({ phone, extension }: Pick<Appointment, 'phone' | 'extension'>) =>
+  phone && joinPhone({ number: phone, extension });
 
 export const bookingInWords = (
   { day, time }: Pick<Appointment, 'day' | 'time'>,

@@ -8,14 +8,14 @@ import { ownLines } from './ownLines';
 export const SymptomsScreen = withCheck<ScreenProps<'Symptoms'>>(function Symptoms({ view }) {
   const words = useWords();
   const { t } = words;
-  const { check, routes } = view;
+  const { check, errands } = view;
   const cards = [
     { kind: 'emergency', signs: ownLines(view, check.emergencies) },
     { kind: 'soon', signs: ownLines(view, check.symptoms) },
   ] as const;
   return (
     <Screen title={t('test.symptoms')} about={check.name}>
-      <Notice text={safetyLine(routes.situation, words)} />
+      <Notice text={safetyLine(errands[0].situation, words)} />
       {cards.map(
         ({ kind, signs }) =>
           signs.length > 0 && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../../services/device/clock';
@@ -6,18 +7,39 @@ import { useGuidance, type CheckView } from '../../../services/plan';
 import { usageCounts } from '../../../services/usage-counts';
 import type { Day } from '../../../shared/dates';
 import { useWords, type Words } from '../../../shared/i18n';
-import { CheckIcon, space, Tappable, Text, textWidth, themedStyles } from '../../../shared/ui';
+import {
+  CheckIcon,
+  Icon,
+  space,
+  Tappable,
+  Text,
+  textWidth,
+  themedStyles,
+} from '../../../shared/ui';
 import { bookingLine } from '../../../shared/wording/answers';
 import { sourceOf } from '../../../shared/wording/citation';
 import { caveatOf, headlineOf } from '../../../shared/wording/explain';
-import { StatusChip } from '../StatusChip';
+import { chaseLine, waitTitle } from '../../../shared/wording/steps';
+import { StatusLine } from '../StatusChip';
 
-/** The date or the reason. That a test was never recorded says no more than "Due now" does. */
-function lineOf({ status, appointment, deciding }: CheckView, today: Day, words: Words) {
-  if (appointment) return bookingLine(appointment, today, words);
-  const plain = status.reason === 'noRecord' && status.need === 'due';
+const sentences = (first: string | undefined, second: string | undefined) =>
+  first && second ? `${first.replace(/\.$/, '')}. ${second}` : (first ?? second);
+
+/** The date or the reason. One that says no more than the status is left out. */
+function lineOf({ status, appointment, deciding, errands }: CheckView, today: Day, words: Words) {
+  const [{ wait, chasing }, second] = errands;
+  const underWay = appointment
+    ? bookingLine(appointment, today, words)
+    : wait && (chasing ? chaseLine(errands[0], words) : waitTitle(wait, words));
+  // An assessment that is still to do is never hidden by a test that is under way.
+  if (underWay)
+    return second?.stage === 'toDo' ? sentences(underWay, caveatOf(status, words)) : underWay;
+  const { reason, need, purpose, recommendedAtAge } = status;
+  const plain =
+    reason === 'noRecord' &&
+    (need === 'due' || (need === 'choice' && purpose === 'discuss' && !recommendedAtAge));
   const why = plain ? undefined : headlineOf(status, today, words, Boolean(deciding));
-  return [why, caveatOf(status, words)].filter(Boolean).join('. ').replace('.. ', '. ');
+  return sentences(why, caveatOf(status, words));
 }
 
 /** A check's name, status, date and source. */
@@ -52,17 +74,14 @@ export const CheckRow = memo(function CheckRow({
     >
       <CheckIcon check={check} size={36} />
       <View style={styles.words}>
-        <View style={styles.top}>
-          <Text preset="smallStrong">{check.name}</Text>
-          <StatusChip view={view} />
-        </View>
-        <Text preset="caption" tone="muted">
-          {line ? <Text preset="caption">{line}</Text> : null}
-          {body && (ruled || !line)
-            ? `${line ? ' · ' : ''}${words.t('checks.source', { body })}`
-            : null}
-        </Text>
+        <Text preset="smallStrong">{check.name}</Text>
+        <StatusLine view={view}>
+          {[line, (!line || (ruled && !view.appointment && !view.errands[0].wait)) && body]
+            .map((part) => (part ? ` · ${part}` : ''))
+            .join('')}
+        </StatusLine>
       </View>
+      <Icon glyph={ChevronRight} size={18} />
     </Tappable>
   );
 });
@@ -72,18 +91,11 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.s + 2,
-    minHeight: 56,
-    paddingVertical: space.s - 2,
+    columnGap: space.s,
+    minHeight: 52,
+    paddingVertical: space.xs + 1,
   },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   pressed: { opacity: 0.6 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180), gap: 1 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180) },
 }));

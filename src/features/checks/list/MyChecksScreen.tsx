@@ -18,12 +18,12 @@ import {
 } from '../../../shared/ui';
 import { CheckRow } from './CheckRow';
 import { groupsOf } from './groups';
+import { NextStep } from './NextStep';
 import { PlanSummary } from './PlanSummary';
 import {
   AgePrompt,
   FamilyNotice,
   KeepAdvice,
-  LeftOutBookings,
   NewGuidancePrompt,
   QuestionsCard,
   StaleGuidance,
@@ -31,7 +31,7 @@ import {
 import { WelcomeBack } from './WelcomeBack';
 
 /** About as many as fit on the first screen. */
-const FIRST_PAINT_ROWS = 4;
+const FIRST_PAINT_ROWS = 3;
 
 export function MyChecksScreen() {
   const { t } = useWords();
@@ -86,13 +86,13 @@ export function MyChecksScreen() {
       <StaleGuidance />
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
       <PlanSummary />
+      <NextStep />
       <Text preset="caption" style={{ textAlign: 'center', marginVertical: -space.xs }}>
         {t('checks.banner')}
       </Text>
       <QuestionsCard />
       {sections}
       <AfterFirstPaint>
-        <LeftOutBookings />
         {forYounger.map(
           ({ id, youngerNote }) => youngerNote && <Notice key={id} text={youngerNote} />,
         )}

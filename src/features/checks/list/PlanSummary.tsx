@@ -58,7 +58,9 @@ export function PlanSummary() {
           </View>
         )}
       </View>
-      {stops.length > 0 && <TimelineView stops={stops} />}
+      {stops.some(({ year, checkIds }) => year && checkIds.length > 0) && (
+        <TimelineView stops={stops} />
+      )}
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { now, useToday } from '../../../services/device/clock';
 import {
-  removeBooking,
   save,
   savePerson,
   useCommon,
   useGuidance,
   useOfferedQuestions,
   usePerson,
-  usePlan,
   useProfile,
 } from '../../../services/plan';
 import { useStorageMayBeCleared, useStored } from '../../../services/storage';
@@ -18,10 +18,9 @@ import { fallbackOf, inCountry } from '../../../shared/content/jurisdictions';
 import { addMonths } from '../../../shared/dates';
 import { useWords } from '../../../shared/i18n';
 import { ageIsStale } from '../../../shared/screening';
-import { appointmentFor, editChoices, editProfile } from '../../../shared/stored';
+import { editChoices, editProfile } from '../../../shared/stored';
 import { setSettings, together } from '../../../shared/stored/changes';
-import { Button, Card, Icon, Notice, Row, Wrap } from '../../../shared/ui';
-import { bookingInWords } from '../../../shared/wording/answers';
+import { Button, Card, Dialog, Icon, Notice, Row, Text, Wrap } from '../../../shared/ui';
 
 /** The few questions that would change this plan. */
 export function QuestionsCard() {
@@ -118,50 +117,41 @@ export function NewGuidancePrompt() {
   );
 }
 
-/** A booking outlasts its check's place in the plan. Only the person ends it. */
-export function LeftOutBookings() {
-  const words = useWords();
-  const { t } = words;
-  const statuses = usePlan((plan) => plan.statuses);
-  const appointments = usePerson((person) => person.appointments);
-  return useGuidance().checks.map(({ id, name }) => {
-    const booking = appointmentFor({ appointments }, id);
-    if (!booking || statuses.some(({ checkId }) => checkId === id)) return null;
-    return (
-      <Notice
-        key={id}
-        text={t('checks.leftOutBooking', { name, date: bookingInWords(booking, words) })}
-      >
-        <Button
-          tight
-          kind="link"
-          label={t('booking.remove')}
-          about={name}
-          onPress={() => removeBooking(id, booking, words)}
-        />
-      </Notice>
-    );
-  });
-}
-
 /** For a browser that may clear its storage after some idle days. */
 export function KeepAdvice() {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const closed = useStored(({ settings }) => settings.keepAdviceClosed);
+  const [reading, setReading] = useState(false);
+  const close = () => setReading(false);
   return (
     useStorageMayBeCleared() &&
     !closed && (
-      <Notice text={t('checks.keep.text')}>
-        <Wrap gap="none">
-          <Button kind="link" label={t('checks.keep.backUp')} onPress={() => navigate('Backup')} />
-          <Button
-            kind="link"
-            label={t('checks.keep.close')}
-            onPress={() => save(setSettings({ keepAdviceClosed: true }))}
-          />
-        </Wrap>
-      </Notice>
+      <>
+        <Button
+          tight
+          kind="link"
+          icon={Download}
+          label={t('checks.keep.title')}
+          onPress={() => setReading(true)}
+        />
+        {reading && (
+          <Dialog title={t('checks.keep.title')} onClose={close}>
+            <Text>{t('checks.keep.text')}</Text>
+            <Button
+              kind="primary"
+              label={t('checks.keep.backUp')}
+              onPress={() => (close(), navigate('Backup'))}
+            />
+            <Button label={t('common.close')} onPress={close} />
+            <Button
+              kind="link"
+              label={t('checks.keep.close')}
+              onPress={() => save(setSettings({ keepAdviceClosed: true }))}
+            />
+          </Dialog>
+        )}
+      </>
     )
   );
 }

@@ -1,19 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { now, useToday } from '../../../services/device/clock';
+import { newId } from '../../../services/device/ids';
+import { savePerson, useCheck, usePerson, useProfile } from '../../../services/plan';
 import {
   changedFields,
   EditForm,
   FormScreen,
   useFormControls,
-  useValues,
   type Saving,
 } from '../../../services/ui/forms';
-import { newId } from '../../../services/device/ids';
-import { savePerson, useCheck, usePerson, useProfile } from '../../../services/plan';
-import { isRoughDate, overlap, type Day } from '../../../shared/dates';
+import { visitFor } from '../../../shared/access';
 import { useWords } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/ui/navigation';
 import {
   appointmentFor,
   deleteRecord,
@@ -23,50 +21,41 @@ import {
   together,
 } from '../../../shared/stored';
 import type { CheckRecord } from '../../../shared/stored/schemas';
-import { AfterFirstPaint, Checkbox, Confirm, ConfirmedButton, Text } from '../../../shared/ui';
+import { AfterFirstPaint, Confirm, ConfirmedButton, Text } from '../../../shared/ui';
+import type { ScreenProps } from '../../../shared/ui/navigation';
 import { testName } from '../../../shared/wording/explain';
 import { unorderedPairs } from './order';
 import { OrderQuestion } from './OrderQuestion';
 import { DoneOnField, NoteField, ResultField, ReturnField, TestField } from './RecordFields';
-import {
-  blankRecord,
-  fieldsOf,
-  recordProblems,
-  twinOf,
-  valuesOf,
-  type RecordValues,
-} from './recordForm';
+import { blankRecord, fieldsOf, recordProblems, twinOf, valuesOf } from './recordForm';
+import { VisitField, type VisitValues } from './VisitField';
 
 export function RecordScreen({ route }: ScreenProps<'Record'>) {
   const words = useWords();
   const { t } = words;
-  const { checkId, recordId, booked, resultOnly } = route.params;
+  const { checkId, recordId, goal, resultOnly } = route.params;
   const check = useCheck(checkId);
   const profile = useProfile();
   const today = useToday();
   const records = usePerson((person) => person.records);
-  const booking = usePerson((person) => appointmentFor(person, checkId));
+  const appointments = usePerson((person) => person.appointments);
   const [stored] = useState(() => records.find(({ id }) => id === recordId));
   const awaited = resultOnly && stored;
   // One id for the life of the form, so that saving twice adds no second record.
   const [id] = useState(newId);
-  const [wasBooked, setWasBooked] = useState(true);
   const [doubt, setDoubt] = useState<Doubt>();
 
-  /** Whether a test on this date can be the visit that they booked. */
-  const fitsBooking = (doneOn: string) =>
-    !stored &&
-    booking !== undefined &&
-    booking.day <= today &&
-    isRoughDate(doneOn) &&
-    overlap(doneOn, booking.day);
+  const bookedOn = goal && appointmentFor({ appointments }, checkId, goal)?.day;
+  const visitOf = ({ doneOn }: VisitValues) =>
+    stored ? undefined : visitFor({ appointments }, { checkId, doneOn }, goal);
 
-  function onSave(values: RecordValues, { initial, close }: Saving<RecordValues>) {
+  function onSave(values: VisitValues, { initial, close }: Saving<VisitValues>) {
     const fields = fieldsOf(values);
     const record = { id, checkId, createdAt: now(), followed: false, ...stored, ...fields };
     const changed = changedFields(fields, fieldsOf(initial));
     const own = Object.fromEntries(changed.map((key) => [key, fields[key]]));
-    const ended = fitsBooking(record.doneOn) ? wasBooked : booked;
+    const visit = visitOf(values);
+    const ended = visit?.sure || values.wasVisit ? visit : undefined;
 
     function commit(narrowed: CheckRecord[] = []) {
       const saved = narrowed.find((it) => it.id === record.id) ?? record;
@@ -85,9 +74,16 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
   }
 
   return (
-    <EditForm
-      initialValues={stored ? valuesOf(stored) : blankRecord(check, booked ? booking?.day : '')}
-      validate={(values) => recordProblems(values, profile, today, stored)}
+    <EditForm<VisitValues>
+      initialValues={{
+        ...(stored ? valuesOf(stored) : blankRecord(check, bookedOn)),
+        wasVisit: null,
+      }}
+      validate={(values) => ({
+        ...recordProblems(values, profile, today, stored),
+        wasVisit:
+          visitOf(values)?.sure === false && values.wasVisit === null ? 'unanswered' : undefined,
+      })}
       onSave={onSave}
     >
       <FormScreen
@@ -99,14 +95,7 @@ export function RecordScreen({ route }: ScreenProps<'Record'>) {
         ) : (
           <DoneOnField exact label={t('record.date')} />
         )}
-        {booking && (
-          <BookedVisit
-            day={booking.day}
-            fits={fitsBooking}
-            checked={wasBooked}
-            onChange={setWasBooked}
-          />
-        )}
+        {!stored && <VisitField checkId={checkId} goal={goal} />}
         <AfterFirstPaint unless={Boolean(awaited)}>
           {!awaited && <TestField check={check} />}
           <ResultField />
@@ -139,23 +128,6 @@ function Question({ record, twin, commit, onClose }: Doubt & { onClose: () => vo
     />
   ) : (
     <OrderQuestion record={record} onAnswered={commit} onClose={onClose} />
-  );
-}
-
-type VisitProps = {
-  day: Day;
-  fits: (doneOn: string) => boolean;
-  checked: boolean;
-  onChange: (checked: boolean) => void;
-};
-
-/** A rough date cannot tell by itself whether this was the booked visit. */
-function BookedVisit({ day, fits, ...box }: VisitProps) {
-  const { t, date } = useWords();
-  const { doneOn } = useValues<RecordValues>().values;
-  return (
-    fits(doneOn) &&
-    doneOn !== day && <Checkbox label={t('record.wasBooked', { date: date(day) })} {...box} />
   );
 }
 

@@ -1,3 +1,2 @@
 export { CopyButton } from './CopyButton';
 export { CallButton, EmailButton, LinkButton, MapButton, MapSearchButton } from './HandOff';
-export { forgetHandOff, noteHandOff, useLastHandOff } from './lastHandOff';

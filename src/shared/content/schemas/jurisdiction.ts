@@ -62,6 +62,10 @@ export const JurisdictionSchema = v.strictObject({
   doctorNote: v.optional(Localized),
   /** Who pays, in a sentence or two. */
   coverage: v.optional(Localized),
+  /** Names that a newcomer would not know. */
+  terms: v.optional(v.array(v.strictObject({ term: Phrase, meaning: Localized })), []),
+  /** How to get an interpreter here. */
+  interpreterNote: v.optional(Localized),
   exceptions: v.optional(v.array(ExceptionSchema), []),
 });
 export type Jurisdiction = v.InferOutput<typeof JurisdictionSchema> & { id: string };

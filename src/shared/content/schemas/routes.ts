@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  Count,
   Flag,
   Id,
   Line,
@@ -31,6 +32,10 @@ const wording = {
   why: v.optional(Localized),
   /** What to pick on a booking site. In English, “quoted words” are marked as French. */
   steps: v.optional(v.array(Localized)),
+  /** The check's own page on a booking site, where each is booked separately. */
+  listing: v.optional(LinkSchema),
+  /** Asking here gets something sent, and books nothing. Null takes that back. */
+  sends: v.optional(v.nullable(v.picklist(['letter', 'kit']))),
   cost: v.optional(Localized),
   hours: v.optional(Localized),
   ready: v.optional(Localized),
@@ -68,6 +73,10 @@ const RouteSchema = v.strictObject({
   takesScript: Flag,
   /** The common scripts that suit a call to it. Their conditions name each as the fact `script`. */
   scripts: v.optional(v.array(Id)),
+  /** A site on which each listing is booked by itself. */
+  booksEach: Flag,
+  /** It is done on the spot, with nothing to book. */
+  walkIn: Flag,
   /** A kit with no assessment first. It is dropped for someone at higher risk. */
   byPost: Flag,
   /** What to do when every step of an order that lists this route has failed. */
@@ -118,11 +127,11 @@ export const CommonOrdersSchema = v.strictObject({
 });
 export type CommonOrders = v.InferOutput<typeof CommonOrdersSchema>;
 
-/** `data/common/stored-order-ids.json`: the other ids that devices hold for a common order. */
-export const StoredOrderIdsSchema = v.array(
-  v.strictObject({ order: Id, when: v.optional(WhenSchema), storedAs: Id, in: v.array(Id) }),
+/** `waits.json`: how long before asking after something. A pack's entries come before the common ones. */
+export const WaitsSchema = v.array(
+  v.strictObject({ when: WhenSchema, days: Count, workingDays: Flag }),
 );
-export type StoredOrderIds = v.InferOutput<typeof StoredOrderIdsSchema>;
+export type Waits = v.InferOutput<typeof WaitsSchema>;
 
 /** The first entry that fits is used. Null says nothing. */
 const Choices = v.optional(
@@ -148,9 +157,17 @@ export const ScriptsSchema = v.strictObject({
   noReason: v.optional(v.array(v.strictObject({ when: WhenSchema })), []),
   /** With none that fits, the test's own `lastOne` is used. */
   lastTests: Choices,
-  /** All that fit are shown. */
+  /** Takes the request's place once something awaited is late. */
+  chases: Choices,
+  /** Asks about a step's other checks. `test` lists all those that the same entry fits. */
+  others: Choices,
+  /** Asks for an interpreter in the language `interpreter`. */
+  interpreters: Choices,
+  /** All that fit are shown. One `forOneCheck` is left out of a call about several. */
   replies: v.optional(
-    v.array(v.strictObject({ when: WhenSchema, theySay: Spoken, youSay: Spoken })),
+    v.array(
+      v.strictObject({ when: WhenSchema, theySay: Spoken, youSay: Spoken, forOneCheck: Flag }),
+    ),
     [],
   ),
 });

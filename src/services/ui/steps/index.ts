@@ -1,0 +1,3 @@
+export { StepButton } from './StepButton';
+export { StepCard } from './StepCard';
+export { AppointmentRow, WaitRow } from './UnderWayRows';
