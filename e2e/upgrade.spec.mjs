@@ -20,6 +20,9 @@ async function openAfter(page, release) {
   await launch(page, {}, { url: process.env.FULL_URL });
 }
 
+const hasMoved = (page) =>
+  expect.poll(async () => JSON.stringify(await oldCopyIn(page))).not.toContain('hasCervix');
+
 async function says(page, ...texts) {
   for (const text of texts) {
     await expect.poll(() => screenText(page)).toContain(text.replace(/\s/g, ' '));
@@ -69,7 +72,7 @@ const SHOWS_ALL_OF = {
 for (const [release, showsAll] of Object.entries(SHOWS_ALL_OF)) {
   test(`all that ${release} stored is shown, and only a marker is left of it`, async ({ page }) => {
     await openAfter(page, release);
-    await expect.poll(async () => JSON.stringify(await oldCopyIn(page))).not.toContain('hasCervix');
+    await hasMoved(page);
     await page.reload();
     await showsAll(page);
   });
@@ -87,7 +90,7 @@ for (const [release, showsAll] of Object.entries(SHOWS_ALL_OF)) {
 
     await quota.free();
     await page.reload();
-    await expect.poll(async () => JSON.stringify(await oldCopyIn(page))).not.toContain('hasCervix');
+    await hasMoved(page);
     expect((await dataIn(page)).appointments).toMatchObject([{ day: '2027-02-10' }]);
   });
 }
@@ -147,7 +150,7 @@ for (const when of ['before', 'after']) {
     if (when === 'before') await quota.fill();
     await openAfter(page, '0.2.0');
     await openTab(page, 'Settings');
-    if (when === 'after') await quota.fill();
+    if (when === 'after') await hasMoved(page).then(quota.fill);
     await taps(page, t('settings.deleteAll'), t('settings.deleteYes'));
     await expect(control(page, t('common.continue'))).toBeVisible();
     expect(JSON.stringify(await oldCopyIn(page))).not.toContain('hasCervix');
