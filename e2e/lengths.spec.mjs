@@ -1,17 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import {
-  contentOf,
-  control,
-  drawn,
-  launch,
-  person,
-  record,
-  shown,
-  wordsIn,
-} from './support/app.mjs';
+import { control, drawn, launch, person, record, shown, wordsIn } from './support/app.mjs';
 import { PHONE } from './support/browser.mjs';
-import { card, mainButton, MAN, smoker, t, title, whole } from './support/screens.mjs';
+import {
+  card,
+  EVERY_CHECK,
+  livingIn,
+  mainButton,
+  MAN,
+  smoker,
+  t,
+  title,
+  whole,
+} from './support/screens.mjs';
 import { activate } from './support/tour.mjs';
 
 const DATA = 'src/shared/content/data';
@@ -25,14 +26,6 @@ const checks = readdirSync(`${DATA}/checks`).map((file) => ({
   ...JSON.parse(readFileSync(`${DATA}/checks/${file}`, 'utf8')),
 }));
 
-const livingIn = (jurisdiction) => ({
-  jurisdiction,
-  countryCode: contentOf(jurisdiction, 'jurisdiction').country ?? 'KE',
-  area: jurisdiction === 'quebec' ? '06' : null,
-});
-
-/** At 65, with every organ, all the checks apply. */
-const everyCheck = { age: 65, hasProstate: 'yes', everSmoked: true };
 const oneOfEach = (doneOn, more) => checks.map((it) => record(it.id, it.tests[0].id, doneOn, more));
 
 const SITUATIONS = {
@@ -114,7 +107,7 @@ for (const language of ['en', 'fr']) {
         test.slow();
         const callLanguage = otherLanguage ? { en: 'fr', fr: 'en' }[language] : null;
         await launch(page, {
-          profile: person({ ...everyCheck, ...livingIn(jurisdiction), ...answers }),
+          profile: person({ ...EVERY_CHECK, ...livingIn(jurisdiction), ...answers }),
           records,
           settings: { language, callLanguage },
         });

@@ -1,31 +1,87 @@
 import { expect, test } from '@playwright/test';
-import { control, drawn, launch, person, shown, stored, tap, wordsIn } from './support/app.mjs';
-import { choose, openTab, SAVE, smoker, t, taps, title, whole } from './support/screens.mjs';
+import { fromStored, toStored } from '../src/services/storage/testing/storedValues.mjs';
+import {
+  contentOf,
+  control,
+  drawn,
+  launch,
+  person,
+  shown,
+  stored,
+  tap,
+  wordsIn,
+} from './support/app.mjs';
+import {
+  choose,
+  livingIn,
+  openTab,
+  pickOntario,
+  SAVE,
+  smoker,
+  t,
+  taps,
+  title,
+  whole,
+} from './support/screens.mjs';
 
 const SMOKER = person({ age: 58, ...smoker(30) });
 
-async function pickOntario(page) {
-  await openTab(page, 'Settings');
-  await tap(page, t('region.short'));
-  await choose(page, /^Canada/);
-  await choose(page, 'Ontario');
+/** Each starts on My checks, and ends there. */
+const MOVES = [
+  {
+    how: 'a change of region',
+    to: 'ca-on',
+    source: 'Cancer Care Ontario',
+    async move(page) {
+      await pickOntario(page);
+      await tap(page, SAVE);
+      await openTab(page, 'MyChecks');
+    },
+  },
+  {
+    how: '"Use international guidance"',
+    from: { profile: { ...SMOKER, ...livingIn('au') }, choices: { newGuidance: 'moved' } },
+    to: 'international',
+    source: 'US Task Force',
+    move: (page) => tap(page, t('checks.newGuidance.international')),
+  },
+  {
+    how: "restoring another region's backup",
+    to: 'ca-on',
+    source: 'Cancer Care Ontario',
+    async move(page) {
+      const { settings, people } = fromStored(
+        toStored({ profile: { ...SMOKER, ...livingIn('ca-on') } }),
+      );
+      const backup = { kind: 'checkup-guide-backup', format: 3, madeOn: '2027-01-05' };
+      const buffer = Buffer.from(JSON.stringify({ ...backup, data: { settings, people } }));
+      await openTab(page, 'Settings');
+      await tap(page, t('app.restore'));
+      const chooser = page.waitForEvent('filechooser');
+      await tap(page, t('backup.restore.choose'));
+      await (await chooser).setFiles({ name: 'a.json', mimeType: 'application/json', buffer });
+      await taps(page, t('backup.restore.action'), t('backup.restore.askYes'));
+      await openTab(page, 'MyChecks');
+    },
+  },
+];
+
+for (const { how, from = { profile: SMOKER }, to, source, move } of MOVES) {
+  test(`${how} gives the new plan, in both windows`, async ({ page, context }) => {
+    await launch(page, from);
+    const other = await context.newPage();
+    await launch(other);
+    for (const window of [page, other]) {
+      await expect(control(window, t('check.lung'))).not.toContainText(source);
+      await drawn(window);
+    }
+    await move(page);
+    for (const window of [page, other]) {
+      await expect(shown(window, contentOf(to, 'jurisdiction').guidanceName.en)).toBeVisible();
+      await expect(control(window, t('check.lung'))).toContainText(source);
+    }
+  });
 }
-
-test('a change of region gives the new plan, in both windows', async ({ page, context }) => {
-  await launch(page, { profile: SMOKER });
-  const other = await context.newPage();
-  await launch(other);
-  await expect(control(other, t('check.lung'))).toBeVisible();
-  await drawn(page);
-
-  await pickOntario(page);
-  await tap(page, SAVE);
-  await openTab(page, 'MyChecks');
-  for (const window of [page, other]) {
-    await expect(shown(window, "Ontario's guidance")).toBeVisible();
-    await expect(control(window, t('check.lung'))).toContainText('Cancer Care Ontario');
-  }
-});
 
 test.describe('offline, before the service worker is ready', () => {
   test.beforeEach(async ({ page }) => {

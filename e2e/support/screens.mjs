@@ -13,6 +13,15 @@ export const WHOLLY = { ratio: 1 };
 
 export const MAN = { hasBreasts: 'no', hasCervix: 'no', hasProstate: 'yes' };
 
+/** At 65, with every organ, all the checks apply. */
+export const EVERY_CHECK = { age: 65, hasProstate: 'yes', everSmoked: true };
+
+export const livingIn = (jurisdiction) => ({
+  jurisdiction,
+  countryCode: contentOf(jurisdiction, 'jurisdiction').country ?? 'KE',
+  area: jurisdiction === 'quebec' ? '06' : null,
+});
+
 export const smoker = (years) => ({
   everSmoked: true,
   smoking: { years, perDay: 20, quitYear: null, answeredOn: '2027-01-06' },
@@ -115,4 +124,12 @@ export async function pickCountry(page, typed, name, words = t) {
   await drawn(page);
   await readyToTap(control(page.getByRole('dialog'), name, 'radio'));
   await control(page.getByRole('dialog'), name, 'radio').click();
+}
+
+/** From any tab to the Region form with Ontario chosen, and not yet saved. */
+export async function pickOntario(page) {
+  await openTab(page, 'Settings');
+  await tap(page, t('region.short'));
+  await choose(page, /^Canada/);
+  await choose(page, 'Ontario');
 }
