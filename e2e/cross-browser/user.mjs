@@ -16,7 +16,11 @@ function firstNamed(selector, name, whole) {
   const within = document.querySelector('[role=dialog]') ?? document;
   return [...within.querySelectorAll(selector)].find((it) => {
     const label = plain(it.getAttribute('aria-label') ?? it.innerText);
-    return it.offsetParent && (whole ? label === plain(name) : label.includes(plain(name)));
+    return (
+      it.offsetParent &&
+      getComputedStyle(it).visibility === 'visible' &&
+      (whole ? label === plain(name) : label.includes(plain(name)))
+    );
   });
 }
 
