@@ -7,7 +7,7 @@ import { Navigation } from './Navigation';
 import { startServices } from './services/app/lifecycle';
 import { declareLanguage } from './services/device/locale';
 import { onDemand } from './services/app/onDemand';
-import { useViewModel } from './services/plan';
+import { useSaveAwaitsContent, useViewModel } from './services/plan';
 import { recover } from './services/app/recover';
 import { useStored } from './services/storage';
 import { WordsProvider } from './shared/i18n';
@@ -47,6 +47,8 @@ function Page() {
   );
 }
 
+const SlowSave = () => useSaveAwaitsContent() && <Loading />;
+
 /** Welcome never flashes before saved answers. */
 function Content() {
   const phase = useStored((state) => state.phase);
@@ -61,6 +63,7 @@ function Content() {
   return (
     <WordsProvider language={language}>
       <StorageNotices />
+      <SlowSave />
       {/* No screen or form outlives the person whom it was opened for. */}
       {phase === 'ready' && <Navigation key={personId} answered={answered} />}
       {(phase === 'readFailed' || phase === 'newerFormat') && <CannotOpen why={phase} />}

@@ -22,6 +22,7 @@ import {
   afterPaint,
   Coverable,
   FORM_PRESENTATION,
+  Loading,
   ScreenNotices,
   TabBar,
   useColors,
@@ -121,7 +122,7 @@ export function Navigation({ answered }: { answered: boolean }) {
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
-  if (!answered && !first) return null;
+  if (!answered && !first) return <Loading />;
 
   const resumed = first?.resumedSteps(restarts === 0 ? currentPerson().draft : null);
   return (

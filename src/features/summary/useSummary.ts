@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { inTime } from '../../services/app/inTime';
 import { useToday } from '../../services/device/clock';
 import { loadGuidance } from '../../services/content';
 import { useGuidance, usePlan } from '../../services/plan';
@@ -25,7 +26,7 @@ export function useSummary(withNotes: boolean) {
 
   async function chooseLanguage(language: Language) {
     wanted.current = language;
-    const loaded = await loadGuidance(own.id, language).catch(() => undefined);
+    const loaded = await inTime(loadGuidance(own.id, language)).catch(() => undefined);
     if (wanted.current !== language) return;
     setFailed(!loaded);
     if (loaded) setChosen(loaded);

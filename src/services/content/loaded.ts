@@ -1,15 +1,13 @@
 import type { Common, Guidance } from '../../shared/content/guidance';
 import { fallbackOf } from '../../shared/content/jurisdictions';
 import type { Language } from '../../shared/i18n/languages';
+import { inTime } from '../app/inTime';
 import { hasGuidance, loadGuidance, loadLanguage } from './index';
 
 /** Someone who has not yet said where they live needs only a language. */
 export type Wanted = { language: Language; jurisdiction?: string };
 
 export type Content = { common: Common; guidance?: Guidance };
-
-/** A file that has not come by then counts as one that will not. */
-const GIVE_UP_MS = 15_000;
 
 const loaded = new Map<string, Content>();
 
@@ -29,15 +27,9 @@ async function read({ language, jurisdiction }: Wanted): Promise<Content> {
 }
 
 /** Reads content ahead of its use, so that it can be shown in the same frame as a save. */
-export function loadContent(wanted: Wanted): Promise<void> {
-  return new Promise((done, failed) => {
-    if (loadedContent(wanted)) return done();
-    const timer = setTimeout(() => failed(new Error('The content did not come')), GIVE_UP_MS);
-    read(wanted)
-      .then((content) => {
-        if (!loadedContent(wanted)) loaded.set(keyOf(wanted), content);
-      })
-      .then(done, failed)
-      .finally(() => clearTimeout(timer));
-  });
+export async function loadContent(wanted: Wanted): Promise<void> {
+  if (loadedContent(wanted)) return;
+  // Kept even if it comes too late for this caller.
+  const keep = (content: Content) => loadedContent(wanted) ?? loaded.set(keyOf(wanted), content);
+  await inTime(read(wanted).then(keep));
 }

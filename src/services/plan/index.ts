@@ -1,5 +1,5 @@
 export { removeBooking } from './appointments';
 export * from './hooks';
 export type { CheckView, PlanView } from './planView';
-export { save, savePerson } from './save';
+export { save, savePerson, useSaveAwaitsContent } from './save';
 export { currentPerson, useViewModel } from './viewModel';

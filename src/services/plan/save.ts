@@ -1,5 +1,6 @@
+import { create } from 'zustand';
 import { forPerson, type Change, type PersonChange } from '../../shared/stored';
-import { loadContent } from '../content/loaded';
+import { loadContent, loadedContent } from '../content/loaded';
 import { tell } from '../app/messages';
 import { storage } from '../storage';
 import { NotLoadedError } from '../storage/failures';
@@ -13,12 +14,21 @@ export type SaveOptions<Undo> = {
   onSaved?: () => void;
 };
 
+export const useSaveAwaitsContent = create<boolean>(() => false);
+
 /** A change to a language or a place is saved only once the app is able to show it. */
 export const loadContentFor = (change: Change) => async () => {
   const before = storage.store.getState();
-  await loadContent(wantedBy({ ...before, ...change(before) })).catch(() => {
+  const wanted = wantedBy({ ...before, ...change(before) });
+  if (loadedContent(wanted)) return;
+  useSaveAwaitsContent.setState(true, true);
+  try {
+    await loadContent(wanted);
+  } catch {
     throw new NotLoadedError();
-  });
+  } finally {
+    useSaveAwaitsContent.setState(false, true);
+  }
 };
 
 /** Resolves to false, and tells the person why, when the change was not saved. */

@@ -5,10 +5,10 @@ import { Stack } from './Layout';
 import { Text } from './Text';
 import { paddedColumn } from './theme';
 
-/** A usual start is over before this, and shows nothing in between. */
+/** A usual wait is over before this, and shows nothing in between. */
 const SLOW_MS = 1500;
 
-/** Stands in for the whole app until its strings have come, so it is in both languages. */
+/** Stands in for a file that is slow to come. That may be the strings, so it is in both languages. */
 export function Loading() {
   const [slow, setSlow] = useState(false);
   useEffect(() => {

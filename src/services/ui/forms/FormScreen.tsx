@@ -78,7 +78,9 @@ function Controlled({ onClose, children }: { onClose: () => void; children: Reac
     else if (!form.getState().submitting) void form.submit();
   }
   function abandon(then: () => void) {
-    const { values, initialValues } = form.getState();
+    const { values, initialValues, submitting } = form.getState();
+    // A save under way cannot be called off. It closes the form itself, or says why it failed.
+    if (submitting) return;
     if (changedFields(values, initialValues).length > 0) setAsked({ action: then });
     else then();
   }
