@@ -99,7 +99,7 @@ async function measure(page, words, parts) {
 for (const language of ['en', 'fr']) {
   for (const jurisdiction of ['quebec', ...LONGEST_PACKS]) {
     for (const [name, situation] of Object.entries(SITUATIONS)) {
-      const { answers, records, otherLanguage, parts, isLongest } = situation;
+      const { answers, records = [], otherLanguage, parts, isLongest } = situation;
       if (jurisdiction !== 'quebec' && !isLongest) continue;
       test(`${jurisdiction} in ${language}, ${name}: no part is too long, and Start here is in view`, async ({
         page,
