@@ -1,7 +1,14 @@
 import { FAMILY_CANCERS, NO_CHOICES } from '../stored';
 import { guidanceFor, JURISDICTIONS, planOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
-import { allQuestions, buildPlan, evidentQuestions, isOffered, openDetails } from '.';
+import {
+  allQuestions,
+  buildPlan,
+  decidingQuestion,
+  evidentQuestions,
+  isOffered,
+  openDetails,
+} from '.';
 
 /** Named, so that a new check changes none of the examples. */
 const EXAMPLES = [
@@ -127,7 +134,21 @@ test.each(JURISDICTIONS)('in %s, an answer that would change a state is asked fo
         values.some((value) => states({ ...profile, [key]: value }) !== states(profile)),
       )
       .map(([key]) => key);
-    const asked = questionsOf(profile, guidanceFor(id));
-    expect(asked.map(({ key }) => key)).toEqual(expect.arrayContaining(matter));
+    const inTheRun = questionsOf(profile, guidanceFor(id)).map(({ key }) => key);
+    const onItsCheck = planOf(profile)
+      .statuses.filter(({ rule }) => rule?.asksOnItsCheck)
+      .map((status) => decidingQuestion(status, profile));
+    expect([...inTheRun, ...onItsCheck]).toEqual(expect.arrayContaining(matter));
   }
+});
+
+test('a rule that asks on its own check adds no page to the questions', () => {
+  for (const age of [49, 55]) {
+    expect(keysFor({ jurisdiction: 'us', age }).join()).not.toMatch(/sex|bornIn/);
+  }
+  expect(keysFor({ jurisdiction: 'us', age: 66 })).toContain('sex');
+  const profile = profileOf({ jurisdiction: 'us', age: 55 });
+  const { statuses } = buildPlan({ profile, records: [], today: TODAY }, guidanceFor('us'));
+  const bone = statuses.find(({ checkId }) => checkId === 'bone');
+  expect(decidingQuestion(bone, profile)).toBe('sex');
 });

@@ -30,6 +30,8 @@ export const decidingQuestion = ({ reason, rule }: CheckStatus, profile: Profile
     ? unanswered(profile).find((detail) => asks(rule?.when, detail))
     : undefined;
 
+const inTheRun = ({ statuses }: Plan) => statuses.filter(({ rule }) => !rule?.asksOnItsCheck);
+
 /** "Up to date" is never said without these, so they are asked whatever the plan, and stay on offer. */
 const isEssential = (about: OpenQuestion['about']) =>
   about === 'health' || about === 'relativesHad';
@@ -64,7 +66,7 @@ export function evidentQuestions(input: PlanInput, plan: Plan, choices: Choices,
   const { profile } = input;
   const { statuses } = plan;
   const details = optional(profile).flatMap((about): OpenQuestion | [] => {
-    const waiting = statuses.filter((status) => decidingQuestion(status, profile) === about);
+    const waiting = inTheRun(plan).filter((status) => decidingQuestion(status, profile) === about);
     const checkIds = waiting.map(({ checkId }) => checkId);
     return checkIds.length > 0 ? { key: about, about, checkIds } : [];
   });
@@ -94,8 +96,8 @@ function checksOn(detail: Detail, { checks, rules }: Rules) {
   );
 }
 
-function outcomeOf({ statuses }: Plan, checkId: CheckId): string {
-  const status = statuses.find((other) => other.checkId === checkId);
+function outcomeOf(plan: Plan, checkId: CheckId): string {
+  const status = inTheRun(plan).find((other) => other.checkId === checkId);
   return status ? [status.need, status.reason, status.nextDue].join() : '';
 }
 
@@ -112,7 +114,7 @@ export function openDetails(input: PlanInput, plan: Plan, guidance: Rules): Open
       buildPlan({ ...input, profile: { ...profile, ...answer } }, { ...guidance, checks }),
     );
     const waits = (id: CheckId) =>
-      plan.statuses.some((it) => it.checkId === id && decidingQuestion(it, profile) === detail);
+      inTheRun(plan).some((it) => it.checkId === id && decidingQuestion(it, profile) === detail);
     const checkIds = checks
       .map(({ id }) => id)
       .filter((id) => waits(id) || plans.some((it) => outcomeOf(it, id) !== outcomeOf(plan, id)));

@@ -25,6 +25,8 @@ const RuleSchema = v.strictObject({
   earlier: v.optional(v.strictObject({ before: DaySchema, schedule: Intervals })),
   /** Whether the programme writes to people. Left out where that is not known. */
   invited: v.optional(v.boolean()),
+  /** What it needs to know is asked on its check's screen, and adds no page to the questions. */
+  asksOnItsCheck: v.optional(v.literal(true)),
   sourceId: Id,
   alsoSee: v.optional(v.array(Id)),
   /** A few of the source's own words, exact to the character. */
