@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { dataIn, seedValues, toStored } from '../../src/services/storage/testing/storedValues.mjs';
 
 export const NOW = new Date('2027-01-06T10:00:00-05:00');
@@ -26,9 +26,13 @@ export const contentOf = (jurisdiction, file) =>
 export const diagnosis = (checkId, language = 'en') =>
   readJson(`content/data/checks/${checkId}`).hadBefore[language];
 
+const escaped = (text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s');
+
 /** A name that matches whole, where a plain string matches any part. */
-export const exactly = (text) =>
-  new RegExp(`^${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s')}$`);
+export const exactly = (text) => new RegExp(`^${escaped(text)}$`);
+
+/** A name that starts with any of these. */
+export const startingWith = (...texts) => new RegExp(`^(${texts.map(escaped).join('|')})`);
 
 /** A woman of 52 in Laval with no family doctor, unless the answers say otherwise. */
 export const person = (answers = {}) => ({
@@ -81,7 +85,13 @@ export async function launch(page, data = {}, { url = process.env.FRESH_URL, now
   await page.goto(url);
 }
 
-export const control = (page, name, role = 'button') => page.getByRole(role, { name }).first();
+const CHECK_NAMES = readdirSync('src/shared/content/data/checks').flatMap((file) =>
+  Object.values(readJson(`content/data/checks/${file.replace('.json', '')}`).name),
+);
+
+/** A check's name stands for its own row, and not for a step that lists it further on. */
+export const control = (page, name, role = 'button') =>
+  page.getByRole(role, { name: CHECK_NAMES.includes(name) ? startingWith(name) : name }).first();
 
 /** In the page: stamps clicks a second later from now on, so that the next is no double tap. */
 export function pauseBeforeNextTap() {

@@ -64,14 +64,24 @@ export const card = (page, checkId, words = t) => control(page, words(`check.${c
 export const field = (page, key, words = t) =>
   page.getByLabel(words(key), { exact: true }).and(page.locator('input:visible, textarea:visible'));
 
-/** The heading of the one thing to do now. */
+/** On a check's screen, the card of the one thing to do now. */
 export const mainRoute = (page, words = t) =>
   ['startHere', 'tryNext', 'lastResort']
     .map((key) => page.getByRole('heading', { name: words(`where.${key}`) }))
-    .reduce((either, or) => either.or(or));
+    .reduce((either, or) => either.or(or))
+    .locator('..');
 
-export const mainButton = (page, words = t) =>
-  mainRoute(page, words).locator('..').locator('button, [role=link]').first();
+const mainControls = (page, words) => mainRoute(page, words).locator('button, [role=link]');
+
+/** It follows the row that names the step. */
+export const mainButton = (page, words = t) => mainControls(page, words).nth(1);
+
+/** From a check's screen to its step, with no call made and no site opened. */
+export async function openStep(page, words = t) {
+  const row = mainControls(page, words).first();
+  await readyToTap(row);
+  await row.click();
+}
 
 /** All that the screen says, once it is drawn whole. */
 export async function screenText(page) {
