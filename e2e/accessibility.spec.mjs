@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import readability from 'text-readability';
 import { DATA_KEY, toStored } from '../src/services/storage/testing/storedValues.mjs';
 import { drawn, launch, person, record, savesDone, shown, tap, wordsIn } from './support/app.mjs';
-import { answerable, MAN, t, title } from './support/screens.mjs';
+import { answerable, booked, MAN, t, title } from './support/screens.mjs';
 import { activate, take, tour } from './support/tour.mjs';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -14,8 +14,15 @@ const allDone = {
   records: [record('cervix', 'hpv', '2026-03')],
 };
 const moved = { jurisdiction: 'us', countryCode: 'US', area: null, ageAnsweredOn: '2022-01-06' };
+const letter = { goal: 'test', awaits: 'letter', from: null, since: '2026-12-01' };
+const waiting = (chaseOn) => ({
+  searches: [{ checkId: 'breast', waits: [{ ...letter, chaseOn }] }],
+});
+const lateLetter = woman({}, waiting('2026-12-22'));
+const visited = woman({}, booked('breast', '2027-01-04', { phone: '450-555-0142' }));
+const underWay = woman({}, { ...waiting('2027-01-20'), ...booked('cervix', '2027-02-01') });
 
-/** Screens that the tour does not reach, each with what is stored and the keys of what to tap. */
+/** Screens that the tour does not reach, each with what is stored and what to tap: keys or patterns. */
 const OTHER_SCREENS = [
   ['Empty state', woman({ age: 17, familyCancer: 'yes' })],
   ['Up to date', toStored(allDone)],
@@ -24,6 +31,12 @@ const OTHER_SCREENS = [
   ['Month of birth', woman({ age: 49, health: [] }), 'details.card'],
   ['Welcome back', woman({}, { choices: { seenOn: '2025-12-01' } }), 'answers.yes'],
   ['Sex at birth', woman({ ...MAN, age: 66 }), 'check.aneurysm', 'details.answerOne'],
+  ['A wait whose chase day has come', lateLetter],
+  ['The step that chases it', lateLetter, /^(Call for your letter|Demander votre lettre)/],
+  ['All steps, with some under way', underWay, /^(See all|Tout voir)/],
+  ['An appointment that has passed', visited],
+  ['After the visit', visited, 'visit.say'],
+  ['Only a visit', visited, 'visit.say', 'visit.onlyVisit'],
   ['Damaged data', { [DATA_KEY]: toStored(allDone)[DATA_KEY].replace('"hpv"', '7') }],
   ['Cannot open', { [DATA_KEY]: '{"format":999,"data":[]}' }],
 ];
@@ -57,7 +70,7 @@ async function onEveryScreen(page, language, inspect, press = activate) {
     await savesDone(page);
     await page.evaluate(replaceStored, values);
     await page.reload();
-    for (const key of keys) await tap(page, wordsIn(language)(key));
+    for (const key of keys) await tap(page, key instanceof RegExp ? key : wordsIn(language)(key));
     await look(screen);
   }
   return found;

@@ -7,12 +7,12 @@ import { serveBuild } from './support/builds.mjs';
 const hpv = record('cervix', 'hpv', '2025-06');
 const bloodPressure = record('blood_pressure', 'bp', '2026-11');
 const twoDue = {
-  profile: person(),
+  profile: person({ health: [] }),
   records: [hpv, bloodPressure],
   choices: { lastTests: { breast: 'never', colorectal: 'never' } },
 };
 const allDone = {
-  profile: person(),
+  profile: person({ health: [] }),
   records: [
     hpv,
     bloodPressure,

@@ -45,7 +45,7 @@ async function journey(driver, language) {
   const { see, tap, type } = user;
   await answerFirstQuestions(user, language);
   const card = await see('button', t('check.breast'));
-  assert.match(await card.getText(), RegExp(t('chips.due_now')));
+  assert.match(await card.getText(), RegExp(t('chips.due')));
 
   await tap('button', t('check.breast'));
   await see('button', '450-978-2129');
@@ -60,11 +60,11 @@ async function journey(driver, language) {
   await tap('radio', t('record.results.normal.label'), WHOLE);
   await type(t('record.note'), note);
   await tap('button', t('common.save'), WHOLE);
-  await see('text', t('chips.upToDate'));
+  await see('text', t('chips.covered'));
 
   await driver.navigate().refresh();
   await tap('button', t('check.breast'));
-  await see('text', t('chips.upToDate'));
+  await see('text', t('chips.covered'));
   await tap('button', t('test.parts.History'));
   await see('text', note);
 }

@@ -14,14 +14,15 @@ const ROLES = {
 function firstNamed(selector, name, whole) {
   const plain = (text) => text.replace(/\s+/g, ' ').trim();
   const within = document.querySelector('[role=dialog]') ?? document;
-  return [...within.querySelectorAll(selector)].find((it) => {
-    const label = plain(it.getAttribute('aria-label') ?? it.innerText);
-    return (
+  const labelOf = (it) => plain(it.getAttribute('aria-label') ?? it.innerText);
+  const matches = [...within.querySelectorAll(selector)].filter(
+    (it) =>
       it.offsetParent &&
       getComputedStyle(it).visibility === 'visible' &&
-      (whole ? label === plain(name) : label.includes(plain(name)))
-    );
-  });
+      (whole ? labelOf(it) === plain(name) : labelOf(it).includes(plain(name))),
+  );
+  // A step's card also names its checks, further on.
+  return matches.find((it) => labelOf(it).startsWith(plain(name))) ?? matches[0];
 }
 
 /** What a person can do in a WebDriver session. A name matches in part, unless it is `whole`. */

@@ -30,7 +30,8 @@ export function tour(language) {
   const noCard = quebec.exceptions[0];
   const areas = contentOf('quebec', 'areas').label[language];
   const routes = contentOf('quebec', 'routes');
-  const centres = routes.find(({ id }) => id === 'mammography-centre').lists.label[language];
+  const route = (id) => routes.find((it) => it.id === id);
+  const centres = route('mammography-centre').lists.label[language];
   const [where, home, answers] = ['where.title', 'checks.banner', 'settings.answers'].map((key) =>
     t(key),
   );
@@ -60,14 +61,22 @@ export function tour(language) {
     back(home),
   ];
 
-  const whereToGo = [
+  const outcome = t('where.outcome');
+  const severalChecks = [
+    step(t('step.seeAll', { what: '' }).trim(), t('step.all'), 'All steps'),
+    step(route('clic-sante').nextStep[language], outcome, 'A site for several checks'),
+    step(t('step.howToBook'), t('where.ready'), 'What to pick on the site'),
+    step(t('step.outcomes.noLuck'), t('step.whichChecks'), 'Which checks'),
+    step(whole('common.cancel')),
+    step(whole('step.outcomes.booked'), t('booking.covers'), 'Booking for several checks'),
+    back(outcome),
+    back(t('step.all')),
+    back(home),
+  ];
+
+  const oneCheck = [
     step(t('check.breast'), where, 'Check detail'),
-    step(t('where.family.which'), t('details.relativesHad.why'), 'Which cancer'),
-    tick(t('cancers.lung.name')),
-    tick(t('cancers.ovarian.name')),
-    save(t('where.family.assess'), 'Family warning'),
-    step(t('where.family.assess'), t('script.title'), 'Assessment'),
-    back(where),
+    step(route('breast-centre').name[language], outcome, 'Step'),
     step(t('where.moreFacts'), t('where.cost'), 'Cost and sources'),
     radio(
       language === 'en' ? 'Français' : 'English',
@@ -75,20 +84,33 @@ export function tour(language) {
       'Script in the other language',
     ),
     step(whole('handOff.copy'), t('handOff.copied')),
-    step(t('script.readAloud'), t('script.readAloud'), 'Read aloud'),
-    back(where),
-    radio(whole('answers.yes'), centres),
+    step(t('script.readAloud'), t(`script.in.${language}`), 'Read aloud'),
+    back(outcome),
+    step(t('step.interpreter.title'), t('step.interpreter.hint'), 'Interpreter'),
+    { fill: t('step.interpreter.language'), value: 'Tagalog' },
+    save(outcome),
+    step(t('step.outcomes.letter'), t('step.waiting.letter'), 'Wait'),
+    back(where, 'Check detail with a wait'),
+    step(t('step.came.letter'), centres, 'The letter came'),
     step(centres, t('centres.sort'), 'Centres'),
-    back(where),
-    step(t('where.noLuck'), t('where.tryNext'), 'Next route'),
-    step(t('where.also'), undefined, 'Other routes'),
-    step('(GAP)', t('script.title'), 'Opened route'),
-    back(where),
-    step(whole('where.booked'), t('booking.title'), 'Booking'),
+    step(t('nearby.whatToSay'), outcome, 'Step at one place'),
+    step(t('step.outcomes.noLuck'), t('where.tryAnotherPlace'), 'No luck at one place'),
+    step(t('nearby.whatToSay'), outcome),
+    step(whole('step.outcomes.booked'), t('booking.title'), 'Booking'),
     save(t('booking.notADate'), 'Booking error'),
     { fill: t('booking.day'), value: '2028-02-01' },
-    save(t('booking.saved'), 'Booked'),
+    save(t('checks.addToCalendar'), 'Appointment'),
     step(t('checks.addToCalendar'), t('calendar.lead'), 'Calendar'),
+    back(t('booking.yours')),
+    back(t('centres.sort')),
+    back(where, 'Check detail with an appointment'),
+    step(t('where.family.which'), t('details.relativesHad.why'), 'Which cancer'),
+    tick(t('cancers.lung.name')),
+    tick(t('cancers.ovarian.name')),
+    save(t('verdict.tell'), 'An assessment beside the test'),
+    step(route('gap').name[language], outcome, 'A call for several checks'),
+    step(RegExp(`^GAP.*${t('step.termMeaning')}`), t('common.close'), 'A local name'),
+    step(whole('common.close')),
     back(where),
     step(t('where.nearby'), t('nearby.query'), 'Nearby'),
     { fill: t('nearby.query'), value: 'H2X 1Y4' },
@@ -111,6 +133,10 @@ export function tour(language) {
   const colonoscopy = language === 'en' ? /^Colonoscopy/ : /^Coloscopie/;
   const recording = [
     step(t('check.colorectal'), where, 'Online booking'),
+    step(route('clic-sante').name[language], outcome),
+    step(t('step.outcomes.noLuck'), t('step.whichChecks')),
+    save(t('script.title'), 'Next route'),
+    back(t('where.tryNext'), 'Check detail after no luck'),
     step(t('record.add'), t('record.date'), 'Record'),
     save(t('record.notADate'), 'Record errors'),
     radio('2024', t('record.addMonth')),
@@ -179,7 +205,7 @@ export function tour(language) {
     step(t('settings.deleteYes'), t('app.pitch'), 'Welcome'),
   ];
 
-  return [...onboarding, ...whereToGo, ...recording, ...tabs];
+  return [...onboarding, ...severalChecks, ...oneCheck, ...recording, ...tabs];
 }
 
 /** Takes one step. `press` works the control, with a click unless it is given. */
