@@ -12,7 +12,12 @@ const t = wordsIn('en');
 const SAMPLE = readFileSync('src/shared/stored/testing/backup-3.json', 'utf8');
 const { data } = JSON.parse(SAMPLE);
 const [first, ...others] = data.people;
-const someoneElse = { profile: { ...first.profile, age: 70 }, settings: { sendCounts: false } };
+// Already seen today, so that opening the app stores nothing.
+const someoneElse = {
+  profile: { ...first.profile, age: 70 },
+  choices: { seenOn: '2027-01-06' },
+  settings: { sendCounts: false },
+};
 
 async function openSettings(page, stored) {
   await seedValues(page, toStored(stored));

@@ -21,9 +21,9 @@ import {
   catchCalls,
   choose,
   field,
-  mainRoute,
   NEXT,
   offered,
+  openStep,
   openTab,
   SAVE,
   t,
@@ -60,17 +60,20 @@ test.describe('at 360 by 740', () => {
   });
 
   test('so is one on No luck, or on Save for a booking or a record', async ({ page }) => {
-    await launch(page, { profile: person() });
+    await launch(page, { profile: person({ age: 38 }) });
     await tap(page, t('check.cervix'));
-    await doubleTap(page, control(page, t('where.noLuck')));
-    await expect(mainRoute(page)).toContainText('Your CLSC');
-    await expect(title(page)).toHaveText(t('check.cervix'));
+    await openStep(page);
+    await doubleTap(page, control(page, t('step.outcomes.noLuck')));
+    await expect(title(page)).toHaveText('Your CLSC');
+    await doubleTap(page, control(page, t('step.outcomes.noneHelped')));
+    await expect(title(page)).toContainText('(GAP)');
 
-    await tap(page, whole('where.booked'));
+    await tap(page, whole('step.outcomes.booked'));
     await field(page, 'booking.day').fill('2027-03-18');
     await doubleTap(page, control(page, SAVE));
-    await expect(title(page)).toHaveText(t('check.cervix'));
+    await expect(title(page)).toHaveText(t('booking.yours'));
 
+    await tap(page, BACK);
     await tap(page, t('record.add'));
     for (const name of ['2024', /^Pap/, whole('record.results.normal.label')]) {
       await choose(page, name);
@@ -78,10 +81,12 @@ test.describe('at 360 by 740', () => {
     await doubleTap(page, control(page, SAVE));
     await expect(title(page)).toHaveText(t('check.cervix'));
     expect(await stored(page)).toMatchObject({
-      profile: person(),
+      profile: person({ age: 38 }),
       records: [{ doneOn: '2024' }],
       choices: { exceptions: [] },
-      searches: [{ checkId: 'cervix', tried: [{ route: expect.any(String) }] }],
+      searches: [
+        { checkId: 'cervix', tried: [{ route: 'quebec/clic-sante' }, { route: 'quebec/clsc' }] },
+      ],
       appointments: [booking('cervix', '2027-03-18')],
     });
   });

@@ -146,7 +146,7 @@ for (const { who, locale, due, again, ...it } of PEOPLE) {
       await tap(page, whole('common.next', words));
       await answerQuestions(page, ...it.answers, words);
       await it.details?.(page);
-      await expect(card(page, due, words)).toContainText(words('chips.due_now'));
+      await expect(card(page, due, words)).toContainText(words('chips.due'));
       await tap(page, words(`check.${due}`));
       await expect(mainRoute(page, words)).toContainText(it.step);
       await expect(mainButton(page, words)).toHaveAccessibleName(it.button);
@@ -204,7 +204,7 @@ test.describe('someone whom 0.1.0 stored as international', () => {
     await expect(shown(page, "Australia's guidance")).toBeVisible();
     await expect(shown(page, told)).toBeInViewport();
     await tap(page, t('checks.newGuidance.keep'));
-    await expectSettled(page, 'au', t('chips.due_now'));
+    await expectSettled(page, 'au', t('chips.due'));
   });
 
   test('has a way back, which lasts', async ({ page }) => {
@@ -221,7 +221,7 @@ test.describe('someone whom 0.1.0 stored as international', () => {
     expect(await stored(page, 'profile')).toMatchObject({ jurisdiction: 'international' });
     await pickPart(page, 'Ontario');
     await tap(page, SAVE);
-    await expectSettled(page, 'ca-on', t('chips.due_now'));
+    await expectSettled(page, 'ca-on', t('chips.due'));
   });
 
   test('is left alone where the country has no guidance of its own', async ({ page }) => {
@@ -262,7 +262,7 @@ test.describe('once the service worker has installed', () => {
     const fr = wordsIn('fr');
     await control(page, fr('tabs.Settings'), 'heading').waitFor();
     await page.reload();
-    await expect(card(page, 'colorectal', fr)).toContainText(fr('chips.due_now'));
+    await expect(card(page, 'colorectal', fr)).toContainText(fr('chips.due'));
     await tap(page, fr('check.colorectal'));
     await expect(shown(page, '1800 627 701')).toBeVisible();
   });

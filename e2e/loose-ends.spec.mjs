@@ -8,10 +8,12 @@ import {
   choose,
   field,
   NEXT,
+  openStep,
   SAVE,
   screenText,
   t,
   taps,
+  title,
   whole,
 } from './support/screens.mjs';
 
@@ -21,7 +23,7 @@ const ABNORMAL = t('record.results.abnormal.label');
 test('Back in the follow-up questions reopens the last answer, and changing it replaces it', async ({
   page,
 }) => {
-  await launch(page, { profile: person() });
+  await launch(page, { profile: person({ health: [] }) });
   await tap(page, t('details.card'));
   await choose(page, '2026');
   await choose(page, NORMAL);
@@ -36,7 +38,7 @@ test('Back in the follow-up questions reopens the last answer, and changing it r
 });
 
 test('Skip asks before it drops what was entered', async ({ page }) => {
-  await launch(page, { profile: person() });
+  await launch(page, { profile: person({ health: [] }) });
   await tap(page, t('details.card'));
   await choose(page, '2026');
   await choose(page, ABNORMAL);
@@ -73,12 +75,12 @@ for (const wasBooked of [true, false]) {
     await launch(page, { profile: person(), appointments });
     await taps(page, t('check.breast'), whole('record.add'));
     await choose(page, '2027');
-    const visit = control(page, 'This was my appointment', 'checkbox');
-    await expect(visit).toBeChecked();
-    if (!wasBooked) await tap(page, 'This was my appointment', 'checkbox');
     await choose(page, NORMAL);
     await tap(page, SAVE);
-    await shown(page, t('chips.upToDate')).waitFor();
+    await expect(page.getByRole('alert')).toHaveText(t('problems.unanswered'));
+    await choose(page, whole(wasBooked ? 'answers.yes' : 'record.keepBooking'));
+    await tap(page, SAVE);
+    await shown(page, t('chips.covered')).waitFor();
     expect(await stored(page, 'appointments')).toEqual(wasBooked ? [] : appointments);
   });
 }
@@ -89,18 +91,23 @@ test('recording a test brings a folded check back', async ({ page }) => {
   await choose(page, t('record.today'));
   await choose(page, NORMAL);
   await tap(page, SAVE);
-  await shown(page, t('chips.upToDate')).waitFor();
+  await shown(page, t('chips.covered')).waitFor();
   expect((await stored(page, 'choices')).declined).toEqual({});
 });
 
 test('a booking still shows when its check has left the plan', async ({ page }) => {
   await launch(page, { profile: person({ hasBreasts: 'no' }), ...booked('breast', '2027-03-18') });
-  await expect(shown(page, /no longer in your plan.*March\s18, 2027/)).toBeVisible();
+  await tap(page, /^See all.*1 under way/);
+  await expect(control(page, /Booked for March\s18, 2027/)).toContainText(t('check.breast'));
 });
 
 test('ordering a kit has an outcome of its own', async ({ page }) => {
   await launch(page, { profile: person({ age: 47, jurisdiction: 'ca-on', area: null }) });
-  await taps(page, t('check.colorectal'), t('where.kitOrdered'));
+  await tap(page, t('check.colorectal'));
+  await openStep(page);
+  await tap(page, t('step.outcomes.kit'));
+  await expect(title(page)).toHaveText(t('step.waiting.kit'));
+  await tap(page, t('step.came.kit'));
   await field(page, 'booking.day').fill('2027-01-25');
   await tap(page, SAVE);
   await expect(shown(page, t('booking.kit.place'))).toBeVisible();

@@ -160,7 +160,7 @@ test('someone who said 49 is 50 a year on, whatever else they changed', async ({
   await page.clock.setFixedTime(new Date('2028-01-06T17:00:00Z'));
   await page.reload();
   await expect(shown(page, /^50\sans/)).toBeVisible();
-  await expect(card(page, 'breast', fr)).toContainText(fr('chips.due_now'));
+  await expect(card(page, 'breast', fr)).toContainText(fr('chips.due'));
 });
 
 for (const year of [2037, 2100]) {

@@ -51,6 +51,8 @@ for (const [language, tenYears] of [
       });
 
       await tap(page, words('details.card'));
+      await tap(page, words('details.none'), 'checkbox');
+      await next();
       await tap(page, words('cancers.breast.name'), 'checkbox');
       await next();
       await field(page, 'details.smoking.years', words).click();
@@ -87,10 +89,10 @@ for (const [language, tenYears] of [
       await expect(card(page, 'breast', words)).not.toContainText(/January|janvier/);
 
       for (const [checkId, chip] of [
-        ['breast', 'due_now'],
-        ['cervix', 'due_now'],
-        ['colorectal', 'due_now'],
-        ['lung', 'not_recommended'],
+        ['breast', 'due'],
+        ['cervix', 'due'],
+        ['colorectal', 'due'],
+        ['lung', 'none'],
       ]) {
         await expect(card(page, checkId, words)).toContainText(words(`chips.${chip}`));
         await tap(page, words(`check.${checkId}`));
@@ -160,7 +162,8 @@ test(
       await tap(page, NEXT);
       await answerQuestions(page, '40', Array(6).fill('no'));
       await expect(shown(page, "Atlantis's guidance")).toBeVisible();
-      await expect(control(page, 'Gill check')).toContainText(/Due now.*Call the harbour/);
+      await expect(control(page, 'Gill check')).toContainText('Due now');
+      await expect(control(page, 'Call the harbour')).toBeVisible();
       await taps(page, 'Gill check', t('record.add'));
       await choose(page, t('record.otherYear'));
       await field(page, 'record.year').fill('2019');

@@ -107,7 +107,7 @@ test(
       await expect.poll(() => stored(page, 'profile')).toMatchObject({ nightShifts: 'yes' });
 
       await page.reload();
-      await tap(page, RegExp(`${t('check.breast')}.*${t('chips.due_now')}`));
+      await tap(page, RegExp(`${t('check.breast')}.*${t('chips.due')}`));
       await tap(page, t('test.parts.Rule'));
       expect(await screenText(page)).toMatch(/40 to 49, [^.]*if you work at night/);
       await taps(page, BACK, BACK, whole('checks.summary'));

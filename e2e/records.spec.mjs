@@ -17,6 +17,7 @@ import {
   CANCEL,
   choose,
   field,
+  openStep,
   SAVE,
   t,
   taps,
@@ -112,14 +113,16 @@ test('an old record leaves the booking and the letter', async ({ page }) => {
   await launch(page, { profile: person() });
   await tap(page, t('check.breast'));
   await choose(page, whole('answers.yes'));
-  await tap(page, whole('where.booked'));
+  await openStep(page);
+  await tap(page, whole('step.outcomes.booked'));
   await field(page, 'booking.day').fill('2027-03-18');
   await tap(page, SAVE);
-  await tap(page, t('record.add'));
+  await control(page, t('booking.yours'), 'heading').waitFor();
+  await taps(page, BACK, t('record.add'));
   await choose(page, t('record.otherYear'));
   await field(page, 'record.year').fill('2023');
   await saveNormal(page);
-  await expect(control(page, 'Booked for March 18, 2027', 'heading')).toBeVisible();
+  await expect(control(page, 'Booked for March 18, 2027')).toBeVisible();
   expect(await stored(page)).toMatchObject({
     records: [{ doneOn: '2023' }],
     ...WITH_LETTER,

@@ -64,7 +64,7 @@ test.describe('on a phone in US English', () => {
     await choose(page, /^Ontario/);
     await expect(chosen(page)).toHaveText([/^Canada/, "Ontario's guidance"]);
     expect(await finish(page)).toMatchObject({ jurisdiction: 'ca-on', countryCode: 'CA' });
-    await expect(card(page, 'colorectal')).toContainText(t('chips.due_now'));
+    await expect(card(page, 'colorectal')).toContainText(t('chips.due'));
   });
 
   test("Elsewhere never goes on with the phone's country", async ({ page }) => {

@@ -57,7 +57,7 @@ const SHOWS_ALL_OF = {
     const booking = ['February 10, 2027, at 2:30 pm', 'Notre-Dame, 2e étage', '514 555-0100'];
     await checkSays(page, 'breast', [...booking, '2345', 'A designated mammogram centre']);
     await checkSays(page, 'cervix', [t('where.tryNext'), '(GAP)', 'Bonjour']);
-    await checkSays(page, 'diabetes', [t('checks.unfold')]);
+    await checkSays(page, 'diabetes', [t('checks.decline.putBack')]);
     await checkSays(page, 'lung', ['I have had lung cancer']);
     await openTab(page, 'Settings');
     await says(page, 'Quebec · Montréal', 'Ovarian cancer', 'quit in 2019', 'September 1962');
