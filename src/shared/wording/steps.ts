@@ -21,6 +21,10 @@ export const waitTitle = (wait: Wait, { t }: Words): string => t(`step.waiting.$
 export const chaseFrom = ({ chaseOn }: Wait, { t, date }: Words): string =>
   t('step.chaseFrom', { date: date(chaseOn) });
 
+/** Beside a status. That of an awaited result already says what is awaited. */
+export const waitLine = (wait: Wait, words: Words): string =>
+  (wait.awaits === 'result' ? chaseFrom : waitTitle)(wait, words);
+
 /** What has not come, once its day is here. */
 export const chaseLine = ({ chasing, wait }: Errand, { t, date }: Words) =>
   chasing && wait ? t(`step.late.${awaited(wait)}`, { date: date(wait.since) }) : undefined;

@@ -19,7 +19,7 @@ import {
 import { bookingLine } from '../../../shared/wording/answers';
 import { sourceOf } from '../../../shared/wording/citation';
 import { caveatOf, headlineOf } from '../../../shared/wording/explain';
-import { chaseLine, waitTitle } from '../../../shared/wording/steps';
+import { chaseLine, waitLine } from '../../../shared/wording/steps';
 import { StatusLine } from '../StatusChip';
 
 const sentences = (first: string | undefined, second: string | undefined) =>
@@ -30,7 +30,7 @@ function lineOf({ status, appointment, deciding, errands }: CheckView, today: Da
   const [{ wait, chasing }, second] = errands;
   const underWay = appointment
     ? bookingLine(appointment, today, words)
-    : wait && (chasing ? chaseLine(errands[0], words) : waitTitle(wait, words));
+    : wait && (chasing ? chaseLine(errands[0], words) : waitLine(wait, words));
   // An assessment that is still to do is never hidden by a test that is under way.
   if (underWay)
     return second?.stage === 'toDo' ? sentences(underWay, caveatOf(status, words)) : underWay;

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useCheck, useGuidance } from '../../../services/plan';
 import { CallButton } from '../../../services/ui/hand-off';
 import { StepButton } from '../../../services/ui/steps';
@@ -10,6 +10,7 @@ import type { ScreenProps, StepParams } from '../../../shared/ui/navigation';
 import { chaseLine, checkNames } from '../../../shared/wording/steps';
 import { AppointmentPage } from '../appointment/AppointmentScreen';
 import { ExceptionsRow } from '../Exceptions';
+import { DonePage } from './DonePage';
 import { InterpreterRow } from './InterpreterScreen';
 import { Outcomes } from './Outcomes';
 import { RouteFacts, RouteSources } from './RouteFacts';
@@ -29,10 +30,11 @@ export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'
   // Once there is an outcome, the screen follows its check to whatever comes next.
   const moveOn = () => navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
   const { stage, appointment } = found?.errand ?? {};
+  const [began] = useState(stage);
   useEffect(() => {
-    if (stage === 'booked')
+    if (stage === 'booked' || stage !== began)
       navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
-  }, [stage, appointment, navigation]);
+  }, [stage, began, appointment, navigation]);
 
   if (!found) {
     return (
@@ -42,6 +44,7 @@ export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'
     );
   }
   const { errand, step } = found;
+  if (stage !== began && (!stage || stage === 'optional')) return <DonePage errand={errand} />;
   const chosen = params.routeId !== undefined;
   if (!chosen && errand.appointment) return <AppointmentPage appointment={errand.appointment} />;
   if (!chosen && errand.stage === 'waiting') return <WaitPage errand={errand} />;
