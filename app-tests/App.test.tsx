@@ -43,6 +43,7 @@ test('the main journey: answer, see the plan, call, share, record and delete', a
   expect(Linking.openURL).toHaveBeenCalledWith('tel:4509782129');
   await press('Copy');
   expect(Clipboard.setString).toHaveBeenCalledWith(expect.stringMatching(/52.*invitation letter/));
+  await press('Back');
   await press('Rule and source');
   await press('Share rule');
   expect(share.mock.calls[0][0].message).toMatch(/“aged 50 to 74”[^]*https:\/\/www\.quebec\.ca/);

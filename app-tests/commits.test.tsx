@@ -6,6 +6,7 @@ import {
   openCheck,
   press,
   pressTab,
+  startBooking,
   title,
   type,
 } from './support/phone';
@@ -62,8 +63,7 @@ async function fillInARecord() {
 }
 
 async function fillInABooking() {
-  await openCheck('Breast screening');
-  await press('Booked');
+  await startBooking();
   await pickDay('Day', '2027-03-18T10:00:00');
 }
 
@@ -89,7 +89,7 @@ async function answerAQuestion() {
 
 test.each([
   ['a record', fillInARecord, 'Breast screening', /^Next due.*2028/, 1],
-  ['a booking', fillInABooking, 'Breast screening', /^Booked for March\s18/, 0],
+  ['a booking', fillInABooking, 'Your appointment', /^March\s18/, 0],
   ['an answer', changeTheAge, 'Settings', /\b60\b.*Quebec/, 1],
   ['a region', changeTheRegion, 'Settings', /\b52\b.*Quebec/, 1],
   ['a further question', answerAQuestion, 'Diabetes screening', /^When was your last one/, 1],

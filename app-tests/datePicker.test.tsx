@@ -1,4 +1,13 @@
-import { control, LAVAL, openCheck, press, stored, title, type } from './support/phone';
+import {
+  control,
+  LAVAL,
+  openCheck,
+  press,
+  startBooking,
+  stored,
+  title,
+  type,
+} from './support/phone';
 import { screen } from '@testing-library/react-native';
 import { recordOf } from '../src/shared/testing/people';
 import { cancelPicker, confirmPicker, openPicker, pickDay } from './support/datePicker';
@@ -55,8 +64,7 @@ test('the return date can be picked while the year of the test is mistyped', asy
 });
 
 test('a booking is picked from today on', async () => {
-  await openCheck('Breast screening');
-  await press('Booked');
+  await startBooking();
   const { min, max } = await openPicker('Day');
   expect(days(min, max)).toEqual(['Wed Jan 06 2027', 'Sun Jan 06 2030']);
   await confirmPicker('2027-03-18T23:30:00');
@@ -64,5 +72,6 @@ test('a booking is picked from today on', async () => {
   expect((await stored()).appointments).toMatchObject([
     { day: '2027-03-18', checks: [{ checkId: 'breast' }] },
   ]);
-  expect(screen.getByText(/^Booked for March\s18,\s2027/)).toBeOnTheScreen();
+  expect(title()).toBe('Your appointment');
+  expect(screen.getByRole('heading', { name: /March\s18,\s2027/ })).toBeOnTheScreen();
 });

@@ -88,8 +88,9 @@ test('a double tap on Save is one record, and presses nothing on the screen bene
   expect((await stored()).records).toHaveLength(1);
 });
 
-test('a double tap on No luck gives up one way', async () => {
+test('a double tap on No luck gives up one route', async () => {
   await openCheck('Breast screening');
+  await press('Call 450-978-2129');
   await touch(control('No luck'), SPOT);
   await touch(control('No luck'), SPOT, 200);
   expect(searchOf(await stored(), 'breast').tried).toHaveLength(1);

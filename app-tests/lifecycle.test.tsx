@@ -118,6 +118,6 @@ describe('a return from the background', () => {
   test('asks about a booking that has passed', async () => {
     await launch(LAVAL, { appointments: [appointmentOf('breast', '2027-03-18')] });
     await returnOn('2027-03-19T10:00:00');
-    expect(screen.getByText(/^Did you have this check on March\s18/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Did you go on March\s18/ })).toBeOnTheScreen();
   });
 });

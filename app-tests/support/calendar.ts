@@ -17,6 +17,7 @@ export async function openBooking(more) {
     ...more,
   });
   await openCheck('Breast screening', LAVAL, { appointments: [booking] });
+  await press(/^Booked for/);
   await press('Add to calendar');
 }
 

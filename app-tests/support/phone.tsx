@@ -4,7 +4,6 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Profiler } from 'react';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { App } from '../../src/App';
-import { useLastHandOff } from '../../src/services/ui/hand-off';
 import { useMessage } from '../../src/services/app/messages';
 import { storage } from '../../src/services/storage';
 import { device } from '../../src/services/storage/device';
@@ -15,7 +14,7 @@ import { useViewModel } from '../../src/services/plan';
 
 /** The whole app, with its real navigator and store. Import this before any of the app's code. */
 
-const inMemory = [storage.store, useViewModel, useMessage, useLastHandOff];
+const inMemory = [storage.store, useViewModel, useMessage];
 
 export const isIos = Platform.OS === 'ios';
 export const LAVAL = { jurisdiction: 'quebec', area: '13', hasBreasts: 'yes' };
@@ -97,6 +96,14 @@ export const title = () =>
 export async function openCheck(name, answers = LAVAL, more) {
   await launch(answers, more);
   await press(new RegExp(`^${name}`));
+}
+
+/** The form for a mammogram's appointment, which takes the letter. */
+export async function startBooking() {
+  await openCheck('Breast screening');
+  await press('Yes', 'radio');
+  await press(/^A designated mammogram centre/);
+  await press('Booked');
 }
 
 export async function setAppState(state) {

@@ -13,9 +13,9 @@ import questions from '../../src/shared/i18n/strings/fr/questions.json';
 import record from '../../src/shared/i18n/strings/fr/record.json';
 import script from '../../src/shared/i18n/strings/fr/script.json';
 import settings from '../../src/shared/i18n/strings/fr/settings.json';
+import step from '../../src/shared/i18n/strings/fr/step.json';
 import summary from '../../src/shared/i18n/strings/fr/summary.json';
 import tabs from '../../src/shared/i18n/strings/fr/tabs.json';
-import where from '../../src/shared/i18n/strings/fr/where.json';
 import { expectIn, handedOver, shown, tap, texts, type, until } from './host';
 
 const ANSWERS = [
@@ -99,7 +99,8 @@ async function typeAPhoneNumber() {
   await tap(common.back);
   await tap(tabs.MyChecks, 'tab');
   await tap(cervix.name.fr);
-  await tap(where.booked);
+  await tap('Clic Santé');
+  await tap(step.outcomes.booked);
   await type(booking.phone, '911-CLINIC');
   await tap(common.save);
   await shown(booking.notAPhone);

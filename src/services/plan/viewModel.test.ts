@@ -37,10 +37,10 @@ describe('the plan is built', () => {
     await start(personOf(ANSWERS));
     expect(buildPlan).toHaveBeenCalledTimes(1);
     const { checks } = plan();
-    const evident = keys();
-    expect(evident).toContain('lastTest/cervix');
+    const lastTests = ['lastTest/cervix', 'lastTest/blood_pressure'];
+    expect(keys()).toEqual(['health', ...lastTests]);
     await paint();
-    expect(keys()).toEqual(['bornIn/50', ...evident]);
+    expect(keys()).toEqual(['health', 'bornIn/50', ...lastTests]);
     expect(plan().checks).toBe(checks);
   });
 
@@ -61,7 +61,7 @@ describe('the plan is built', () => {
 
   test.each([
     ['an appointment', () => savePerson(BOOK)],
-    ['a letter', () => savePerson(editSearch('breast', { hasLetter: true }))],
+    ['a letter', () => savePerson(editSearch('breast', TODAY, { hasLetter: true }))],
     ['a declined check', () => savePerson(setDeclined('cervix', TODAY))],
     ['a skipped question', () => savePerson(editChoices({ skipped: ['bornIn/50'] }))],
     ['a setting', () => save(setSettings({ locationRefused: true }))],

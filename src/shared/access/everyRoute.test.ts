@@ -76,8 +76,8 @@ function checkJourney(situation, demand) {
   const { status, guidance, facts } = situation;
   const tried = [];
   let journey = journeyOf(situation, tried);
-  const { ways, main: first } = journey;
-  demand(first === ways[0], 'the first route is not the first step');
+  const { routes, main: first } = journey;
+  demand(first === routes[0], 'the first route is not the first step');
   demand(
     first.line || first.link || first.mapSearch || first.lists || first.takesScript,
     `${first.id} cannot be acted on`,
@@ -88,20 +88,20 @@ function checkJourney(situation, demand) {
     demand(first.cost && first.ready && first.next, `${first.id} lacks a fact`);
   for (; !journey.exhausted; journey = journeyOf(situation, tried)) {
     demand(!journey.main.needsArea || !facts.area, `${journey.main.id} has no number here`);
-    tried.push(attemptAt(journey.main));
+    tried.push(attemptAt(journey.main, situation));
   }
   const { lastResort, takesScript } = journey.main;
   demand(lastResort || (takesScript && guidance.id !== 'quebec'), 'it ends with nobody to ask');
   if (facts.atRisk || !['screen', 'discuss'].includes(status.purpose)) {
-    demand(!ways.some(({ byPost }) => byPost), `a kit by post for ${status.purpose}`);
+    demand(!routes.some(({ byPost }) => byPost), `a kit by post for ${status.purpose}`);
   }
-  return ways;
+  return routes;
 }
 
-function checkWay(way, { guidance, area, facts }, foreign, demand) {
-  const { id, line, otherLines, takesScript, source } = way;
+function checkRoute(route, { guidance, area, facts }, foreign, demand) {
+  const { id, line, otherLines, takesScript, source } = route;
   const own = area ? areaNumbers(area) : [LUNG_OUTSIDE_TWO_REGIONS];
-  for (const number of numbersOf(way)) {
+  for (const number of numbersOf(route)) {
     demand(!foreign.has(dialDigits(number)), `${id} gives ${number}, from elsewhere`);
     if (guidance.id === 'quebec')
       demand([...QUEBEC_WIDE, ...own].includes(number), `${id} gives ${number}`);
@@ -116,14 +116,14 @@ function checkWay(way, { guidance, area, facts }, foreign, demand) {
       source?.startsWith('https://') && (!line || line.label),
       `${id} lacks a source or a label`,
     );
-  const words = [way.nextStep, way.why, way.ready, way.next, way.steps].join(' ');
+  const words = [route.nextStep, route.why, route.ready, route.next, route.steps].join(' ');
   if (facts.atRisk && !facts.risk.includes('family'))
     demand(!/relative|family history/.test(words), `${id} speaks of family`);
   if (facts.atRisk && facts.checkId === 'colorectal' && facts.purpose === 'risk')
     demand(!/\bkit\b|RSOSi/.test(words), `${id} books the stool test`);
   if (facts.purpose === 'screen' && facts.group === 'cancer')
-    demand(!/risk assessed/.test(way.nextStep), `${id} holds up a due test`);
-  if (!guidance.country) demand(!way.link && !line, `${id} belongs to one country`);
+    demand(!/risk assessed/.test(route.nextStep), `${id} holds up a due test`);
+  if (!guidance.country) demand(!route.link && !line, `${id} belongs to one country`);
 }
 
 function checkScript(situation, id, language, demand) {
@@ -155,7 +155,7 @@ function checkScript(situation, id, language, demand) {
 
 const shown = (value) =>
   JSON.stringify(value, (key, part) =>
-    ['when', 'key', 'source'].includes(key) ? undefined : part,
+    ['when', 'destination', 'source'].includes(key) ? undefined : part,
   );
 
 function faultsOf(situation, foreign) {
@@ -163,13 +163,15 @@ function faultsOf(situation, foreign) {
   const found = [];
   const demand = (holds, fault) => holds || found.push(fault);
   const banned = guidance.id !== 'quebec' ? QUEBEC_WORDS : !facts.has811 && NOT_IN_THE_NORTH;
-  for (const way of checkJourney(situation, demand)) {
-    checkWay(way, situation, foreign, demand);
-    const script = way.takesScript ? checkScript(situation, way.id, guidance.language, demand) : '';
-    const word = banned && banned.exec(shown(way) + script);
+  for (const route of checkJourney(situation, demand)) {
+    checkRoute(route, situation, foreign, demand);
+    const script = route.takesScript
+      ? checkScript(situation, route.id, guidance.language, demand)
+      : '';
+    const word = banned && banned.exec(shown(route) + script);
     demand(
-      !word && (facts.has811 !== false || way.id !== 'gamf'),
-      `${way.id} has no place here: ${word?.[0]}`,
+      !word && (facts.has811 !== false || route.id !== 'gamf'),
+      `${route.id} has no place here: ${word?.[0]}`,
     );
   }
   return found;

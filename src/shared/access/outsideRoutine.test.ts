@@ -3,7 +3,8 @@ import { recordOf } from '../testing/people';
 import { assessmentOf, relativesWith, situationFor } from '../testing/situations';
 import { callScript, journeyOf } from '.';
 
-const stepsOf = (situation) => journeyOf(situation, []).ways.filter(({ role }) => role === 'step');
+const stepsOf = (situation) =>
+  journeyOf(situation, []).routes.filter(({ role }) => role === 'step');
 const firstOf = (situation) => journeyOf(situation, []).main;
 const said = (situation, routeId = 'own-clinic', language = 'en') =>
   callScript(situation, routeId, language)

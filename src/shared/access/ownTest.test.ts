@@ -6,7 +6,7 @@ import { callScript, journeyOf, noteAbout, routeToPlace } from '.';
 
 const NOT_SHOWN = [
   'id',
-  'key',
+  'destination',
   'role',
   'when',
   'url',
@@ -69,18 +69,18 @@ function directoryOf(id) {
 function textsFor(situation, directory) {
   const { guidance, status, exceptions } = situation;
   const { checkId } = status;
-  const { ways, lead } = journeyOf(situation, []);
+  const { routes, lead } = journeyOf(situation, []);
   const nearby = guidance.nearby[checkId];
-  const kinds = [nearby, ...ways.map(({ lists }) => lists)].flatMap((it) => it?.kinds ?? []);
+  const kinds = [nearby, ...routes.map(({ lists }) => lists)].flatMap((it) => it?.kinds ?? []);
   const toPlaces = kinds.flatMap((kind) => routeToPlace(guidance.routes, checkId, kind) ?? []);
   const notes = directory.places
     .filter(({ kind, note }) => note && kinds.includes(kind))
     .map((place) => noteAbout(place, checkId, directory, guidance)?.[guidance.language]);
-  const scripts = [...ways.filter(({ takesScript }) => takesScript), ...toPlaces].map(({ id }) =>
+  const scripts = [...routes.filter(({ takesScript }) => takesScript), ...toPlaces].map(({ id }) =>
     callScript(situation, id, guidance.language),
   );
   const links = toPlaces.map(({ link }) => link);
-  return textsOf([ways, lead, exceptions, nearby?.note, notes, links, scripts]);
+  return textsOf([routes, lead, exceptions, nearby?.note, notes, links, scripts]);
 }
 
 test.each(PLACES)("nothing in %s, area %s, names another check's test", (jurisdiction, area) => {
@@ -103,7 +103,9 @@ test.each(LANGUAGES)(
   "in %s, the screens' own words, which every check shares, name no test",
   (language) => {
     const strings = stringsIn(language);
-    const texts = textsOf([strings.where, strings.script, strings.nearby, strings.centres]);
+    const texts = textsOf(
+      ['where', 'step', 'visit', 'booking', 'script', 'nearby', 'centres'].map((it) => strings[it]),
+    );
     expect(texts.length).toBeGreaterThan(50);
     expect(texts.filter((text) => namedIn(text, language).length > 0)).toEqual([]);
   },

@@ -15,9 +15,9 @@ function eventFor(kind, given = {}, choices = PLAIN, language = 'en') {
   const { records = [], booking = null, answers, at = '10:00' } = given;
   const profile = profileOf({ jurisdiction: 'quebec', hasBreasts: 'yes', ...answers });
   const status = planOf(profile, records).statuses.find((it) => it.checkId === 'colorectal');
-  const check = guidanceFor('quebec', language).checks.find(({ id }) => id === 'colorectal');
+  const { name } = guidanceFor('quebec', language).checks.find(({ id }) => id === 'colorectal');
   const now = new Date(`${TODAY}T${at}`).toISOString();
-  const subject = { kind, check, status, booking, profile, now };
+  const subject = { kind, name, status, booking, profile, now };
   const event = eventOf(subject, choices, wordsFor(language));
   return event && readBack(icsOf(event, 'id', now));
 }
@@ -124,13 +124,11 @@ describe.each(['en', 'fr'])('in %s', (language) => {
   test.each([
     ['booking', { booking: BOOKING }],
     ['due', tested('2026-06-15', { note: 'secret' })],
-    ['due', tested('2026-06-15', { result: 'abnormal', returnOn: '2027-09' })],
+    ['due', tested('2026-06-15', { test: 'colonoscopy', result: 'abnormal', returnOn: '2027-09' })],
     ['start', { answers: { age: 46 } }],
   ])('a %s event tells nothing of the check unless that is chosen', (kind, given) => {
     const [plain, named] = [PLAIN, NAMED].map((it) => eventFor(kind, given, it, language));
-    expect(JSON.stringify(plain)).not.toMatch(
-      /colorect|stool|selles|FIT|cancer|normal|\b50\b|secret/i,
-    );
+    expect(JSON.stringify(plain)).not.toMatch(/colo|stool|selles|FIT|cancer|normal|\b50\b|secret/i);
     expect(named.summary).toMatch(/colorectal/i);
     expect(JSON.stringify(named)).not.toMatch(/secret|2026|why\.|calendar\.|\{\{/);
   });

@@ -104,9 +104,14 @@ test('nothing decided about a new result keeps what was said of a risk', () => {
   expect(told(person, 'colorectal', 'undecided')).toEqual(person);
 });
 
-test.each(['routine', 'followed', 'undecided'])(
-  '%s ends the visits and waits for that assessment alone, and can be undone',
-  (verdict) => {
+// While nothing is decided, a call that is owed is still awaited.
+test.each([
+  ['routine', ['test']],
+  ['followed', ['test']],
+  ['undecided', ['test', 'assessment']],
+])(
+  '%s ends the visit for that assessment alone, leaves the waits for %j, and can be undone',
+  (verdict, awaited) => {
     const item = (checkId, goal) => ({ checkId, goal });
     const wait = (goal) => ({ goal, awaits: 'call', from: null, since: TODAY, chaseOn: TODAY });
     const kept = [item('breast', 'test'), item('colorectal', 'assessment')];
@@ -125,7 +130,7 @@ test.each(['routine', 'followed', 'undecided'])(
     );
     const after = told(person, 'breast', verdict);
     expect(after.appointments.map(({ checks }) => checks)).toEqual([kept]);
-    expect(after.searches).toEqual([{ ...search, waits: [wait('test')] }]);
+    expect(after.searches).toEqual([{ ...search, waits: awaited.map(wait) }]);
     expect(edited(after, undoVerdict(matterFor(person, 'breast'), person, AT))).toEqual(person);
   },
 );

@@ -26,16 +26,18 @@ function after(change, progress = booked) {
   return { ...person, ...change(person) };
 }
 
+const THE_VISIT = { checkId: 'breast', goal: 'test' };
+const onlyBooked = { ...over, appointments: booked.appointments };
+
 test.each([
-  ['an older test keeps a booking and the letter', booked, '2023', false, booked],
-  ['a test on another day keeps a booking', booked, '2027-01-06', false, booked],
-  ['a test on the booked day ends the booking', booked, '2027-03-18', false, over],
-  ['the booked visit ends the booking, on any day', booked, '2027-01-06', true, over],
-  ['an older test keeps a search', searching, '2027-01-03', false, searching],
-  ['a test since the search began ends it', searching, '2027-01-04', false, over],
-])('%s', (_, before, doneOn, wasBooked, left) => {
+  ['an older test keeps a booking and the letter', booked, '2023', undefined, booked],
+  ['a test that was not the visit keeps the booking', booked, '2027-01-06', undefined, onlyBooked],
+  ['the booked visit ends the booking, on any day', booked, '2027-01-03', THE_VISIT, over],
+  ['an older test keeps a search', searching, '2027-01-03', undefined, searching],
+  ['a test since the search began ends it', searching, '2027-01-04', undefined, over],
+])('%s', (_, before, doneOn, wasVisit, left) => {
   const { records, searches, appointments } = after(
-    recordTest(mammogram(doneOn), wasBooked),
+    recordTest(mammogram(doneOn), wasVisit),
     before,
   );
   expect(records).toEqual([old, mammogram(doneOn)]);
@@ -45,7 +47,9 @@ test.each([
 test('a visit for two checks stays booked for the one that was not done', () => {
   const checks = [...visit('cervix').checks, ...visit('breast').checks];
   const both = { appointments: [{ ...visit('cervix'), checks }] };
-  expect(after(recordTest(mammogram('2027-03-18')), both).appointments).toEqual([visit('cervix')]);
+  expect(after(recordTest(mammogram('2027-03-18'), THE_VISIT), both).appointments).toEqual([
+    visit('cervix'),
+  ]);
 });
 
 test.each([{ area: '06' }, { area: null }, { jurisdiction: 'elsewhere', area: null }])(

@@ -30,7 +30,11 @@ export const relativesWith = (cancer, youngestAge, more = {}) => ({
 });
 
 /** What "No luck" stores for a route. */
-export const attemptAt = ({ key }) => ({ route: key, area: null, phone: null });
+export const attemptAt = ({ id }, { guidance, facts }) => ({
+  route: `${guidance.id}/${id}`,
+  area: facts.area,
+  phone: null,
+});
 
 /** The answers and records that change a check's routes or words. */
 function peopleFor(
