@@ -57,6 +57,11 @@ describe('a follow-up', () => {
     });
   });
 
+  test('that a colonoscopy settled does not put off a date as a recent test', () => {
+    const records = [bowel('sigmoidoscopy', '2021-03', abnormal), bowel('colonoscopy', '2021-06')];
+    expect(statusOf('colorectal', { jurisdiction: 'nz', age: 60 }, records).need).toBe('due');
+  });
+
   test('is followed only if it is marked so, or a risk or diagnosis is followed too', () => {
     const need = (answers, marks) =>
       statusOf('breast', { assessed: { breast: 'followed' }, ...answers }, [

@@ -72,9 +72,9 @@ export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Tes
     returnDates,
 
     /** The newest record of any such test that still counts as recent on a day, and until when. */
-    recentOn(day: Day, wanted: (test: Test) => unknown) {
+    recentOn(day: Day, wanted: (test: Test) => unknown, among = all) {
       const recent = tests.filter(wanted).flatMap(({ id, recentMonths }) => {
-        const last = recentMonths && newestOf(all.filter(({ record }) => record.test === id));
+        const last = recentMonths && newestOf(among.filter(({ record }) => record.test === id));
         const until = last && addMonths(last.day, recentMonths);
         return last && until && until > day ? { ...last, until } : [];
       });

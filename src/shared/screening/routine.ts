@@ -64,7 +64,7 @@ function byRule(rule: Rule, context: CheckContext, day: Day): Decision {
     }
     const dated = datedBy(rule, context, day);
     if (dated && dated.nextDue > day) return dated;
-    const unlisted = tests.recentOn(day, ({ id }) => !(id in intervals));
+    const unlisted = tests.recentOn(day, ({ id }) => !(id in intervals), tests.datable);
     if (unlisted) return discuss('noInterval', 'choice', { record: unlisted.record });
     if (dated) return dated;
   }
