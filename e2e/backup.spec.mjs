@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import {
   dataIn,
@@ -26,10 +26,12 @@ async function openSettings(page, stored) {
 }
 
 async function choose(page, contents) {
+  // A path is handed over at once, where a large buffer takes seconds to pass through the page.
+  const file = test.info().outputPath('a.json');
+  writeFileSync(file, contents);
   const chooser = page.waitForEvent('filechooser');
   await tap(page, t('backup.restore.choose'));
-  const buffer = Buffer.from(contents);
-  await (await chooser).setFiles({ name: 'a.json', mimeType: 'application/json', buffer });
+  await (await chooser).setFiles(file);
 }
 
 test('2,000 records are backed up, deleted and restored, with no request', async ({ page }) => {

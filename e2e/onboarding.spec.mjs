@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import {
   answerQuestions,
   control,
+  drawn,
   exactly,
   launch,
   person,
@@ -239,7 +240,8 @@ test.describe('at 320 by 568', () => {
 
 test('a screen that cannot be drawn says so, and recovers', async ({ page }) => {
   await launch(page, { profile: person() });
-  await card(page, 'blood_pressure').waitFor();
+  await control(page, t('checks.changeAnswers')).waitFor();
+  await drawn(page);
   await page.evaluate(() => {
     document.createElementNS = () => {
       throw new Error('No picture can be drawn.');
