@@ -33,6 +33,9 @@ export function StartHere({ errand, second }: { errand: Errand; second?: boolean
   return (
     <>
       {journey.asksLetter && !second && <LetterQuestion errand={errand} />}
+      {journey.lead && !errand.chasing && !second && (
+        <Text preset="small">{journey.lead.text}</Text>
+      )}
       <StepCard
         step={stepFor(errand, all)}
         on={checkId}
