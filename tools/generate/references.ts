@@ -44,6 +44,7 @@ const sharedVocabulary = (
   risk: ['family', ...HEALTH_FACTS],
   atRisk: YES_NO,
   aboutFamily: YES_NO,
+  averageRisk: YES_NO,
   routineAge: YES_NO,
   due: YES_NO,
   age: null,

@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import type { Common, Pack } from '../../src/shared/content/guidance';
+import type { Check } from '../../src/shared/content/schemas/check';
 import { PlacesSchema } from '../../src/shared/content/schemas/places';
 import type { AccessRoute } from '../../src/shared/content/schemas/routes';
 import { LANGUAGES, type Language } from '../../src/shared/i18n/languages';
@@ -54,16 +55,25 @@ function inPlaces({ id }: Pack): Citation[] {
   return places.map(({ source, phone }) => ({ url: source, phone }));
 }
 
+const inCheck = ({
+  references = [],
+  benefits = [],
+  downsides = [],
+}: Partial<Check>): Citation[] => [
+  ...references,
+  ...[...benefits, ...downsides].flatMap(({ source }) => source ?? []),
+];
+
 const inPack = (pack: Pack, language: Language): Citation[] => [
   ...inSources(pack, language),
   ...pack.routes.flatMap((route) => inRoute(route, pack)),
-  ...Object.values(pack.checkFields).flatMap(({ references = [] }) => references),
+  ...Object.values(pack.checkFields).flatMap(inCheck),
   ...inAreas(pack),
   ...inPlaces(pack),
 ];
 
 const inCommon = ({ checks, routes }: Common): Citation[] => [
-  ...checks.flatMap(({ references }) => references),
+  ...checks.flatMap(inCheck),
   ...routes.flatMap((route) => inRoute(route)),
 ];
 

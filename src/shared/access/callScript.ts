@@ -1,4 +1,4 @@
-import { allThatFit, firstThatFits, type Facts } from '../content/conditions';
+import { allThatFit, firstAboutEach, firstThatFits, type Facts } from '../content/conditions';
 import { byId } from '../content/lookup';
 import type { Spoken } from '../content/schemas/common';
 import type { Scripts } from '../content/schemas/routes';
@@ -27,13 +27,8 @@ export type CallScript = {
 
 const AND = { en: ', and ', fr: ', et ' };
 
-/** Of the reasons that fit, the first about each subject. */
-function reasonsFor({ reasons, noReason }: Scripts, facts: Facts): Spoken[] {
-  if (firstThatFits(noReason, facts)) return [];
-  return allThatFit(reasons, facts)
-    .filter(({ about }, index, all) => all.findIndex((it) => it.about === about) === index)
-    .map(({ text }) => text);
-}
+const reasonsFor = ({ reasons, noReason }: Scripts, facts: Facts): Spoken[] =>
+  firstThatFits(noReason, facts) ? [] : firstAboutEach(reasons, facts).map(({ text }) => text);
 
 function sentenceOf(clauses: string[], language: Language): string | undefined {
   const last = clauses.at(-1);

@@ -12,7 +12,9 @@ export const areaOf = ({ area }: Pick<Profile, 'area'>, { areas }: Pick<Guidance
 /** Those of a person's own facts that no date changes. `cancer` is the check's own. */
 function lastingFacts(profile: Profile, cancer: string | undefined): Facts {
   const facts = personFacts(profile, profile.ageAnsweredOn, cancer);
-  return Object.fromEntries(LASTING_FACTS.map((name) => [name, facts[name]]));
+  const lasting = Object.fromEntries(LASTING_FACTS.map((name) => [name, facts[name]]));
+  // Null, unlike unknown, lets a condition say "unless they are known to be a man".
+  return { ...lasting, sex: facts.sex ?? null };
 }
 
 export const LASTING_FACTS = [
@@ -40,6 +42,9 @@ const coreFacts = (status: CheckStatus, person: Asker, guidance: Guidance) => ({
   atRisk: status.risks.length > 0,
   /** Their risk is the family's. With no risk, whether a relative had or may have had this cancer. */
   aboutFamily: status.risks.length > 0 ? status.risks.includes('family') : status.relative !== 'no',
+  /** Nothing is known that sets them apart from the people in a screening study. */
+  averageRisk:
+    status.risks.length + status.diagnoses.length === 0 && status.reason !== 'organUnspecified',
   routineAge: status.routineAge,
   due: status.state === 'due_now',
   age: status.ageToday,

@@ -53,3 +53,12 @@ export const allThatFit = <T extends { when?: When }>(entries: readonly T[], fac
 
 export const firstThatFits = <T extends { when?: When }>(entries: readonly T[], facts: Facts) =>
   entries.find(({ when }) => truthOf(when, facts));
+
+/** The entries that fit, but only the first of those that are `about` the same thing. */
+export const firstAboutEach = <T extends { when?: When; about?: string }>(
+  entries: readonly T[],
+  facts: Facts,
+): T[] =>
+  allThatFit(entries, facts).filter(
+    ({ about }, index, all) => !about || all.findIndex((it) => it.about === about) === index,
+  );

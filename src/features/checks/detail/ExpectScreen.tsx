@@ -1,3 +1,4 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { LinkButton } from '../../../services/ui/hand-off';
 import { withCheck } from '../../../services/ui/withCheck';
@@ -8,6 +9,7 @@ import {
   Card,
   Dialog,
   Heading,
+  Icon,
   List,
   Path,
   Row,
@@ -17,8 +19,8 @@ import {
   Text,
 } from '../../../shared/ui';
 import { AiNotice } from './AiNotice';
+import { BenefitsAndDownsides } from './BenefitsAndDownsides';
 import { ownLines } from './ownLines';
-import { RateDots } from './RateDots';
 
 const STAGES = ['before', 'during', 'after'] as const;
 
@@ -26,22 +28,13 @@ export const ExpectScreen = withCheck<ScreenProps<'Expect'>>(function Expect({ v
   const { t } = useWords();
   const { check, status } = view;
   const [shown, setShown] = useState(status.purpose === 'follow_up' ? check.expect.length - 1 : 0);
-  const [opened, setOpened] = useState<number>();
+  const [opened, setOpened] = useState<string>();
   const test = check.expect[shown];
 
   const extras = [
     ...check.more
       .filter(({ lines }) => ownLines(view, lines).length > 0)
       .map(({ title, lines }) => ({ title, body: <List items={ownLines(view, lines)} /> })),
-    {
-      title: t('test.downsides'),
-      body: check.downsides.map(({ text, rate }) => (
-        <Card key={text}>
-          <Text>{text}</Text>
-          {rate && <RateDots {...rate} />}
-        </Card>
-      )),
-    },
     {
       title: t('test.references'),
       body: (
@@ -56,10 +49,19 @@ export const ExpectScreen = withCheck<ScreenProps<'Expect'>>(function Expect({ v
       ),
     },
   ];
-  const extra = extras[opened ?? -1];
+  const weighUp = { title: t('test.weighUp'), body: <BenefitsAndDownsides view={view} /> };
+  const extra = [weighUp, ...extras].find(({ title }) => title === opened);
 
   return (
     <Screen title={t('test.expect')} about={check.name}>
+      <Card kind="list">
+        <Row
+          first
+          lead={<Icon glyph={Scale} tone="accent" />}
+          title={weighUp.title}
+          onPress={() => setOpened(weighUp.title)}
+        />
+      </Card>
       {check.expect.length > 1 && (
         <Segments
           label={t('record.which')}
@@ -81,7 +83,7 @@ export const ExpectScreen = withCheck<ScreenProps<'Expect'>>(function Expect({ v
       <AfterFirstPaint>
         <Card kind="list">
           {extras.map(({ title }, index) => (
-            <Row key={title} first={index === 0} title={title} onPress={() => setOpened(index)} />
+            <Row key={title} first={index === 0} title={title} onPress={() => setOpened(title)} />
           ))}
         </Card>
         <AiNotice check={check} />

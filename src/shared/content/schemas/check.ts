@@ -34,6 +34,39 @@ const TestSchema = v.strictObject({
 });
 export type Test = v.InferOutput<typeof TestSchema>;
 
+const RateSchema = v.strictObject({
+  /** How many it happens to, with the test. */
+  count: v.optional(Count),
+  /** For a benefit, how many more it would have happened to without, and what it is. */
+  spared: v.optional(Count),
+  of: v.optional(v.picklist(['deaths', 'cases'])),
+  outOf: v.picklist([100, 1000]),
+});
+export type Rate = v.InferOutput<typeof RateSchema>;
+
+/** A benefit or a downside. */
+const EffectSchema = v.pipe(
+  v.strictObject({
+    /** Of those about the same thing, only the first that fits is shown. */
+    about: v.optional(Id),
+    /** Whom its figures cover. */
+    when: v.optional(WhenSchema),
+    text: Localized,
+    /** Who was counted, and for how long. */
+    period: v.optional(Localized),
+    /** An official rate, which is drawn as dots. `text` says the same in words. */
+    rate: v.optional(RateSchema),
+    /** What the figure does not show. */
+    caveat: v.optional(Localized),
+    source: v.optional(LinkSchema),
+  }),
+  v.check(
+    ({ rate, period, source }) => !rate?.spared || Boolean(period && source),
+    'the dots of a benefit need their period and source',
+  ),
+);
+export type Effect = v.InferOutput<typeof EffectSchema>;
+
 /** `data/checks/<id>.json` */
 export const CheckSchema = v.strictObject({
   /** Its place in lists. */
@@ -86,16 +119,8 @@ export const CheckSchema = v.strictObject({
   ),
   /** Short parts that each open from one row, such as what one may ask for. */
   more: v.array(v.strictObject({ title: Localized, lines: Lines })),
-  downsides: v.pipe(
-    v.array(
-      v.strictObject({
-        text: Localized,
-        /** An official rate, which is drawn as dots. `text` says the same in words. */
-        rate: v.optional(v.strictObject({ count: Count, outOf: v.picklist([100, 1000]) })),
-      }),
-    ),
-    v.nonEmpty(),
-  ),
+  benefits: v.optional(v.array(EffectSchema), []),
+  downsides: v.pipe(v.array(EffectSchema), v.nonEmpty()),
   symptoms: v.array(Line),
   /** Signs that call for the emergency number. */
   emergencies: v.optional(Lines),
