@@ -107,7 +107,7 @@ export function readContent(language: Language, folder = contentFolder, only?: s
   return { common, packs };
 }
 
-/** Takes the other jurisdiction's rules for each check that has none here, and its sources that are cited. */
+/** Takes the other jurisdiction's rules for each check that has none here, its cited sources and its quit line. */
 function withFallback(pack: Pack, other: Pack): Pack {
   const lacking = <T extends { id: string }>(own: T[], theirs: T[], ids: string[]) => [
     ...own,
@@ -123,6 +123,7 @@ function withFallback(pack: Pack, other: Pack): Pack {
   const publisherIds = sources.map(({ publisherId }) => publisherId);
   return {
     ...pack,
+    quitLine: pack.quitLine ?? other.quitLine,
     rules,
     sources,
     publishers: lacking(pack.publishers, other.publishers, publisherIds),

@@ -20,10 +20,14 @@ test("every address in the content is opened, each check's references included",
   expect(new Set(pages.map(({ url }) => url))).toEqual(new Set(written('.', ADDRESS)));
 });
 
-test('every number of a route, area or place is looked for', () => {
+test('every number of a route, area, place or quit line is looked for', () => {
   // The advice line in jurisdiction.json cites no page.
   const numbers = written('.', /(?<="phone": ?")[^"]+/g, 'jurisdiction.json');
-  expect(new Set(pages.flatMap(({ phones }) => phones))).toEqual(new Set(numbers));
+  const quitLines = packs.flatMap(({ quitLine }) => quitLine?.phone ?? []);
+  expect(quitLines).not.toEqual([]);
+  expect(new Set(pages.flatMap(({ phones }) => phones))).toEqual(
+    new Set([...numbers, ...quitLines]),
+  );
 });
 
 test.each(['en', 'fr'])('every quote in %s is looked for on its own page', (language) => {

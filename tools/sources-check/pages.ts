@@ -55,19 +55,23 @@ function inPlaces({ id }: Pack): Citation[] {
   return places.map(({ source, phone }) => ({ url: source, phone }));
 }
 
-const inCheck = ({
-  references = [],
-  benefits = [],
-  downsides = [],
-}: Partial<Check>): Citation[] => [
-  ...references,
-  ...[...benefits, ...downsides].flatMap(({ source }) => source ?? []),
+const inCheck = (check: Partial<Check>): Citation[] => [
+  ...(check.references ?? []),
+  ...[check.benefits, check.downsides, check.bookingNotes, check.riskNotes]
+    .flat()
+    .flatMap((cited) => cited?.source ?? []),
 ];
+
+const inQuitLine = ({ quitLine }: Pack): Citation[] =>
+  quitLine
+    ? [{ url: quitLine.url }, { url: quitLine.source ?? quitLine.url, phone: quitLine.phone }]
+    : [];
 
 const inPack = (pack: Pack, language: Language): Citation[] => [
   ...inSources(pack, language),
   ...pack.routes.flatMap((route) => inRoute(route, pack)),
   ...Object.values(pack.checkFields).flatMap(inCheck),
+  ...inQuitLine(pack),
   ...inAreas(pack),
   ...inPlaces(pack),
 ];

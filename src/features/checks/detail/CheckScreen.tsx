@@ -20,6 +20,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/navigation';
+import { QuitHelpRow } from '../QuitHelp';
 import {
   AddResult,
   DeclineButton,
@@ -28,6 +29,7 @@ import {
   OpenQuestions,
   VerdictLink,
 } from './CheckActions';
+import { Notes } from './Notes';
 import { StatusBlock } from './StatusBlock';
 
 type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ view: CheckView }> };
@@ -59,9 +61,11 @@ export const CheckScreen = withCheck<Props>(function Check({ navigation, view, W
       <VerdictLink view={view} />
       <DropReturnDate view={view} />
       <DeclinedNotice view={view} />
+      <Notes view={view} kind="bookingNotes" />
       <WhereToGo view={view} />
       <AfterFirstPaint>
         <OpenQuestions view={view} />
+        {check.offersQuitLine && <QuitHelpRow />}
         <DeclineButton view={view} />
       </AfterFirstPaint>
     </Screen>

@@ -28,6 +28,7 @@ import {
   QuestionsCard,
   StaleGuidance,
 } from './Prompts';
+import { QuitLine } from './QuitLine';
 import { WelcomeBack } from './WelcomeBack';
 
 /** About as many as fit on the first screen. */
@@ -105,6 +106,7 @@ export function MyChecksScreen() {
             onPress={() => navigate('Tabs', { screen: 'Settings' })}
           />
         </Wrap>
+        <QuitLine />
         <KeepAdvice />
       </AfterFirstPaint>
     </Screen>

@@ -67,6 +67,12 @@ const EffectSchema = v.pipe(
 );
 export type Effect = v.InferOutput<typeof EffectSchema>;
 
+/** What one body says, in our words. It never gives a date. */
+const Notes = v.optional(
+  v.array(v.strictObject({ when: WhenSchema, text: Localized, source: LinkSchema })),
+  [],
+);
+
 /** `data/checks/<id>.json` */
 export const CheckSchema = v.strictObject({
   /** Its place in lists. */
@@ -110,6 +116,13 @@ export const CheckSchema = v.strictObject({
   notFor: Localized,
   /** What a due date assumes of their health, until they have said. */
   assumes: v.optional(Localized),
+
+  /** What to know before booking, shown with the status. */
+  bookingNotes: Notes,
+  /** What is advised at a higher risk, shown above the routine steps. */
+  riskNotes: Notes,
+  /** It offers the jurisdiction's quit line. */
+  offersQuitLine: Flag,
 
   howTo: Lines,
   /** One entry for each test that is described. The first is shown first, or in a follow-up the last. */

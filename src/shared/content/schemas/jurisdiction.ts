@@ -8,6 +8,7 @@ import {
   Localized,
   Phone,
   Phrase,
+  PublishedUrl,
   Url,
   WhenSchema,
 } from './common';
@@ -58,6 +59,17 @@ export const JurisdictionSchema = v.strictObject({
   ),
   /** The first that fits replaces the advice line and the emergency number. */
   safety: v.optional(v.array(Line), []),
+  /** Free help to quit smoking. With none, that of the jurisdiction that it falls back on. */
+  quitLine: v.optional(
+    v.strictObject({
+      /** Who helps, in a sentence or two. */
+      text: Localized,
+      phone: v.optional(Phone),
+      url: PublishedUrl,
+      /** The page that prints the number, if not `url`. */
+      source: v.optional(Url),
+    }),
+  ),
   /** Shown under the question about having a doctor. */
   doctorNote: v.optional(Localized),
   /** Who pays, in a sentence or two. */
