@@ -54,6 +54,7 @@ function Content() {
   const phase = useStored((state) => state.phase);
   const failed = useViewModel((state) => state.failed);
   const language = useViewModel(({ view }) => view?.language);
+  const usage = useViewModel(({ view }) => view?.plan?.guidance.usage);
   const personId = useViewModel(({ view }) => view?.person.id);
   const answered = useViewModel(({ view }) => Boolean(view?.plan));
   useEffect(() => language && declareLanguage(language), [language]);
@@ -61,7 +62,7 @@ function Content() {
   if (failed) return <ErrorScreen kind="notLoaded" onRetry={() => recover()} />;
   if (!language) return <Loading />;
   return (
-    <WordsProvider language={language}>
+    <WordsProvider language={language} usage={usage}>
       <StorageNotices />
       <SlowSave />
       {/* No screen or form outlives the person whom it was opened for. */}

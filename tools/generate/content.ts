@@ -7,6 +7,7 @@ import {
   AreasSchema,
   JurisdictionSchema,
   NearbySchema,
+  type Terms,
 } from '../../src/shared/content/schemas/jurisdiction';
 import {
   CommonOrdersSchema,
@@ -22,6 +23,7 @@ import { changedFields, faultsOfChanges } from './checkChanges';
 import { faultsOfOrders, ordersOf } from './orders';
 import { brokenReferences } from './references';
 import { routesOver, WrittenRoutes } from './routes';
+import { inTerms, rewordedFields } from './terms';
 
 function refuse(faults: string[]): void {
   if (faults.length > 0) throw new Error(faults.join('\n'));
@@ -30,13 +32,22 @@ function refuse(faults: string[]): void {
 /** Reads the content in one language. Throws, naming each fault, unless all of it is sound. */
 export function readContent(language: Language, folder = contentFolder, only?: string[]) {
   /** A file that is not there counts as `missing`, where that is given. */
-  function read<T extends v.GenericSchema>(name: string, schema: T, missing?: unknown) {
+  function read<T extends v.GenericSchema>(
+    name: string,
+    schema: T,
+    missing?: unknown,
+    terms?: Terms,
+  ) {
     const file = path.join(folder, name);
     if (missing === undefined && !existsSync(file)) throw new Error(`${name} is missing.`);
     const parsed = existsSync(file)
-      ? v.safeParse(v.pipe(v.string(), v.parseJson(), schema), readFileSync(file, 'utf8'), {
-          lang: language,
-        })
+      ? v.safeParse(
+          v.pipe(v.string(), v.parseJson({ reviver: terms && inTerms(terms) }), schema),
+          readFileSync(file, 'utf8'),
+          {
+            lang: language,
+          },
+        )
       : v.safeParse(schema, missing);
     if (parsed.success) return parsed.output as v.InferOutput<T>;
     const faults = parsed.issues.map((it) => `${name}: ${v.getDotPath(it) ?? ''} ${it.message}`);
@@ -46,20 +57,27 @@ export function readContent(language: Language, folder = contentFolder, only?: s
   const list = (name: string) =>
     readdirSync(path.join(folder, name)).filter((entry) => !entry.startsWith('.'));
 
+  const readCheck = (id: string, terms?: Terms) => ({
+    id,
+    ...read(`checks/${id}.json`, CheckSchema, undefined, terms),
+  });
   const checks = list('checks')
-    .map((name) => ({ id: path.parse(name).name, ...read(`checks/${name}`, CheckSchema) }))
+    .map((name) => readCheck(path.parse(name).name))
     .sort((a, b) => a.position - b.position);
 
-  function readCheckFields(own: string): Pack['checkFields'] {
+  function readCheckFields(own: string, terms: Terms): Pack['checkFields'] {
     const names = existsSync(path.join(folder, own)) ? list(own) : [];
+    const strays = names.filter((name) => !checks.some(({ id }) => `${id}.json` === name));
+    refuse(strays.map((name) => `${own}/${name}: there is no such check`));
+    const hasTerms = Object.keys({ ...terms.en, ...terms.fr }).length > 0;
     return Object.fromEntries(
-      names.map((name) => {
-        const file = `${own}/${name}`;
-        const check = checks.find(({ id }) => id === path.parse(name).name);
-        if (!check) throw new Error(`${file}: there is no such check`);
-        const changes = read(file, CheckChangesSchema);
+      checks.flatMap((shared) => {
+        const file = `${own}/${shared.id}.json`;
+        const check = hasTerms ? readCheck(shared.id, terms) : shared;
+        const changes = read(file, CheckChangesSchema, {});
         refuse(faultsOfChanges(check, changes).map((fault) => `${file}: ${fault}`));
-        return [check.id, changedFields(check, changes)];
+        const fields = { ...rewordedFields(shared, check), ...changedFields(check, changes) };
+        return Object.keys(fields).length > 0 ? [[check.id, fields]] : [];
       }),
     );
   }
@@ -76,9 +94,10 @@ export function readContent(language: Language, folder = contentFolder, only?: s
 
   function readPack(id: string): Pack {
     const file = (name: string) => `jurisdictions/${id}/${name}.json`;
+    const jurisdiction = read(file('jurisdiction'), JurisdictionSchema);
     const pack = {
       id,
-      ...read(file('jurisdiction'), JurisdictionSchema),
+      ...jurisdiction,
       rules: read(file('rules'), RulesSchema),
       ...read(file('sources'), SourcesSchema),
       routes: read(file('routes'), PackRoutesSchema),
@@ -86,7 +105,7 @@ export function readContent(language: Language, folder = contentFolder, only?: s
       scripts: read(file('scripts'), ScriptsSchema, {}),
       areas: read(file('areas'), v.nullable(AreasSchema), null),
       nearby: read(file('nearby'), NearbySchema, {}),
-      checkFields: readCheckFields(`jurisdictions/${id}/checks`),
+      checkFields: readCheckFields(`jurisdictions/${id}/checks`, jurisdiction.usage.terms),
     };
     return pack.fallsBackOn ? withFallback(pack, readPack(pack.fallsBackOn)) : pack;
   }

@@ -7,6 +7,7 @@ import { NEEDS, PURPOSES, REASONS } from '../../src/shared/screening';
 import { DERIVED, HEALTH_FACTS } from '../../src/shared/stored';
 import { clauseName } from '../../src/shared/wording/ruleInWords';
 import { lineIdsIn } from './checkChanges';
+import { readStrings } from './strings';
 
 /** The values that each fact can take. Null allows any. */
 type Vocabulary = Record<string, readonly unknown[] | null>;
@@ -18,6 +19,16 @@ const repeatedIn = (all: string[]) => all.filter((id, index) => all.indexOf(id) 
 const PERSON: Vocabulary = Object.fromEntries(
   DERIVED.map(({ name, values = null }) => [name, values]),
 );
+
+const plainKeysIn = (value: unknown, path: string[] = []): string[] =>
+  typeof value === 'string'
+    ? value.includes('{{')
+      ? []
+      : [path.join('.')]
+    : Object.entries(value as object).flatMap(([key, it]) => plainKeysIn(it, [...path, key]));
+
+/** The keys of the interface strings that have no blanks. */
+const PLAIN_STRINGS = plainKeysIn(readStrings('en'));
 
 /** The names by which a route takes common script sentences. */
 const scriptNames = ({ scripts }: Common) =>
@@ -147,6 +158,7 @@ function packFaults(pack: Pack, common: Common): string[] {
       routes.flatMap(({ areaLines }) => areaLines?.name ?? []),
       lineNames,
     ),
+    ...missing('interface string', Object.keys(pack.usage.strings), PLAIN_STRINGS),
     ...missing('check', Object.keys(nearby), ids(common.checks)),
     ...inert.map(({ id }) => `route "${id}" has nothing to act on`),
     ...unsourced.map(({ id }) => `route "${id}" has a number with no source`),

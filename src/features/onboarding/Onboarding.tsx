@@ -10,7 +10,8 @@ import { storage } from '../../services/storage';
 import { holdUpdates } from '../../services/app/updates';
 import { usageCounts } from '../../services/usage-counts';
 import type { Listing } from '../../shared/content/guidance';
-import { useWords } from '../../shared/i18n';
+import { useWords, WordsProvider } from '../../shared/i18n';
+import { wordsIn } from '../../shared/i18n/words';
 import type { ScreenProps } from '../../shared/ui/navigation';
 import {
   forNewPerson,
@@ -133,11 +134,13 @@ function RegionPage({ navigation }: ScreenProps<'Region'>) {
 }
 
 function QuestionPage({ navigation, route: { name: question } }: ScreenProps<Question>) {
-  const { t } = useWords();
+  const { language } = useWords();
   const form = useForm<FirstAnswers>();
   const { jurisdictions } = useCommon();
   const { values } = useValues<FirstAnswers>();
   const { guidance } = useGuidanceOf(chosenJurisdiction(values, jurisdictions)?.id);
+  // They have no plan yet, so the app's own words are not yet those of where they live.
+  const { t } = wordsIn(language, guidance?.usage);
   const number = QUESTIONS.indexOf(question) + 1;
   const following = QUESTIONS[number];
   const valid = !problemOf(question, values);
@@ -160,7 +163,9 @@ function QuestionPage({ navigation, route: { name: question } }: ScreenProps<Que
       onDone={() => (following ? navigation.navigate(following) : submit())}
     >
       {(next) => (
-        <QuestionFields question={question} doctorNote={guidance?.doctorNote} onSubmit={next} />
+        <WordsProvider language={language} usage={guidance?.usage}>
+          <QuestionFields question={question} doctorNote={guidance?.doctorNote} onSubmit={next} />
+        </WordsProvider>
       )}
     </Step>
   );

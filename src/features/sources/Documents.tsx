@@ -4,14 +4,15 @@ import type { Source } from '../../shared/content/schemas/rules';
 import { useWords } from '../../shared/i18n';
 import { hostOf } from '../../shared/wording/host';
 import { AfterFirstPaint, Card, Heading, space, Stack, Text } from '../../shared/ui';
-import { lastChecked } from '../../shared/wording/citation';
+import { lastChecked, pagesOf } from '../../shared/wording/citation';
 
 const FIRST_PAINT_CARDS = 3;
 
 /** A jurisdiction's documents, grouped by the body that published them. */
 export function Documents({ guidance: { publishers, sources } }: { guidance: Guidance }) {
+  const pages = pagesOf(sources);
   const cards = publishers.flatMap(({ id, name }) =>
-    sources
+    pages
       .filter(({ publisherId }) => publisherId === id)
       .map((source, index) => (
         <Stack key={source.id}>

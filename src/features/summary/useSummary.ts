@@ -35,7 +35,14 @@ export function useSummary(withNotes: boolean) {
   const person = usePlan((plan) => plan.person);
   const today = useToday();
   const current = useMemo(
-    () => once(() => summaryOf({ person, today, withNotes }, guidance, wordsIn(guidance.language))),
+    () =>
+      once(() =>
+        summaryOf(
+          { person, today, withNotes },
+          guidance,
+          wordsIn(guidance.language, guidance.usage),
+        ),
+      ),
     [person, today, withNotes, guidance],
   );
   const shown = useDeferredValue<typeof current | null>(current, null)?.();

@@ -40,7 +40,7 @@ function sentenceOf(clauses: string[], language: Language): string | undefined {
 /** What to say on one route. Every claim in it comes from the person's own answers. */
 export function callScript(situation: Situation, routeId: string, language: Language): CallScript {
   const { status, guidance } = situation;
-  const { scripts } = guidance;
+  const { scripts, usage } = guidance;
   const check = byId(guidance.checks, status.checkId);
   const aboutOneTest = status.purpose === 'follow_up' || status.purpose === 'result';
   const record = aboutOneTest ? status.record : status.newestRecord;
@@ -51,8 +51,8 @@ export function callScript(situation: Situation, routeId: string, language: Lang
     age: String(status.ageToday),
     topic: check.spoken.topic[language],
     test: (firstThatFits(scripts.tests, facts)?.text ?? check.spoken.test)[language],
-    when: record && formatWhen(record.doneOn, language),
-    due: status.dueAs && formatWhen(status.dueAs, language),
+    when: record && formatWhen(record.doneOn, language, usage.dayFirst),
+    due: status.dueAs && formatWhen(status.dueAs, language, usage.dayFirst),
     cancer: check.spoken.cancer?.[language] ?? null,
     relativeAge: String(situation.facts.youngestRelative),
   };

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { required } from '../content/lookup';
+import type { Usage } from '../content/schemas/jurisdiction';
 import type { Language } from './languages';
 import { i18n } from './setup';
 import { wordsIn, type Words } from './words';
@@ -9,9 +10,11 @@ export type { Words };
 
 const WordsContext = createContext<Words | undefined>(undefined);
 
-export function WordsProvider({ language, children }: { language: Language; children: ReactNode }) {
+type Props = { language: Language; usage?: Usage; children: ReactNode };
+
+export function WordsProvider({ language, usage, children }: Props) {
   const { t } = useTranslation(undefined, { i18n, lng: language, useSuspense: false });
-  const words = useMemo(() => wordsIn(language, t), [language, t]);
+  const words = useMemo(() => wordsIn(language, usage, t), [language, usage, t]);
   return <WordsContext value={words}>{children}</WordsContext>;
 }
 

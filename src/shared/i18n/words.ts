@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { Usage } from '../content/schemas/jurisdiction';
 import { formatDate, formatTime, formatWhen, type RoughDate } from '../dates';
 import type { Language } from './languages';
 import { i18n } from './setup';
@@ -15,17 +16,22 @@ export type Words = {
 };
 
 /** Most strings have no blanks, and i18next's full look-up is the dearest part of drawing a label. */
-const quick = (t: TFunction, language: Language) =>
+const quick = (t: TFunction, language: Language, local: Usage['strings'] = {}) =>
   ((key: string, values?: object) =>
-    values
+    local[key] ??
+    (values
       ? (t as (key: string, values: object) => string)(key, values)
-      : (i18n.getResource(language, 'translation', key) ?? key)) as TFunction;
+      : (i18n.getResource(language, 'translation', key) ?? key))) as TFunction;
 
-/** The language's strings must have been loaded. */
-export const wordsIn = (language: Language, t: TFunction = i18n.getFixedT(language)): Words => ({
+/** The language's strings must have been loaded. `usage` is a jurisdiction's, in that language. */
+export const wordsIn = (
+  language: Language,
+  usage?: Usage,
+  t: TFunction = i18n.getFixedT(language),
+): Words => ({
   language,
-  t: quick(t, language),
-  date: (date) => formatDate(date, language),
-  when: (date) => formatWhen(date, language),
+  t: quick(t, language, usage?.strings),
+  date: (date) => formatDate(date, language, usage?.dayFirst),
+  when: (date) => formatWhen(date, language, usage?.dayFirst),
   time: (time) => formatTime(time, language),
 });

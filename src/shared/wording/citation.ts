@@ -9,6 +9,27 @@ export const lastChecked = (source: Source, { t, date }: Words): string =>
     .filter(Boolean)
     .join(' ');
 
+const WEAKEST_FIRST: Source['checkedAgainst'][] = ['reproduction', 'copy', 'live'];
+
+/** Each page once. Where its parts were checked in different ways, it claims only the weakest. */
+export function pagesOf(sources: readonly Source[]): Source[] {
+  const strength = ({ checkedAgainst }: Source) => WEAKEST_FIRST.indexOf(checkedAgainst);
+  const pages = new Map<string, Source>();
+  for (const source of sources) {
+    const page = pages.get(source.url) ?? source;
+    const isWeaker =
+      (strength(source) - strength(page) || source.checkedOn.localeCompare(page.checkedOn)) < 0;
+    const { checkedAgainst, checkedOn } = isWeaker ? source : page;
+    pages.set(source.url, {
+      ...page,
+      checkedAgainst,
+      checkedOn,
+      caveat: page.caveat ?? source.caveat,
+    });
+  }
+  return [...pages.values()];
+}
+
 export function sourceOf(rule: Rule, { sources, publishers }: Guidance) {
   const source = byId(sources, rule.sourceId);
   return { source, publisher: byId(publishers, source.publisherId) };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DaySchema } from '../../stored/fields';
 import {
+  Flag,
   Id,
   LanguageSchema,
   Line,
@@ -24,6 +25,22 @@ const ExceptionSchema = v.strictObject({
   /** What confirming it changes. */
   effect: Localized,
 });
+
+const Replacements = v.optional(v.record(Phrase, Phrase), {});
+
+/** Replaced, in this order, wherever they stand in the shared checks' text. */
+const TermsSchema = v.optional(v.strictObject({ en: Replacements, fr: Replacements }), {});
+export type Terms = v.InferOutput<typeof TermsSchema>;
+
+/** How its people write and speak. */
+const UsageSchema = v.strictObject({
+  /** "4 March 2025" in English, as French always has it. */
+  dayFirst: Flag,
+  terms: TermsSchema,
+  /** Interface strings, by key, that it words in its own way. They can have no blanks. */
+  strings: v.optional(v.record(Phrase, Localized), {}),
+});
+export type Usage = v.InferOutput<typeof UsageSchema>;
 
 /** `jurisdiction.json` */
 export const JurisdictionSchema = v.strictObject({
@@ -51,6 +68,7 @@ export const JurisdictionSchema = v.strictObject({
   fallsBackOn: v.optional(Id),
   /** Those of the app's languages in which its services answer the phone. */
   languages: v.pipe(v.array(LanguageSchema), v.nonEmpty()),
+  usage: v.optional(UsageSchema, {}),
   /** When its routes were checked. */
   checkedOn: DaySchema,
   emergency: v.nullable(Phone),
