@@ -26,7 +26,7 @@ export function BenefitsAndDownsides({ view: { check, routes } }: { view: CheckV
 
 function EffectCard({ text, period, rate, caveat, source }: Effect) {
   return (
-    <Card gap="xs" style={[{ padding: space.m }, source && { paddingBottom: 0 }]}>
+    <Card gap="xs" style={[{ padding: space.m }, source && { paddingBottom: space.xs }]}>
       <Text preset="small">{text}</Text>
       {period && (
         <Text preset="caption" tone="muted">

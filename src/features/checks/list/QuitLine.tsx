@@ -17,7 +17,7 @@ export function QuitLine() {
   const closed = usePerson(({ choices }) => choices.skipped.includes(KEY));
   if (closed || !everSmoked || smoking?.quitYear !== null) return null;
   return (
-    <Card style={{ paddingBottom: space.xs }}>
+    <Card style={{ paddingBottom: space.s }}>
       <Heading level={2} preset="strong">
         {t(quitLine ? 'quit.title' : 'quit.plainTitle')}
       </Heading>
