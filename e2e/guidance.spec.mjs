@@ -94,6 +94,7 @@ const PEOPLE = [
     locale: 'en-AU',
     answers: ['46', WOMAN],
     due: 'colorectal',
+    name: 'Bowel screening',
     step: /free bowel kit/,
     button: /Order a kit/,
     numbers: ['1800 627 701', 'call 000'],
@@ -146,8 +147,9 @@ for (const { who, locale, due, again, ...it } of PEOPLE) {
       await tap(page, whole('common.next', words));
       await answerQuestions(page, ...it.answers, words);
       await it.details?.(page);
-      await expect(card(page, due, words)).toContainText(words('chips.due_now'));
-      await tap(page, words(`check.${due}`));
+      const name = it.name ?? words(`check.${due}`);
+      await expect(control(page, name)).toContainText(words('chips.due_now'));
+      await tap(page, name);
       await expect(mainRoute(page, words)).toContainText(it.step);
       await expect(mainButton(page, words)).toHaveAccessibleName(it.button);
       await expect(mainButton(page, words)).toBeInViewport();

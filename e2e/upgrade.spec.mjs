@@ -119,7 +119,7 @@ for (const release of ['0.1.0-exceptions', '0.2.0-from-0.1.0']) {
 
 test('someone whom 0.1.0 had as international keeps their booking', async ({ page }) => {
   await openAfter(page, '0.1.0-abroad');
-  await says(page, "Ireland's guidance", 'March 1, 2027');
+  await says(page, "Ireland's guidance", '1 March 2027');
 });
 
 test('the first questions go on from where they were left in 0.2.0', async ({ page }) => {

@@ -15,11 +15,11 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
-function inIreland(changes, checkId = 'colorectal') {
-  const own = path.join(folder, 'jurisdictions/ie/checks');
+function inManitoba(changes, checkId = 'colorectal') {
+  const own = path.join(folder, 'jurisdictions/ca-mb/checks');
   mkdirSync(own, { recursive: true });
   writeFileSync(path.join(own, `${checkId}.json`), JSON.stringify(changes));
-  const { common, packs } = readContent('en', folder, ['ie', 'fr']);
+  const { common, packs } = readContent('en', folder, ['ca-mb', 'ca-sk']);
   const [here, elsewhere] = packs.map((pack) =>
     byId(guidanceOf(pack, common, 'en').checks, checkId),
   );
@@ -27,14 +27,17 @@ function inIreland(changes, checkId = 'colorectal') {
 }
 
 test('a pack replaces a field for its own people, and carries no other field', () => {
-  const { here, elsewhere, fields } = inIreland({ name: line('Bowel'), requires: { sex: 'male' } });
+  const { here, elsewhere, fields } = inManitoba({
+    name: line('Bowel'),
+    requires: { sex: 'male' },
+  });
   expect(here).toEqual({ ...elsewhere, name: 'Bowel', requires: { sex: 'male' } });
   expect(elsewhere.name).toBe('Colorectal screening');
   expect(fields).toEqual(['name', 'requires']);
 });
 
 test('a pack adds, replaces and leaves out lines, at any depth', () => {
-  const { here, elsewhere, fields } = inIreland({
+  const { here, elsewhere, fields } = inManitoba({
     lines: {
       'get-kit': { before: [line('Before')], after: [line('After')] },
       'take-sample': { instead: [] },
@@ -42,8 +45,8 @@ test('a pack adds, replaces and leaves out lines, at any depth', () => {
     },
   });
   const texts = (lines) => lines.map(({ text }) => text);
-  const [first, kit, , ...rest] = texts(elsewhere.howTo);
-  expect(texts(here.howTo)).toEqual([first, 'Before', kit, 'After', ...rest]);
+  const [kit, , ...rest] = texts(elsewhere.howTo);
+  expect(texts(here.howTo)).toEqual(['Before', kit, 'After', ...rest]);
   expect(texts(here.expect[0].after)).toEqual([
     'One',
     'Two',
@@ -61,11 +64,11 @@ test.each([
   [{ position: 1 }, 'colorectal.json: position'],
   [{ tests: [fit] }, 'the tests must be fit, colonoscopy'],
 ])('a faulty change is refused, with its cause (%#)', (changes, cause) => {
-  expect(() => inIreland(changes)).toThrow(cause);
+  expect(() => inManitoba(changes)).toThrow(cause);
 });
 
 test('a change to a check that does not exist is refused', () => {
-  expect(() => inIreland({}, 'bowel')).toThrow('ie/checks/bowel.json: there is no such check');
+  expect(() => inManitoba({}, 'bowel')).toThrow('ca-mb/checks/bowel.json: there is no such check');
 });
 
 test.each([
