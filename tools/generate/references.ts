@@ -8,6 +8,7 @@ import { DERIVED, HEALTH_FACTS } from '../../src/shared/stored';
 import { clauseName } from '../../src/shared/wording/ruleInWords';
 import { AWAITED } from '../../src/shared/wording/steps';
 import { lineIdsIn } from './checkChanges';
+import { readStrings } from './strings';
 
 /** The values that each fact can take. Null allows any. */
 type Vocabulary = Record<string, readonly unknown[] | null>;
@@ -19,6 +20,16 @@ const repeatedIn = (all: string[]) => all.filter((id, index) => all.indexOf(id) 
 const PERSON: Vocabulary = Object.fromEntries(
   DERIVED.map(({ name, values = null }) => [name, values]),
 );
+
+const plainKeysIn = (value: unknown, path: string[] = []): string[] =>
+  typeof value === 'string'
+    ? value.includes('{{')
+      ? []
+      : [path.join('.')]
+    : Object.entries(value as object).flatMap(([key, it]) => plainKeysIn(it, [...path, key]));
+
+/** The keys of the interface strings that have no blanks. */
+const PLAIN_STRINGS = plainKeysIn(readStrings('en'));
 
 /** The names by which a route takes common script sentences. */
 const scriptNames = ({ scripts }: Common) =>
@@ -45,6 +56,7 @@ const sharedVocabulary = (
   risk: ['family', ...HEALTH_FACTS],
   atRisk: YES_NO,
   aboutFamily: YES_NO,
+  averageRisk: YES_NO,
   routineAge: YES_NO,
   due: YES_NO,
   age: null,
@@ -151,6 +163,7 @@ function packFaults(pack: Pack, common: Common): string[] {
       routes.flatMap(({ areaLines }) => areaLines?.name ?? []),
       lineNames,
     ),
+    ...missing('interface string', Object.keys(pack.usage.strings), PLAIN_STRINGS),
     ...missing('check', Object.keys(nearby), ids(common.checks)),
     ...inert.map(({ id }) => `route "${id}" has nothing to act on`),
     ...unsourced.map(({ id }) => `route "${id}" has a number with no source`),

@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import type { Common, Pack } from '../../src/shared/content/guidance';
+import type { Check } from '../../src/shared/content/schemas/check';
 import { PlacesSchema } from '../../src/shared/content/schemas/places';
 import type { AccessRoute } from '../../src/shared/content/schemas/routes';
 import { LANGUAGES, type Language } from '../../src/shared/i18n/languages';
@@ -54,16 +55,29 @@ function inPlaces({ id }: Pack): Citation[] {
   return places.map(({ source, phone }) => ({ url: source, phone }));
 }
 
+const inCheck = (check: Partial<Check>): Citation[] => [
+  ...(check.references ?? []),
+  ...[check.benefits, check.downsides, check.bookingNotes, check.riskNotes]
+    .flat()
+    .flatMap((cited) => cited?.source ?? []),
+];
+
+const inQuitLine = ({ quitLine }: Pack): Citation[] =>
+  quitLine
+    ? [{ url: quitLine.url }, { url: quitLine.source ?? quitLine.url, phone: quitLine.phone }]
+    : [];
+
 const inPack = (pack: Pack, language: Language): Citation[] => [
   ...inSources(pack, language),
   ...pack.routes.flatMap((route) => inRoute(route, pack)),
-  ...Object.values(pack.checkFields).flatMap(({ references = [] }) => references),
+  ...Object.values(pack.checkFields).flatMap(inCheck),
+  ...inQuitLine(pack),
   ...inAreas(pack),
   ...inPlaces(pack),
 ];
 
 const inCommon = ({ checks, routes }: Common): Citation[] => [
-  ...checks.flatMap(({ references }) => references),
+  ...checks.flatMap(inCheck),
   ...routes.flatMap((route) => inRoute(route)),
 ];
 

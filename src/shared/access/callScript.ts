@@ -1,4 +1,4 @@
-import { allThatFit, firstThatFits, type Facts } from '../content/conditions';
+import { allThatFit, firstAboutEach, firstThatFits, type Facts } from '../content/conditions';
 import { byId } from '../content/lookup';
 import type { Spoken } from '../content/schemas/common';
 import type { Scripts } from '../content/schemas/routes';
@@ -29,13 +29,8 @@ export type CallScript = {
 
 const AND = { en: ', and ', fr: ', et ' };
 
-/** Of the reasons that fit, the first about each subject. */
-function reasonsFor({ reasons, noReason }: Scripts, facts: Facts): Spoken[] {
-  if (firstThatFits(noReason, facts)) return [];
-  return allThatFit(reasons, facts)
-    .filter(({ about }, index, all) => all.findIndex((it) => it.about === about) === index)
-    .map(({ text }) => text);
-}
+const reasonsFor = ({ reasons, noReason }: Scripts, facts: Facts): Spoken[] =>
+  firstThatFits(noReason, facts) ? [] : firstAboutEach(reasons, facts).map(({ text }) => text);
 
 function sentenceOf(clauses: string[], language: Language): string | undefined {
   const last = clauses.at(-1);
@@ -47,7 +42,7 @@ function sentenceOf(clauses: string[], language: Language): string | undefined {
 /** What to say on one route. Every claim in it comes from the person's own answers. */
 export function callScript(situation: Situation, routeId: string, language: Language): CallScript {
   const { status, guidance } = situation;
-  const { scripts } = guidance;
+  const { scripts, usage } = guidance;
   const check = byId(guidance.checks, status.checkId);
   const aboutOneTest = status.purpose === 'follow_up' || status.purpose === 'result';
   const record = aboutOneTest ? status.record : status.newestRecord;
@@ -58,8 +53,8 @@ export function callScript(situation: Situation, routeId: string, language: Lang
     age: String(status.ageToday),
     topic: check.spoken.topic[language],
     test: (firstThatFits(scripts.tests, facts)?.text ?? check.spoken.test)[language],
-    when: record && formatWhen(record.doneOn, language),
-    due: status.dueAs && formatWhen(status.dueAs, language),
+    when: record && formatWhen(record.doneOn, language, usage.dayFirst),
+    due: status.dueAs && formatWhen(status.dueAs, language, usage.dayFirst),
     cancer: check.spoken.cancer?.[language] ?? null,
     relativeAge: String(situation.facts.youngestRelative),
   };
