@@ -174,6 +174,7 @@ test('the Home Screen, which has its own storage, is advised only after a backup
 }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => false));
   await open(page, toStored({ profile }));
+  await tap(page, t('checks.keep.title'));
   await expect(
     shown(page, /backup first\. Then .*Home Screen.* restore your backup/),
   ).toBeVisible();

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { chromium, expect, test } from '@playwright/test';
 import { oldCopyIn, quotaOf } from '../src/services/storage/testing/inChromium.mjs';
 import { dataIn, seedOldCopy } from '../src/services/storage/testing/storedValues.mjs';
-import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
+import { control, diagnosis, launch, shown, tap, wordsIn } from './support/app.mjs';
 import { launchOptions } from './support/browser.mjs';
 import { BACK, card, choose, openTab, SAVE, screenText, t, taps } from './support/screens.mjs';
 
@@ -43,9 +43,10 @@ const SHOWS_ALL_OF = {
     await says(page, '60 ans', fr('chips.follow_up'));
     await checkSays(page, 'breast', ['10 février 2027'], fr);
     await checkSays(page, 'cervix', [fr('where.tryNext'), '(GAP)'], fr);
-    await checkSays(page, 'lung', ['cancer du poumon »'], fr);
+    await checkSays(page, 'lung', ['Avec votre diagnostic'], fr);
     await tap(page, fr('tabs.Settings'), 'tab');
     await says(page, 'Québec · Montréal', `Prostate ${fr('answers.unspecified')}`);
+    await says(page, diagnosis('lung', 'fr'));
     await isOptedOut(page, fr);
     await tap(page, fr('record.allHistory'));
     await says(page, '2 novembre 2026', '14 mars 2024', NOTE, '20 juin 2019');
@@ -54,14 +55,17 @@ const SHOWS_ALL_OF = {
 
   async '0.2.0'(page) {
     await says(page, 'Age 64', 'Told to come back in 2029');
-    const booking = ['February 10, 2027, at 2:30 pm', 'Notre-Dame, 2e étage', '514 555-0100'];
-    await checkSays(page, 'breast', [...booking, '2345', 'A designated mammogram centre']);
+    await tap(page, t('check.breast'));
+    await says(page, 'A designated mammogram centre');
+    await tap(page, 'February 10, 2027, at 2:30 pm');
+    await says(page, 'Notre-Dame, 2e étage', '514 555-0100', '2345');
+    await taps(page, BACK, BACK);
     await checkSays(page, 'cervix', [t('where.tryNext'), '(GAP)', 'Bonjour']);
     await checkSays(page, 'diabetes', [t('checks.decline.putBack')]);
-    await checkSays(page, 'lung', ['I have had lung cancer']);
+    await checkSays(page, 'lung', [t('chips.assess')]);
     await openTab(page, 'Settings');
     await says(page, 'Quebec · Montréal', 'Ovarian cancer', 'quit in 2019', 'September 1962');
-    await says(page, t('details.lastTest.long_ago'));
+    await says(page, t('details.lastTest.long_ago'), diagnosis('lung'));
     await isOptedOut(page, t);
     await tap(page, t('record.allHistory'));
     await says(page, 'August 17, 2024', 'May 2024', t('record.wasBackToRoutine'), NOTE);
