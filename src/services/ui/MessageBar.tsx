@@ -1,22 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../shared/i18n';
-import { Announced, Button, Icon, NoticeBar, space, Wrap } from '../../shared/ui';
-import { dismissMessage, useMessage } from '../app/messages';
+import { afterPaint, Announced, Button, Icon, NoticeBar, space, Wrap } from '../../shared/ui';
+import { dismissMessage, markSeen, useMessage } from '../app/messages';
 import { save } from '../plan';
 
 export function MessageBar() {
   const { t } = useWords();
   const message = useMessage();
+  useEffect(() => (message ? afterPaint(() => markSeen(message)) : undefined), [message]);
   if (!message) return null;
-  const { text, undo } = message;
+  const { text, undo, failed } = message;
+  const tone = failed ? 'error' : 'accent';
   return (
-    <NoticeBar onClose={dismissMessage}>
+    <NoticeBar tone={tone} onClose={dismissMessage}>
       <Wrap gap="none">
         <View
           style={{ flexDirection: 'row', gap: space.s, flexGrow: 1, flexShrink: 1, flexBasis: 170 }}
         >
-          <Icon glyph={CircleCheck} />
+          <Icon glyph={failed ? CircleAlert : CircleCheck} tone={tone} />
           <Announced preset="smallStrong">{text}</Announced>
         </View>
         {undo && (

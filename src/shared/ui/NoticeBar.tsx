@@ -7,17 +7,18 @@ import { Tappable } from './Tappable';
 import { column, MIN_TARGET, space, themedStyles } from './theme';
 
 type Props = {
+  tone?: 'accent' | 'error';
   onClose: () => void;
   children: ReactNode;
   /** Under the rest, at full width. */ actions?: ReactNode;
 };
 
 /** Something that the app says at the foot of the screen, until it is closed. */
-export function NoticeBar({ onClose, children, actions }: Props) {
+export function NoticeBar({ tone = 'accent', onClose, children, actions }: Props) {
   const { t } = useWords();
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <View style={styles[tone]}>
       <View style={styles.row}>
         <View style={styles.words}>{children}</View>
         <Tappable
@@ -26,7 +27,7 @@ export function NoticeBar({ onClose, children, actions }: Props) {
           onPress={onClose}
           style={styles.close}
         >
-          <Icon glyph={X} />
+          <Icon glyph={X} tone={tone} />
         </Tappable>
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
@@ -35,7 +36,8 @@ export function NoticeBar({ onClose, children, actions }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.accentSoft, borderTopWidth: 2, borderColor: colors.accent },
+  accent: { backgroundColor: colors.accentSoft, borderTopWidth: 2, borderColor: colors.accent },
+  error: { backgroundColor: colors.errorSoft, borderTopWidth: 2, borderColor: colors.error },
   row: { ...column, flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
   words: { flex: 1, paddingVertical: space.xs },
   close: { width: MIN_TARGET, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },

@@ -1,8 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { LinkButton } from '../../../services/ui/hand-off';
-import { tell } from '../../../services/app/messages';
+import { shareText } from '../../../services/app/shareText';
 import { useGuidance } from '../../../services/plan';
-import { share } from '../../../services/device/share';
 import { usageCounts } from '../../../services/usage-counts';
 import { withCheck } from '../../../services/ui/withCheck';
 import { byId } from '../../../shared/content/lookup';
@@ -23,8 +22,8 @@ export const RuleScreen = withCheck<ScreenProps<'Rule'>>(function RuleAndSource(
 
   async function shareRules() {
     const texts = [rule, familyRule].flatMap((it) => (it ? ruleAsText(it, guidance, words) : []));
-    const outcome = await share(texts.join('\n\n\n'));
-    if (outcome === 'copied' || outcome === 'failed') tell(t(`rule.${outcome}`));
+    const say = { copied: t('rule.copied'), failed: t('rule.failed') };
+    const outcome = await shareText(texts.join('\n\n\n'), say);
     if (outcome === 'shared' || outcome === 'copied') void usageCounts.count('share');
   }
 
