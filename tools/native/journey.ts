@@ -60,10 +60,10 @@ async function callWithTheScript() {
 
 async function shareTheSummary() {
   await tap(checks.summary);
-  await shown(summary.sections.due);
+  await shown(summary.sections.checks);
   await tap(summary.share);
   const text = await until('the share sheet', () => handedOver.sharedTexts[0]);
-  for (const words of [summary.pageTitle, breast.name.fr, '52']) expectIn(text, words);
+  for (const words of [summary.pageTitle, breast.shortName.fr, '52']) expectIn(text, words);
   await tap(common.back);
 }
 

@@ -2,12 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Print from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share-2';
 import { useEffect, useState } from 'react';
-import { tell } from '../../services/app/messages';
+import { shareText } from '../../services/app/shareText';
 import { printer } from '../../services/device/print';
-import { share } from '../../services/device/share';
+import { handoutAsText } from '../../shared/handout';
 import { useWords } from '../../shared/i18n';
-import { wordsIn } from '../../shared/i18n/words';
-import { summaryAsText } from '../../shared/summary';
 import {
   Button,
   Checkbox,
@@ -18,7 +16,7 @@ import {
   Text,
   Wrap,
 } from '../../shared/ui';
-import { SummaryPage } from './SummaryPage';
+import { HandoutView } from './HandoutView';
 import { useSummary } from './useSummary';
 
 export function SummaryScreen() {
@@ -27,10 +25,11 @@ export function SummaryScreen() {
   const { current, shown, language, chooseLanguage, failed } = useSummary(withNotes);
   useEffect(() => printer?.load(current), [current]);
 
-  async function send() {
-    const outcome = await share(summaryAsText(current(), wordsIn(language)));
-    if (outcome === 'copied' || outcome === 'failed') tell(t(`summary.${outcome}`));
-  }
+  const send = () =>
+    shareText(handoutAsText(current()), {
+      copied: t('summary.copied'),
+      failed: t('summary.failed'),
+    });
 
   const footer = (
     <Wrap>
@@ -53,7 +52,7 @@ export function SummaryScreen() {
       {shown?.hasNotes && (
         <Checkbox label={t('summary.withNotes')} checked={withNotes} onChange={setWithNotes} />
       )}
-      {shown && <SummaryPage summary={shown} />}
+      {shown && <HandoutView handout={shown} />}
     </Screen>
   );
 }

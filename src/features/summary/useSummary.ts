@@ -34,17 +34,10 @@ export function useSummary(withNotes: boolean) {
 
   const person = usePlan((plan) => plan.person);
   const today = useToday();
-  const current = useMemo(
-    () =>
-      once(() =>
-        summaryOf(
-          { person, today, withNotes },
-          guidance,
-          wordsIn(guidance.language, guidance.usage),
-        ),
-      ),
-    [person, today, withNotes, guidance],
-  );
+  const current = useMemo(() => {
+    const words = wordsIn(guidance.language, guidance.usage);
+    return once(() => summaryOf({ person, today, guidance, words }, { withNotes }));
+  }, [person, today, withNotes, guidance]);
   const shown = useDeferredValue<typeof current | null>(current, null)?.();
   return { current, shown, language: guidance.language, chooseLanguage, failed };
 }

@@ -1,10 +1,10 @@
-import type { Summary } from '../../shared/summary';
+import type { Handout } from '../../shared/handout';
 
 export type Printer = {
-  /** Makes the summary what the browser prints, from its own menu too. Returns how to undo that. */
-  load(summary: () => Summary): () => void;
+  /** Makes a handout what the browser prints, from its own menu too. Returns how to undo that. */
+  load(handout: () => Handout): () => void;
   print(): void;
 };
 
-/** A phone shares the summary instead. */
+/** A phone shares the handout as text instead. */
 export const printer: Printer | null = null;

@@ -17,6 +17,7 @@ export {
   openDetails,
   type OpenQuestion,
 } from './openQuestions';
+export { pastTestsOf } from './pastTests';
 export { isDated, isFamilyRule, yearsOutside } from './ruleBook';
 export { checklistOf, editAnswers } from './riskAnswers';
 export { CIGARETTES_IN_A_PACK, smokingConflict, smokingTotals } from './smoking';

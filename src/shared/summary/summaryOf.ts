@@ -1,119 +1,108 @@
-import type { Guidance } from '../content/guidance';
-import { byId } from '../content/lookup';
-import type { Day } from '../dates';
-import type { Words } from '../i18n/words';
-import { buildPlan, NEEDS } from '../screening';
-import { appointmentFor, type Answered, type Profile } from '../stored';
-import { bookingInWords } from '../wording/answers';
-import { citationOf } from '../wording/citation';
-import { headlineOf, notesOf, recordLines } from '../wording/explain';
-import { answersOf } from './answers';
-import type { Entry, Section, Summary } from './document';
-import { lastTestsOf } from './lastTests';
-import { questionsOf, type Item } from './questions';
+import { plain, quiet, type Handout, type Row, type Section } from '../handout';
+import { currentAge } from '../screening';
+import type { SummaryContext } from './context';
+import { itemsOf, type Item } from './items';
+import { CAVEAT_MARK, caveatsOf, nextDatesOf } from './nextDate';
+import { requestsOf } from './requests';
+import { lastTestsOf, notedIn, notesOf, otherAbnormalOf } from './results';
+import { risksOf } from './risks';
+import { sourcesOf } from './sources';
 
-const LAST_DUE = NEEDS.indexOf('choice');
+const TYPE_SIZES = [11, 10.5, 10];
 
-const rankOf = ({ status }: Item) => NEEDS.indexOf(status.need);
+const COLUMNS = [
+  ['check', 17],
+  ['last', 38],
+  ['next', 18],
+  ['request', 27],
+] as const;
 
-const sectionOf = (item: Item): Section['id'] =>
-  item.status.purpose === 'follow_up' ? 'followUps' : rankOf(item) <= LAST_DUE ? 'due' : 'notDue';
+function rowOf(item: Item, context: SummaryContext): Row {
+  const { t, when } = context.words;
+  if (item.declined) {
+    const day = context.person.choices.declined[item.id];
+    const line = day ? t('summary.declined', { when: when(day) }) : t('summary.setAside');
+    return { title: item.name, cells: [[plain(line)]] };
+  }
+  const cells = [lastTestsOf, nextDatesOf, requestsOf].map((cellOf) => cellOf(item, context));
+  return { title: item.name, cells };
+}
 
-function statusEntry(item: Item, profile: Profile, today: Day, words: Words): Entry {
-  const { status, check, appointment, declined } = item;
+function footOf(items: Item[], withNotes: boolean, { person, words }: SummaryContext): Section {
   const { t } = words;
-  const { reason, record, relative } = status;
-  const isFollowUp = status.purpose === 'follow_up';
-  return {
-    title: check.name,
-    tag: t(`chips.${status.need}`),
-    lines: [
-      headlineOf(status, today, words),
-      reason === 'followUp' && record && recordLines(record, check, words).join(' · '),
-      reason === 'hadBefore' && t('summary.youSaid', { answer: check.hadBefore }),
-      relative === 'had' && status.purpose !== 'risk' && t('summary.relativeHad'),
-      appointment && t('booking.reminder', { date: bookingInWords(appointment, words) }),
-      declined && !isFollowUp && t('summary.folded'),
-    ].filter((line) => typeof line === 'string'),
-    smallPrint: [notesOf(status, check, profile, words).join(' ')].filter(Boolean),
-  };
+  const hasAbnormal = person.records.some(({ result }) => result === 'abnormal');
+  const hasCaveat = items.some((item) => caveatsOf(item, words).length > 0);
+  const sentences = [
+    hasCaveat && `${CAVEAT_MARK} ${t('summary.foot.caveat')}`,
+    hasAbnormal && t('summary.foot.abnormal'),
+    t('summary.foot.madeWith', { app: t('app.name') }),
+    t('disclaimers.advice.title'),
+    withNotes && t('summary.foot.notes'),
+  ];
+  return { kind: 'text', lines: [quiet(sentences.filter(Boolean).join(' '))] };
 }
 
-function ruleEntries(items: Item[], guidance: Guidance, words: Words): Entry[] {
-  const cited = items.flatMap(({ status, check }) =>
-    [status.rule, status.relative === 'had' && status.familyRule].flatMap((rule) =>
-      rule ? { rule, check } : [],
-    ),
-  );
-  return cited.map(({ rule, check }, index) => {
-    const { plain, note, publisher, title, url, checked } = citationOf(rule, guidance, words);
-    const earlier = cited.slice(0, index).find((other) => other.rule.sourceId === rule.sourceId);
-    return {
-      title: check.name,
-      lines: [[plain, note].filter(Boolean).join(' ')],
-      smallPrint: earlier
-        ? [words.t('summary.sameSource', { check: earlier.check.name })]
-        : [`${words.t('summary.source', { publisher, title })} ${checked}`, url],
-    };
-  });
+function disclaimerOf({ words: { t } }: SummaryContext): Section {
+  const sentences = (['symptoms', 'independent'] as const).flatMap((point) => [
+    t(`disclaimers.${point}.title`),
+    t(`disclaimers.${point}.text`),
+  ]);
+  return { kind: 'text', lines: [quiet(sentences.join(' '))] };
 }
 
-export type SummaryInput = {
-  person: Answered;
-  today: Day;
-  withNotes: boolean;
+function isFilled(section: Section): boolean {
+  if (section.kind === 'entries') return section.entries.length > 0;
+  if (section.kind === 'table') return section.rows.length > 0;
+  return section.kind === 'fields' || section.lines.length > 0;
+}
+
+export type Summary = Handout & {
+  /** Whether a test that it shows has a note, included or not. */
+  hasNotes: boolean;
 };
 
-/** `guidance` and `words` must be in the same language. Its length does not grow with the records. */
-export function summaryOf(input: SummaryInput, guidance: Guidance, words: Words): Summary {
+/** One page for a clinician, and a second for notes and sources. */
+export function summaryOf(context: SummaryContext, { withNotes }: { withNotes: boolean }): Summary {
+  const { person, today, guidance, words } = context;
   const { t, language } = words;
-  const { person, today, withNotes } = input;
-  const { profile, records, choices } = person;
-  const { checks, guidanceName } = guidance;
-  // A status holds its rule, whose words are in the language of the guidance that it came from.
-  const { statuses } = buildPlan({ profile, records, today }, guidance);
-  const items = statuses
-    .map((status) => ({
-      status,
-      check: byId(checks, status.checkId),
-      appointment: appointmentFor(person, status.checkId),
-      declined: status.checkId in choices.declined,
-    }))
-    .sort((a, b) => rankOf(a) - rankOf(b));
-  const standing = (id: Section['id']) =>
-    items
-      .filter((item) => sectionOf(item) === id)
-      .map((item) => statusEntry(item, profile, today, words));
-  const tests = lastTestsOf(
-    { records, lastTests: choices.lastTests, checks, statuses, withNotes },
-    words,
-  );
-  const orElse = (entries: Entry[], title: string) =>
-    entries.length > 0 ? entries : [{ title, lines: [] }];
+  const items = itemsOf(person, guidance, today);
+  const notes = withNotes ? notesOf(items, context) : [];
 
-  const parts: [Section['id'], Entry[]][] = [
-    ['answers', answersOf(profile, today, words)],
-    ['followUps', standing('followUps')],
-    ['due', standing('due')],
-    ['questions', questionsOf(items, words)],
-    ['notDue', standing('notDue')],
-    ['tests', orElse(tests.entries, t('summary.noTests'))],
-    ['rules', ruleEntries(items, guidance, words)],
+  const first: Section[] = [
+    {
+      kind: 'fields',
+      fields: [
+        { label: t('summary.name'), value: person.name },
+        { label: t('summary.birthDate'), value: null },
+        { label: t('questions.age.short'), value: String(currentAge(person.profile, today)) },
+      ],
+    },
+    { kind: 'entries', title: t('summary.sections.risks'), entries: risksOf(context) },
+    {
+      kind: 'table',
+      title: t('summary.sections.checks'),
+      columns: COLUMNS.map(([id, share]) => ({ title: t(`summary.columns.${id}`), share })),
+      rows: items.map((item) => rowOf(item, context)),
+    },
+    {
+      kind: 'entries',
+      title: t('summary.sections.otherAbnormal'),
+      entries: otherAbnormalOf(items, context),
+      prose: true,
+    },
+    footOf(items, notes.length > 0, context),
+  ];
+  const second: Section[] = [
+    { kind: 'entries', title: t('summary.sections.notes'), entries: notes, prose: true },
+    ...sourcesOf(items, context),
+    disclaimerOf(context),
   ];
   return {
     language,
     title: t('summary.pageTitle'),
-    subtitle: [words.date(today), guidanceName].join(' · '),
-    sections: parts
-      .filter(([, entries]) => entries.length > 0)
-      .map(([id, entries]) => ({ id, title: t(`summary.sections.${id}`), entries })),
-    disclaimer: [
-      t('summary.madeWith', { app: t('app.name') }),
-      ...(['advice', 'symptoms', 'independent'] as const).flatMap((point) => [
-        t(`disclaimers.${point}.title`),
-        t(`disclaimers.${point}.text`),
-      ]),
-    ].join(' '),
-    hasNotes: tests.hasNotes,
+    subtitle: [words.date(today), guidance.guidanceName].join(' · '),
+    pages: [first, second].map((page) => page.filter(isFilled)),
+    typeSizes: TYPE_SIZES,
+    hasNotes: items.some((item) => notedIn(item).length > 0),
   };
 }

@@ -1,0 +1,2 @@
+export { handoutAsText } from './asText';
+export * from './handout';
