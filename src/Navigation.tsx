@@ -68,6 +68,7 @@ const PAGES: Stacked = {
   Places: nearby.screen('PlacesScreen'),
   Nearby: nearby.screen('NearbyScreen'),
   Calendar: summary.screen('CalendarScreen'),
+  CallSheet: summary.screen('CallSheetScreen'),
   Summary: summary.screen('SummaryScreen'),
   OtherSources: sources.screen('OtherSourcesScreen'),
   Backup: settings.screen('BackupScreen'),

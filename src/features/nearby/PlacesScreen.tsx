@@ -5,10 +5,15 @@ import { useGuidance, useProfile } from '../../services/plan';
 import { LinkButton } from '../../services/ui/hand-off';
 import type { AccessRoute } from '../../shared/content/schemas/routes';
 import { useWords } from '../../shared/i18n';
-import { byDistance, withUnplaced, type Directory, type Found } from '../../shared/places';
+import {
+  byDistance,
+  listedBy,
+  withUnplaced,
+  type Directory,
+  type Found,
+} from '../../shared/places';
 import { AfterFirstPaint, Button, Notice, Screen, Stack, Text } from '../../shared/ui';
 import type { ScreenProps } from '../../shared/ui/navigation';
-import { sortedByName } from '../../shared/wording/fold';
 import { PlaceList } from './PlaceList';
 import { SortedList } from './SortedList';
 import { SpotForm, SpotUsed } from './SpotForm';
@@ -74,13 +79,7 @@ function AreaPlaces({ checkId, route, directory, code, name }: Props) {
   const [opened, setOpened] = useState<{ over?: Found }>();
   const sorting = opened !== undefined && (!spot || search.found === opened.over);
   const routes = useMemo(() => [route], [route]);
-  const places = useMemo(() => {
-    const own = directory.places.filter(
-      ({ kind, area }) => route.lists?.kinds.includes(kind) && (!code || area === code),
-    );
-    // Those with a number come first, since the step is a call.
-    return sortedByName(own, (p) => `${p.phone ? 'a' : 'b'} ${p.city} ${p.name}`);
-  }, [directory, route, code]);
+  const places = useMemo(() => listedBy(route, directory, code), [directory, route, code]);
   const nearest = useMemo(
     () => spot && withUnplaced(byDistance(places, spot), places, spot, directory),
     [places, spot, directory],

@@ -103,15 +103,19 @@ function Labelled({ label, lines }: { label?: string; lines: Line[] }) {
       )}
       <Stack gap="xs" style={styles.lines}>
         <IncrementalList first={10} step={10}>
-          {lines.map(({ lead, text, style }, index) => (
+          {lines.map(({ lead, text, style, language: own }, index) => (
             <Text
               key={index}
               selectable
               preset={style === 'strong' ? 'smallStrong' : 'small'}
               tone={style === 'quiet' ? 'muted' : 'text'}
-              language={language}
+              language={own ?? language}
             >
-              {lead && <Text preset="small">{lead}</Text>}
+              {lead && (
+                <Text preset="small" language={language}>
+                  {lead}
+                </Text>
+              )}
               {text}
             </Text>
           ))}

@@ -1,21 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Print from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share-2';
-import { useEffect, useState } from 'react';
-import { shareText } from '../../services/app/shareText';
-import { printer } from '../../services/device/print';
-import { handoutAsText } from '../../shared/handout';
+import { useState } from 'react';
 import { useWords } from '../../shared/i18n';
-import {
-  Button,
-  Checkbox,
-  LANGUAGE_OPTIONS,
-  Notice,
-  Screen,
-  Segments,
-  Text,
-  Wrap,
-} from '../../shared/ui';
+import { Checkbox, LANGUAGE_OPTIONS, Notice, Segments, Text } from '../../shared/ui';
+import { HandoutScreen } from './HandoutScreen';
 import { HandoutView } from './HandoutView';
 import { useSummary } from './useSummary';
 
@@ -23,22 +10,8 @@ export function SummaryScreen() {
   const { t } = useWords();
   const [withNotes, setWithNotes] = useState(false);
   const { current, shown, language, chooseLanguage, failed } = useSummary(withNotes);
-  useEffect(() => printer?.load(current), [current]);
-
-  const send = () =>
-    shareText(handoutAsText(current()), {
-      copied: t('summary.copied'),
-      failed: t('summary.failed'),
-    });
-
-  const footer = (
-    <Wrap>
-      <Button grow kind="primary" icon={Share} label={t('summary.share')} onPress={send} />
-      {printer && <Button grow icon={Print} label={t('summary.print')} onPress={printer.print} />}
-    </Wrap>
-  );
   return (
-    <Screen title={t('summary.title')} footer={footer}>
+    <HandoutScreen title={t('summary.title')} current={current}>
       <Text preset="small">{t('summary.holds')}</Text>
       <Segments
         label={t('summary.language')}
@@ -53,6 +26,6 @@ export function SummaryScreen() {
         <Checkbox label={t('summary.withNotes')} checked={withNotes} onChange={setWithNotes} />
       )}
       {shown && <HandoutView handout={shown} />}
-    </Screen>
+    </HandoutScreen>
   );
 }

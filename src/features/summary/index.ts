@@ -1,2 +1,3 @@
 export { CalendarScreen } from './CalendarScreen';
+export { CallSheetScreen } from './CallSheetScreen';
 export { SummaryScreen } from './SummaryScreen';

@@ -1,3 +1,4 @@
+export { useCaller, useCallLanguage } from './caller';
 export * from './hooks';
 export type { CheckView, PlanView } from './planView';
 export { save, savePerson, useSaveAwaitsContent } from './save';

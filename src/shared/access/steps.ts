@@ -89,3 +89,10 @@ export function groupByListing(errands: readonly Errand[]): Step['errands'][] {
       ...errands.filter((it) => it !== lead && listingOf(it) === listingOf(lead)),
     ]);
 }
+
+/** What to have ready, each said once, with the errands that it is for. */
+export const thingsToHaveReady = (errands: readonly Errand[]) =>
+  [...new Set(errands.flatMap(({ route }) => route.ready ?? []))].map((ready) => ({
+    ready,
+    about: errands.filter(({ route }) => route.ready === ready),
+  }));

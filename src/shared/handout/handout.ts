@@ -1,7 +1,7 @@
 import type { Language } from '../i18n/languages';
 
-/** `lead` stands before the text, and is never strong. */
-export type Line = { lead?: string; text: string; style?: 'strong' | 'quiet' };
+/** `lead` stands before the text, and is never strong. `language` is the text's, if not the handout's. */
+export type Line = { lead?: string; text: string; style?: 'strong' | 'quiet'; language?: Language };
 
 /** With no value, it is a line to fill in by hand. */
 export type Field = { label: string; value: string | null };

@@ -11,3 +11,4 @@ export {
 } from './nearest';
 export { MAX_QUERY_LENGTH } from './readQuery';
 export { withUnplaced, type Arrangement } from './unplaced';
+export { listedBy } from './listedBy';

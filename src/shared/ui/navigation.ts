@@ -49,6 +49,7 @@ export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
       kit?: boolean;
     };
     Calendar: (OfCheck & { event: 'due' | 'start' }) | { event: 'booking'; appointmentId: string };
+    CallSheet: undefined;
     Summary: undefined;
     OtherSources: { jurisdiction: string };
     EditAnswer: { question: Question };

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { savePerson, useGuidance } from '../../../services/plan';
+import { savePerson, useCaller, useGuidance } from '../../../services/plan';
 import { EditForm, FormScreen, useValues } from '../../../services/ui/forms';
 import { useWords } from '../../../shared/i18n';
 import { editChoices } from '../../../shared/stored';
 import { Row, Text, TextField } from '../../../shared/ui';
-import { useCaller } from './useCallLanguage';
 
 const MAX_LENGTH = 40;
 

@@ -1,4 +1,4 @@
-import { useGuidance } from '../../../services/plan';
+import { useCaller, useCallLanguage, useGuidance } from '../../../services/plan';
 import { CallButton } from '../../../services/ui/hand-off';
 import { stepScript } from '../../../shared/access';
 import { useWords } from '../../../shared/i18n';
@@ -6,7 +6,6 @@ import { otherLanguage } from '../../../shared/i18n/languages';
 import { AfterFirstPaint, Card, Screen, Section, Stack, Text } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/navigation';
 import { CallLanguageSwitch, CopyScript } from './Script';
-import { useCaller, useCallLanguage } from './useCallLanguage';
 import { spokenOf, useStep } from './useStep';
 
 export function ReadAloudScreen({ route: { params } }: ScreenProps<'ReadAloud'>) {

@@ -1,6 +1,6 @@
 import { useGuidance } from '../../../services/plan';
 import { CallButton, EmailButton, LinkButton } from '../../../services/ui/hand-off';
-import type { Errand, ResolvedRoute } from '../../../shared/access';
+import { thingsToHaveReady, type Errand, type ResolvedRoute } from '../../../shared/access';
 import { useWords } from '../../../shared/i18n';
 import { Disclosure, Fact, List, Stack, Text } from '../../../shared/ui';
 import { checkNames } from '../../../shared/wording/steps';
@@ -26,15 +26,11 @@ export function SiteSteps({ route: { steps, listing }, bare }: Props & { bare?: 
 export function HaveReady({ errands }: { errands: readonly Errand[] }) {
   const { t } = useWords();
   const { checks } = useGuidance();
-  const lines = [...new Set(errands.flatMap(({ route }) => route.ready ?? []))];
-  return lines.map((line) => {
-    const names = checkNames(
-      errands.filter(({ route }) => route.ready === line),
-      checks,
-    );
+  return thingsToHaveReady(errands).map(({ ready, about }, _, all) => {
+    const names = checkNames(about, checks);
     return (
-      <Fact key={line} label={lines.length > 1 ? t('step.readyFor', { names }) : t('where.ready')}>
-        {markSiteWords(line)}
+      <Fact key={ready} label={all.length > 1 ? t('step.readyFor', { names }) : t('where.ready')}>
+        {markSiteWords(ready)}
       </Fact>
     );
   });

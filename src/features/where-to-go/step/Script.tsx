@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
-import { save, useGuidance } from '../../../services/plan';
+import { save, useCaller, useCallLanguage, useGuidance } from '../../../services/plan';
 import { CopyButton } from '../../../services/ui/hand-off';
 import { usageCounts } from '../../../services/usage-counts';
 import { stepScript, type Step } from '../../../shared/access';
@@ -18,7 +18,6 @@ import {
   Wrap,
 } from '../../../shared/ui';
 import type { StepParams } from '../../../shared/ui/navigation';
-import { useCaller, useCallLanguage } from './useCallLanguage';
 
 /** Offered only where the services speak both. The choice is remembered for every call. */
 export function CallLanguageSwitch() {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Printer from 'lucide-react-native/icons/printer';
 import { useGuidance, usePlan } from '../../../services/plan';
 import { AppointmentRow, StepCard, WaitRow } from '../../../services/ui/steps';
 import type { Step } from '../../../shared/access';
 import { useWords } from '../../../shared/i18n';
-import { Card, Row, Screen, Section, Text } from '../../../shared/ui';
+import { Button, Card, Row, Screen, Section, Text } from '../../../shared/ui';
 import { checkNames } from '../../../shared/wording/steps';
 import { keyOf } from './useStep';
 
@@ -42,6 +43,19 @@ export function OtherSteps({ besides }: { besides?: string }) {
   );
 }
 
+function CallSheetButton() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      kind="link"
+      icon={Printer}
+      label={t('callSheet.open')}
+      onPress={() => navigate('CallSheet')}
+    />
+  );
+}
+
 /** Every step, wait and appointment. */
 export function StepsScreen() {
   const { t } = useWords();
@@ -75,6 +89,7 @@ export function StepsScreen() {
           </Card>
         </Section>
       )}
+      <CallSheetButton />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { callSheetOf } from './callSheetOf';
