@@ -39,7 +39,7 @@ test('the summary is shown, copied and printed in the other language, with typed
   await expect(shown(page, NAME)).toBeVisible();
   await expect(page.getByText(/Hôpital/)).toHaveCount(0);
   await tap(page, 'Share');
-  await expect(shown(page, /we copied the summary/)).toBeVisible();
+  await expect(shown(page, /we copied the text/)).toBeVisible();
   expect(await clipboard(page)).toMatch(/^Screening summary(?![^]*Hôpital)/);
 
   await tap(page, 'Français', 'radio');

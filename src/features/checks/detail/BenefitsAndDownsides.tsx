@@ -7,10 +7,10 @@ import { Card, Heading, space, Text } from '../../../shared/ui';
 import { RateDots } from './RateDots';
 
 /** What a test achieves and what it can cost, with only the figures that cover this person. */
-export function BenefitsAndDownsides({ view: { check, routes } }: { view: CheckView }) {
+export function BenefitsAndDownsides({ view: { check, errands } }: { view: CheckView }) {
   const { t } = useWords();
   const cardsOf = (effects: Effect[]) =>
-    firstAboutEach(effects, routes.situation.facts).map((effect) => (
+    firstAboutEach(effects, errands[0].situation.facts).map((effect) => (
       <EffectCard key={effect.text} {...effect} />
     ));
   const benefits = cardsOf(check.benefits);

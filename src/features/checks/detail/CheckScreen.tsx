@@ -29,7 +29,7 @@ import {
   OpenQuestions,
   VerdictLink,
 } from './CheckActions';
-import { Notes } from './Notes';
+import { Notes } from '../../../services/ui/Notes';
 import { StatusBlock } from './StatusBlock';
 
 type Props = ScreenProps<'Check'> & { WhereToGo: ComponentType<{ view: CheckView }> };
@@ -61,7 +61,7 @@ export const CheckScreen = withCheck<Props>(function Check({ navigation, view, W
       <VerdictLink view={view} />
       <DropReturnDate view={view} />
       <DeclinedNotice view={view} />
-      <Notes view={view} kind="bookingNotes" />
+      <Notes errand={view.errands[0]} kind="bookingNotes" />
       <WhereToGo view={view} />
       <AfterFirstPaint>
         <OpenQuestions view={view} />

@@ -4,7 +4,7 @@ import { useWords } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/ui/navigation';
 import { Button, Card, Heading, Notice, Path, Screen, Text } from '../../../shared/ui';
 import { AiNotice } from './AiNotice';
-import { Notes } from './Notes';
+import { Notes } from '../../../services/ui/Notes';
 import { ownLines } from './ownLines';
 
 export const HowToScreen = withCheck<ScreenProps<'HowTo'>>(function HowTo({ view, navigation }) {
@@ -17,7 +17,7 @@ export const HowToScreen = withCheck<ScreenProps<'HowTo'>>(function HowTo({ view
       {purpose !== 'screen' && purpose !== 'discuss' && purpose !== 'ask' && (
         <Notice tone="attention" text={t(`test.notRoutine.${purpose}`)} />
       )}
-      <Notes view={view} kind="riskNotes" />
+      <Notes errand={view.errands[0]} kind="riskNotes" />
       <Path
         steps={ownLines(view, check.howTo).map((text) => (
           <Text key={text}>{text}</Text>

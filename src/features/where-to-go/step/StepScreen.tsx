@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useCheck, useGuidance } from '../../../services/plan';
 import { CallButton } from '../../../services/ui/hand-off';
+import { Notes } from '../../../services/ui/Notes';
 import { StepButton } from '../../../services/ui/steps';
 import type { Step } from '../../../shared/access';
 import { byId } from '../../../shared/content/lookup';
@@ -19,7 +20,7 @@ import { Script } from './Script';
 import { OtherSteps } from './StepsScreen';
 import { Terms } from './Terms';
 import { Listings, Ticks } from './Ticks';
-import { spokenOf, useStep } from './useStep';
+import { keyOf, spokenOf, useStep } from './useStep';
 import { WaitPage } from './WaitPage';
 
 /** One step: the action, the words to say, what to have ready, and the outcomes. */
@@ -104,6 +105,9 @@ function StepPage({ step, params, onToggle, onOutcome }: Props) {
       <Outcomes errands={spoken} place={place} onSaved={onOutcome} />
       <AfterFirstPaint>
         {several && !onSite && <Ticks step={step} toggled={toggled} onToggle={onToggle} />}
+        {spoken.map((errand) => (
+          <Notes key={keyOf(errand)} errand={errand} kind="bookingNotes" />
+        ))}
         {familyNote && <Text preset="small">{familyNote}</Text>}
         {!place && <OtherContacts route={route} />}
         <Terms texts={[route.name, why, route.ready, route.line?.label]} />
