@@ -35,8 +35,9 @@ function inRoute(route: AccessRoute, pack?: Pack): Citation[] {
   return [
     { url: link?.url },
     ...lines.map((it) => ({ url: it.source ?? source, phone: it.phone })),
-    ...[route, ...variants].flatMap(({ source: own = source, otherLines = [] }) => [
+    ...[route, ...variants].flatMap(({ source: own = source, listing, otherLines = [] }) => [
       { url: own },
+      { url: listing?.url },
       ...otherLines.map((it) => ({ url: it.source ?? own, phone: it.phone })),
     ]),
   ];
