@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-/** Resolves to true only when the link is known to have opened. */
-export const openLink = (url: string): Promise<boolean> =>
+/** Resolves to whether the link opened, or to undefined where that cannot be known. */
+export const openLink = (url: string): Promise<boolean | undefined> =>
   Linking.openURL(url).then(
     () => true,
     () => false,

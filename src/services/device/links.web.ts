@@ -1,9 +1,9 @@
-/** Resolves to true only when the link is known to have opened. */
-export async function openLink(url: string): Promise<boolean> {
+/** Resolves to whether the link opened, or to undefined where that cannot be known. */
+export async function openLink(url: string): Promise<boolean | undefined> {
   if (/^(tel|mailto):/.test(url)) {
     // A browser never says whether a dialler or a mail app took it.
     location.href = url;
-    return false;
+    return undefined;
   }
   const tab = window.open(url, '_blank');
   if (tab) tab.opener = null;

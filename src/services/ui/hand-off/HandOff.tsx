@@ -3,14 +3,14 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { useIsOffline } from '../../device/connectivity';
-import { openLink } from '../../device/links';
 import { directionsUrl, mapSearchUrl } from '../../device/maps';
 import { useWords } from '../../../shared/i18n';
 import { dialDigits } from '../../../shared/wording/phone';
 import { Button, Notice, Text, type ButtonKind } from '../../../shared/ui';
 import { CopyButton } from './CopyButton';
+import { useHandOff } from './useHandOff';
 
 type Shared = { kind?: ButtonKind; about?: string; onOpened?: () => void };
 
@@ -22,16 +22,11 @@ type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {
 };
 
 function HandOff({ url, fallback, onOpened, ...button }: Props) {
-  const [unopened, setUnopened] = useState<string>();
-  async function open() {
-    // Told first, since someone whose dialler does not open goes on to dial by hand.
-    onOpened?.();
-    setUnopened((await openLink(url)) ? '' : url);
-  }
+  const { open, inDoubt } = useHandOff(url, onOpened);
   return (
     <>
       <Button {...button} onPress={open} />
-      {unopened === url && (
+      {inDoubt && (
         <Notice announced text={fallback.message}>
           <Text preset="strong" selectable>
             {fallback.text}
