@@ -1,6 +1,7 @@
 import {
   answer,
   chooseLaval,
+  control,
   launch,
   LAVAL,
   openCheck,
@@ -59,7 +60,9 @@ test('the main journey: answer, see the plan, call, share, record and delete', a
   await pressTab('Settings');
   await press('Français', 'radio');
   await pressTab('Mes dépistages');
-  expect(screen.getByText(/^Prochain test le 7\sjanvier\s2027, dans 1 jour$/)).toBeOnTheScreen();
+  expect(control(/^Dépistage.*sein/)).toHaveTextContent(
+    /Prochain test le 7\sjanvier\s2027, dans 1 jour\b/,
+  );
   await pressTab('Paramètres');
   await press('Supprimer toutes mes données');
   await press('Oui, tout supprimer');

@@ -89,7 +89,7 @@ async function answerAQuestion() {
 
 test.each([
   ['a record', fillInARecord, 'Breast screening', /^Next due.*2028/, 1],
-  ['a booking', fillInABooking, 'Your appointment', /^March\s18/, 0],
+  ['a booking', fillInABooking, 'Your appointment', /^Add to calendar$/, 0],
   ['an answer', changeTheAge, 'Settings', /\b60\b.*Quebec/, 1],
   ['a region', changeTheRegion, 'Settings', /\b52\b.*Quebec/, 1],
   ['a further question', answerAQuestion, 'Diabetes screening', /^When was your last one/, 1],

@@ -57,8 +57,9 @@ test('the return date can be picked while the year of the test is mistyped', asy
   await startRecord();
   await press('Another year', 'radio');
   await type('Year', '2205');
-  await press(/^Told to come back by/);
-  const { min, max } = await openPicker('Told to come back by');
+  await press(/^Told to come back/);
+  await press('A date', 'radio');
+  const { min, max } = await openPicker('Date to come back');
   expect(min.getTime()).toBeLessThanOrEqual(max.getTime());
   expect(title()).toBe('I had this check');
 });

@@ -6,7 +6,7 @@ const WHICH = 'Which cancer ran in your family?';
 /** With every other question settled, so that only this one can be offered. */
 const open = (answers, skipped = []) =>
   launch(
-    { ...LAVAL, age: 42, ...answers },
+    { ...LAVAL, age: 42, health: [], ...answers },
     { choices: { skipped, lastTests: { blood_pressure: 'never' } } },
   );
 
@@ -26,7 +26,7 @@ test.each([
   ['answered with "None of these"', { relativesHad: [] }, []],
 ])('a change to the answer asks which cancer again, though it was %s', async (_, was, skipped) => {
   await open({ familyCancer: 'unsure', ...was }, skipped);
-  expect(offer()).toBeNull();
+  expect(offer()).not.toBeOnTheScreen();
   await changeTo('Yes');
   await press(offer());
   expect(title()).toBe(WHICH);
@@ -35,7 +35,7 @@ test.each([
 test('saving the same answer asks nothing again', async () => {
   await open({ familyCancer: 'yes' }, ['relativesHad']);
   await changeTo('Yes');
-  expect(offer()).toBeNull();
+  expect(offer()).not.toBeOnTheScreen();
 });
 
 test('no change erases the cancers that were named', async () => {

@@ -30,7 +30,7 @@ describe('a restart', () => {
     await press('Français', 'radio');
     await restart();
     expect(title()).toBe('Mes dépistages');
-    expect(screen.getByText('Prochain test en 2028')).toBeOnTheScreen();
+    expect(control(/^Dépistage.*sein/)).toHaveTextContent(/Prochain test en 2028/);
   });
 
   test('resumes the questions at the first open one, with every answer kept', async () => {

@@ -11,7 +11,14 @@ const plain = (text) => text.replace(/\s/g, ' ');
 const headline = (checkId, answers, records, language = 'en') =>
   plain(headlineOf(statusOf(checkId, answers, records), TODAY, WORDS[language]));
 const notes = (checkId, answers, records) =>
-  plain(notesOf(statusOf(checkId, answers, records), checkOf(checkId), WORDS.en).join(' '));
+  plain(
+    notesOf(
+      statusOf(checkId, answers, records),
+      checkOf(checkId),
+      profileOf(answers),
+      WORDS.en,
+    ).join(' '),
+  );
 const mammogram = (doneOn, more) => [recordOf('breast', 'mammogram', doneOn, more)];
 
 test.each([

@@ -1,7 +1,8 @@
 import { planViewOf } from '../../../services/plan/planView';
+import { overviewOf } from '../../../shared/screening';
 import { guidanceFor } from '../../../shared/testing/guidance';
 import { appointmentOf, personOf, recordOf, TODAY } from '../../../shared/testing/people';
-import { arrange, overviewOf } from './groups';
+import { groupsOf } from './groups';
 
 const guidance = guidanceFor('international');
 const ids = (views) => views.map(({ check }) => check.id);
@@ -10,13 +11,11 @@ const CANCERS = ['breast', 'cervix', 'colorectal', 'lung', 'prostate'];
 const isCancer = ({ checkId }) => CANCERS.includes(checkId);
 
 function laidOut(answers, records = [], { keep = isCancer, ...more } = {}) {
-  const { statuses, checks } = planViewOf(personOf(answers, { records, ...more }), guidance, TODAY);
-  const { shown, groups, others, folded } = arrange(checks.filter(({ status }) => keep(status)));
+  const person = personOf({ health: [], ...answers }, { records, ...more });
+  const checks = planViewOf(person, guidance, TODAY).checks.filter(({ status }) => keep(status));
   return {
-    groups: groups.map((entry) => [entry.group, ids(entry.views)]),
-    others: ids(others),
-    folded: ids(folded),
-    overview: overviewOf(statuses.filter(keep), shown),
+    groups: groupsOf(checks).map(({ group, views }) => [group, ids(views)]),
+    overview: overviewOf(checks, person.profile),
   };
 }
 
@@ -38,21 +37,21 @@ test('the sooner date comes first', () => {
   ]);
 });
 
-test('a check beyond cancer is a row, until it needs a follow-up', () => {
-  const keep = ({ checkId }) => checkId === 'blood_pressure';
-  expect(laidOut({}, [], { keep })).toMatchObject({ groups: [], others: ['blood_pressure'] });
-  expect(laidOut({}, [abnormal('blood_pressure', 'bp')], { keep })).toMatchObject({
-    groups: [['follow_up', ['blood_pressure']]],
-    others: [],
-  });
+test('a check beyond cancer sits in the same groups', () => {
+  const keep = ({ checkId }) => ['blood_pressure', 'colorectal'].includes(checkId);
+  expect(laidOut({}, [], { keep }).groups).toEqual([['due', ['colorectal', 'blood_pressure']]]);
+  expect(laidOut({}, [abnormal('blood_pressure', 'bp')], { keep }).groups).toEqual([
+    ['follow_up', ['blood_pressure']],
+    ['due', ['colorectal']],
+  ]);
 });
 
-test('"Not for me now" folds a check away, but never its follow-up', () => {
+test('deciding against a check sets it aside, but never its follow-up', () => {
   const choices = { declined: { colorectal: TODAY } };
-  expect(laidOut({}, [], { choices })).toMatchObject({ groups: [], folded: ['colorectal'] });
+  expect(laidOut({}, [], { choices }).groups).toEqual([['declined', ['colorectal']]]);
   expect(laidOut({}, [abnormal('colorectal', 'fit')], { choices })).toMatchObject({
-    folded: [],
-    overview: { kind: 'toDo', toDo: 1 },
+    groups: [['follow_up', ['colorectal']]],
+    overview: { kind: 'toDo', counts: { toDo: 1, declined: 0 } },
   });
 });
 
@@ -62,15 +61,15 @@ test('the empty state shows only when nothing is due, dated or to discuss', () =
   expect(overview({ age: 90 })).toMatchObject({ kind: 'empty', firstAge: null });
   expect(overview({ age: 45, hasBreasts: 'unspecified' })).toMatchObject({
     kind: 'nothingNow',
-    toDiscuss: 1,
+    counts: { choice: 1 },
   });
-  expect(overview({ age: 55 }, [fit])).toMatchObject({ kind: 'upToDate', upToDate: 1 });
+  expect(overview({ age: 55 }, [fit])).toMatchObject({ kind: 'upToDate', counts: { covered: 1 } });
 });
 
 test.each([
-  ['booked', { appointments: [appointmentOf('breast', '2027-03-18')] }, 1],
-  ['folded away', { choices: { declined: { breast: TODAY } } }, 0],
-])('nobody is up to date while a due check is only %s', (_, more, booked) => {
+  ['booked', { appointments: [appointmentOf('breast', '2027-03-18')] }, 'underWay', 1],
+  ['set aside', { choices: { declined: { breast: TODAY } } }, 'nothingNow', 0],
+])('nobody is up to date while a due check is only %s', (_, more, kind, booked) => {
   const { overview } = laidOut({ hasBreasts: 'yes' }, [fit], more);
-  expect(overview).toMatchObject({ kind: 'nothingNow', toDo: 0, upToDate: 1, booked });
+  expect(overview).toMatchObject({ kind, counts: { toDo: 0, covered: 1, booked } });
 });

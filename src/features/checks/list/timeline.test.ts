@@ -3,10 +3,10 @@ import { timelineOf } from './timeline';
 
 const status = (checkId, more) => ({
   checkId,
-  state: 'later',
-  reason: 'dated',
+  need: 'covered',
   nextDue: null,
   startsAtAge: null,
+  recommendedAtAge: null,
   ...more,
 });
 const dueIn = (year) => status(`in ${year}`, { nextDue: `${year}-06-01` });
@@ -17,13 +17,13 @@ const stops = (statuses, answers) =>
   ]);
 
 test('there is no line when nothing has a time', () => {
-  expect(stops([status('talk', { state: 'discuss', reason: 'noRecord' })])).toEqual([]);
+  expect(stops([status('talk', { need: 'choice' })])).toEqual([]);
 });
 
 test('what is overdue or needs a follow-up is now, and quiet years fill the line', () => {
   const statuses = [
-    status('overdue', { state: 'due_now', nextDue: '2024-01-01' }),
-    status('abnormal', { state: 'discuss', reason: 'followUp' }),
+    status('overdue', { need: 'due', nextDue: '2024-01-01' }),
+    status('abnormal', { need: 'follow_up' }),
     dueIn(2027),
     dueIn(2037),
   ];
@@ -37,7 +37,7 @@ test('what is overdue or needs a follow-up is now, and quiet years fill the line
 });
 
 test('a start age falls in the year of that birthday', () => {
-  const starts = [status('starts', { reason: 'startsLater', startsAtAge: 50 })];
+  const starts = [status('starts', { need: 'later', startsAtAge: 50 })];
   expect(stops(starts, { age: 45 })).toContainEqual(['2032', 'starts']);
   expect(stops(starts, { age: 45, bornIn: '1981-06' })).toContainEqual(['2031', 'starts']);
 });

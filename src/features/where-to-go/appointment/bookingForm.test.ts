@@ -3,6 +3,7 @@ import { readTypedPhone } from '../../../shared/wording/typedPhone';
 import { bookingProblems, phoneValues, toBooking } from './bookingForm';
 
 const typed = (values) => ({
+  covers: ['breast/test'],
   day: '2027-03-18',
   time: '',
   place: '',
@@ -14,6 +15,7 @@ const problemsOf = (values) =>
   bookingProblems(typed(values), TODAY, (phone) => readTypedPhone(phone, 'CA') !== null);
 
 test.each([
+  ['covers', [], 'noCheck'],
   ['day', TODAY, undefined],
   ['day', '2030-01-06', undefined],
   ['day', '2027-01-05', 'tooEarly'],
