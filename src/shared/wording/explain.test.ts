@@ -2,7 +2,7 @@ import { byId } from '../content/lookup';
 import { guidanceFor, JURISDICTIONS, planOf, statusOf } from '../testing/guidance';
 import { EVERYTHING, profileOf, recordOf, TODAY } from '../testing/people';
 import { wordsFor } from '../testing/words';
-import { headlineOf, notesOf, recordLines } from './explain';
+import { caveatOf, headlineOf, notesOf, recordLines } from './explain';
 
 const WORDS = { en: wordsFor('en'), fr: wordsFor('fr') };
 const checkOf = (id, language) => byId(guidanceFor('international', language).checks, id);
@@ -44,9 +44,11 @@ test('a date says what it assumes, and when it falls past the ages', () => {
   const records = [recordOf('cervix', 'hpv', TODAY, { result: 'unknown' })];
   expect(headline('cervix', { age: 63 }, records)).toBe('Next due January 6, 2032');
   expect(notes('cervix', { age: 63 }, records)).toMatch(
-    /January 6, 2027.*normal result.*HIV.*Ask whether to continue/,
+    /January 6, 2027.*HIV.*Ask whether to continue/,
   );
-  expect(notes('breast', {}, mammogram(TODAY))).not.toMatch(/assumes a normal|whether to continue/);
+  expect(caveatOf(statusOf('cervix', { age: 63 }, records), WORDS.en)).toMatch(/normal/);
+  expect(notes('breast', {}, mammogram(TODAY))).not.toMatch(/whether to continue/);
+  expect(caveatOf(statusOf('breast', {}, mammogram(TODAY)), WORDS.en)).toBeUndefined();
 });
 
 test('being past the ages is not worded as advice against', () => {
