@@ -167,9 +167,9 @@ test(
       await tap(page, NEXT);
       await answerQuestions(page, '40', Array(6).fill('no'));
       await expect(shown(page, "Atlantis's guidance")).toBeVisible();
-      await expect(control(page, 'Gill check')).toContainText('Due now');
+      await expect(control(page, /^Gill check/)).toContainText('Due now');
       await expect(control(page, 'Call the harbour')).toBeVisible();
-      await taps(page, 'Gill check', t('record.add'));
+      await taps(page, /^Gill check/, t('record.add'));
       await choose(page, t('record.otherYear'));
       await field(page, 'record.year').fill('2019');
       await choose(page, whole('record.results.normal.label'));

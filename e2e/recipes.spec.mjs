@@ -98,7 +98,13 @@ test(
     const server = await serve(path.join(copy.root, 'dist'), 0);
 
     try {
-      const profile = person({ age: 45, jurisdiction: 'ie', countryCode: 'IE', area: null });
+      const profile = person({
+        age: 45,
+        health: [],
+        jurisdiction: 'ie',
+        countryCode: 'IE',
+        area: null,
+      });
       await launch(page, { profile }, { url: `http://127.0.0.1:${server.address().port}/` });
       await tap(page, t('details.card'));
       await expect(shown(page, 'Do you work at night?')).toBeVisible();

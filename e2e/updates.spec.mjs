@@ -83,7 +83,7 @@ const returnToForeground = (page) =>
 const scriptsOf = (build) => readdirSync(`${build}/assets`).filter((file) => file.endsWith('.js'));
 
 async function typeANote(page) {
-  await tap(page, /Breast screening/);
+  await tap(page, /^Breast screening/);
   await tap(page, 'I had this check');
   await page.getByLabel('Note (optional)').fill(NOTE);
 }
