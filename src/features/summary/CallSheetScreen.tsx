@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
 import { useToday } from '../../services/device/clock';
 import { useDirectory } from '../../services/places';
 import { useCaller, useCallLanguage, usePlan } from '../../services/plan';
@@ -34,9 +35,12 @@ export function CallSheetScreen() {
   return (
     <HandoutScreen title={t('callSheet.title')} current={current}>
       <Text preset="small">{t('callSheet.holds')}</Text>
-      <AfterFirstPaint>
-        <HandoutView handout={sheet} />
-      </AfterFirstPaint>
+      {/* With no control on it, a keyboard could not otherwise scroll the sheet. */}
+      <View tabIndex={0}>
+        <AfterFirstPaint>
+          <HandoutView handout={sheet} />
+        </AfterFirstPaint>
+      </View>
     </HandoutScreen>
   );
 }

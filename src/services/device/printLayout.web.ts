@@ -39,6 +39,7 @@ const STYLE = `
 #printout .dense .prose article { display: block }
 #printout .dense :is(article p, .prose h3, .prose article div) { display: inline }
 #printout .dense article p + p::before { content: ' • ' }
+#printout section:has(.text) { break-inside: avoid }
 #printout .text p + p { margin-top: var(--gap) }
 
 #printout table { width: 100%; table-layout: fixed; border-collapse: collapse; font: inherit }
