@@ -9,7 +9,7 @@ for (const language of ['en', 'fr']) {
   test(`the call sheet is shared, and printed large, in ${language}`, async ({ page }) => {
     const t = wordsIn(language);
     await launch(page, { profile: IN_LONGUEUIL, settings: { language } });
-    const call = page.getByRole('button', { name: t('handOff.call') }).first();
+    const call = page.getByRole('button', { name: RegExp(`^${t('handOff.call')} .*\\d`) });
     const [number] = (await call.textContent()).match(/\d[\d-]{9,}/);
     await tap(page, t('step.seeAll', { what: '' }).trim());
     await tap(page, t('callSheet.open'));
