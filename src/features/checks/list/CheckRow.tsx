@@ -36,8 +36,9 @@ function lineOf({ status, appointment, deciding, errands }: CheckView, today: Da
     return second?.stage === 'toDo' ? sentences(underWay, caveatOf(status, words)) : underWay;
   const { reason, need, purpose, recommendedAtAge } = status;
   const plain =
-    reason === 'noRecord' &&
-    (need === 'due' || (need === 'choice' && purpose === 'discuss' && !recommendedAtAge));
+    (reason === 'needsAnswer' && deciding) ||
+    (reason === 'noRecord' &&
+      (need === 'due' || (need === 'choice' && purpose === 'discuss' && !recommendedAtAge)));
   const why = plain ? undefined : headlineOf(status, today, words, Boolean(deciding));
   return sentences(why, caveatOf(status, words));
 }
@@ -72,7 +73,7 @@ export const CheckRow = memo(function CheckRow({
       onPress={open}
       style={({ pressed }) => [styles.row, !first && styles.ruled, pressed && styles.pressed]}
     >
-      <CheckIcon check={check} size={36} />
+      <CheckIcon check={check} size={32} />
       <View style={styles.words}>
         <Text preset="smallStrong">{check.name}</Text>
         <StatusLine view={view}>
@@ -81,7 +82,9 @@ export const CheckRow = memo(function CheckRow({
             .join('')}
         </StatusLine>
       </View>
-      <Icon glyph={ChevronRight} size={18} />
+      <View style={styles.chevron}>
+        <Icon glyph={ChevronRight} size={18} />
+      </View>
     </Tappable>
   );
 });
@@ -92,10 +95,12 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.s,
-    minHeight: 52,
-    paddingVertical: space.xs + 1,
+    minHeight: 48,
+    paddingVertical: space.xs,
   },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
+  /** The glyph has blank sides, and a long name needs the room. */
+  chevron: { marginLeft: -space.m, marginRight: -space.xs - 2 },
   pressed: { opacity: 0.6 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180) },
 }));

@@ -52,11 +52,11 @@ export function MyChecksScreen() {
     const inView = Math.max(0, FIRST_PAINT_ROWS - above);
     return (
       <AfterFirstPaint key={group} unless={inView > 0}>
-        <Stack gap="xs">
+        <Stack style={{ gap: 2, marginTop: -space.xs }}>
           <Heading level={2} preset="smallStrong">
             {t(`groups.${group}`)}
           </Heading>
-          <Card kind="list" style={{ paddingHorizontal: space.m }}>
+          <Card kind="list" style={{ paddingHorizontal: space.s }}>
             {rows}
           </Card>
         </Stack>
@@ -78,7 +78,7 @@ export function MyChecksScreen() {
         />
       }
     >
-      <Text preset="small" tone="muted" style={{ marginTop: -space.s - 2 }}>
+      <Text preset="small" tone="muted" style={{ marginTop: -space.m, marginBottom: -space.xs }}>
         {t('checks.basedOn', { count: age, guidance: guidanceName })}
       </Text>
       <WelcomeBack />

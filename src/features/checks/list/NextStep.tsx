@@ -29,7 +29,7 @@ export function NextStep() {
     .filter(Boolean)
     .join(', ');
   const all = (step ?? underWay > 1) && (
-    <Stack style={{ marginBottom: -space.m }}>
+    <Stack style={{ marginTop: step ? -space.xs : 0, marginBottom: -space.l }}>
       <Button
         kind="link"
         icon={ListOrdered}

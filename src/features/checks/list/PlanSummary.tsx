@@ -67,10 +67,9 @@ export function PlanSummary() {
 
 const useStyles = themedStyles((colors) => ({
   hero: {
-    gap: space.s + 2,
+    gap: space.s,
     paddingHorizontal: space.l,
-    paddingTop: space.m + 2,
-    paddingBottom: space.m,
+    paddingVertical: space.s + 2,
     borderRadius: radius.card,
     backgroundColor: colors.hero,
   },

@@ -20,7 +20,18 @@ import { useWords } from '../../../shared/i18n';
 import { ageIsStale } from '../../../shared/screening';
 import { editChoices, editProfile } from '../../../shared/stored';
 import { setSettings, together } from '../../../shared/stored/changes';
-import { Button, Card, Dialog, Icon, Notice, Row, Text, Wrap } from '../../../shared/ui';
+import {
+  Button,
+  Card,
+  Dialog,
+  Icon,
+  Notice,
+  Row,
+  space,
+  Stack,
+  Text,
+  Wrap,
+} from '../../../shared/ui';
 
 /** The few questions that would change this plan. */
 export function QuestionsCard() {
@@ -127,7 +138,7 @@ export function KeepAdvice() {
   return (
     useStorageMayBeCleared() &&
     !closed && (
-      <>
+      <Stack style={{ marginBottom: -space.m }}>
         <Button
           tight
           kind="link"
@@ -151,7 +162,7 @@ export function KeepAdvice() {
             />
           </Dialog>
         )}
-      </>
+      </Stack>
     )
   );
 }
