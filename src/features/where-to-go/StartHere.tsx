@@ -39,6 +39,7 @@ export function StartHere({ errand, second }: { errand: Errand; second?: boolean
       <StepCard
         step={stepFor(errand, all)}
         on={checkId}
+        brief={second}
         kind={second ? 'secondary' : 'primary'}
         label={t(second ? 'where.family.assess' : heading)}
       >
@@ -63,10 +64,11 @@ export function WordsToSay({ errand }: { errand: Errand }) {
   const route = [errand.route, ...journey.next].find(({ takesScript }) => takesScript);
   if (!route) return null;
   const { errands } = stepFor(errand, all, route.id);
-  if (route === errand.route) return <Script errands={errands} params={{ checkId, goal }} />;
+  if (route === errand.route) return <Script small errands={errands} params={{ checkId, goal }} />;
   const params = { checkId, goal, routeId: route.id };
   return (
     <Script
+      small
       errands={errands}
       params={params}
       title={t((route.line ?? route.lists) ? 'script.ratherPhone' : 'script.ratherAsk')}

@@ -30,6 +30,12 @@ export function WhereToGo({ view }: { view: CheckView }) {
       ? rule.invited
       : undefined;
   const others = journey.routes.filter(({ role }) => role !== 'also');
+  // A destination is shown once, whether it serves the test, the assessment or both.
+  const secondAt = second?.stage === 'toDo' ? second.route.destination : undefined;
+  const oneStep = stepping && secondAt === errand.route.destination;
+  const [next = [], also = []] = [journey.next, journey.also].map((routes) =>
+    routes.filter(({ destination }) => destination !== secondAt),
+  );
   const listed = stepping ? [...journey.needsLetter, ...journey.next, ...journey.also] : others;
 
   function restingTitle() {
@@ -48,7 +54,7 @@ export function WhereToGo({ view }: { view: CheckView }) {
       <ConfirmedExceptions situation={situation} />
       <FamilyWarning view={view} />
       {!deciding && <StartHere errand={errand} />}
-      {second && <StartHere second errand={second} />}
+      {second && !oneStep && <StartHere second errand={second} />}
       {appointment && !errands.some((it) => it.appointment === appointment && !deciding) && (
         <Card kind="list">
           <AppointmentRow first appointment={appointment} />
@@ -63,8 +69,8 @@ export function WhereToGo({ view }: { view: CheckView }) {
           <>
             <WordsToSay errand={errand} />
             <RouteRows title={t('where.onceLetter')} routes={journey.needsLetter} errand={errand} />
-            <RouteRows title={t('where.ifNot')} routes={journey.next} errand={errand} />
-            <RouteRows title={t('where.also')} routes={journey.also} errand={errand} />
+            <RouteRows title={t('where.ifNot')} routes={next} errand={errand} />
+            <RouteRows title={t('where.also')} routes={also} errand={errand} />
           </>
         ) : (
           <RouteRows title={restingTitle()} routes={others} errand={errand} />

@@ -57,6 +57,9 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>) {
   function onSave(values: BookingValues, { initial, close }: Saving<BookingValues>) {
     const typed = toBooking(values);
     const changed = changedFields(typed, toBooking(initial));
+    // A stored number may have its extension in it, so the two are only ever written together.
+    if (changed.includes('phone') || changed.includes('extension'))
+      changed.push('phone', 'extension');
     const own = Object.fromEntries(changed.map((key) => [key, typed[key]]));
     const covered = offered.filter((check) => values.covers.includes(keyOf(check)));
     const change: PersonChange = (person) => {

@@ -13,18 +13,19 @@ import {
 import { useWords } from '../../../shared/i18n';
 import { including } from '../../../shared/stored';
 import { Button, Checkbox, Dialog, Heading, space, Stack, Text, Wrap } from '../../../shared/ui';
-import type { Callee } from '../../../shared/ui/navigation';
+import type { StepParams } from '../../../shared/ui/navigation';
 import { awaited, errandLabel } from '../../../shared/wording/steps';
 import { useNoteOutcome } from './useNoteOutcome';
 import { keyOf } from './useStep';
 
-type Props = { errands: Step['errands']; place?: Callee; onSaved: () => void };
+type Props = { errands: Step['errands']; params: StepParams; onSaved: () => void };
 
 /** How it went. With several checks it asks which of them that is true of. */
-export function Outcomes({ errands, place, onSaved }: Props) {
+export function Outcomes({ errands, params, onSaved }: Props) {
   const { t } = useWords();
   const [asked, setAsked] = useState<Outcome>();
-  const note = useNoteOutcome(place, onSaved);
+  const note = useNoteOutcome(params, onSaved);
+  const { place } = params;
   const [lead] = errands;
   const concerned = (outcome: Outcome) => errands.filter((errand) => canEnd(errand, outcome));
   // A booking's own form asks which checks it covers.

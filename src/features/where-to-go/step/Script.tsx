@@ -41,6 +41,8 @@ export const CopyScript = ({ text }: { text: string }) => (
 type Props = {
   errands: Step['errands'];
   params: StepParams;
+  /** For a screen whose main matter it is not. */
+  small?: boolean;
   /** Makes it a second choice, under this heading. */
   title?: string;
   /** Whom the words are for, when that is not the route just above. */
@@ -48,7 +50,7 @@ type Props = {
 };
 
 /** The words for one call. Read aloud gives their meaning when they are in the other language. */
-export function Script({ errands, params, title, children }: Props) {
+export function Script({ errands, params, small, title, children }: Props) {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const language = useCallLanguage();
@@ -63,7 +65,7 @@ export function Script({ errands, params, title, children }: Props) {
         </Heading>
         <CallLanguageSwitch />
       </Wrap>
-      <Text preset={title ? 'small' : 'body'} language={language} selectable>
+      <Text preset={small ? 'small' : 'body'} language={language} selectable>
         {text}
       </Text>
       <Wrap gap="none" style={{ alignItems: 'flex-start', justifyContent: 'space-between' }}>

@@ -32,10 +32,13 @@ export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'
   const moveOn = () => navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
   const { stage, appointment } = found?.errand ?? {};
   const [began] = useState(stage);
+  // Someone who is already booked may have opened a route in order to book again.
+  const [bookedAs] = useState(appointment?.id);
+  const bookedNow = appointment?.id;
   useEffect(() => {
-    if (stage === 'booked' || stage !== began)
+    if (stage !== began || bookedNow !== bookedAs)
       navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
-  }, [stage, began, appointment, navigation]);
+  }, [stage, began, bookedNow, bookedAs, navigation]);
 
   if (!found) {
     return (
@@ -102,7 +105,7 @@ function StepPage({ step, params, onToggle, onOutcome }: Props) {
         <SiteSteps route={route} />
       )}
       {!onSite && <HaveReady errands={spoken} />}
-      <Outcomes errands={spoken} place={place} onSaved={onOutcome} />
+      <Outcomes errands={spoken} params={params} onSaved={onOutcome} />
       <AfterFirstPaint>
         {several && !onSite && <Ticks step={step} toggled={toggled} onToggle={onToggle} />}
         {spoken.map((errand) => (

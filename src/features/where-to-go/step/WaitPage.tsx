@@ -14,7 +14,7 @@ export function WaitCard({ errand, titled }: { errand: Errand; titled?: boolean 
   const words = useWords();
   const { t, date } = words;
   const { navigate } = useNavigation();
-  const note = useNoteOutcome(undefined);
+  const note = useNoteOutcome({ checkId: errand.checkId });
   const { checkId, goal, wait, route } = errand;
   if (!wait) return null;
   const kind = awaited(wait);

@@ -15,7 +15,7 @@ import {
 } from '../../../shared/access';
 import { useWords, type Words } from '../../../shared/i18n';
 import { together, type CheckGoal, type PersonChange } from '../../../shared/stored';
-import type { Callee } from '../../../shared/ui/navigation';
+import type { StepParams } from '../../../shared/ui/navigation';
 
 const goalsOf = (errands: readonly Errand[]): CheckGoal[] =>
   errands.map(({ checkId, goal }) => ({ checkId, goal }));
@@ -29,7 +29,7 @@ function afterNoLuck(errand: Errand, { t }: Words): string {
 }
 
 /** Gives what to do about an outcome, for the errands that it is true of. */
-export function useNoteOutcome(place: Callee | undefined, onSaved?: () => void) {
+export function useNoteOutcome({ checkId: opened, place }: StepParams, onSaved?: () => void) {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
@@ -45,7 +45,10 @@ export function useNoteOutcome(place: Callee | undefined, onSaved?: () => void) 
 
     switch (outcome) {
       case 'booked': {
-        const covered = first.route.booksEach ? (groupByListing(errands)[0] ?? []) : errands;
+        // On a site with a booking for each listing, it is that of the check which they came from.
+        const listings = first.route.booksEach ? groupByListing(errands) : [errands];
+        const covered =
+          listings.find((group) => group.some((it) => it.checkId === opened)) ?? listings[0] ?? [];
         return navigate('Booking', { offered: goalsOf(errands), checks: goalsOf(covered), place });
       }
       case 'done':

@@ -14,12 +14,14 @@ type Props = {
   label: string;
   /** The check whose screen it is on, which then need not be named. */
   on?: CheckId;
+  /** Leaves the reason and the other checks to the step's own screen. */
+  brief?: boolean;
   kind?: ButtonKind;
   children?: ReactNode;
 };
 
 /** A step's name, checks and button. Its name opens the step's own screen. */
-export function StepCard({ step, label, on, kind = 'primary', children }: Props) {
+export function StepCard({ step, label, on, brief, kind = 'primary', children }: Props) {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
@@ -30,9 +32,12 @@ export function StepCard({ step, label, on, kind = 'primary', children }: Props)
   const names = checkNames(named, checks);
   const [lead] = step.errands;
   const { route } = lead;
+  const chase = chaseLine(own, words);
   const lines = on
-    ? [chaseLine(own, words) ?? own.route.why, names && t('step.alsoFor', { names })]
-    : [chaseLine(lead, words) ?? route.name, t('step.for', { names })];
+    ? brief
+      ? [chase]
+      : [chase ?? own.route.why, names && t('step.alsoFor', { names })]
+    : [chase ?? route.name, t('step.for', { names })];
   return (
     <Card kind={kind === 'primary' ? 'main' : undefined} gap="xs" style={{ paddingTop: space.m }}>
       <Heading level={on ? 3 : 2} preset="captionStrong" tone="accent">
