@@ -86,11 +86,12 @@ for (const locale of ['en-CA', 'en-US']) {
       await choose(page, whole('record.results.normal.label'));
       await tap(page, SAVE);
       await expect(shown(page, 'Next due January 6, 2031')).toBeVisible();
+      await expect(shown(page, whole('chips.later'))).toBeVisible();
       await page.reload();
       await expect(control(page, whole('groups.later'), 'heading').locator('..')).toContainText(
         /Cervical screening[^]*January\s6, 2031/,
       );
-      await expect(card(page, 'cervix')).toContainText(/Later.*January\s6, 2031/);
+      await expect(card(page, 'cervix')).toContainText(/Up to date.*January\s6, 2031/);
     });
 
     test('3. the empty state names the first start age', async ({ page }) => {
@@ -108,17 +109,17 @@ for (const locale of ['en-CA', 'en-US']) {
       await choose(page, t('answers.unspecified'));
       await tap(page, SAVE);
       await openTab(page, 'MyChecks');
-      const group = control(page, t('groups.discuss'), 'heading').locator('..');
+      const group = control(page, t('groups.choice'), 'heading').locator('..');
       await expect(group).toContainText(t('check.breast'));
     });
 
     for (const [check, area, line] of [
       ['breast', null, /Services Québec 1-877-644-4545/],
-      ['breast', '13', /450-978-2129 Program line/],
+      ['breast', '13', /breast screening program .*Call 450-978-2129/],
       ['cervix', null, /Services Québec 1-877-644-4545/],
       ['cervix', '13', /Services Québec 1-877-644-4545/],
-      ['colorectal', null, /1-877-644-4545 Government line that books screening/],
-      ['colorectal', '13', /1-877-644-4545 Government line that books screening/],
+      ['colorectal', null, /Book colorectal screening by phone 1-877-644-4545/],
+      ['colorectal', '13', /Book colorectal screening by phone 1-877-644-4545/],
     ]) {
       test(`5. ${check}, no doctor, region ${area}: routes and script`, async ({ page }) => {
         await launch(page, { profile: person({ area }) });
@@ -193,7 +194,8 @@ for (const locale of ['en-CA', 'en-US']) {
 
     test('9. Delete all my data empties storage and returns to Welcome', async ({ page }) => {
       await launch(page, { profile: person(), records: [record('cervix', 'pap', '2025-01-01')] });
-      await taps(page, t('check.colorectal'), t('where.noLuck'), BACK);
+      await taps(page, t('step.for', { names: '' }), t('step.outcomes.noLuck'), BACK);
+      expect(await stored(page, 'searches')).toHaveLength(1);
       await openTab(page, 'Settings');
       await taps(page, t('settings.deleteAll'), CANCEL);
       expect(await stored(page, 'records')).toHaveLength(1);

@@ -6,6 +6,7 @@ import {
   drawn,
   launch,
   person,
+  record,
   shown,
   stored,
   tap,
@@ -25,6 +26,8 @@ import {
 } from './support/screens.mjs';
 
 const SMOKER = person({ age: 58, ...smoker(30) });
+/** With a scan on file the lung row, which is far down the list, names its source. */
+const records = [record('lung', 'ct', '2026-11-02')];
 
 /** Each starts on My checks, and ends there. */
 const MOVES = [
@@ -51,7 +54,7 @@ const MOVES = [
     source: 'Cancer Care Ontario',
     async move(page) {
       const { settings, people } = fromStored(
-        toStored({ profile: { ...SMOKER, ...livingIn('ca-on') } }),
+        toStored({ profile: { ...SMOKER, ...livingIn('ca-on') }, records }),
       );
       const backup = { kind: 'checkup-guide-backup', format: 3, madeOn: '2027-01-05' };
       const buffer = Buffer.from(JSON.stringify({ ...backup, data: { settings, people } }));
@@ -68,7 +71,7 @@ const MOVES = [
 
 for (const { how, from = { profile: SMOKER }, to, source, move } of MOVES) {
   test(`${how} gives the new plan, in both windows`, async ({ page, context }) => {
-    await launch(page, from);
+    await launch(page, { ...from, records });
     const other = await context.newPage();
     await launch(other);
     for (const window of [page, other]) {
@@ -118,7 +121,7 @@ test.describe('offline, before the service worker is ready', () => {
 });
 
 test('a family history that becomes "Yes" asks which cancer again', async ({ page }) => {
-  await launch(page, { profile: person({ familyCancer: 'unsure', relativesHad: [] }) });
+  await launch(page, { profile: person({ familyCancer: 'unsure', relativesHad: [], health: [] }) });
   await openTab(page, 'Settings');
   await tap(page, t('questions.familyCancer.short'));
   await choose(page, whole('answers.yes'));

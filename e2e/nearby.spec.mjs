@@ -11,6 +11,7 @@ import {
   stored,
   tap,
 } from './support/app.mjs';
+import { BACK, screenText, t, taps } from './support/screens.mjs';
 
 const firstPlace = (page) => page.getByRole('heading', { level: 2 }).first();
 
@@ -248,6 +249,23 @@ test("a man's call to a CLSC asks for his own test", async ({ page }) => {
   await search(page, 'Gaspé');
   await tap(page, 'What to say, CLSC de Gaspé');
   await expect(shown(page, /can I book the stool test|faire le test de selles/)).toBeVisible();
+  await expect(page.getByText(/\bPap\b/)).toHaveCount(0);
+  await tap(page, t('script.readAloud'));
   await expect(shown(page, /There is a fee|Il y a des frais/)).toBeVisible();
   await expect(page.getByText(/\bPap\b/)).toHaveCount(0);
+});
+
+test('with no letter, the centres come with the way to get one, and no script claims it', async ({
+  page,
+}) => {
+  await launch(page, { profile: person() });
+  await openNearby(page);
+  await search(page, 'Laval');
+  await expect(shown(page, t('nearby.letterFirst'))).toBeVisible();
+  await expect(firstPlace(page)).toContainText(/Radiolog|Imagix|Sorad/);
+  expect(await screenText(page)).not.toMatch(/Phone first/i);
+  await tap(page, t('nearby.whatToSay'));
+  await expect(shown(page, /^Hello/)).not.toContainText(/counts as my prescription|I have my/);
+  await taps(page, BACK, t('nearby.getLetter'));
+  await expect(control(page, 'Call 450-978-2129')).toBeInViewport();
 });

@@ -21,8 +21,8 @@ async function open(page, data) {
   return requests;
 }
 
-async function addEvent(page, check) {
-  await tap(page, check);
+async function addEvent(page, way) {
+  for (const name of way) await tap(page, name);
   await tap(page, 'Add to calendar');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -31,7 +31,7 @@ async function addEvent(page, check) {
   const text = readFileSync(await download.path(), 'utf8');
   expect(download.suggestedFilename() + text).not.toMatch(/breast|cervi|colorectal/i);
   await tap(page, 'Done');
-  await tap(page, 'Back');
+  for (let left = way.length; left > 0; left--) await tap(page, 'Back');
   return new ICAL.Event(ICAL.Component.fromString(text).getFirstSubcomponent('vevent'));
 }
 
@@ -56,8 +56,13 @@ for (const [timezoneId, start] of [
         ...booked('breast', '2027-04-04', details),
       });
       const events = [];
-      for (const check of [/^Breast/, /^Cervical/, /^Blood pressure/, /^Colorectal/]) {
-        events.push(await addEvent(page, check));
+      for (const way of [
+        [/^Breast/, /^Booked for/],
+        [/^Cervical/],
+        [/^Blood pressure/],
+        [/^Colorectal/],
+      ]) {
+        events.push(await addEvent(page, way));
       }
       expect(events.map(({ startDate }) => `${startDate}`)).toEqual([
         start,
