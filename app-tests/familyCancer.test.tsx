@@ -21,19 +21,24 @@ async function changeTo(answer) {
 }
 
 test.each([
-  ['skipped', { relativesHad: null }, ['relativesHad']],
-  ['answered with "Not sure"', { relativesHad: 'unsure' }, []],
-  ['answered with "None of these"', { relativesHad: [] }, []],
-])('a change to the answer asks which cancer again, though it was %s', async (_, was, skipped) => {
-  await open({ familyCancer: 'unsure', ...was }, skipped);
+  ['answered with "Not sure"', { relativesHad: 'unsure' }],
+  ['answered with "None of these"', { relativesHad: [] }],
+])('a change to the answer asks which cancer again, though it was %s', async (_, was) => {
+  await open({ familyCancer: 'unsure', ...was });
   expect(offer()).not.toBeOnTheScreen();
   await changeTo('Yes');
   await press(offer());
   expect(title()).toBe(WHICH);
 });
 
-test('saving the same answer asks nothing again', async () => {
+test('which cancer stays on offer after it is skipped, since the plan hangs on it', async () => {
   await open({ familyCancer: 'yes' }, ['relativesHad']);
+  await press(offer());
+  expect(title()).toBe(WHICH);
+});
+
+test('saving the same answer asks nothing again', async () => {
+  await open({ familyCancer: 'yes', relativesHad: 'unsure' });
   await changeTo('Yes');
   expect(offer()).not.toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { TODAY } from '../../../shared/testing/people';
+import { phoneOf } from '../../../shared/wording/answers';
 import { readTypedPhone } from '../../../shared/wording/typedPhone';
 import { bookingProblems, phoneValues, toBooking } from './bookingForm';
 
@@ -54,7 +55,7 @@ test.each([
   ['811', undefined, ''],
 ])('%s, then %s, comes back to the form after a save', (phone, afterDialling, extension) => {
   const saved = toBooking(typed(phoneValues(phone, afterDialling)));
-  expect(phoneValues(saved.phone)).toEqual({ phone, extension });
+  expect(phoneValues(phoneOf(saved))).toEqual({ phone, extension });
 });
 
 test.each(['14:30', '14 h 30', '2:30 PM', ' 2.30 p.m. '])('%j is stored as 14:30', (time) =>
@@ -67,5 +68,6 @@ test('what was left blank is not stored, and the rest is kept as typed', () => {
     time: null,
     place: '<b>Cité</b>',
     phone: null,
+    extension: null,
   });
 });
