@@ -54,6 +54,7 @@ describe('the quit line', () => {
 
   test('is shown to a smoker until it is closed, and stays on the lung check', async () => {
     await launch({ ...smoker(), jurisdiction: 'ca-on' });
+    await press(TITLE);
     await press(/1-866-366-3667/);
     expect(Linking.openURL).toHaveBeenCalledWith('tel:18663663667');
     await press('Do not show this again');
@@ -74,6 +75,7 @@ describe('the quit line', () => {
     ['gb-nir', /stopsmokingni\.info/, 0],
   ])('in %s gives the site', async (jurisdiction, site, numbers) => {
     await launch({ ...smoker(), jurisdiction });
+    await press(/help to quit smoking/i);
     expect(screen.getByRole('link', { name: site })).toBeOnTheScreen();
     expect(screen.queryAllByRole('button', { name: /1-800-784-8669/ })).toHaveLength(numbers);
   });

@@ -6,7 +6,7 @@ import { Button, Card, Dialog, Row, Text } from '../../shared/ui';
 import { hostOf } from '../../shared/wording/host';
 
 /** The jurisdiction's quit line and its site. The help is free, though the call may not be. */
-export function QuitHelp() {
+function QuitHelp() {
   const { t } = useWords();
   const { quitLine } = useGuidance();
   if (!quitLine) return <Text preset="small">{t('quit.noLine')}</Text>;
@@ -21,7 +21,7 @@ export function QuitHelp() {
 }
 
 /** Keeps that help one tap from a check, for anyone who has not said that they quit. */
-export function QuitHelpRow() {
+export function QuitHelpRow({ onDismiss }: { onDismiss?: () => unknown }) {
   const { t } = useWords();
   const { smoking } = useProfile();
   const [open, setOpen] = useState(false);
@@ -35,6 +35,7 @@ export function QuitHelpRow() {
       {open && (
         <Dialog title={title} onClose={() => setOpen(false)}>
           <QuitHelp />
+          {onDismiss && <Button kind="link" label={t('quit.close')} onPress={onDismiss} />}
           <Button label={t('common.close')} onPress={() => setOpen(false)} />
         </Dialog>
       )}
