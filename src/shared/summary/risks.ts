@@ -10,7 +10,7 @@ import {
   type Detail,
   type Question,
 } from '../stored';
-import { answerInWords } from '../wording/answers';
+import { answerInWords, choiceInWords } from '../wording/answers';
 import type { SummaryContext } from './context';
 
 // These read the answers, never the plan, so no status can hide one. An unknown id is shown as it is.
@@ -107,14 +107,16 @@ function otherRisks(context: SummaryContext): Line[] {
   return risks.length > 0 ? risks.map(strong) : [plain(t('summary.noOtherRisk'))];
 }
 
-function background({ person: { profile }, words: { t } }: SummaryContext): Line[] {
-  const { sex, hasFamilyDoctor } = profile;
+function background({ person: { profile }, words }: SummaryContext): Line[] {
+  const { t, language } = words;
+  const doctor = choiceInWords(profile.hasFamilyDoctor, words).toLowerCase();
+  const { sex } = profile;
   const facts = [
-    t(hasFamilyDoctor ? 'summary.hasDoctor' : 'summary.noDoctor'),
+    labelled(t('questions.hasFamilyDoctor.short'), doctor, language),
     (sex === 'female' || sex === 'male') && t(`summary.sex.${sex}`),
     ...ORGANS.map((organ) => profile[organ] === 'yes' && t(`summary.organs.${organ}`)),
   ];
-  return [quiet(facts.filter(Boolean).join(', '))];
+  return [quiet(facts.filter(Boolean).join('; '))];
 }
 
 const PARTS = { diagnoses, family, tobacco, otherRisks, background };
