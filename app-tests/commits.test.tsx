@@ -71,7 +71,7 @@ async function changeTheAge() {
   await launch(LAVAL);
   await pressTab('Settings');
   await press(/^Age/);
-  await type('Age in years', '60');
+  await type('Age in years', '54');
 }
 
 async function changeTheRegion() {
@@ -90,7 +90,7 @@ async function answerAQuestion() {
 test.each([
   ['a record', fillInARecord, 'Breast screening', /^Next due.*2028/, 1],
   ['a booking', fillInABooking, 'Your appointment', /^Add to calendar$/, 0],
-  ['an answer', changeTheAge, 'Settings', /\b60\b.*Quebec/, 1],
+  ['an answer', changeTheAge, 'Settings', /\b54\b.*Quebec/, 1],
   ['a region', changeTheRegion, 'Settings', /\b52\b.*Quebec/, 1],
   ['a further question', answerAQuestion, 'Diabetes screening', /^When was your last one/, 1],
 ])(

@@ -6,7 +6,7 @@ import {
   toStored,
   valuesIn,
 } from '../src/services/storage/testing/storedValues.mjs';
-import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
+import { control, launch, record, shown, stored, tap, wordsIn } from './support/app.mjs';
 
 const t = wordsIn('en');
 const SAMPLE = readFileSync('src/shared/stored/testing/backup-3.json', 'utf8');
@@ -19,8 +19,8 @@ const someoneElse = {
   settings: { sendCounts: false },
 };
 
-async function openSettings(page, stored) {
-  await seedValues(page, toStored(stored));
+async function openSettings(page, onDevice) {
+  await seedValues(page, toStored(onDevice));
   await launch(page);
   await tap(page, t('tabs.Settings'), 'tab');
 }
@@ -32,6 +32,22 @@ async function choose(page, contents) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, t('backup.restore.choose'));
   await (await chooser).setFiles(file);
+}
+
+/** The sample's first person has the id of the one on the device. */
+const BESIDE = [{ ...first, id: 'first+' }, ...others.filter(({ profile }) => profile)];
+
+async function restoreBeside(page, contents) {
+  const before = await valuesIn(page);
+  await choose(page, contents);
+  for (const { name } of BESIDE) {
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await tap(page, t('people.someoneElse'));
+  }
+  await expect(shown(page, '5 past tests')).toBeVisible();
+  expect(await valuesIn(page)).toEqual(before);
+  await tap(page, t('backup.restore.action'));
+  await expect(shown(page, wordsIn('fr')('backup.restore.done'))).toBeVisible();
 }
 
 test('2,000 records are backed up, deleted and restored, with no request', async ({ page }) => {
@@ -59,29 +75,43 @@ test('2,000 records are backed up, deleted and restored, with no request', async
   await choose(page, readFileSync(await download.path()));
   await expect(shown(page, /Backup of January\s6, 2027/)).toBeVisible();
   await tap(page, t('backup.restore.action'));
-  await expect(page.getByRole('heading', { level: 1, name: t('tabs.MyChecks') })).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1, name: 'Checks for Hélène' })).toBeVisible();
   await expect(shown(page, t('backup.restore.done'))).toBeVisible();
 
   expect(await dataIn(page)).toMatchObject(mine);
   expect(requests.filter((line) => !line.startsWith(`GET ${process.env.FRESH_URL}`))).toEqual([]);
 });
 
-test('restoring asks before it replaces anything, and keeps an opt-out', async ({ page }) => {
+test("January's backup keeps February's abnormal result, and replacing names it and can be undone", async ({
+  page,
+}) => {
+  const january = { ...first, name: null, records: [record('colorectal', 'fit', '2027-01-02')] };
+  const february = { ...january, records: [{ ...january.records[0], result: 'abnormal' }] };
+  const file = JSON.stringify({ ...JSON.parse(SAMPLE), data: { ...data, people: [january] } });
+  await openSettings(page, { people: [february], settings: { language: 'en' } });
+  await tap(page, t('app.restore'));
+  await choose(page, file);
+  await expect(shown(page, t('backup.restore.addsNothing'))).toBeVisible();
+  await tap(page, t('backup.restore.action'));
+  expect(await stored(page, 'records')).toEqual(february.records);
+
+  await tap(page, t('app.restore'));
+  await choose(page, file);
+  await tap(page, t('backup.restore.replace'));
+  await expect(page.getByRole('dialog')).toContainText(/follow-up.*January\s2,\s2027/i);
+  await tap(page, t('backup.restore.askYes'));
+  expect(await stored(page, 'records')).toEqual(january.records);
+  await tap(page, t('common.undo'));
+  expect(await stored(page, 'records')).toEqual(february.records);
+});
+
+test('restoring asks who someone is, adds them, and keeps an opt-out', async ({ page }) => {
   await openSettings(page, someoneElse);
   await tap(page, t('app.restore'));
-  await choose(page, SAMPLE);
-  await expect(shown(page, '5 past tests')).toBeVisible();
-  await tap(page, t('backup.restore.action'));
-  await tap(page, t('common.cancel'));
-  expect(await valuesIn(page)).toEqual(toStored(someoneElse));
-
-  await tap(page, t('backup.restore.action'));
-  await tap(page, t('backup.restore.askYes'));
-  await expect(shown(page, wordsIn('fr')('backup.restore.done'))).toBeVisible();
-  expect(await dataIn(page)).toMatchObject({
-    ...data,
-    settings: { ...data.settings, sendCounts: false },
-  });
+  await restoreBeside(page, SAMPLE);
+  const { people, settings } = await dataIn(page);
+  expect(people).toMatchObject([{ profile: someoneElse.profile, records: [] }, ...BESIDE]);
+  expect(settings.sendCounts).toBe(false);
 });
 
 test('a file that cannot be used is refused with its cause, and changes nothing', async ({
@@ -113,11 +143,7 @@ test('a file with decomposed accents, or a key nested 3,000 deep, restores or sa
   await choose(page, SAMPLE.replace('"age"', `${deep} "age"`));
   await expect(shown(page, t('backup.restore.problems.damaged'))).toBeVisible();
 
-  await choose(page, SAMPLE.replace('"doneOn"', `${deep} "doneOn"`).normalize('NFD'));
-  await tap(page, t('backup.restore.action'));
-  await tap(page, t('backup.restore.askYes'));
-  await expect(shown(page, wordsIn('fr')('backup.restore.done'))).toBeVisible();
-  const { people } = await dataIn(page);
-  expect(JSON.parse(JSON.stringify(people).normalize('NFC'))).toMatchObject(data.people);
+  await restoreBeside(page, SAMPLE.replace('"doneOn"', `${deep} "doneOn"`).normalize('NFD'));
+  expect((await dataIn(page)).people.slice(1)).toMatchObject(BESIDE);
   expect(errors).toEqual([]);
 });

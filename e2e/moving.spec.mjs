@@ -63,7 +63,8 @@ const MOVES = [
       const chooser = page.waitForEvent('filechooser');
       await tap(page, t('backup.restore.choose'));
       await (await chooser).setFiles({ name: 'a.json', mimeType: 'application/json', buffer });
-      await taps(page, t('backup.restore.action'), t('backup.restore.askYes'));
+      await tap(page, RegExp(`^${t('people.me')}`));
+      await taps(page, t('backup.restore.replace'), t('backup.restore.askYes'));
       await openTab(page, 'MyChecks');
     },
   },

@@ -67,6 +67,7 @@ test('45 years of smoking are asked again once the age is corrected to 42', asyn
   await tap(page, RegExp(`^${t('questions.age.short')}`));
   await field(page, 'questions.age.label').fill('42');
   await tap(page, SAVE);
+  await tap(page, t('people.ageDoubt.correct'));
   await expect(control(page, RegExp(`^${t('details.smoking.short')}`))).toContainText(
     t('details.notAnswered'),
   );

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PersonBar } from './features/people/PersonBar';
 import { StorageNotices } from './features/settings/StorageNotices';
 import { Navigation } from './Navigation';
 import { startServices } from './services/app/lifecycle';
@@ -56,13 +57,16 @@ function Content() {
   const language = useViewModel(({ view }) => view?.language);
   const usage = useViewModel(({ view }) => view?.plan?.guidance.usage);
   const personId = useViewModel(({ view }) => view?.person.id);
+  const name = useViewModel(({ view }) => view?.person.name);
+  const several = useStored(({ people }) => people.length > 1);
   const answered = useViewModel(({ view }) => Boolean(view?.plan));
   useEffect(() => language && declareLanguage(language), [language]);
 
   if (failed) return <ErrorScreen kind="notLoaded" onRetry={() => recover()} />;
   if (!language) return <Loading />;
   return (
-    <WordsProvider language={language} usage={usage}>
+    <WordsProvider language={language} usage={usage} name={name}>
+      {phase === 'ready' && several && <PersonBar />}
       <StorageNotices />
       <SlowSave />
       {/* No screen or form outlives the person whom it was opened for. */}

@@ -36,11 +36,12 @@ const features = {
   checks: onDemand(() => import('./features/checks')),
   whereToGo: onDemand(() => import('./features/where-to-go')),
   nearby: onDemand(() => import('./features/nearby')),
+  people: onDemand(() => import('./features/people')),
   summary: onDemand(() => import('./features/summary')),
   sources: onDemand(() => import('./features/sources')),
   settings: onDemand(() => import('./features/settings')),
 };
-const { onboarding, checks, whereToGo, nearby, summary, sources, settings } = features;
+const { onboarding, checks, whereToGo, nearby, people, summary, sources, settings } = features;
 
 const CheckScreen = checks.screen('CheckScreen');
 const WhereToGo = whereToGo.screen('WhereToGo');
@@ -82,6 +83,7 @@ const FORMS: Stacked = {
   Verdict: checks.screen('VerdictScreen'),
   Booking: whereToGo.screen('BookingScreen'),
   Interpreter: whereToGo.screen('InterpreterScreen'),
+  Person: people.screen('PersonScreen'),
   EditAnswer: onboarding.screen('EditAnswer'),
   EditRegion: onboarding.screen('EditRegion'),
 };
@@ -121,7 +123,8 @@ export function Navigation({ answered }: { answered: boolean }) {
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
   if (!answered && !first) return <Loading />;
 
-  const resumed = first?.resumedSteps(restarts === 0 ? currentPerson().draft : null);
+  const isSomeoneElse = currentPerson().name !== null;
+  const resumed = first?.resumedSteps(restarts === 0 ? currentPerson().draft : null, isSomeoneElse);
   return (
     <ScreenNotices value={notices}>
       {/* One title for every screen: a browser's history keeps titles, and a check's name is private. */}
@@ -143,7 +146,7 @@ export function Navigation({ answered }: { answered: boolean }) {
         >
           {first ? (
             <>
-              <Stack.Screen name="Welcome" component={first.Welcome} />
+              {!isSomeoneElse && <Stack.Screen name="Welcome" component={first.Welcome} />}
               <Stack.Screen name="Region" component={first.RegionStep} />
               {QUESTIONS.map((question) => (
                 <Stack.Screen key={question} name={question} component={first.QuestionStep} />

@@ -23,12 +23,12 @@ const PERSON: Vocabulary = Object.fromEntries(
 
 const plainKeysIn = (value: unknown, path: string[] = []): string[] =>
   typeof value === 'string'
-    ? value.includes('{{')
+    ? value.replaceAll('{{person}}', '').includes('{{')
       ? []
       : [path.join('.')]
     : Object.entries(value as object).flatMap(([key, it]) => plainKeysIn(it, [...path, key]));
 
-/** The keys of the interface strings that have no blanks. */
+/** The keys of the interface strings that have no blanks, but for the person's name. */
 const PLAIN_STRINGS = plainKeysIn(readStrings('en'));
 
 /** The names by which a route takes common script sentences. */
@@ -103,7 +103,9 @@ function faultsIn(content: unknown, vocabulary: Vocabulary): string[] {
   const text = JSON.stringify(content, (key, value) => {
     if (['when', 'requires', 'assessIf'].includes(key) && value)
       faults.push(...unknownIn(value, vocabulary));
-    return value;
+    // Only these are given a person's name.
+    const isAboutSomeone = key === 'openings' || key.endsWith('_named');
+    return isAboutSomeone ? JSON.parse(JSON.stringify(value).replaceAll('{{person}}', '')) : value;
   });
   const blanks = [...text.matchAll(/{{(.*?)}}/g)].map(([, name]) => name);
   return [

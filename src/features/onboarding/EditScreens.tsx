@@ -1,17 +1,23 @@
+import { useRef, useState } from 'react';
 import { now, today } from '../../services/device/clock';
-import { EditForm, FormScreen, useFormControls, type Saving } from '../../services/ui/forms';
 import { savePerson, useCommon, useGuidance, useProfile } from '../../services/plan';
+import { EditForm, FormScreen, useFormControls, type Saving } from '../../services/ui/forms';
 import { useWords } from '../../shared/i18n';
-import type { ScreenProps } from '../../shared/ui/navigation';
 import { ageAnswer, currentAge, editAnswers } from '../../shared/screening';
 import { editChoices, editProfile, type Question } from '../../shared/stored';
 import { together } from '../../shared/stored/changes';
+import { Button, Dialog, Text } from '../../shared/ui';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { parseAge, problemOf, type Answers } from './answers';
 import { placeFromProfile, placeOf, placeProblem, type PlaceAnswers } from './place';
 import { QuestionFields } from './QuestionFields';
 import { RegionFields } from './RegionFields';
 
-export function EditAnswer({ route }: ScreenProps<'EditAnswer'>) {
+/** No slip of the finger or of the memory is this large. */
+const LARGE_CHANGE_YEARS = 5;
+
+export function EditAnswer({ route, navigation }: ScreenProps<'EditAnswer'>) {
+  const [doubted, setDoubted] = useState<{ correct: () => unknown }>();
   const { question } = route.params;
   const profile = useProfile();
   const { checks } = useGuidance();
@@ -24,16 +30,49 @@ export function EditAnswer({ route }: ScreenProps<'EditAnswer'>) {
       checks,
       now(),
     );
+  const addsSomeone = useRef(false);
+
+  function onSave(answers: Partial<Answers>, { close }: Saving<Partial<Answers>>) {
+    const correct = () => savePerson(edit(answers), { onSaved: close });
+    const years =
+      question === 'age' ? Number(parseAge(answers.age)) - currentAge(profile, today()) : 0;
+    return Math.abs(years) >= LARGE_CHANGE_YEARS ? setDoubted({ correct }) : correct();
+  }
+
   return (
     <EditForm<Partial<Answers>>
       initialValues={{
         [question]: question === 'age' ? String(currentAge(profile, today())) : profile[question],
       }}
       validate={(answers) => ({ [question]: problemOf(question, answers) })}
-      onSave={(answers, { close }) => savePerson(edit(answers), { onSaved: close })}
+      onSave={onSave}
+      onFinished={() => (addsSomeone.current ? navigation.replace('Person') : navigation.goBack())}
     >
       <AnswerPage question={question} />
+      {doubted && (
+        <SomeoneElse
+          {...doubted}
+          onAdd={() => (addsSomeone.current = true)}
+          onClose={() => setDoubted(undefined)}
+        />
+      )}
     </EditForm>
+  );
+}
+
+type DoubtProps = { correct: () => unknown; onAdd: () => void; onClose: () => void };
+
+/** Otherwise one person's past tests would silently count as another's. */
+function SomeoneElse({ correct, onAdd, onClose }: DoubtProps) {
+  const { t } = useWords();
+  const { close } = useFormControls();
+  return (
+    <Dialog title={t('people.ageDoubt.title')} onClose={onClose}>
+      <Text>{t('people.ageDoubt.text')}</Text>
+      <Button kind="primary" label={t('people.ageDoubt.add')} onPress={() => (onAdd(), close())} />
+      <Button label={t('people.ageDoubt.correct')} onPress={() => (onClose(), correct())} />
+      <Button kind="link" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
   );
 }
 

@@ -1,30 +1,50 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { Form, useForm } from 'react-final-form';
-import { now, today } from '../../services/device/clock';
+import { holdUpdates } from '../../services/app/updates';
 import { useGuidanceOf } from '../../services/content/useGuidanceOf';
-import { useValues } from '../../services/ui/forms';
+import { now, today } from '../../services/device/clock';
 import { deviceLocale } from '../../services/device/locale';
 import { currentPerson, save, useCommon } from '../../services/plan';
 import { storage } from '../../services/storage';
-import { holdUpdates } from '../../services/app/updates';
+import { useValues } from '../../services/ui/forms';
 import { usageCounts } from '../../services/usage-counts';
 import type { Listing } from '../../shared/content/guidance';
 import { useWords, WordsProvider } from '../../shared/i18n';
 import { wordsIn } from '../../shared/i18n/words';
-import type { ScreenProps } from '../../shared/ui/navigation';
 import {
   forNewPerson,
+  GoneError,
+  isAnswered,
   newProfile,
   QUESTIONS,
+  type Change,
+  type Edit,
   type Person,
   type Question,
 } from '../../shared/stored';
 import { Attempts, Button, ProgressBar, Screen } from '../../shared/ui';
+import type { ScreenProps } from '../../shared/ui/navigation';
 import { parseAge, problemOf, type FirstAnswers } from './answers';
-import { chosenJurisdiction, placeFromLocale, placeOf, placeProblem, withAreaIn } from './place';
+import {
+  chosenJurisdiction,
+  placeFromLocale,
+  placeFromProfile,
+  placeOf,
+  placeProblem,
+  withAreaIn,
+} from './place';
 import { QuestionFields } from './QuestionFields';
 import { RegionFields } from './RegionFields';
+
+/** Only an empty device's own person is made by their answers. One who was added may since have been removed. */
+function forFirstQuestions(edit: Edit<Person>): Change {
+  const { id, name } = currentPerson();
+  return (data) => {
+    if (name !== null && !data.people.some((person) => person.id === id)) throw new GoneError();
+    return forNewPerson(id, edit)(data);
+  };
+}
 
 async function finish(answers: FirstAnswers, jurisdictions: Listing[]) {
   const profile = newProfile({
@@ -34,15 +54,23 @@ async function finish(answers: FirstAnswers, jurisdictions: Listing[]) {
     ageAnsweredOn: today(),
     updatedAt: now(),
   });
-  const saved = await save(forNewPerson(currentPerson().id, { profile, draft: null }));
+  const saved = await save(forFirstQuestions({ profile, draft: null }));
   if (saved) void usageCounts.count('onboarding_done');
+}
+
+/** Someone who is added most often lives where the others do. It is shown, and can be changed. */
+function likelyPlace(jurisdictions: Listing[]) {
+  const other = storage.store.getState().people.find(isAnswered);
+  return other
+    ? placeFromProfile(other.profile, jurisdictions)
+    : placeFromLocale(deviceLocale(), jurisdictions);
 }
 
 /** One form across several screens, so that the system's Back steps through the questions. */
 export function OnboardingForm({ children }: { children: ReactNode }) {
   const { jurisdictions } = useCommon();
   const [initialValues] = useState(() => ({
-    ...placeFromLocale(deviceLocale(), jurisdictions),
+    ...likelyPlace(jurisdictions),
     ...withAreaIn(currentPerson().draft),
   }));
   return (
@@ -71,7 +99,7 @@ function KeepDraft() {
         if (values === last) return;
         last = values;
         const keep = ({ profile }: Person) => (profile ? {} : { draft: values });
-        void storage.saveQuietly(forNewPerson(currentPerson().id, keep));
+        void storage.saveQuietly(forFirstQuestions(keep));
       },
       { values: true },
     );
@@ -123,6 +151,7 @@ function RegionPage({ navigation }: ScreenProps<'Region'>) {
   const { values } = useValues<FirstAnswers>();
   return (
     <Step
+      root={currentPerson().name !== null}
       title={t('region.title')}
       action={t('common.next')}
       valid={!placeProblem(values, jurisdictions)}
@@ -140,7 +169,8 @@ function QuestionPage({ navigation, route: { name: question } }: ScreenProps<Que
   const { values } = useValues<FirstAnswers>();
   const { guidance } = useGuidanceOf(chosenJurisdiction(values, jurisdictions)?.id);
   // They have no plan yet, so the app's own words are not yet those of where they live.
-  const { t } = wordsIn(language, guidance?.usage);
+  const { name } = currentPerson();
+  const { t } = wordsIn(language, guidance?.usage, undefined, name);
   const number = QUESTIONS.indexOf(question) + 1;
   const following = QUESTIONS[number];
   const valid = !problemOf(question, values);
@@ -163,7 +193,7 @@ function QuestionPage({ navigation, route: { name: question } }: ScreenProps<Que
       onDone={() => (following ? navigation.navigate(following) : submit())}
     >
       {(next) => (
-        <WordsProvider language={language} usage={guidance?.usage}>
+        <WordsProvider language={language} usage={guidance?.usage} name={name}>
           <QuestionFields question={question} doctorNote={guidance?.doctorNote} onSubmit={next} />
         </WordsProvider>
       )}

@@ -37,10 +37,12 @@ export function problemOf(
 }
 
 /** The screens to reopen after the app was closed: those up to the first open question. */
-export function resumedSteps(draft: Draft | null) {
-  if (!draft) return ['Welcome' as const];
+export function resumedSteps(draft: Draft | null, isSomeoneElse = false) {
+  // Whoever adds someone has already been welcomed.
+  const welcome = isSomeoneElse ? [] : ['Welcome' as const];
+  if (!draft) return isSomeoneElse ? ['Region' as const] : welcome;
   const open = QUESTIONS.findIndex((question) => problemOf(question, draft));
   const questions =
     draft.age === undefined ? [] : QUESTIONS.slice(0, open < 0 ? undefined : open + 1);
-  return ['Welcome' as const, 'Region' as const, ...questions];
+  return [...welcome, 'Region' as const, ...questions];
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { CopyButton } from '../../services/ui/hand-off';
-import { LanguageSwitch } from '../../services/ui/LanguageSwitch';
 import { save } from '../../services/plan';
 import { useStored } from '../../services/storage';
+import { CopyButton } from '../../services/ui/hand-off';
+import { LanguageSwitch } from '../../services/ui/LanguageSwitch';
 import { countsAreCollected } from '../../services/usage-counts';
 import { useWords } from '../../shared/i18n';
 import { setSettings } from '../../shared/stored/changes';
@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../shared/ui';
 import { DeleteAll } from './DeleteAll';
+import { People } from './People';
 import { YourAnswers, YourDetails } from './YourAnswers';
 
 export function SettingsScreen() {
@@ -25,6 +26,7 @@ export function SettingsScreen() {
   return (
     <Screen root title={t('tabs.Settings')}>
       <LanguageSwitch />
+      <People />
       <YourAnswers />
       <AfterFirstPaint>
         <YourDetails />

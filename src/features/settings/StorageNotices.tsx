@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { ScrollView } from 'react-native';
 import { dismissSaveFailure, storage, useStored } from '../../services/storage';
 import { useWords } from '../../shared/i18n';
+import { MAX_PEOPLE } from '../../shared/stored';
 import { Button, Notice, paddedColumn } from '../../shared/ui';
 
 /** Stands above every screen while a save has failed or a stored value could not be read. */
@@ -21,7 +22,11 @@ export function StorageNotices() {
         announced
         tone={failure ? 'error' : 'attention'}
         icon={CircleAlert}
-        text={failure ? t(`storage.failures.${failure}`) : t('storage.damaged', { what })}
+        text={
+          failure
+            ? t(`storage.failures.${failure}`, { most: MAX_PEOPLE })
+            : t('storage.damaged', { what })
+        }
       >
         <Button
           kind="link"

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { addToCalendar, calendarMethod } from '../../services/device/calendar';
 import { now } from '../../services/device/clock';
 import type { SaveOutcome } from '../../services/device/files';
-import { useGuidance, usePlan } from '../../services/plan';
+import { useGuidance, usePerson, usePlan } from '../../services/plan';
 import { eventOf } from '../../shared/calendar';
 import type { EventSubject } from '../../shared/calendar/event';
 import { useWords } from '../../shared/i18n';
@@ -40,7 +40,12 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const { t } = words;
   const subject = useSubject(route.params);
   const booking = subject?.kind === 'booking' ? subject.booking : undefined;
-  const [choices, setChoices] = useState({ named: false, withPlace: true });
+  const [choices, setChoices] = useState({
+    named: false,
+    withPlace: true,
+    person: null as string | null,
+  });
+  const name = usePerson((person) => person.name);
   const [outcome, setOutcome] = useState<SaveOutcome>();
   const [asOf, setAsOf] = useState(now);
   const eventAt = (instant: string) =>
@@ -95,6 +100,13 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         checked={choices.named}
         onChange={(named) => choose({ named })}
       />
+      {name !== null && (
+        <Checkbox
+          label={t('people.inTitle', { name })}
+          checked={choices.person !== null}
+          onChange={(on) => choose({ person: on ? name : null })}
+        />
+      )}
       {(booking?.place ?? booking?.phone) ? (
         <Checkbox
           label={t('calendar.withPlace')}

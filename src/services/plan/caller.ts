@@ -12,6 +12,7 @@ export function useCallLanguage() {
 
 /** What a script says of whoever is calling. */
 export function useCaller(): Caller {
+  const name = usePerson((person) => person.name);
   const interpreter = usePerson(({ choices }) => choices.interpreter);
-  return useMemo(() => ({ interpreter }), [interpreter]);
+  return useMemo(() => ({ name, interpreter }), [name, interpreter]);
 }

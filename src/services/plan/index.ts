@@ -2,4 +2,5 @@ export { useCaller, useCallLanguage } from './caller';
 export * from './hooks';
 export type { CheckView, PlanView } from './planView';
 export { save, savePerson, useSaveAwaitsContent } from './save';
-export { currentPerson, useViewModel } from './viewModel';
+export { showPerson } from './showPerson';
+export { currentPerson, turnTo, useViewModel } from './viewModel';

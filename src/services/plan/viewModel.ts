@@ -30,11 +30,21 @@ export const useViewModel = create<{ view?: View; failed: boolean }>(() => ({ fa
 export const currentPerson = (): Person =>
   required(useViewModel.getState().view, 'language').person;
 
+/** Whom this window is turning to, until they are shown. */
+let chosen: string | undefined;
+
+export function turnTo(id: string): void {
+  chosen = id;
+  refreshView();
+}
+
 /** Each window keeps to its own person, whoever another window turns to. */
 function personIn({ people, settings }: PersonalData): Person | undefined {
   const withId = (id: string | null | undefined) => people.find((person) => person.id === id);
   return (
-    withId(useViewModel.getState().view?.person.id) ?? withId(settings.lastPerson) ?? people[0]
+    withId(chosen ?? useViewModel.getState().view?.person.id) ??
+    withId(settings.lastPerson) ??
+    people[0]
   );
 }
 
@@ -71,6 +81,7 @@ export function refreshView(): void {
   const { view: last, failed } = useViewModel.getState();
   const { common, guidance } = content;
   const stored = personIn(data);
+  chosen = undefined;
   newcomer = stored ? undefined : (newcomer ?? newPerson(newId()));
   const person = stored ?? (newcomer as Person);
   const plan =

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { readBackup, restore, writeBackup } from '../../shared/stored/backup';
+import { readBackup, writeBackup } from '../../shared/stored/backup';
+import { restore } from '../../shared/stored/restore';
 import { profileOf } from '../../shared/testing/people';
 import formatThree from './testing/format-3.json';
 import { memoryStorage } from './testing/memoryStorage';

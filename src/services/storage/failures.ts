@@ -1,5 +1,5 @@
 import { ValiError } from 'valibot';
-import { GoneError } from '../../shared/stored';
+import { GoneError, TooManyPeopleError } from '../../shared/stored';
 
 export class NewerFormatError extends Error {}
 
@@ -12,6 +12,7 @@ export class NotLoadedError extends Error {}
 export type Failure =
   | 'full'
   | 'notLoaded'
+  | 'tooManyPeople'
   | 'tooLarge'
   | 'newerFormat'
   | 'gone'
@@ -23,6 +24,7 @@ export function causeOf(error: unknown): Failure {
   if (error instanceof NewerFormatError) return 'newerFormat';
   if (error instanceof TooLargeError) return 'tooLarge';
   if (error instanceof NotLoadedError) return 'notLoaded';
+  if (error instanceof TooManyPeopleError) return 'tooManyPeople';
   if (error instanceof GoneError) return 'gone';
   if (error instanceof ValiError) return 'invalid';
   // A later release has upgraded the browser's database.

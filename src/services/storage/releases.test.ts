@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { setSettings } from '../../shared/stored';
-import { readBackup, restore } from '../../shared/stored/backup';
+import { readBackup } from '../../shared/stored/backup';
+import { restore } from '../../shared/stored/restore';
 import { isCurrent } from './codec';
 import { KEYS } from './keys';
 import { memoryBrowser } from './testing/memoryBrowser';

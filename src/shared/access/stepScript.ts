@@ -34,6 +34,8 @@ function aboutOthers(others: readonly Errand[], language: Language): string[] {
 }
 
 export type Caller = {
+  /** Whom the call is for, when that is not the caller. */
+  name: string | null;
   /** The language to ask for an interpreter in, as the person typed it. */
   interpreter: string | null;
 };
@@ -42,18 +44,18 @@ export type Caller = {
 export function stepScript(
   [lead, ...others]: Step['errands'],
   language: Language,
-  { interpreter }: Caller,
+  { name, interpreter }: Caller,
 ): Pick<CallScript, 'sentences' | 'replies'> {
   const { sentences, replies } = scriptOf(lead, language);
   const { facts, guidance } = lead.situation;
   const asksInterpreter = interpreter && firstThatFits(guidance.scripts.interpreters, facts)?.text;
-  const [greeting = '', ...rest] = sentences;
+  const opening = name && firstThatFits(guidance.scripts.openings, facts)?.text;
   const allReplies = [...replies, ...others.flatMap((it) => scriptOf(it, language).replies)];
   return {
     sentences: [
       ...new Set([
-        greeting,
-        ...rest,
+        ...(opening ? [interpolate(opening[language], { person: name }, language)] : []),
+        ...sentences,
         ...aboutOthers(others, language),
         ...(asksInterpreter
           ? [interpolate(asksInterpreter[language], { interpreter }, language)]

@@ -23,7 +23,12 @@ export type EventSubject = (Reminder | { kind: 'booking'; booking: Appointment |
 type Timed = { now: string };
 
 /** Calendars are synced and shared, so without `named` none of our words tells which check it is. */
-type Choices = { named: boolean; withPlace: boolean };
+type Choices = {
+  named: boolean;
+  withPlace: boolean;
+  /** Whose it is, if they want that in the title. */
+  person?: string | null;
+};
 
 const DAYS_TO_BOOK = [56, 28];
 
@@ -43,7 +48,7 @@ export function eventOf(
   const title = words.t(`calendar.titles.${kind}.${choices.named ? 'named' : 'plain'}`, {
     check: name,
   });
-  return { ...event, title, alert };
+  return { ...event, title: choices.person ? `${choices.person} · ${title}` : title, alert };
 }
 
 function appointment(booking: Appointment | undefined, { withPlace }: Choices, { t }: Words) {

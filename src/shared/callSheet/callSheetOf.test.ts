@@ -20,7 +20,7 @@ function sheetFor(answers, { language = 'en', callLanguage = language, directory
     ...{ steps, errands, guidance, directory, callLanguage, today: TODAY },
     waits: waitsOf(errands),
     appointments: soonestFirst(person.appointments),
-    caller: { interpreter: null },
+    caller: { name: person.name, interpreter: null },
     words: wordsFor(language),
   });
   return { steps, sheet, text: handoutAsText(sheet).replaceAll('\u00a0', ' ') };
@@ -74,4 +74,17 @@ test('what is booked is under way, and no longer a step', () => {
   const { text } = sheetFor({}, { appointments });
   expect(text).toContain('Breast screening: Booked for February 15, 2027, Clinique du Parc');
   expect(text).not.toContain('For: Breast');
+});
+
+test('for someone else it gives their name as text, the opening line, and what only they can do', () => {
+  const name = '<b>Hélène</b> {{person}} $t(app.name)';
+  const letter = { checkId: 'breast', tried: [], hasLetter: true, waits: [], searchedOn: TODAY };
+  const { sheet, text } = sheetFor({}, { name, searches: [letter] });
+  expect(sheet.subtitle).toContain(name);
+  expect(text).toContain(`Ask ${name} first, have their health card in hand`);
+  expect(text).toContain(`What to say: I am speaking for ${name}, and`);
+  expect(text).toContain('Only they can sign the consent');
+  expect(sheetFor({}, { searches: [letter] }).text).not.toMatch(
+    /speaking for|Only they|Ask .* first,/,
+  );
 });

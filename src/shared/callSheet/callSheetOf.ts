@@ -87,7 +87,7 @@ function fallbackLines(
 }
 
 function linesOf(step: Step, input: CallSheetInput): Line[] {
-  const { guidance, directory, words } = input;
+  const { guidance, directory, caller, words } = input;
   const { t } = words;
   const [lead] = step.errands;
   const { route } = lead;
@@ -98,6 +98,7 @@ function linesOf(step: Step, input: CallSheetInput): Line[] {
     ...contactOf(route, words),
     ...(route.hours ? [plain(`${t('where.hours')} ${route.hours}`)] : []),
     ...readyLines(step, input),
+    ...(caller.name !== null && route.forSomeoneElse ? [plain(route.forSomeoneElse)] : []),
     ...(route.takesScript ? [scriptLine(step.errands, input)] : []),
     ...siteLines(step, input),
     ...placesOf(lead, directory, words),
@@ -128,18 +129,20 @@ function underWay({ waits, appointments, guidance, today, words }: CallSheetInpu
 
 /** The steps with their numbers and words, in large print, for someone who does not use the app. */
 export function callSheetOf(input: CallSheetInput): Handout {
-  const { steps, errands, guidance, today, words } = input;
+  const { steps, errands, guidance, caller, today, words } = input;
+  const { name } = caller;
   const { t, date, language } = words;
   const text = (lines: Line[], title?: string): Section[] =>
     lines.length > 0 ? [{ kind: 'text', title, lines }] : [];
   return {
     language,
     title: t('callSheet.title'),
-    subtitle: `${guidance.name} · ${date(today)}`,
+    subtitle: [name, guidance.name, date(today)].filter(Boolean).join(' · '),
     typeSizes: [LARGE_PRINT_POINTS],
     pages: [
       [
         ...text(steps.length === 0 ? [plain(t('step.none'))] : []),
+        ...text(name !== null && steps[0] ? [plain(t('people.beforeCalling', { name }))] : []),
         ...steps.flatMap((step, index) =>
           text(linesOf(step, input), `${index + 1}. ${step.errands[0].route.name}`),
         ),

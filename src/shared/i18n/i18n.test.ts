@@ -6,11 +6,22 @@ import { flat, textsInSource } from './testing/keys';
 const en = flat(readStrings('en'));
 const fr = flat(readStrings('fr'));
 const PLURAL = /_(one|other)$/;
+const NAMED = /_named$/;
 const matching = (strings, pattern) => strings.filter(([, text]) => pattern.test(text));
 
-/** French needs `when` ("en mars", "le 3 mars") in places where English has the bare `date`. */
+/**
+ * French needs `when` ("en mars", "le 3 mars") in places where English has the bare `date`. Every
+ * `_named` string is given the `person`, and may leave them out.
+ */
 const blanksOf = (text) =>
-  [...new Set(text.replaceAll('{{when}}', '{{date}}').match(/{{.*?}}/g))].sort();
+  [
+    ...new Set(
+      text
+        .replaceAll('{{when}}', '{{date}}')
+        .replaceAll('{{person}}', '')
+        .match(/{{.*?}}/g),
+    ),
+  ].sort();
 
 test('French has every English string, with the same blanks', () => {
   // French may have plurals where one English form serves for every count.
@@ -30,6 +41,16 @@ test.each([
   expect(stems('_one')).toEqual(stems('_other'));
 });
 
+test('a string about someone else has a twin for the reader, with the same blanks', () => {
+  for (const strings of [en, fr]) {
+    const plain = new Map(strings.filter(([key]) => !NAMED.test(key)));
+    for (const [key, text] of strings.filter(([key]) => NAMED.test(key))) {
+      expect([key, blanksOf(text)]).toEqual([key, blanksOf(plain.get(key.replace(NAMED, '')))]);
+    }
+    expect(matching([...plain], /{{person}}/)).toEqual([]);
+  }
+});
+
 test('French punctuation cannot start a line, and is spaced as in Canada', () => {
   expect(matching(fr, / [:»]|« |«\S|\S»|[^\s\d]:(\s|$)|\s[?!;]/)).toEqual([]);
 });
@@ -47,7 +68,7 @@ test('French counts 0 and 1 as singular where there is no Intl.PluralRules', () 
 
 test('the source uses every string', () => {
   const used = textsInSource();
-  const keys = new Set(en.map(([key]) => key.replace(PLURAL, '')));
+  const keys = new Set(en.map(([key]) => key.replace(PLURAL, '').replace(NAMED, '')));
   // `ErrorScreen` imports its own strings, since it shows when they could not be loaded.
   expect([...keys].filter((key) => !used.has(key) && !key.startsWith('startUp.'))).toEqual([]);
 });

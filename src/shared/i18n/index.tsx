@@ -10,11 +10,17 @@ export type { Words };
 
 const WordsContext = createContext<Words | undefined>(undefined);
 
-type Props = { language: Language; usage?: Usage; children: ReactNode };
+type Props = {
+  language: Language;
+  usage?: Usage;
+  /** Whom the screens are about, when that is not the reader. */
+  name?: string | null;
+  children: ReactNode;
+};
 
-export function WordsProvider({ language, usage, children }: Props) {
+export function WordsProvider({ language, usage, name = null, children }: Props) {
   const { t } = useTranslation(undefined, { i18n, lng: language, useSuspense: false });
-  const words = useMemo(() => wordsIn(language, usage, t), [language, usage, t]);
+  const words = useMemo(() => wordsIn(language, usage, t, name), [language, usage, t, name]);
   return <WordsContext value={words}>{children}</WordsContext>;
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Usage } from '../content/schemas/jurisdiction';
 import { formatDate, formatTime, formatWhen, type RoughDate } from '../dates';
 import type { Language } from './languages';
-import { i18n } from './setup';
+import { i18n, interpolate } from './setup';
 
 export type Words = {
   language: Language;
@@ -15,22 +15,34 @@ export type Words = {
   time: (time: string) => string;
 };
 
-/** Most strings have no blanks, and i18next's full look-up is the dearest part of drawing a label. */
-const quick = (t: TFunction, language: Language, local: Usage['strings'] = {}) =>
-  ((key: string, values?: object) =>
-    local[key] ??
-    (values
-      ? (t as (key: string, values: object) => string)(key, values)
-      : (i18n.getResource(language, 'translation', key) ?? key))) as TFunction;
+/**
+ * About someone with a name, a string gives way to its `_named` twin, if it has one. Most strings
+ * have no blanks, and i18next's full look-up is the dearest part of drawing a label.
+ */
+function quick(
+  t: TFunction,
+  language: Language,
+  local: Usage['strings'] = {},
+  name: string | null,
+) {
+  const full = t as (key: string, values: object) => string;
+  const plain = (key: string): string | undefined => i18n.getResource(language, 'translation', key);
+  return ((key: string, values?: object) => {
+    const named = name !== null && (local[`${key}_named`] ?? plain(`${key}_named`));
+    if (named) return interpolate(named, { ...values, person: name }, language);
+    return local[key] ?? (values ? full(key, values) : (plain(key) ?? key));
+  }) as TFunction;
+}
 
 /** The language's strings must have been loaded. `usage` is a jurisdiction's, in that language. */
 export const wordsIn = (
   language: Language,
   usage?: Usage,
   t: TFunction = i18n.getFixedT(language),
+  name: string | null = null,
 ): Words => ({
   language,
-  t: quick(t, language, usage?.strings),
+  t: quick(t, language, usage?.strings, name),
   date: (date) => formatDate(date, language, usage?.dayFirst),
   when: (date) => formatWhen(date, language, usage?.dayFirst),
   time: (time) => formatTime(time, language),

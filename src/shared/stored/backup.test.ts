@@ -1,6 +1,7 @@
-import { readBackup, restore, writeBackup } from './backup';
+import { readBackup, writeBackup } from './backup';
 import { NO_COUNTS } from './counts';
 import { FORMAT } from './formats';
+import { restore } from './restore';
 import { DEFAULT_SETTINGS } from './schemas';
 import backupTwo from './testing/backup-2.json';
 import sample from './testing/backup-3.json';
@@ -34,8 +35,7 @@ describe.each([
   test('is read whole when an editor has decomposed its accents', () => {
     const decomposed = file.normalize('NFD');
     expect(decomposed).not.toBe(file);
-    const composed = JSON.stringify(readBackup(decomposed)).normalize('NFC');
-    expect(JSON.parse(composed)).toEqual({ madeOn, data });
+    expect(readBackup(decomposed)).toEqual({ madeOn, data });
   });
 
   test('is refused wherever it is cut', () => {
@@ -77,6 +77,12 @@ test.each([
   ['newer', 'a later format', `{"kind":"checkup-guide-backup","format":${FORMAT + 1},"sealed":""}`],
 ])('%s: %s', (problem, _, file) => {
   expect(readBackup(file)).toBe(problem);
+});
+
+test('an accent at the start of a line does not join the escape before it', () => {
+  const records = [{ ...helene.records[0], note: 'a\n\u0303' }];
+  const file = writeBackup({ ...NOBODY, people: [{ ...helene, records }] }, madeOn);
+  expect(readBackup(file).data.people[0].records).toEqual(records);
 });
 
 test('format 1 goes through the same steps as stored data', () => {

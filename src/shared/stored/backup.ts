@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import type { Day } from '../dates';
-import { setSettings, together, type Change } from './changes';
 import { DaySchema } from './fields';
 import { FORMAT } from './formats';
 import { migrate } from './migrate';
@@ -13,10 +12,17 @@ const KIND = 'checkup-guide-backup';
 export type Backup = { madeOn: Day; data: PersonalData };
 export type BackupProblem = 'notABackup' | 'damaged' | 'newer';
 
+/** Some editors and systems store an accent apart from its letter. An escape is no letter. */
+const withAccentsComposed = (json: string) =>
+  json.replace(/\\(?:u.{4}|.)|\p{L}[\u0300-\u036f]+/gu, (it) =>
+    it[0] === '\\' ? it : it.normalize(),
+  );
+
 const Envelope = v.pipe(
   v.string(),
   // This also takes off the byte order mark that Windows editors add.
   v.trim(),
+  v.transform(withAccentsComposed),
   v.parseJson(),
   v.looseObject({ kind: v.literal(KIND), format: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
 );
@@ -42,12 +48,3 @@ export function readBackup(text: string): Backup | BackupProblem {
     return 'damaged';
   }
 }
-
-/** Replaces everything but the usage counts. An opt-out holds, whether it is here or in the file. */
-export const restore =
-  ({ data }: Backup): Change =>
-  (stored) =>
-    together(
-      () => data,
-      setSettings({ sendCounts: stored.settings.sendCounts && data.settings.sendCounts }),
-    )(stored);

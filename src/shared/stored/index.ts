@@ -1,6 +1,7 @@
 export * from './answerChanges';
 export * from './changes';
 export * from './counts';
+export * from './peopleChanges';
 export * from './profile';
 export {
   cancersIn,

@@ -10,6 +10,12 @@ export function afterPaint(task: () => void): () => void {
   };
 }
 
+export function useAfterFirstPaint(): boolean {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
+  return painted;
+}
+
 type Props = {
   /** It turns out to be in view, and so is drawn at once. */
   unless?: boolean;
@@ -17,8 +23,5 @@ type Props = {
 };
 
 /** Draws what is below the fold after the top of the screen. From then on it never lags. */
-export function AfterFirstPaint({ unless, children }: Props) {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
-  return (painted || unless) && children;
-}
+export const AfterFirstPaint = ({ unless, children }: Props) =>
+  (useAfterFirstPaint() || unless) && children;

@@ -1,4 +1,4 @@
-export { AfterFirstPaint, afterPaint } from './AfterFirstPaint';
+export { AfterFirstPaint, afterPaint, useAfterFirstPaint } from './AfterFirstPaint';
 export { Button, type ButtonKind } from './Button';
 export { CheckIcon } from './CheckIcon';
 export { Checkbox, Radios } from './Choice';

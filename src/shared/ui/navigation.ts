@@ -51,6 +51,8 @@ export type StackParams = Record<'Welcome' | 'Region' | Question, undefined> &
     Calendar: (OfCheck & { event: 'due' | 'start' }) | { event: 'booking'; appointmentId: string };
     CallSheet: undefined;
     Summary: undefined;
+    /** With no `id`, it adds someone. */
+    Person: { id: string } | undefined;
     OtherSources: { jurisdiction: string };
     EditAnswer: { question: Question };
     /** `ownCountry` opens it on the country's own guidance. */

@@ -9,6 +9,7 @@ import {
   HEALTH_FACTS,
   type Appointment,
   type Detail,
+  type Person,
   type Profile,
   type Question,
   type Relatives,
@@ -116,3 +117,7 @@ export const bookingLine = (booking: Appointment, today: Day, words: Words): str
   booking.day < today
     ? words.t('booking.didItHappen', { date: words.date(booking.day) })
     : words.t('booking.reminder', { date: bookingInWords(booking, words) });
+
+/** Someone with no name is whoever holds the device. */
+export const nameOf = ({ name }: Pick<Person, 'name'>, { t }: Words): string =>
+  name ?? t('people.me');

@@ -67,7 +67,7 @@ export function MyChecksScreen() {
   return (
     <Screen
       root
-      title={t('tabs.MyChecks')}
+      title={t('checks.title')}
       corner={
         <Button
           tight

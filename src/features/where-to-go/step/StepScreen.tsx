@@ -11,6 +11,7 @@ import type { ScreenProps, StepParams } from '../../../shared/ui/navigation';
 import { chaseLine, checkNames } from '../../../shared/wording/steps';
 import { AppointmentPage } from '../appointment/AppointmentScreen';
 import { ExceptionsRow } from '../Exceptions';
+import { CallingFor } from './CallingFor';
 import { DonePage } from './DonePage';
 import { InterpreterRow } from './InterpreterScreen';
 import { Outcomes } from './Outcomes';
@@ -93,6 +94,7 @@ function StepPage({ step, params, onToggle, onOutcome }: Props) {
     <Screen title={place?.name ?? route.name} about={checkNames(spoken, checks)}>
       {journey.lead && !lead.chasing && <Text preset="small">{journey.lead.text}</Text>}
       {!place && <Text preset="small">{onSite ? t('step.oneEach') : why}</Text>}
+      <CallingFor route={route} />
       {place?.phone ? (
         <CallButton kind="primary" phone={place.phone} afterDialling={place.afterDialling} />
       ) : (

@@ -14,6 +14,7 @@ import { required } from '../../../shared/content/lookup';
 import { useWords } from '../../../shared/i18n';
 import { Attempts, Button, Confirm, Screen } from '../../../shared/ui';
 import { holdUpdates } from '../../app/updates';
+import { countAsOpen } from './openForms';
 import { changedFields, useValues } from './useValues';
 
 type Controls = {
@@ -109,6 +110,7 @@ function Guard({ finished }: { finished: RefObject<boolean> }) {
     else abandon(leave);
   });
   useEffect(holdUpdates, []);
+  useEffect(countAsOpen, []);
   return null;
 }
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { Step } from '../../../shared/access';
 import type { CheckId } from '../../../shared/content/ids';
 import { useWords } from '../../../shared/i18n';
-import { Card, Heading, Row, space, Stack, type ButtonKind } from '../../../shared/ui';
+import { Card, Heading, Row, space, Stack, Text, type ButtonKind } from '../../../shared/ui';
 import { chaseLine, checkNames } from '../../../shared/wording/steps';
-import { useGuidance } from '../../plan';
+import { useGuidance, usePerson } from '../../plan';
 import { StepButton } from './StepButton';
 
 type Props = {
@@ -26,6 +26,7 @@ export function StepCard({ step, label, on, brief, kind = 'primary', children }:
   const { t } = words;
   const { navigate } = useNavigation();
   const { checks } = useGuidance();
+  const forSomeoneElse = usePerson(({ name }) => name);
   const own = step.errands.find(({ checkId }) => checkId === on) ?? step.errands[0];
   const params = { checkId: own.checkId, goal: own.goal };
   const named = step.errands.filter(({ checkId }) => checkId !== on);
@@ -51,6 +52,9 @@ export function StepCard({ step, label, on, brief, kind = 'primary', children }:
           onPress={() => navigate('Step', params)}
         />
       </Stack>
+      {forSomeoneElse && route.line && (
+        <Text preset="caption">{t('people.beforeCalling', { name: forSomeoneElse })}</Text>
+      )}
       <StepButton kind={kind} route={route} params={params} />
       {children}
     </Card>

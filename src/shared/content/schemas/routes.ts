@@ -40,6 +40,8 @@ const wording = {
   hours: v.optional(Localized),
   ready: v.optional(Localized),
   next: v.optional(Localized),
+  /** What a relative may do here, and what only the person can. */
+  forSomeoneElse: v.optional(Localized),
   email: v.optional(v.pipe(v.string(), v.email())),
   otherLines: v.optional(v.array(PhoneLineSchema)),
   source: v.optional(PublishedUrl),
@@ -157,6 +159,8 @@ export const ScriptsSchema = v.strictObject({
   noReason: v.optional(v.array(v.strictObject({ when: WhenSchema })), []),
   /** With none that fits, the test's own `lastOne` is used. */
   lastTests: Choices,
+  /** Opens a call that is made for someone else, and names that `person`. */
+  openings: Choices,
   /** Takes the request's place once something awaited is late. */
   chases: Choices,
   /** Asks about a step's other checks. `test` lists all those that the same entry fits. */
