@@ -1,16 +1,17 @@
 import { expect, test } from '@playwright/test';
 import { control, drawn, launch, person, record, tap } from './support/app.mjs';
-import { BACK, choose, openTab, SAVE, t, title, whole } from './support/screens.mjs';
+import { BACK, choose, openStep, openTab, SAVE, t, title, whole } from './support/screens.mjs';
 
 test.use({ viewport: { width: 360, height: 480 } });
 
 const onCheck = (page) => tap(page, t('check.breast'));
+const onStep = (page) => tap(page, t('check.cervix')).then(() => openStep(page));
 const onSettings = (page) => openTab(page, 'Settings');
 
 /** Each form, with the way to its screen and the control that opens it. */
 const FORMS = {
   Record: [onCheck, t('record.add')],
-  Booking: [onCheck, whole('where.booked')],
+  Booking: [onStep, whole('step.outcomes.booked')],
   Details: [() => undefined, t('details.card')],
   EditAnswer: [onSettings, t('questions.hasFamilyDoctor.short')],
   EditRegion: [onSettings, t('region.short')],

@@ -43,7 +43,7 @@ type LocalFact = (typeof LOCAL_FACTS)[number];
 
 const sharedVocabulary = (
   common: Common,
-): Record<Exclude<CoreFact, LocalFact> | 'routeId' | 'script', Vocabulary[string]> => ({
+): Record<Exclude<CoreFact, LocalFact> | 'routeId' | 'script' | 'awaits', Vocabulary[string]> => ({
   ...Object.fromEntries(LASTING_FACTS.map((name) => [name, PERSON[name]])),
   checkId: ids(common.checks),
   group: ['cancer', 'other'],
