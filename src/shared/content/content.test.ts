@@ -22,7 +22,13 @@ const isOurs = ([path, text]) =>
 const PARTS = ['languages/', ...JURISDICTIONS.map((id) => `packs/${id}.`)];
 const textsIn = (part, language) => {
   const { strings, ...content } = require(`./generated/${part}${language}.json`);
-  return textsOf(content);
+  if (!content.checkFields) return textsOf(content);
+  // Local words can change a field in one language only, so a pack's checks are read whole.
+  const { checks } = guidanceFor(content.id, language);
+  const changed = LANGUAGES.flatMap((it) =>
+    Object.keys(require(`./generated/${part}${it}.json`).checkFields),
+  );
+  return textsOf({ ...content, checkFields: checks.filter(({ id }) => changed.includes(id)) });
 };
 
 /** Our words in one language: what is loaded for it, and its half of each script. */

@@ -74,20 +74,25 @@ export const CheckRow = memo(function CheckRow({
       style={({ pressed }) => [styles.row, !first && styles.ruled, pressed && styles.pressed]}
     >
       <CheckIcon check={check} size={32} />
-      <View style={styles.words}>
-        <Text preset="smallStrong">{check.name}</Text>
-        <StatusLine view={view}>
-          {[line, (!line || (ruled && !view.appointment && !view.errands[0].wait)) && body]
-            .map((part) => (part ? ` · ${part}` : ''))
-            .join('')}
-        </StatusLine>
-      </View>
-      <View style={styles.chevron}>
-        <Icon glyph={ChevronRight} size={18} />
+      <View style={styles.beside}>
+        <View style={styles.words}>
+          <Text preset="smallStrong">{check.name}</Text>
+          <StatusLine view={view}>
+            {[line, (!line || (ruled && !view.appointment && !view.errands[0].wait)) && body]
+              .map((part) => (part ? ` · ${part}` : ''))
+              .join('')}
+          </StatusLine>
+        </View>
+        <View style={styles.chevron}>
+          <Icon glyph={ChevronRight} size={18} />
+        </View>
       </View>
     </Tappable>
   );
 });
+
+/** The glyph has blank sides, and a long name needs the room. */
+const CHEVRON_BLANK = 6;
 
 const useStyles = themedStyles((colors) => ({
   row: {
@@ -97,10 +102,18 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.s,
     minHeight: 48,
     paddingVertical: space.xs,
+    marginHorizontal: -CHEVRON_BLANK,
+    paddingLeft: CHEVRON_BLANK,
   },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  /** The glyph has blank sides, and a long name needs the room. */
-  chevron: { marginLeft: -space.m, marginRight: -space.xs - 2 },
+  chevron: { marginLeft: -space.xs },
   pressed: { opacity: 0.6 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180) },
+  beside: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(180),
+  },
+  words: { flex: 1 },
 }));
