@@ -3,7 +3,15 @@ import { expect, test } from '@playwright/test';
 import { contentOf, control, launch, NOW, person, seed, tap } from './support/app.mjs';
 import { openWithStorage } from './support/blankPage.mjs';
 import { BUILDS } from './support/builds.mjs';
-import { card, EVERY_CHECK, livingIn, screenText, smoker, t } from './support/screens.mjs';
+import {
+  card,
+  COLORECTAL,
+  EVERY_CHECK,
+  livingIn,
+  screenText,
+  smoker,
+  t,
+} from './support/screens.mjs';
 
 const DATA = 'src/shared/content/data';
 const JURISDICTIONS = readdirSync(`${DATA}/jurisdictions`);
@@ -19,7 +27,7 @@ function circuit([first, ...others]) {
 const WINDOWS = {
   'My checks': (page) => control(page, t('record.allHistory')).waitFor(),
   async 'a check'(page) {
-    await tap(page, t('check.colorectal'));
+    await tap(page, COLORECTAL);
     await control(page, t('where.title'), 'heading').waitFor();
   },
 };

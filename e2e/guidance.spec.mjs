@@ -13,6 +13,7 @@ import {
 import {
   BACK,
   card,
+  COLORECTAL,
   choose,
   field,
   mainButton,
@@ -193,10 +194,10 @@ test.describe('someone whom 0.1.0 stored as international', () => {
   }
 
   async function expectSettled(page, jurisdiction, colorectal) {
-    await expect(card(page, 'colorectal')).toContainText(colorectal);
+    await expect(control(page, COLORECTAL)).toContainText(colorectal);
     expect(await stored(page, 'profile')).toMatchObject({ jurisdiction });
     await page.reload();
-    await expect(card(page, 'colorectal')).toContainText(colorectal);
+    await expect(control(page, COLORECTAL)).toContainText(colorectal);
     const text = await screenText(page);
     expect([told, asked].filter((notice) => text.includes(notice))).toEqual([]);
   }

@@ -153,3 +153,6 @@ export async function pickOntario(page) {
   await choose(page, /^Canada/);
   await choose(page, 'Ontario');
 }
+
+/** The colorectal check's row, under its name in any jurisdiction. */
+export const COLORECTAL = /^(Colorectal|Bowel)\sscreening/;
