@@ -52,7 +52,9 @@ test('with the storage full, what 0.1.0 stored opens and is left as it was', asy
 });
 
 test('with the storage full, a damaged record costs only itself', async ({ page }) => {
-  const damaged = toStored({ profile, records })[DATA_KEY].replace('"fit"', 'fit');
+  // Already seen today, so that the launch itself saves nothing.
+  const choices = { seenOn: '2027-01-06' };
+  const damaged = toStored({ profile, records, choices })[DATA_KEY].replace('"fit"', 'fit');
   const quota = await quotaOf(page);
   await open(page, { [DATA_KEY]: damaged });
   await expect(myChecks(page)).toBeVisible();
