@@ -1,7 +1,7 @@
 import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import { earliestDay, type Day } from '../dates';
-import { buildPlan, canDecline, NEEDS, pastTestsOf, type CheckStatus } from '../screening';
+import { buildPlan, isDeclined, NEEDS, pastTestsOf, type CheckStatus } from '../screening';
 import type { Answered, CheckRecord } from '../stored';
 
 /** A row lists further abnormal results until it has this many tests. The rest follow the table. */
@@ -21,7 +21,7 @@ function itemOf(
 ) {
   const records = person.records.filter(({ checkId }) => checkId === id);
   const { newest, followUp, pending, returnDates } = pastTestsOf(records, check?.tests ?? []);
-  const declined = status && canDecline(status) && id in person.choices.declined;
+  const declined = status && isDeclined(status, person.choices);
   const abnormal = newestFirst(records.filter(({ result }) => result === 'abnormal'));
 
   const telling = [newest, status?.record, followUp, pending, returnDates[0]?.record];
