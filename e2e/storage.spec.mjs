@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { build } from 'vite';
 import { oldCopyIn, quotaOf } from '../src/services/storage/testing/inChromium.mjs';
 import {
   DATA_KEY,
@@ -12,6 +11,8 @@ import {
   valuesIn,
 } from '../src/services/storage/testing/storedValues.mjs';
 import { control, launch, shown, tap, wordsIn } from './support/app.mjs';
+import { openWithStorage } from './support/blankPage.mjs';
+import { BUILDS } from './support/builds.mjs';
 
 const t = wordsIn('en');
 const sample = (format) =>
@@ -69,25 +70,13 @@ test('with the storage full, a damaged record costs only itself', async ({ page 
   expect((await valuesIn(page))[DATA_KEY]).toBe(damaged);
 });
 
-test('two windows that save at the same moments lose nothing', async ({ context }) => {
-  const [{ output }] = await build({
-    configFile: false,
-    logLevel: 'error',
-    define: { 'process.env.NODE_ENV': '"production"' },
-    resolve: { extensions: ['.web.ts', '.ts', '.mjs', '.js'] },
-    build: {
-      write: false,
-      lib: { entry: 'src/services/storage/testing/inPage.ts', name: 'app', formats: ['iife'] },
-    },
-  });
+test('two windows that save at the same moments lose nothing', BUILDS, async ({ context }) => {
   const windows = [await context.newPage(), await context.newPage()];
   // A long value keeps each transaction open for longer.
   const earlier = Array.from({ length: 500 }, (_, id) => ({ ...records[0], id: `earlier-${id}` }));
   await seedValues(windows[0], toStored({ profile, records: earlier }));
   for (const page of windows) {
-    await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-    await page.goto(`${process.env.FRESH_URL}blank`);
-    await page.addScriptTag({ content: output[0].code });
+    await openWithStorage(page);
     await expect.poll(async () => (await dataIn(page)).records.length).toBe(500);
   }
 
