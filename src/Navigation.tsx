@@ -1,13 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useMemo, useReducer, type ComponentType } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
 import { screenChanged } from './services/app/messages';
 import { onDemand } from './services/app/onDemand';
@@ -16,19 +11,12 @@ import { currentPerson } from './services/plan';
 import { MessageBar } from './services/ui/MessageBar';
 import { useWords } from './shared/i18n';
 import { QUESTIONS } from './shared/stored';
-import {
-  afterPaint,
-  Coverable,
-  FORM_PRESENTATION,
-  Loading,
-  ScreenNotices,
-  TabBar,
-  useColors,
-} from './shared/ui';
+import { AboveTabs, afterPaint, Loading, ScreenNotices, TabBar, useColors } from './shared/ui';
 import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
+import { createStack, createTabs } from './shared/ui/navigators';
 
-const Stack = createNativeStackNavigator<StackParams>();
-const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createStack<StackParams>();
+const Tab = createTabs<TabParams>();
 
 // Start-up loads My checks or the first questions. The other features follow the first paint.
 const features = {
@@ -55,7 +43,7 @@ const TABS = {
 
 type Stacked = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
-const PAGES: Stacked = {
+const SCREENS: Stacked = {
   Check: (props) => <CheckScreen {...props} WhereToGo={WhereToGo} />,
   HowTo: checks.screen('HowToScreen'),
   Expect: checks.screen('ExpectScreen'),
@@ -74,10 +62,6 @@ const PAGES: Stacked = {
   OtherSources: sources.screen('OtherSourcesScreen'),
   Backup: settings.screen('BackupScreen'),
   About: settings.screen('AboutScreen'),
-};
-
-/** Each opens over its screen, which keeps its layout. */
-const FORMS: Stacked = {
   Record: checks.screen('RecordScreen'),
   Details: checks.screen('DetailsScreen'),
   Verdict: checks.screen('VerdictScreen'),
@@ -91,17 +75,12 @@ const FORMS: Stacked = {
 const entries = <Name extends string>(screens: { [N in Name]?: unknown }) =>
   Object.entries(screens) as [Name, ComponentType][];
 
-const register = (screens: Stacked, options?: NativeStackNavigationOptions) =>
-  entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} options={options} />
-  ));
-
-const STACKED = [...register(PAGES), ...register(FORMS, { presentation: FORM_PRESENTATION })];
+const STACKED = entries(SCREENS).map(([name, component]) => (
+  <Stack.Screen key={name} name={name} component={component} />
+));
 
 // `Screen` draws its own header, which wraps when the text is large.
 const screenOptions = { headerShown: false };
-
-const screenLayout = ({ children }: { children: ReactNode }) => <Coverable>{children}</Coverable>;
 
 const preloadFeatures = () => Object.values(features).forEach(({ preload }) => preload());
 
@@ -139,7 +118,6 @@ export function Navigation({ answered }: { answered: boolean }) {
       >
         <Stack.Navigator
           screenOptions={screenOptions}
-          screenLayout={screenLayout}
           layout={({ children }) =>
             first ? <first.OnboardingForm>{children}</first.OnboardingForm> : <>{children}</>
           }
@@ -168,14 +146,16 @@ export function Navigation({ answered }: { answered: boolean }) {
 function Tabs() {
   const { t } = useWords();
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
-      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
-    >
-      {entries(TABS).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <AboveTabs value>
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
+        tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+      >
+        {entries(TABS).map(([name, component]) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </AboveTabs>
   );
 }

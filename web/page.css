@@ -22,6 +22,27 @@ body {
 #root {
   display: flex;
 }
+.screens {
+  position: relative;
+  flex: 1;
+  isolation: isolate;
+}
+.screen {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+/* Safari before 18 has no content-visibility, and lays a screen out again on its return. */
+.screen[aria-hidden='true'] {
+  display: none;
+  @supports (content-visibility: hidden) {
+    display: flex;
+    content-visibility: hidden;
+    z-index: -1;
+  }
+}
 :focus-visible {
   outline: 3px solid light-dark(#1b2a2a, #f4c56a) !important;
   outline-offset: 2px;

@@ -1,11 +1,11 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { createContext, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export const AboveTabs = createContext(false);
 
 /** Keeps whatever is lowest clear of the home bar. A bar, such as the tabs, does that itself. */
 export function HomeBarRoom() {
   const { bottom } = useSafeAreaInsets();
-  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  return !isAboveTabs && <View style={{ height: bottom }} />;
+  return !use(AboveTabs) && <View style={{ height: bottom }} />;
 }

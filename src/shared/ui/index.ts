@@ -2,12 +2,11 @@ export { AfterFirstPaint, afterPaint, useAfterFirstPaint } from './AfterFirstPai
 export { Button, type ButtonKind } from './Button';
 export { CheckIcon } from './CheckIcon';
 export { Checkbox, Radios } from './Choice';
-export { Coverable, FORM_PRESENTATION } from './Coverable';
 export { DateInput } from './DateInput';
 export { Confirm, ConfirmedButton, Dialog } from './Dialog';
 export { Disclaimers } from './Disclaimers';
 export { Heading } from './Heading';
-export { HomeBarRoom } from './HomeBarRoom';
+export { AboveTabs, HomeBarRoom } from './HomeBarRoom';
 export { Icon, type Glyph } from './Icon';
 export { Beside, Card, Section, Stack, useCardStyles, Wrap } from './Layout';
 export { Fact, List } from './Lists';
