@@ -7,6 +7,12 @@ import type { Day } from '../src/shared/dates';
 /** The git-ignored files that the build bundles. Tests point `GENERATED_DIR` elsewhere. */
 const folder = process.env.GENERATED_DIR ?? path.join(__dirname, '../src/shared/content/generated');
 
+/**
+ * What the imports and the source check fetched. No build can make it again, so a release commits it.
+ * CI points `KEPT_DIR` elsewhere, so that its own imports never take the place of a release's.
+ */
+const keptFolder = process.env.KEPT_DIR ?? folder;
+
 /** The content as it is written. A test points `CONTENT_DIR` at a copy. */
 export const contentFolder =
   process.env.CONTENT_DIR ?? path.join(__dirname, '../src/shared/content/data');
@@ -14,8 +20,7 @@ export const contentFolder =
 export type MinistryList = { updatedOn: Day; places: LocatedPlace[] };
 
 /** Writes beside the file and then renames, so that a failure never leaves half of one. */
-function writeText(name: string, text: string): void {
-  const file = path.join(folder, name);
+function writeText(file: string, text: string): void {
   if (existsSync(file) && readFileSync(file, 'utf8') === text) return;
   const draft = `${file}.${process.pid}.tmp`;
   mkdirSync(path.dirname(file), { recursive: true });
@@ -24,7 +29,7 @@ function writeText(name: string, text: string): void {
 }
 
 export const writeGenerated = (name: string, value: unknown): void =>
-  writeText(name, JSON.stringify(value));
+  writeText(path.join(folder, name), JSON.stringify(value));
 
 /** Writes a module that loads each file on demand. Bundlers need every path spelled out. */
 export function writeLoaders(name: string, files: Record<string, string>): void {
@@ -33,16 +38,16 @@ export function writeLoaders(name: string, files: Record<string, string>): void 
   );
   const type = 'Record<string, () => Promise<{ default: unknown }>>';
   writeText(
-    `${name}.ts`,
+    path.join(folder, `${name}.ts`),
     `const files: ${type} = {\n${entries.join('')}};\nexport default files;\n`,
   );
 }
 
 function keptFile<T>(name: string, empty: T) {
-  const file = path.join(folder, name);
+  const file = path.join(keptFolder, name);
   return {
     read: (): T => (existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as T) : empty),
-    write: (value: T) => writeGenerated(name, value),
+    write: (value: T) => writeText(file, JSON.stringify(value)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -68,15 +68,16 @@ describe('the command', () => {
       url === '/list.csv' ? response.end(`\ufeff${csv}`) : response.writeHead(404).end(),
     ),
   );
-  const run = (...args) =>
+  const runWith = (env, ...args) =>
     new Promise((resolve) =>
       execFile(
         process.execPath,
         ['--import', 'tsx', path.join(__dirname, 'index.ts'), ...args],
-        { env: { ...process.env, GENERATED_DIR: folder } },
+        { env: { ...process.env, GENERATED_DIR: folder, ...env } },
         (error, stdout, stderr) => resolve([error?.code ?? 0, stdout + stderr]),
       ),
     );
+  const run = (...args) => runWith({}, ...args);
   const saved = (name = 'ministry-list.json') =>
     JSON.parse(readFileSync(path.join(folder, name), 'utf8'));
 
@@ -109,5 +110,12 @@ describe('the command', () => {
     await run('--partial', address('/list.csv'));
     expect(await run(neither)).toEqual([1, expect.stringMatching(/columns of neither/)]);
     expect(saved('municipal-list.json')).toHaveLength(8);
+  });
+
+  test("with KEPT_DIR, writes there and nothing among the checkout's own files", async () => {
+    const [own, kept] = ['own', 'kept'].map((name) => path.join(folder, name));
+    await runWith({ GENERATED_DIR: own, KEPT_DIR: kept }, '--partial', address('/list.csv'));
+    expect(existsSync(own)).toBe(false);
+    expect(saved('kept/ministry-list.json')).toEqual(parseFacilities(csv));
   });
 });
