@@ -8,7 +8,7 @@ export type PlanInput = { profile: Profile; records: readonly CheckRecord[]; tod
 
 export type State = 'due_now' | 'due_soon' | 'discuss' | 'later' | 'done' | 'not_recommended';
 
-/** The line of the plan that decided. docs/plan.md lists them in order. */
+/** The line of the plan that decided, in `decide.ts` or `routine.ts`. */
 export const REASONS = [
   'followUp',
   'toldDate',

@@ -25,7 +25,7 @@ const TestSchema = v.strictObject({
    * and only another like it closes its return date.
    */
   settlesFollowUp: Flag,
-  /** While it is recent, it gives no date to someone whose relative had this cancer. */
+  /** While it is recent, it gives no date to someone who does not know if a relative had this cancer. */
   losesDateWithRelative: Flag,
   /** A rule's interval is the wait after it, and never "one every N years". */
   waitOnly: Flag,

@@ -49,7 +49,7 @@ export const PublishedUrl = v.pipe(
 
 const Value = v.union([v.string(), v.number(), v.boolean(), v.null()]);
 
-/** See `src/shared/conditions`. The generator checks the names of the facts and the ids. */
+/** See `../conditions.ts`. The generator checks the names of the facts and the ids. */
 export const WhenSchema: v.GenericSchema<When> = v.record(
   v.string(),
   v.union([Value, v.array(Value), v.lazy(() => WhenSchema)]),
