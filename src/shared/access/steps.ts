@@ -1,5 +1,6 @@
 import { NEEDS } from '../screening';
 import type { Appointment, CheckGoal } from '../stored';
+import { sortedBy } from '../wording/sortedBy';
 import { routeFor, type ResolvedRoute } from './chooseRoutes';
 import type { Errand } from './errand';
 
@@ -75,9 +76,6 @@ export const waitsOf = (all: readonly Errand[]): Errand[] =>
 
 export const soonestFirst = (appointments: readonly Appointment[]): Appointment[] =>
   sortedBy(appointments, ({ day, time }) => `${day} ${time ?? ''}`);
-
-const sortedBy = <T>(items: readonly T[], keyOf: (item: T) => string): T[] =>
-  [...items].sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
 
 /** On a booking site, the errands that one booking covers. */
 export function groupByListing(errands: readonly Errand[]): Step['errands'][] {

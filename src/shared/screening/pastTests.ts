@@ -1,6 +1,7 @@
 import type { Test } from '../content/schemas/check';
 import { addMonths, earliestDay, type Day, type RoughDate } from '../dates';
 import type { CheckRecord } from '../stored';
+import { sortedBy } from '../wording/sortedBy';
 
 export type PastTest = { record: CheckRecord; day: Day };
 
@@ -45,7 +46,7 @@ export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Tes
   const isInHand = ({ record, day }: PastTest) =>
     record.followed || day <= handledTo || day < lastDefinitiveDay;
 
-  const returnDates = all
+  const openDates = all
     .filter(
       (test) =>
         test.record.returnOn && test.day === (isDefinitive(test) ? lastDefinitiveDay : newest?.day),
@@ -54,8 +55,7 @@ export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Tes
       ...test,
       returnOn: test.record.returnOn ?? '',
       definitive: isDefinitive(test),
-    }))
-    .sort((a, b) => (orderOf(a.returnOn) < orderOf(b.returnOn) ? -1 : 1));
+    }));
 
   return {
     all,
@@ -69,7 +69,7 @@ export function pastTestsOf(records: readonly CheckRecord[], tests: readonly Tes
     followUp: newestOf(unsettled.filter((test) => !isInHand(test)))?.record,
     pending: newestOf(all.filter(({ record }) => record.result === 'pending'))?.record,
     /** Those that no later test has closed, the soonest first. */
-    returnDates,
+    returnDates: sortedBy(openDates, ({ returnOn }) => orderOf(returnOn)),
 
     /** The newest record of any such test that still counts as recent on a day, and until when. */
     recentOn(day: Day, wanted: (test: Test) => unknown, among = all) {

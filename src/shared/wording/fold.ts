@@ -1,3 +1,5 @@
+import { sortedBy } from './sortedBy';
+
 /** The words of a text as a search compares them: no case, accents or punctuation, and St as Saint. */
 export const foldWords = (text: string): string[] =>
   text
@@ -14,10 +16,7 @@ export const fold = (text: string): string => foldWords(text).join('');
 
 /** In alphabetical order whatever the accents, without the start-up cost of a collator. */
 export const sortedByName = <T>(items: readonly T[], nameOf: (item: T) => string): T[] =>
-  items
-    .map((item) => ({ item, key: fold(nameOf(item)) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ item }) => item);
+  sortedBy(items, (item) => fold(nameOf(item)));
 
 /** How well a name fits what was typed, best first. */
 export const FIT = { whole: 0, firstWords: 1, laterWords: 2, start: 3, laterStart: 4, none: 5 };

@@ -1,5 +1,6 @@
 import type { CheckView } from '../../../services/plan';
 import { NEEDS } from '../../../shared/screening';
+import { sortedBy } from '../../../shared/wording/sortedBy';
 
 /** In the order shown. What starts later sits with what is covered until later. */
 const GROUPS = [...NEEDS.filter((need) => need !== 'covered'), 'declined'] as const;
@@ -10,12 +11,12 @@ const groupOf = ({ status: { need }, declined }: CheckView): (typeof GROUPS)[num
 /** Dates come before start ages, and the sooner of each first. */
 const rank = ({ status }: CheckView) => status.nextDue ?? `age ${status.startsAtAge ?? ''}`;
 
-const inOrder = (views: CheckView[]) =>
-  [...views].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
-
 /** The checks by what they need. */
 export const groupsOf = (views: CheckView[]) =>
   GROUPS.map((group) => ({
     group,
-    views: inOrder(views.filter((view) => groupOf(view) === group)),
+    views: sortedBy(
+      views.filter((view) => groupOf(view) === group),
+      rank,
+    ),
   })).filter((entry) => entry.views.length > 0);
