@@ -1,6 +1,5 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { inTime } from '../../services/app/inTime';
-import { useToday } from '../../services/device/clock';
 import { loadGuidance } from '../../services/content';
 import { useGuidance, usePlan } from '../../services/plan';
 import type { Guidance } from '../../shared/content/guidance';
@@ -33,11 +32,12 @@ export function useSummary(withNotes: boolean) {
   }
 
   const person = usePlan((plan) => plan.person);
-  const today = useToday();
+  const statuses = usePlan((plan) => plan.statuses);
+  const today = usePlan((plan) => plan.today);
   const current = useMemo(() => {
     const words = wordsIn(guidance.language, guidance.usage);
-    return once(() => summaryOf({ person, today, guidance, words }, { withNotes }));
-  }, [person, today, withNotes, guidance]);
+    return once(() => summaryOf({ person, statuses, today, guidance, words }, { withNotes }));
+  }, [person, statuses, today, withNotes, guidance]);
   const shown = useDeferredValue<typeof current | null>(current, null)?.();
   return { current, shown, language: guidance.language, chooseLanguage, failed };
 }

@@ -1,16 +1,18 @@
 import type { Guidance } from '../content/guidance';
+import { byId } from '../content/lookup';
 import type { Check } from '../content/schemas/check';
-import { earliestDay, type Day } from '../dates';
-import { buildPlan, isDeclined, NEEDS, pastTestsOf, type CheckStatus } from '../screening';
+import type { Rule } from '../content/schemas/rules';
+import { earliestDay } from '../dates';
+import { isDeclined, NEEDS, pastTestsOf, type CheckStatus } from '../screening';
 import type { Answered, CheckRecord } from '../stored';
+import { sortedBy } from '../wording/sortedBy';
+import type { SummaryContext } from './context';
 
 /** A row lists further abnormal results until it has this many tests. The rest follow the table. */
 const TESTS_IN_A_ROW = 3;
 
 const newestFirst = (records: Iterable<CheckRecord>) =>
-  Array.from(records, (record) => ({ record, day: earliestDay(record.doneOn) }))
-    .sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day))
-    .map(({ record }) => record);
+  sortedBy(records, ({ doneOn }) => earliestDay(doneOn), 'descending');
 
 /** `check` is undefined for one that only a later release knows, and `status` for one off the plan. */
 function itemOf(
@@ -48,12 +50,22 @@ export type Item = ReturnType<typeof itemOf>;
 const rankOf = ({ need, declined }: Item) =>
   need && !declined ? NEEDS.indexOf(need) : NEEDS.length;
 
+/** A status holds its rules in the app's language, and the summary may be in the other. */
+function withRulesOf({ rules }: Guidance, status: CheckStatus): CheckStatus {
+  const own = ({ id }: Rule) => byId(rules, id);
+  const { rule, familyRule, ownRules } = status;
+  return {
+    ...status,
+    rule: rule && own(rule),
+    familyRule: familyRule && own(familyRule),
+    ownRules: ownRules.map(own),
+  };
+}
+
 /** Every check that is on the plan or has a record, the most pressing first. */
-export function itemsOf(person: Answered, guidance: Guidance, today: Day): Item[] {
-  const { profile, records } = person;
-  // A status holds its rule, whose words are in the language of the guidance that it came from.
-  const { statuses } = buildPlan({ profile, records, today }, guidance);
-  const ids = new Set([...statuses, ...records].map(({ checkId }) => checkId));
+export function itemsOf({ person, guidance, ...plan }: SummaryContext): Item[] {
+  const statuses = plan.statuses.map((status) => withRulesOf(guidance, status));
+  const ids = new Set([...statuses, ...person.records].map(({ checkId }) => checkId));
   return Array.from(ids, (id) =>
     itemOf(
       id,

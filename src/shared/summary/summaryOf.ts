@@ -65,7 +65,7 @@ export type Summary = Handout & {
 export function summaryOf(context: SummaryContext, { withNotes }: { withNotes: boolean }): Summary {
   const { person, today, guidance, words } = context;
   const { t, language } = words;
-  const items = itemsOf(person, guidance, today);
+  const items = itemsOf(context);
   const notes = withNotes ? notesOf(items, context) : [];
 
   const first: Section[] = [

@@ -1,6 +1,6 @@
 import { summaryOf } from '..';
 import { handoutAsText } from '../../handout';
-import { guidanceFor } from '../../testing/guidance';
+import { guidanceFor, planOf } from '../../testing/guidance';
 import { personOf, TODAY } from '../../testing/people';
 import { wordsFor } from '../../testing/words';
 
@@ -11,7 +11,8 @@ export function summarize({ answers, withNotes = false, language = 'en', ...more
   const person = personOf({ jurisdiction: 'quebec', ...answers }, more);
   const guidance = guidanceFor(person.profile.jurisdiction, language);
   const words = wordsFor(language, guidance);
-  const summary = summaryOf({ person, today: TODAY, guidance, words }, { withNotes });
+  const { statuses } = planOf(person.profile, person.records);
+  const summary = summaryOf({ person, statuses, today: TODAY, guidance, words }, { withNotes });
   const textOf = (pages) => spaced(handoutAsText({ ...summary, pages }));
   const [firstPage, secondPage] = summary.pages.map((page) => textOf([page]));
   const about = (name) => firstPage.split('\n\n').find((row) => row.includes(`• ${name}`));
