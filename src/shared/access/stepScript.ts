@@ -10,20 +10,20 @@ const AND = { en: ' and ', fr: ' et ' };
 const listOf = (items: string[], language: Language): string =>
   [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(AND[language]);
 
-const scriptOf = ({ situation, route }: Errand, language: Language) =>
-  callScript(situation, route.id, language);
+/** An errand's own script, and the sentence that would name it after another's request. */
+const wordsOf = ({ situation, route }: Errand, language: Language) => ({
+  ...callScript(situation, route.id, language),
+  entry: firstThatFits(situation.guidance.scripts.others, {
+    ...situation.facts,
+    routeId: route.id,
+  }),
+});
 
 /** Checks that the same sentence suits are named in it together. Any other gets its own request. */
-function aboutOthers(others: readonly Errand[], language: Language): string[] {
-  const entryOf = ({ situation, route }: Errand) =>
-    firstThatFits(situation.guidance.scripts.others, { ...situation.facts, routeId: route.id });
-  const sentences = others.flatMap((errand) => {
-    const entry = entryOf(errand);
-    const { request, reason } = scriptOf(errand, language).parts;
+function aboutOthers(others: readonly ReturnType<typeof wordsOf>[], language: Language): string[] {
+  const sentences = others.flatMap(({ entry, parts: { request, reason } }) => {
     if (!entry?.text) return [request, reason].filter((part) => part !== undefined);
-    const tests = others
-      .filter((it) => entryOf(it) === entry)
-      .map((it) => scriptOf(it, language).test);
+    const tests = others.filter((it) => it.entry === entry).map(({ test }) => test);
     return interpolate(
       entry.text[language],
       { test: listOf([...new Set(tests)], language) },
@@ -42,15 +42,16 @@ export type Caller = {
 
 /** One script for a step: it asks for the most pressing check, and then about the others. */
 export function stepScript(
-  [lead, ...others]: Step['errands'],
+  [lead, ...rest]: Step['errands'],
   language: Language,
   { name, interpreter }: Caller,
 ): Pick<CallScript, 'sentences' | 'replies'> {
-  const { sentences, replies } = scriptOf(lead, language);
+  const { sentences, replies } = callScript(lead.situation, lead.route.id, language);
+  const others = rest.map((errand) => wordsOf(errand, language));
   const { facts, guidance } = lead.situation;
   const asksInterpreter = interpreter && firstThatFits(guidance.scripts.interpreters, facts)?.text;
   const opening = name && firstThatFits(guidance.scripts.openings, facts)?.text;
-  const allReplies = [...replies, ...others.flatMap((it) => scriptOf(it, language).replies)];
+  const allReplies = [...replies, ...others.flatMap((it) => it.replies)];
   return {
     sentences: [
       ...new Set([
