@@ -1,10 +1,11 @@
 import { create } from 'zustand';
+import { reopeningRoutes } from '../../shared/access';
 import { forPerson, type Change, type PersonChange } from '../../shared/stored';
 import { loadContent, loadedContent } from '../content/loaded';
 import { tell } from '../app/messages';
 import { storage } from '../storage';
 import { NotLoadedError } from '../storage/failures';
-import { currentPerson, wantedBy } from './viewModel';
+import { currentPerson, useViewModel, wantedBy } from './viewModel';
 
 export type SaveOptions<Undo> = {
   /** Confirms the save in view. */
@@ -44,6 +45,8 @@ export const save = (change: Change, { say, undo, onSaved }: SaveOptions<Change>
 /** Saves for the person in view at this moment. The undo stays theirs. */
 export function savePerson(change: PersonChange, options: SaveOptions<PersonChange> = {}) {
   const { id } = currentPerson();
+  const plan = useViewModel.getState().view?.plan;
   const { undo } = options;
-  return save(forPerson(id, change), { ...options, undo: undo && forPerson(id, undo) });
+  const whole = plan ? reopeningRoutes(change, plan.guidance, plan.today) : change;
+  return save(forPerson(id, whole), { ...options, undo: undo && forPerson(id, undo) });
 }

@@ -4,6 +4,7 @@ export { errandsOf, type Errand } from './errand';
 export { journeyOf, routeIdOf, type Journey } from './journey';
 export * from './outcomes';
 export { noteAbout, routeToPlace } from './places';
+export { reopeningRoutes } from './reopeningRoutes';
 export { areaOf, LASTING_FACTS, situationOf, type CoreFact, type Situation } from './situation';
 export { stepScript, type Caller } from './stepScript';
 export * from './steps';
