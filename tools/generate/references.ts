@@ -136,12 +136,14 @@ function packFaults(pack: Pack, common: Common): string[] {
 
   return [
     ...repeated.map((id) => `"${id}" stands twice`),
-    ...rules.flatMap(({ checkId, sourceId, alsoSee = [], schedule, earlier }) => [
+    ...rules.flatMap(({ checkId, sourceId, alsoSee = [], schedule, earlier, despite = [] }) => [
       ...missing('check', [checkId], ids(common.checks)),
       ...missing('source', [sourceId, ...alsoSee], ids(sources)),
       ...missing(
         `${checkId} test`,
-        Object.keys({ ...(schedule === 'once' ? {} : schedule), ...earlier?.schedule }),
+        Object.keys({ ...(schedule === 'once' ? {} : schedule), ...earlier?.schedule }).concat(
+          despite,
+        ),
         ids(common.checks.find(({ id }) => id === checkId)?.tests ?? []),
       ),
     ]),

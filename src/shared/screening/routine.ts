@@ -1,4 +1,5 @@
 import { truthOf } from '../content/conditions';
+import type { Test } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { addDays, latestDay, type Day } from '../dates';
 import { answerBehind } from '../stored';
@@ -64,7 +65,9 @@ function byRule(rule: Rule, context: CheckContext, day: Day): Decision {
     }
     const dated = datedBy(rule, context, day);
     if (dated && dated.nextDue > day) return dated;
-    const unlisted = tests.recentOn(day, ({ id }) => !(id in intervals), tests.datable);
+    const ignored = testsIgnored(rule, context, day);
+    const putsOff = ({ id }: Test) => !(id in intervals) && !ignored.includes(id);
+    const unlisted = tests.recentOn(day, putsOff, tests.datable);
     if (unlisted) return discuss('noInterval', 'choice', { record: unlisted.record });
     if (dated) return dated;
   }
@@ -75,6 +78,13 @@ function byRule(rule: Rule, context: CheckContext, day: Day): Decision {
   return discuss('noRecord', assess ? untilAssessed(context) : 'choice', {
     hangsOnAnswer: assess === undefined && untilAssessed(context) !== 'choice',
   });
+}
+
+/** A positive kit gives no date, but it was done: no rule insists on another within its interval. */
+function testsIgnored(rule: Rule, { check, tests }: CheckContext, day: Day): string[] {
+  if (!rule.despite) return [];
+  const lastRound = latestDate(tests.all, check, rule, () => rule);
+  return lastRound && lastRound.nextDue > day ? [] : rule.despite;
 }
 
 function untilAssessed({ check, profile }: CheckContext): Decision['need'] {

@@ -23,6 +23,8 @@ const RuleSchema = v.strictObject({
   schedule: v.nullable(v.union([v.literal('once'), Intervals])),
   /** Replaces the schedule for tests before a day. */
   earlier: v.optional(v.strictObject({ before: DaySchema, schedule: Intervals })),
+  /** Tests outside its schedule that do not put off its own, however recent. */
+  despite: v.optional(v.array(Id)),
   /** Whether the programme writes to people. Left out where that is not known. */
   invited: v.optional(v.boolean()),
   /** What it needs to know is asked on its check's screen, and adds no page to the questions. */
