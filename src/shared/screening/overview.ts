@@ -26,6 +26,15 @@ const isAtRest = ({ status, stage }: CheckProgress): boolean =>
   !status.routineAge &&
   stage !== 'toDo';
 
+/** The diagnoses that no status takes in, since their checks are left out for this age, place or body. */
+const offPlanOf = (checks: readonly CheckProgress[], { hadBefore, assessed }: Profile) =>
+  hadBefore.filter(
+    (id) =>
+      assessed[id] !== 'routine' &&
+      // A check that is left out is still shown as covered by a return date.
+      !checks.some(({ status }) => status.diagnoses.includes(id) && status.need !== 'covered'),
+  );
+
 /** How things stand. "Up to date" is said only of what is known to be so. */
 export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
   const at = (stage: CheckProgress['stage']) => checks.filter((it) => it.stage === stage).length;
@@ -33,6 +42,7 @@ export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
   const resting = checks.filter(({ declined, stage }) => !declined && !stage);
   const needing = (need: Need) => resting.filter(({ status }) => status.need === need).length;
   const open = checks.filter((check) => !isCovered(check) && !isAtRest(check));
+  const offPlan = offPlanOf(checks, profile);
   const counts = {
     toDo: at('toDo'),
     booked: at('booked'),
@@ -50,10 +60,11 @@ export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
     if (counts.booked + counts.waiting > 0) return 'underWay';
     if (!knowsTheirRisks(profile) || checks.some(({ status }) => needsAnswer(status)))
       return 'unknown';
-    return counts.covered > 0 && open.length === 0 ? 'upToDate' : 'nothingNow';
+    return counts.covered > 0 && open.length + offPlan.length === 0 ? 'upToDate' : 'nothingNow';
   }
   const ages = checks.flatMap(({ status }) => status.startsAtAge ?? []);
-  return { kind: kind(), counts, firstAge: ages.length > 0 ? Math.min(...ages) : null } as const;
+  const firstAge = ages.length > 0 ? Math.min(...ages) : null;
+  return { kind: kind(), counts, offPlan, firstAge } as const;
 }
 
 const needsAnswer = ({ need, hangsOnAnswer }: CheckStatus) => need === 'answer' || hangsOnAnswer;

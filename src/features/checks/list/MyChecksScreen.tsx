@@ -19,6 +19,7 @@ import {
 import { CheckRow } from './CheckRow';
 import { groupsOf } from './groups';
 import { NextStep } from './NextStep';
+import { OffPlanDiagnoses } from './OffPlanDiagnoses';
 import { PlanSummary } from './PlanSummary';
 import {
   AgePrompt,
@@ -88,6 +89,7 @@ export function MyChecksScreen() {
       {age < ADULT_AGE && <Notice tone="attention" text={t('checks.minor')} />}
       <PlanSummary />
       <NextStep />
+      <OffPlanDiagnoses />
       <Text preset="caption" style={{ textAlign: 'center', marginVertical: -space.xs }}>
         {t('checks.banner')}
       </Text>
