@@ -70,7 +70,7 @@ for (const language of ['en', 'fr']) {
 
     test('44, with a kidney transplant and a father diagnosed at 48', async ({ page }) => {
       await start(page, '44', ['yes', 'yes', 'no', 'no', 'yes', 'no']);
-      await tick(page, 'details.health.facts.weak_immunity.label');
+      await tick(page, 'details.health.facts.weak_immunity.short');
       await next(page);
       await tick(page, 'cancers.colorectal.name');
       await next(page);

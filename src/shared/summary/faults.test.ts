@@ -4,8 +4,8 @@ import { summarize } from './testing/summarize';
 const smoking = { years: 30, perDay: 20, quitYear: null, answeredOn: TODAY };
 
 test.each([
-  ['colorectal', 'colonoscopy', 'I have had colorectal cancer'],
-  ['prostate', 'psa', 'I have had prostate cancer'],
+  ['colorectal', 'colonoscopy', 'Colorectal cancer or polyps'],
+  ['prostate', 'psa', 'Prostate cancer, now or in the past'],
 ])('a %s diagnosis stays beside a test with a return date', (checkId, kind, diagnosis) => {
   const { firstPage } = summarize({
     answers: { ...EVERYTHING, age: 66, hadBefore: [checkId] },

@@ -52,7 +52,7 @@ function Checklist({ facts, diagnoses }: ReturnType<typeof checklistOf>) {
       {facts.map((fact) => (
         <Checkbox
           key={fact}
-          label={t(`details.health.facts.${fact}.label`)}
+          label={t(`details.health.facts.${fact}.short`)}
           hint={t(`details.health.facts.${fact}.hint`)}
           checked={values.facts.includes(fact)}
           onChange={(on) => set({ facts: including(values.facts, fact, on), none: false })}

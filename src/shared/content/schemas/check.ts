@@ -111,7 +111,7 @@ export const CheckSchema = v.strictObject({
 
   /** For a call: "It's about {{topic}} screening: where can I get {{test}}? A relative had {{cancer}}." */
   spoken: v.strictObject({ topic: Spoken, test: Spoken, cancer: v.optional(Spoken) }),
-  /** What the person confirms for `hadBefore`: "I have had breast cancer". */
+  /** Its diagnosis, with no "I" or "you": it is ticked for anyone, and a clinician reads it. */
   hadBefore: Localized,
   notFor: Localized,
   /** What a due date assumes of their health, until they have said. */
