@@ -4,6 +4,7 @@ import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { HOST, PORT } from './bin/address.mjs';
 import { compileAhead } from './tools/vite/compileAhead.mts';
+import { preloadScript } from './tools/vite/preloadScript.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -36,6 +37,7 @@ export default defineConfig({
     react(),
     retireServiceWorker,
     compileAhead,
+    preloadScript('draw'),
     VitePWA({
       strategies: 'injectManifest',
       srcDir: fileURLToPath(new URL('web', import.meta.url)),

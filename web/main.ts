@@ -1,10 +1,11 @@
-import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
-import { App } from '../src/App';
 import { refreshView } from '../src/services/plan/viewModel';
 import { storage } from '../src/services/storage';
 
-// Under way before the first render, which would otherwise only find that there is nothing to show.
-void storage.load().then(refreshView);
+/** Storage that is slower than this is waited for on screen. */
+const HEAD_START_MS = 200;
 
-createRoot(document.getElementById('root') as HTMLElement).render(createElement(App));
+// The stored data says which content to fetch. It then comes while the interface's script runs.
+void Promise.race([
+  storage.load().then(refreshView),
+  new Promise((later) => setTimeout(later, HEAD_START_MS)),
+]).then(() => import('./draw'));
