@@ -1,9 +1,11 @@
+import isEqual from 'fast-deep-equal';
 import {
   errandsOf,
   soonestFirst,
   stepsOf,
   waitsOf,
   type Errand,
+  type Seeker,
   type Step,
 } from '../../shared/access';
 import type { Guidance } from '../../shared/content/guidance';
@@ -36,7 +38,18 @@ function stageOf(
   return isAt('waiting') ? 'waiting' : appointment && 'booked';
 }
 
-function checkViewOf(status: CheckStatus, person: Answered, guidance: Guidance, today: Day) {
+/** The parts of a person that one check's view is made from. */
+const partFor = (
+  checkId: string,
+  { profile, choices, searches, appointments }: Seeker,
+): Seeker => ({
+  profile,
+  choices,
+  searches: searches.filter((search) => search.checkId === checkId),
+  appointments: appointments.filter(({ checks }) => checks.some((it) => it.checkId === checkId)),
+});
+
+function checkViewOf(status: CheckStatus, person: Seeker, guidance: Guidance, today: Day) {
   const { checkId } = status;
   const errands = errandsOf(status, person, guidance, today);
   const appointment = appointmentFor(person, checkId);
@@ -106,9 +119,15 @@ export function planViewOf(person: Answered, guidance: Guidance, today: Day, las
     : buildPlan(inputOf({ person, today }), guidance).statuses.map((status) =>
         unlessEqual(earlier(status.checkId)?.status, status),
       );
-  const checks = statuses.map((status) =>
-    withUnchangedFields(earlier(status.checkId), checkViewOf(status, person, guidance, today)),
-  );
+  const checks = statuses.map((status) => {
+    const was = earlier(status.checkId);
+    const part = partFor(status.checkId, person);
+    const unchanged =
+      was?.status === status &&
+      before?.today === today &&
+      isEqual(part, partFor(status.checkId, before.person));
+    return unchanged ? was : withUnchangedFields(was, checkViewOf(status, part, guidance, today));
+  });
   const errands = checks.flatMap((check) => check.errands);
   const view = {
     person,

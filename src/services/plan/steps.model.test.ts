@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import isEqual from 'fast-deep-equal';
 import {
   book,
   canEnd,
@@ -253,6 +254,8 @@ test('whatever happens, each thing to do is in one place, with a way on, and not
         today = addDays(today, action.days ?? 0);
         view = viewOf(view);
         expectSound(view, model, today);
+        // What is kept from the last view is what would have been worked out afresh.
+        expect(isEqual(view.checks, viewOf().checks)).toBe(true);
         const keys = (steps) =>
           steps.map(({ destination, errands }) => [destination, errands.map(keyOf)]);
         if (action.restores) expect(keys(view.steps)).toEqual(keys(action.restores.steps));

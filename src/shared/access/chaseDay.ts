@@ -1,9 +1,9 @@
 import { firstThatFits } from '../content/conditions';
 import type { Guidance } from '../content/guidance';
 import type { CheckId } from '../content/ids';
-import { addDays, toDate, type Day } from '../dates';
+import { addDays, type Day } from '../dates';
 
-const isWorkingDay = (day: Day) => ![0, 6].includes(toDate(day).getDay());
+const isWorkingDay = (day: Day) => ![0, 6].includes(new Date(day).getUTCDay());
 
 /** The day on which to ask after something that has not come. It is our figure, and no body's. */
 export function chaseDay(

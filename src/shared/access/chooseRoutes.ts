@@ -7,7 +7,7 @@ import type { Situation } from './situation';
 type Role = 'step' | 'needsLetter' | 'also';
 
 /** A route with the numbers and wording that fit one person. */
-export type ResolvedRoute = ReturnType<typeof resolve> & { role: Role };
+export type ResolvedRoute = ReturnType<typeof resolve>;
 
 /** The routes to a check, best first, from the first order that fits and keeps a step. */
 export function chooseRoutes(situation: Situation): { order: Order; routes: ResolvedRoute[] } {
@@ -34,7 +34,7 @@ export function routeFor(situation: Situation, id: string, role: Role = 'also') 
   const { guidance, facts, status } = situation;
   const route = guidance.routes.find((other) => other.id === id);
   const suits = route && truthOf(route.when, facts) && !(route.byPost && status.risks.length > 0);
-  return suits ? { ...resolve(route, situation), role } : undefined;
+  return suits ? resolve(route, role, situation) : undefined;
 }
 
 /** A number and its menu option, a site or a kind of place, whatever the route's id. */
@@ -45,8 +45,8 @@ function destinationOf({ id, lists, link, mapSearch, areaLines }: AccessRoute, l
   return mapSearch ? `map ${mapSearch}` : `route ${id}`;
 }
 
-function resolve({ variants = [], ...base }: AccessRoute, { facts, area, guidance }: Situation) {
-  const route: AccessRoute = Object.assign(base, ...allThatFit(variants, facts));
+function resolve(base: AccessRoute, role: Role, { facts, area, guidance }: Situation) {
+  const route: AccessRoute = Object.assign({}, base, ...allThatFit(base.variants ?? [], facts));
   const { areaLines, areaLinks, lists } = route;
   const [line, ...moreLines]: (PhoneLine | undefined)[] = [
     ...(route.line ? [route.line] : []),
@@ -55,8 +55,10 @@ function resolve({ variants = [], ...base }: AccessRoute, { facts, area, guidanc
       ...own,
     })),
   ];
-  return {
-    ...route,
+  // Every plan resolves dozens of routes, so each is copied only once.
+  const own = {
+    role,
+    variants: undefined,
     destination: destinationOf(route, line),
     line,
     otherLines: [...(moreLines as PhoneLine[]), ...(route.otherLines ?? [])],
@@ -66,4 +68,5 @@ function resolve({ variants = [], ...base }: AccessRoute, { facts, area, guidanc
     callBack: route.hasCallBack ? area?.callBack : undefined,
     takesScript: Boolean(route.takesScript ?? line ?? areaLines ?? lists),
   };
+  return Object.assign(route as Omit<AccessRoute, keyof typeof own>, own);
 }

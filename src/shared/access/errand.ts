@@ -14,6 +14,9 @@ import { routeFor } from './chooseRoutes';
 import { journeyOf, routeIdOf } from './journey';
 import { situationOf } from './situation';
 
+/** All that errands read of a person. */
+export type Seeker = Pick<Answered, 'profile' | 'choices' | 'searches' | 'appointments'>;
+
 /** A result is awaited from the day of its test, until the person says that it is still to come. */
 function resultWait({ checkId, record }: CheckStatus, { waits }: Search, guidance: Guidance) {
   if (!record) return undefined;
@@ -24,13 +27,7 @@ function resultWait({ checkId, record }: CheckStatus, { waits }: Search, guidanc
 }
 
 /** The way to one goal of one check, and how far the person has come along it. */
-function errandOf(
-  status: CheckStatus,
-  goal: Goal,
-  person: Answered,
-  guidance: Guidance,
-  today: Day,
-) {
+function errandOf(status: CheckStatus, goal: Goal, person: Seeker, guidance: Guidance, today: Day) {
   const { checkId, need, goals, nothingToBook } = status;
   const search = searchOf(person, checkId, today);
   const wanted = !isDeclined(status, person.choices) && !nothingToBook;
@@ -80,7 +77,7 @@ function errandOf(
 export type Errand = ReturnType<typeof errandOf>;
 
 /** One for each thing to do. A check with none still has its routes, for a choice or a question. */
-export function errandsOf(status: CheckStatus, person: Answered, guidance: Guidance, today: Day) {
+export function errandsOf(status: CheckStatus, person: Seeker, guidance: Guidance, today: Day) {
   const [first = 'test', ...others] = status.goals;
   const of = (goal: Goal) => errandOf(status, goal, person, guidance, today);
   return [of(first), ...others.map(of)] as [Errand, ...Errand[]];

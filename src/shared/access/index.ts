@@ -1,6 +1,6 @@
 export { callLanguage, callScript, SCRIPT_BLANKS } from './callScript';
 export type { ResolvedRoute } from './chooseRoutes';
-export { errandsOf, type Errand } from './errand';
+export { errandsOf, type Errand, type Seeker } from './errand';
 export { journeyOf, routeIdOf, type Journey } from './journey';
 export * from './outcomes';
 export { noteAbout, routeToPlace } from './places';

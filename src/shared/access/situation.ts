@@ -12,9 +12,11 @@ export const areaOf = ({ area }: Pick<Profile, 'area'>, { areas }: Pick<Guidance
 /** Those of a person's own facts that no date changes. `cancer` is the check's own. */
 function lastingFacts(profile: Profile, cancer: string | undefined): Facts {
   const facts = personFacts(profile, profile.ageAnsweredOn, cancer);
-  const lasting = Object.fromEntries(LASTING_FACTS.map((name) => [name, facts[name]]));
+  const lasting: Facts = {};
+  for (const name of LASTING_FACTS) lasting[name] = facts[name];
   // Null, unlike unknown, lets a condition say "unless they are known to be a man".
-  return { ...lasting, sex: facts.sex ?? null };
+  lasting.sex ??= null;
+  return lasting;
 }
 
 export const LASTING_FACTS = [

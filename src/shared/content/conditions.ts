@@ -14,11 +14,11 @@ export type Facts = Record<string, Value | readonly Value[] | undefined>;
 /** Undefined when the facts do not settle it. */
 export type Truth = boolean | undefined;
 
-const BOUND = /^(min|max)([A-Z])(.*)/;
+const BOUND = /^(min|max)[A-Z]/;
 
 /** The fact that a key of a condition is about. */
 export const factNamed = (key: string): string =>
-  key.replace(BOUND, (_, __, first: string, rest: string) => first.toLowerCase() + rest);
+  BOUND.test(key) ? key.charAt(3).toLowerCase() + key.slice(4) : key;
 
 function holds(key: string, wanted: When[string], facts: Facts): Truth {
   if (key === 'not') {

@@ -34,8 +34,11 @@ export function addMonths(day: Day, months: number): Day {
   return sum.slice(8) === day.slice(8) ? sum : shifted(day, months + 1, 0);
 }
 
+const DAY_MS = 86_400_000;
+
+/** A bare date is read as UTC, where every day is as long. */
 export const daysBetween = (from: Day, to: Day): number =>
-  dayjs(toDate(to)).diff(toDate(from), 'day');
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 

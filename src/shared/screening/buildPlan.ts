@@ -1,9 +1,9 @@
 import type { Guidance } from '../content/guidance';
 import type { Rule } from '../content/schemas/rules';
 import { asRoughAs, earliestDay, yearOf } from '../dates';
-import type { CheckRecord, Goal } from '../stored';
+import type { Goal } from '../stored';
 import { dayOfTurning, oldestOn } from './age';
-import { contextOf, type CheckContext } from './context';
+import { checkFilesOf, contextOf, type CheckContext, type CheckFile } from './context';
 import { decide } from './decide';
 import { intervalsOf, scheduleOf } from './dueDate';
 import { riskOf, type Risk } from './risk';
@@ -17,18 +17,16 @@ import {
   type Purpose,
 } from './status';
 
-export function buildPlan(
-  { profile, records, today }: PlanInput,
-  guidance: Pick<Guidance, 'checks' | 'rules'>,
+export const buildPlan = (input: PlanInput, guidance: Pick<Guidance, 'checks' | 'rules'>): Plan =>
+  planFrom(checkFilesOf(input.records, guidance), input);
+
+/** For several plans on the same records, which are then read only once. */
+export function planFrom(
+  files: readonly CheckFile[],
+  { profile, today }: Pick<PlanInput, 'profile' | 'today'>,
 ): Plan {
-  const recordsOf = new Map(guidance.checks.map(({ id }) => [id, [] as CheckRecord[]]));
-  for (const record of records) recordsOf.get(record.checkId)?.push(record);
-  const statuses = guidance.checks.flatMap((check) => {
-    const context = contextOf(
-      check,
-      { profile, records: recordsOf.get(check.id) ?? [], today },
-      guidance.rules.filter(({ checkId }) => checkId === check.id),
-    );
+  const statuses = files.flatMap((file) => {
+    const context = contextOf(file, profile, today);
     const risk = riskOf(context);
     const decision = decide(context, risk);
     return decision ? statusOf(decision, context, risk) : [];

@@ -1,4 +1,5 @@
 import { truthOf, type Facts } from '../content/conditions';
+import type { Guidance } from '../content/guidance';
 import type { Check } from '../content/schemas/check';
 import type { Rule } from '../content/schemas/rules';
 import { earliestDay, type Day } from '../dates';
@@ -25,14 +26,28 @@ function relativeFor({ familyCancers }: Check, facts: Facts): CheckStatus['relat
   return had === undefined ? 'maybe' : had ? 'had' : 'no';
 }
 
-/** `records` and `rules` are the check's own. */
+/** A check with its own rules and past tests: all that no answer changes. */
+export type CheckFile = { check: Check; rules: Rule[]; tests: PastTests };
+
+export function checkFilesOf(
+  records: readonly CheckRecord[],
+  { checks, rules }: Pick<Guidance, 'checks' | 'rules'>,
+): CheckFile[] {
+  const recordsOf = new Map(checks.map(({ id }) => [id, [] as CheckRecord[]]));
+  for (const record of records) recordsOf.get(record.checkId)?.push(record);
+  return checks.map((check) => ({
+    check,
+    rules: rules.filter(({ checkId }) => checkId === check.id),
+    tests: pastTestsOf(recordsOf.get(check.id) ?? [], check.tests),
+  }));
+}
+
 export function contextOf(
-  check: Check,
-  { profile, records, today }: { profile: Profile; records: CheckRecord[]; today: Day },
-  rules: Rule[],
+  { check, rules, tests }: CheckFile,
+  profile: Profile,
+  today: Day,
 ): CheckContext {
   const facts = personFacts(profile, today, check.familyCancers[0]);
-  const tests = pastTestsOf(records, check.tests);
   return {
     check,
     profile,

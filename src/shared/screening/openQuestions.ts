@@ -10,7 +10,8 @@ import {
   type Profile,
 } from '../stored';
 import { ADULT_AGE, currentAge } from './age';
-import { buildPlan } from './buildPlan';
+import { planFrom } from './buildPlan';
+import { checkFilesOf, type CheckFile } from './context';
 import { asks, cancerToDetail } from './riskAnswers';
 import type { CheckStatus, Plan, PlanInput } from './status';
 
@@ -86,13 +87,11 @@ function trials(detail: Detail, { profile, today }: PlanInput): Partial<Profile>
 }
 
 /** The checks that a detail has any way to change, so that no other is worked out again. */
-function checksOn(detail: Detail, { checks, rules }: Rules) {
-  if (detail === 'bornIn') return checks;
-  return checks.filter(
-    ({ id, requires, assessIf }) =>
-      asks(requires, detail) ||
-      asks(assessIf, detail) ||
-      rules.some((it) => it.checkId === id && asks(it.when, detail)),
+function filesOn(detail: Detail, files: CheckFile[]) {
+  if (detail === 'bornIn') return files;
+  return files.filter(
+    ({ check: { requires, assessIf }, rules }) =>
+      asks(requires, detail) || asks(assessIf, detail) || rules.some((it) => asks(it.when, detail)),
   );
 }
 
@@ -107,16 +106,18 @@ const keyOf = (detail: Detail, { profile, today }: PlanInput): string =>
 
 /** The other further questions that could change this plan, found by building it with other answers. */
 export function openDetails(input: PlanInput, plan: Plan, guidance: Rules): OpenQuestion[] {
-  const { profile } = input;
-  return optional(profile).flatMap((detail) => {
-    const checks = checksOn(detail, guidance);
+  const { profile, records, today } = input;
+  const details = optional(profile);
+  const all = details.length > 0 ? checkFilesOf(records, guidance) : [];
+  return details.flatMap((detail) => {
+    const files = filesOn(detail, all);
     const plans = trials(detail, input).map((answer) =>
-      buildPlan({ ...input, profile: { ...profile, ...answer } }, { ...guidance, checks }),
+      planFrom(files, { profile: { ...profile, ...answer }, today }),
     );
     const waits = (id: CheckId) =>
       inTheRun(plan).some((it) => it.checkId === id && decidingQuestion(it, profile) === detail);
-    const checkIds = checks
-      .map(({ id }) => id)
+    const checkIds = files
+      .map(({ check }) => check.id)
       .filter((id) => waits(id) || plans.some((it) => outcomeOf(it, id) !== outcomeOf(plan, id)));
     return checkIds.length ? { key: keyOf(detail, input), about: detail, checkIds } : [];
   });

@@ -46,8 +46,10 @@ export const DERIVED = NAMES.flatMap((from) =>
 );
 
 /** The answer that a key of a condition is about. */
-export const answerBehind = (key: string): Name | undefined =>
-  DERIVED.find(({ name }) => name === factNamed(key))?.from;
+export function answerBehind(key: string): Name | undefined {
+  const fact = factNamed(key);
+  return DERIVED.find(({ name }) => name === fact)?.from;
+}
 
 /** The facts for conditions. Undefined is not known. */
 export function personFacts(profile: Profile, today: Day, cancer?: string): Facts {
