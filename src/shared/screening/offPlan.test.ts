@@ -1,6 +1,6 @@
 import { guidanceFor, planOf } from '../testing/guidance';
 import { profileOf, recordOf, TODAY } from '../testing/people';
-import { checklistOf, overviewOf } from '.';
+import { checklistOf, matterOf, overviewOf } from '.';
 
 describe('a diagnosis whose check is left out', () => {
   const HPV = recordOf('cervix', 'hpv', '2026-12');
@@ -40,6 +40,16 @@ describe('a diagnosis whose check is left out', () => {
   test('ends when a professional says that routine screening is right', () => {
     const answers = { hadBefore: ['diabetes'], assessed: { diabetes: 'routine' } };
     expect(overview(answers)).toMatchObject({ kind: 'upToDate', offPlan: [] });
+  });
+
+  test("is what a professional's word is about", () => {
+    const guidance = guidanceFor('quebec');
+    const check = guidance.checks.find(({ id }) => id === 'diabetes');
+    const profile = profileOf({ ...WOMAN, hadBefore: ['diabetes'] });
+    expect(matterOf(check, { profile, records: [], today: TODAY }, guidance)).toMatchObject({
+      diagnoses: ['diabetes'],
+      outside: true,
+    });
   });
 
   test('is named no more once its check has a row', () => {

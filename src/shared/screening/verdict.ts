@@ -31,7 +31,8 @@ export function matterOf(check: Check, input: PlanInput, { rules }: Pick<Guidanc
   const now = statusWith(profile.assessed);
   const open = awaitsVerdict(now);
   const status = open ? now : statusWith(withEntry(profile.assessed, id, undefined));
-  const { unsettled = [], diagnoses = [], risks = [] } = status ?? {};
+  const offPlan = profile.hadBefore.filter((other) => other === id);
+  const { unsettled = [], diagnoses = offPlan, risks = [] } = status ?? {};
 
   // What was said of another check's diagnosis is changed from here only when nothing else is at issue.
   const own = diagnoses.includes(id) || risks.length > 0;
