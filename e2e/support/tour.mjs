@@ -1,30 +1,34 @@
-import { contentOf, control, diagnosis, exactly, readyToTap, shown, wordsIn } from './app.mjs';
+import { contentOf, control, diagnosis, exactly, NOW, readyToTap, shown, wordsIn } from './app.mjs';
+import {
+  CHECK_PAGES,
+  fill,
+  firstQuestions,
+  gone,
+  movesIn,
+  radio,
+  step,
+  tick,
+  view,
+} from './moves.mjs';
 
-const QUESTIONS = [
-  'hasBreasts',
-  'hasCervix',
-  'hasProstate',
-  'everSmoked',
-  'familyCancer',
-  'hasFamilyDoctor',
-];
+const ANSWERS = {
+  hasBreasts: 'yes',
+  hasCervix: 'yes',
+  hasProstate: 'yes',
+  everSmoked: 'yes',
+  familyCancer: 'yes',
+  hasFamilyDoctor: 'no',
+};
 
 /**
- * A walk through every screen and dialog, shared by the accessibility, privacy and speed checks.
- * Each step taps the control named `tap`, or types into the field named `fill`, and ends when the
- * text `shows` is on screen. `screen` names a view that has not been seen before. Tests that are
- * already stored do not change the walk, so long as they are old enough to leave each check due.
+ * A walk through the screens and dialogs, shared by the accessibility, privacy and speed checks. It
+ * is made of the steps in `moves.mjs`. Tests that are already stored do not change the walk, so long
+ * as they are old enough to leave each check due.
  */
-export function tour(language) {
+export function tour(language, year = NOW.getFullYear()) {
   const t = wordsIn(language);
-  const whole = (key) => exactly(t(key));
-  const step = (tap, shows, screen) => ({ tap, shows, screen });
-  const radio = (...args) => ({ ...step(...args), role: 'radio' });
-  const tick = (...args) => ({ ...step(...args), role: 'checkbox' });
-  const tab = (name, shows) => ({ ...step(t(`tabs.${name}`), shows, name), role: 'tab' });
-  const back = (...args) => step(whole('common.back'), ...args);
-  const next = (...args) => step(whole('common.next'), ...args);
-  const save = (...args) => step(whole('common.save'), ...args);
+  const { whole, partOf, tab, backTo, BACK, NEXT, SAVE, CANCEL, CLOSE, SEE_ALL } = movesIn(t);
+  const { HOME, WHERE, OUTCOME, SETTINGS } = movesIn(t);
 
   const quebec = contentOf('quebec', 'jurisdiction');
   const noCard = quebec.exceptions[0];
@@ -32,190 +36,179 @@ export function tour(language) {
   const routes = contentOf('quebec', 'routes');
   const route = (id) => routes.find((it) => it.id === id);
   const centres = route('mammography-centre').lists.label[language];
-  const [where, home, answers] = ['where.title', 'checks.banner', 'settings.answers'].map((key) =>
-    t(key),
-  );
+  const diabetes = tick(exactly(diagnosis('diabetes', language)));
 
   const onboarding = [
-    step(t('common.continue'), t('region.title'), 'Region'),
-    radio(t('region.anotherCountry'), t('region.search'), 'Country picker'),
-    step(whole('common.close')),
-    radio(/^Canada/, t('region.search'), 'Part picker'),
-    radio(/^Ontario/, t('region.guidance'), 'Region, with a choice of guidance'),
-    radio(quebec.offered.hint[language], areas),
-    step(areas, t('areas.search'), 'Health region picker'),
-    { fill: t('areas.search'), value: 'H2X' },
-    radio(/^Montréal/),
-    next(t('questions.age.title'), 'Age'),
-    { fill: t('questions.age.label'), value: '130', screen: 'Age error' },
-    { fill: t('questions.age.label'), value: '60' },
-    ...QUESTIONS.flatMap((question) => [
-      next(t(`questions.${question}.title`), question),
-      radio(whole(question === 'hasFamilyDoctor' ? 'answers.no' : 'answers.yes')),
-    ]),
-    step(t('questions.finish'), home, 'My checks'),
-    step(t('details.card'), t('details.health.why'), 'Health checklist'),
-    tick(exactly(diagnosis('diabetes', language)), t('details.health.followed'), 'A diagnosis'),
-    tick(exactly(diagnosis('diabetes', language))),
-    next(t('details.health.unanswered'), 'Health checklist, unanswered'),
-    back(home),
+    view('Region', t('common.continue'), t('region.title')),
+    view('Country picker', radio(t('region.anotherCountry')), t('region.search')),
+    step('Close the country picker', CLOSE, gone(t('region.search'))),
+    view('Part picker', radio(/^Canada/), t('region.search')),
+    view('Region, with a choice of guidance', radio(/^Ontario/), gone(t('region.search'))),
+    step('Choose Quebec', radio(quebec.offered.hint[language]), areas),
+    view('Health region picker', areas, t('areas.search')),
+    fill(t('areas.search'), 'H2X'),
+    step('Choose a health region', radio(/^Montréal/), gone(t('areas.search'))),
+    view('Age', NEXT, t('questions.age.title')),
+    fill(t('questions.age.label'), '130', 'Age error'),
+    ...firstQuestions(t, '60', ANSWERS, view),
+    view('The last question, to My checks', t('questions.finish'), HOME, t('check.breast')),
+    view('Health checklist', t('details.card'), t('details.health.why')),
+    view('A diagnosis', diabetes, t('details.health.followed')),
+    step('Untick a diagnosis', diabetes, gone(t('details.health.followed'))),
+    view('Health checklist, unanswered', NEXT, t('details.health.unanswered')),
+    backTo('My checks', 'the checklist'),
   ];
 
-  const outcome = t('where.outcome');
+  const [booked, noLuck] = [whole('step.outcomes.booked'), t('step.outcomes.noLuck')];
   const severalChecks = [
-    step(t('step.seeAll', { what: '' }).trim(), t('step.all'), 'All steps'),
-    step(route('clic-sante').nextStep[language], outcome, 'A site for several checks'),
-    step(t('step.howToBook'), t('where.ready'), 'What to pick on the site'),
-    step(t('step.outcomes.noLuck'), t('step.whichChecks'), 'Which checks'),
-    step(whole('common.cancel')),
-    step(whole('step.outcomes.booked'), t('booking.covers'), 'Booking for several checks'),
-    back(outcome),
-    back(t('step.all')),
-    back(home),
+    view('All steps', SEE_ALL, t('step.all')),
+    view('A site for several checks', route('clic-sante').nextStep[language], OUTCOME),
+    view('What to pick on the site', t('step.howToBook'), t('where.ready')),
+    view('Which checks', noLuck, t('step.whichChecks')),
+    step('Cancel which checks', CANCEL, gone(t('step.whichChecks'))),
+    view('Booking for several checks', booked, t('booking.covers')),
+    backTo('the step', 'a booking'),
+    backTo('all steps', 'a step'),
+    backTo('My checks', 'all steps'),
   ];
 
+  const [otherLanguage, hello] = language === 'en' ? ['Français', 'Bonjour'] : ['English', 'Hello'];
+  const youSaid = t('where.youSaid', { label: noCard.label[language] });
   const oneCheck = [
-    step(t('check.breast'), where, 'Check detail'),
-    step(route('breast-centre').name[language], outcome, 'Step'),
-    step(t('where.moreFacts'), t('where.cost'), 'Cost and sources'),
-    radio(
-      language === 'en' ? 'Français' : 'English',
-      language === 'en' ? 'Bonjour' : 'Hello',
-      'Script in the other language',
-    ),
-    step(whole('handOff.copy'), t('handOff.copied')),
-    step(t('script.readAloud'), t(`script.in.${language}`), 'Read aloud'),
-    back(outcome),
-    step(t('step.interpreter.title'), t('step.interpreter.hint'), 'Interpreter'),
-    { fill: t('step.interpreter.language'), value: 'Tagalog' },
-    save(outcome),
-    step(t('step.outcomes.letter'), t('step.waiting.letter'), 'Wait'),
-    back(where, 'Check detail with a wait'),
-    step(t('step.came.letter'), centres, 'The letter came'),
-    step(centres, t('centres.sort'), 'Centres'),
-    step(t('nearby.whatToSay'), outcome, 'Step at one place'),
-    step(t('step.outcomes.noLuck'), t('where.tryAnotherPlace'), 'No luck at one place'),
-    step(t('nearby.whatToSay'), outcome),
-    step(whole('step.outcomes.booked'), t('booking.title'), 'Booking'),
-    save(t('booking.notADate'), 'Booking error'),
-    { fill: t('booking.day'), value: '2028-02-01' },
-    save(t('checks.addToCalendar'), 'Appointment'),
-    step(t('checks.addToCalendar'), t('calendar.lead'), 'Calendar'),
-    back(t('booking.yours')),
-    back(t('centres.sort')),
-    back(where, 'Check detail with an appointment'),
-    step(t('where.family.which'), t('details.relativesHad.why'), 'Which cancer'),
-    tick(t('cancers.lung.name')),
-    tick(t('cancers.ovarian.name')),
-    save(t('verdict.tell'), 'An assessment beside the test'),
-    step(route('gap').name[language], outcome, 'A call for several checks'),
-    step(RegExp(`^GAP.*${t('step.termMeaning')}`), t('common.close'), 'A local name'),
-    step(whole('common.close')),
-    back(where),
-    step(t('where.nearby'), t('nearby.query'), 'Nearby'),
-    { fill: t('nearby.query'), value: 'H2X 1Y4' },
-    step(whole('nearby.search'), t('nearby.directions'), 'Places'),
-    back(where),
-    ...[
-      ['HowTo', 'test.howTo'],
-      ['Expect', 'test.before'],
-      ['Rule', 'rule.plain'],
-      ['History', 'record.history'],
-      ['Symptoms', 'test.symptoms'],
-    ].flatMap(([part, shows]) => [step(t(`test.parts.${part}`), t(shows), part), back(where)]),
-    step(t('where.exceptions'), t('where.noException'), 'Exceptions'),
-    step(exactly(noCard.label[language]), noCard.effect[language], 'Confirm an exception'),
-    step(t('where.confirmException'), t('common.undo'), 'No health card'),
-    step(`${t('common.undo')}, ${noCard.label[language]}`),
-    back(home),
+    view('Check detail', t('check.breast'), WHERE),
+    view('Step', route('breast-centre').name[language], OUTCOME),
+    view('Cost and sources', t('where.moreFacts'), t('where.cost')),
+    view('Script in the other language', radio(otherLanguage), hello),
+    step('Copy the script', whole('handOff.copy'), t('handOff.copied')),
+    view('Read aloud', t('script.readAloud'), t(`script.in.${language}`)),
+    backTo('the step', 'reading aloud'),
+    view('Interpreter', t('step.interpreter.title'), t('step.interpreter.hint')),
+    fill(t('step.interpreter.language'), 'Tagalog'),
+    step('Save an interpreter', SAVE, OUTCOME, 'Tagalog'),
+    view('Save a wait', t('step.outcomes.letter'), t('step.ourDay'), partOf('step.noted.wait')),
+    view('Check detail with a wait', BACK, WHERE),
+    view('Save that the letter came', t('step.came.letter'), centres),
+    view('Centres', centres, t('centres.sort')),
+    view('Step at one place', t('nearby.whatToSay'), OUTCOME),
+    view('Save no luck at one place', noLuck, t('centres.sort'), t('where.tryAnotherPlace')),
+    step('Step at another place', t('nearby.whatToSay'), OUTCOME),
+    view('Booking', booked, t('booking.title')),
+    view('Booking error', SAVE, t('booking.notADate')),
+    fill(t('booking.day'), `${year + 1}-02-01`),
+    view('Save a booking', SAVE, t('checks.addToCalendar')),
+    view('Calendar', t('checks.addToCalendar'), t('calendar.lead')),
+    step('Back to the appointment', BACK, t('booking.yours')),
+    step('Back to the centres', BACK, t('centres.sort')),
+    view('Check detail with an appointment', BACK, WHERE),
+    view('Which cancer', t('where.family.which'), t('details.relativesHad.why')),
+    step('Tick a cancer', tick(t('cancers.lung.name'))),
+    step('Tick a second cancer', tick(t('cancers.ovarian.name'))),
+    view('Save the cancers, to an assessment', SAVE, t('verdict.tell')),
+    view('A call for several checks', route('gap').name[language], OUTCOME),
+    view('A local name', RegExp(`^GAP.*${t('step.termMeaning')}`), t('common.close')),
+    step('Close a local name', CLOSE, gone(t('common.close'))),
+    backTo('the check', 'a step'),
+    view('Nearby', t('where.nearby'), t('nearby.query')),
+    fill(t('nearby.query'), 'H2X 1Y4'),
+    view('Search for places', whole('nearby.search'), t('nearby.directions')),
+    backTo('the check', 'places'),
+    ...CHECK_PAGES.flatMap(([part, name, text]) => [
+      view(name, t(`test.parts.${part}`), t(text)),
+      backTo('the check', name),
+    ]),
+    view('Exceptions', t('where.exceptions'), t('where.noException')),
+    view('Confirm an exception', exactly(noCard.label[language]), noCard.effect[language]),
+    view('Save an exception', t('where.confirmException'), youSaid),
+    step('Undo an exception', `${t('common.undo')}, ${noCard.label[language]}`, gone(youSaid)),
+    backTo('My checks', 'a check'),
   ];
 
   const colonoscopy = language === 'en' ? /^Colonoscopy/ : /^Coloscopie/;
   const recording = [
-    step(t('check.colorectal'), where, 'Online booking'),
-    step(route('clic-sante').name[language], outcome),
-    step(t('step.outcomes.noLuck'), t('step.whichChecks')),
-    save(t('script.title'), 'Next route'),
-    back(t('where.tryNext'), 'Check detail after no luck'),
-    step(t('record.add'), t('record.date'), 'Record'),
-    save(t('record.notADate'), 'Record errors'),
-    radio('2024', t('record.addMonth')),
-    step(t('record.addMonth'), t('record.noMonth')),
-    step(t('record.return.add'), t('record.return.hint'), 'Months and a return date'),
-    radio(t('record.return.date'), t('record.orExactDay'), 'A date to come back'),
-    step(t('record.return.remove'), t('record.return.add')),
-    radio(t('record.today')),
-    radio(whole('answers.unsure')),
-    radio(t('record.results.abnormal.label')),
-    back(t('common.discard.title'), 'Leave without saving'),
-    step(whole('common.cancel')),
-    save(t('chips.follow_up'), 'Follow-up'),
-    step(t('verdict.tell'), t('verdict.why'), 'What they decided'),
-    save(t('problems.unanswered'), 'What they decided, unanswered'),
-    back(where),
-    step(t('record.add'), t('record.date')),
-    radio('2027'),
-    radio(colonoscopy),
-    radio(t('record.results.pending.label')),
-    save(t('record.order.text'), 'Which came first'),
-    radio(RegExp(t('record.results.pending.short'))),
-    step(t('common.continue'), t('record.addResult'), 'A result is awaited'),
-    step(t('record.addResult'), t('record.result'), 'Add a result'),
-    back(where),
-    back(home, 'My checks with a follow-up and a booking'),
-    step(whole('checks.summary'), t('summary.title'), 'Summary'),
-    back(home),
+    view('A check that is booked online', t('check.colorectal'), WHERE),
+    step('Step on a site', route('clic-sante').name[language], OUTCOME),
+    step('Which checks had no luck', noLuck, t('step.whichChecks')),
+    view('Save no luck, to the next route', SAVE, t('script.title')),
+    view('Check detail after no luck', BACK, t('where.tryNext')),
+    view('Record', t('record.add'), t('record.date')),
+    view('Record errors', SAVE, t('record.notADate')),
+    step('Choose a year', radio(String(year - 3)), t('record.addMonth')),
+    step('Add the month', t('record.addMonth'), t('record.noMonth')),
+    view('Months and a return date', t('record.return.add'), t('record.return.hint')),
+    view('A date to come back', radio(t('record.return.date')), String(year + 2)),
+    step('No return date', t('record.return.remove'), t('record.return.add')),
+    step('Choose today', radio(t('record.today'))),
+    step('Choose an unknown test', radio(whole('answers.unsure'))),
+    step('Choose an abnormal result', radio(t('record.results.abnormal.label'))),
+    view('Leave without saving', BACK, t('common.discard.title')),
+    step('Stay in the form', CANCEL, gone(t('common.discard.title'))),
+    view('Save an abnormal result', SAVE, t('chips.follow_up')),
+    view('What they decided', t('verdict.tell'), t('verdict.why')),
+    view('What they decided, unanswered', SAVE, t('problems.unanswered')),
+    backTo('the check', 'a verdict'),
+    step('A second record', t('record.add'), t('record.date')),
+    step('Choose this year', radio(String(year))),
+    step('Choose a test', radio(colonoscopy)),
+    step('Choose no result yet', radio(t('record.results.pending.label'))),
+    view('Which came first', SAVE, t('record.order.text')),
+    step('Choose which came first', radio(RegExp(t('record.results.pending.short')))),
+    view('Save an awaited result', t('common.continue'), t('record.addResult'), WHERE),
+    view('Add a result', t('record.addResult'), t('record.result')),
+    backTo('the check', 'a result'),
+    view('My checks with a follow-up and a booking', BACK, HOME),
+    view('Summary', whole('checks.summary'), t('summary.sections.risks')),
+    backTo('My checks', 'the summary'),
   ];
 
+  const cutDown = tick(t('details.smoking.cutDown'));
+  const alberta = contentOf('ca-ab', 'jurisdiction').guidanceName[language];
   const tabs = [
-    tab('Sources', t('tabs.Sources')),
-    step(t('sources.others'), t('region.search'), 'Place picker'),
-    radio('Alberta', contentOf('ca-ab', 'jurisdiction').guidanceName[language], 'Other sources'),
-    back(t('sources.credits')),
-    tab('Settings', answers),
-    step(t('questions.everSmoked.short'), t('questions.everSmoked.why'), 'Edit'),
-    save(answers),
-    step(RegExp(`^${t('region.short')}`), t('region.why'), 'Edit region'),
-    back(answers),
-    step(RegExp(`^${t('details.smoking.short')}`), t('details.smoking.why'), 'Smoking'),
-    tick(t('details.smoking.cutDown'), t('details.smoking.heavyYears')),
-    save(t('details.smoking.problems.notYears'), 'Smoking errors'),
-    tick(t('details.smoking.cutDown')),
-    back(answers),
-    step(t('details.relativesHad.short'), t('details.relativesHad.why')),
-    tick(t('cancers.breast.name')),
-    save(t('details.relatives.unusual'), 'Relatives'),
-    save(t('details.relatives.notAnAge'), 'Relatives errors'),
-    radio(t('details.relatives.counts.2')),
-    tick(t('details.relatives.ageUnknown')),
-    radio(t('details.relatives.notUnusual')),
-    save(answers),
-    step(t('record.allHistory'), t('record.results.abnormal.short'), 'All past tests'),
-    step(t('record.results.abnormal.short'), t('record.edit'), 'Change a record'),
-    step(t('record.delete'), t('record.deleteText'), 'Delete a record'),
-    step(whole('common.delete'), t('record.deleted'), 'Undo'),
-    back(answers),
-    step(t('settings.backUp'), t('backup.why'), 'Backup'),
-    back(answers),
-    step(t('app.restore'), t('backup.restore.safe'), 'Restore'),
-    back(answers),
-    step(t('about.title'), t('about.limits'), 'About'),
-    back(answers),
-    step(t('settings.deleteAll'), t('settings.deleteText'), 'Delete'),
-    step(t('settings.deleteYes'), t('app.pitch'), 'Welcome'),
+    view('Sources', tab('Sources'), partOf('sources.lead')),
+    view('Place picker', t('sources.others'), t('region.search')),
+    view('Other sources', radio('Alberta'), alberta),
+    step('Back to Sources', BACK, t('sources.credits')),
+    view('Settings', tab('Settings'), SETTINGS),
+    view('Edit an answer', t('questions.everSmoked.short'), t('questions.everSmoked.why')),
+    step('Save an unchanged answer', SAVE, SETTINGS),
+    view('Edit region', RegExp(`^${t('region.short')}`), t('region.why')),
+    backTo('Settings', 'the region'),
+    view('Smoking', RegExp(`^${t('details.smoking.short')}`), t('details.smoking.why')),
+    step('Tick cutting down', cutDown, t('details.smoking.heavyYears')),
+    view('Smoking errors', SAVE, t('details.smoking.problems.notYears')),
+    step('Untick cutting down', cutDown, gone(t('details.smoking.heavyYears'))),
+    backTo('Settings', 'smoking'),
+    step('Edit the cancers', t('details.relativesHad.short'), t('details.relativesHad.why')),
+    step('Tick a third cancer', tick(t('cancers.breast.name'))),
+    view('Save the cancers, to the relatives', SAVE, t('details.relatives.unusual')),
+    view('Relatives errors', SAVE, t('details.relatives.notAnAge')),
+    step('Choose two relatives', radio(t('details.relatives.counts.2'))),
+    step('Tick an unknown age', tick(t('details.relatives.ageUnknown'))),
+    step('Choose nothing unusual', radio(t('details.relatives.notUnusual'))),
+    step('Save the relatives', SAVE, SETTINGS),
+    view('All past tests', t('record.allHistory'), t('record.results.abnormal.short')),
+    view('Change a record', t('record.results.abnormal.short'), t('record.edit')),
+    view('Ask to delete a record', t('record.delete'), t('record.deleteText')),
+    view('Delete a record', whole('common.delete'), t('record.deleted'), t('record.allHistory')),
+    backTo('Settings', 'past tests'),
+    view('Backup', t('settings.backUp'), t('backup.why')),
+    backTo('Settings', 'Backup'),
+    view('Restore', t('app.restore'), t('backup.restore.safe')),
+    backTo('Settings', 'Restore'),
+    view('About', t('about.title'), t('about.limits')),
+    backTo('Settings', 'About'),
+    view('Ask to delete everything', t('settings.deleteAll'), t('settings.deleteTitle')),
+    view('Delete everything, to Welcome', t('settings.deleteYes'), t('app.pitch')),
   ];
 
   return [...onboarding, ...severalChecks, ...oneCheck, ...recording, ...tabs];
 }
 
-/** Takes one step. `press` works the control, with a click unless it is given. */
+/** Takes one step, until its texts show. `press` works the control, with a click unless it is given. */
 export async function take(page, { tap, role, fill, value, shows }, press = (it) => it.click()) {
-  if (fill) await page.getByLabel(fill, { exact: true }).filter({ visible: true }).fill(value);
-  else {
-    await readyToTap(control(page, tap, role));
-    await press(control(page, tap, role));
-  }
-  if (shows) await shown(page, shows).waitFor();
+  if (fill) return page.getByLabel(fill, { exact: true }).filter({ visible: true }).fill(value);
+  await readyToTap(control(page, tap, role));
+  await press(control(page, tap, role));
+  for (const text of shows) await shown(page, text).waitFor();
 }
 
 /** A press with no place, as from a screen reader. It is never a double tap, so nothing waits. */
