@@ -2,16 +2,24 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useMemo, useReducer, type ComponentType } from 'react';
+import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
 import { screenChanged } from './services/app/messages';
 import { onDemand } from './services/app/onDemand';
 import { linking } from './services/device/browserHistory';
-import { currentPerson } from './services/plan';
+import { currentPerson, ScreenView } from './services/plan';
 import { MessageBar } from './services/ui/MessageBar';
 import { useWords } from './shared/i18n';
 import { QUESTIONS } from './shared/stored';
-import { AboveTabs, afterPaint, Loading, ScreenNotices, TabBar, useColors } from './shared/ui';
+import {
+  AboveTabs,
+  afterPaint,
+  Loading,
+  prepareStyles,
+  ScreenNotices,
+  TabBar,
+  useColors,
+} from './shared/ui';
 import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
 import { createStack, createTabs } from './shared/ui/navigators';
 
@@ -82,7 +90,9 @@ const STACKED = entries(SCREENS).map(([name, component]) => (
 // `Screen` draws its own header, which wraps when the text is large.
 const screenOptions = { headerShown: false };
 
-const preloadFeatures = () => Object.values(features).forEach(({ preload }) => preload());
+const screenLayout = ({ children }: { children: ReactNode }) => <ScreenView>{children}</ScreenView>;
+
+const preloadFeatures = () => Promise.all(Object.values(features).map(({ preload }) => preload()));
 
 const TAB_ICONS = { MyChecks: ListChecks, Sources: BookOpen, Settings };
 
@@ -90,13 +100,17 @@ const notices = <MessageBar />;
 
 export function Navigation({ answered }: { answered: boolean }) {
   const { t } = useWords();
-  const background = useColors().page;
+  const colors = useColors();
+  const background = colors.page;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
   const first = onboarding.useModule(!answered);
-  useEffect(() => afterPaint(preloadFeatures), []);
+  useEffect(
+    () => afterPaint(() => void preloadFeatures().then(() => prepareStyles(colors))),
+    [colors],
+  );
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
@@ -118,6 +132,7 @@ export function Navigation({ answered }: { answered: boolean }) {
       >
         <Stack.Navigator
           screenOptions={screenOptions}
+          screenLayout={screenLayout}
           layout={({ children }) =>
             first ? <first.OnboardingForm>{children}</first.OnboardingForm> : <>{children}</>
           }
@@ -149,6 +164,7 @@ function Tabs() {
     <AboveTabs value>
       <Tab.Navigator
         backBehavior="history"
+        screenLayout={screenLayout}
         screenOptions={({ route }) => ({ ...screenOptions, title: t(`tabs.${route.name}`) })}
         tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
       >

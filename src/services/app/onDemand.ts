@@ -38,7 +38,7 @@ export function onDemand<Module>(read: () => Promise<Module>) {
 
   return {
     /** Reads it ahead of its use. If that fails, the first use tries again. */
-    preload: () => void load().then(() => useLoaded.setState({ error: undefined })),
+    preload: () => load().then(() => useLoaded.setState({ error: undefined })),
     useIfLoaded,
     useModule,
     /** One of its components, by the name under which it is exported. */

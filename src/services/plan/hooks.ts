@@ -3,12 +3,9 @@ import { byId, required } from '../../shared/content/lookup';
 import { isOffered } from '../../shared/screening';
 import type { Answered } from '../../shared/stored';
 import type { PlanView } from './planView';
-import { useViewModel, type View } from './viewModel';
+import { useView } from './ScreenView';
 
 /** Each gives one part of the view model, and draws its component again only when that changes. */
-
-export const useView = <T>(select: (view: View) => T): T =>
-  useViewModel(({ view }) => select(required(view, 'language')));
 
 export const useCommon = () => useView(({ common }) => common);
 

@@ -5,7 +5,7 @@ import { loadContent, loadedContent } from '../content/loaded';
 import { tell } from '../app/messages';
 import { storage } from '../storage';
 import { NotLoadedError } from '../storage/failures';
-import { currentPerson, useViewModel, wantedBy } from './viewModel';
+import { currentPerson, lookAgain, useViewModel, wantedBy } from './viewModel';
 
 export type SaveOptions<Undo> = {
   /** Confirms the save in view. */
@@ -39,6 +39,7 @@ export const save = (change: Change, { say, undo, onSaved }: SaveOptions<Change>
     onSaved() {
       if (say) tell(say, undo);
       onSaved?.();
+      lookAgain();
     },
   });
 

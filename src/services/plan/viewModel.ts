@@ -25,7 +25,17 @@ export type View = {
  * The one view model. It is replaced whole, and only once the content that it needs has loaded, so
  * no screen ever sees one place's plan beside another's guidance.
  */
-export const useViewModel = create<{ view?: View; failed: boolean }>(() => ({ failed: false }));
+export const useViewModel = create<{
+  view?: View;
+  failed: boolean;
+  /** A frame has shown this view, so the covered screens may now draw it too. */
+  painted: boolean;
+}>(() => ({ failed: false, painted: false }));
+
+/** For a screen that has just been uncovered. */
+export function lookAgain(): void {
+  if (!useViewModel.getState().painted) useViewModel.setState({ painted: false });
+}
 
 export const currentPerson = (): Person =>
   required(useViewModel.getState().view, 'language').person;
@@ -57,11 +67,13 @@ export const wantedBy = (data: PersonalData): Wanted => ({
 /** Stands for whoever is about to answer the first questions on an empty device. */
 let newcomer: Person | undefined;
 
-let cancelQuestions: (() => void) | undefined;
+let cancelRest: (() => void) | undefined;
 
-function completeQuestions() {
+/** What follows the paint: the open questions, and the covered screens. */
+function showRest() {
   const { view } = useViewModel.getState();
-  if (view?.plan) useViewModel.setState({ view: { ...view, plan: withAllQuestions(view.plan) } });
+  const whole = view?.plan && !view.plan.details && { ...view, plan: withAllQuestions(view.plan) };
+  useViewModel.setState({ view: whole || view, painted: true });
 }
 
 /** Brings the view model into step with the stored data and the date. */
@@ -90,12 +102,10 @@ export function refreshView(): void {
       : undefined;
   if (!failed && last?.common === common && last.person === person && last.plan === plan) return;
 
-  useViewModel.setState({
-    view: { language: wanted.language, common, person, plan },
-    failed: false,
-  });
-  cancelQuestions?.();
-  if (plan && !plan.details) cancelQuestions = afterPaint(completeQuestions);
+  const view = { language: wanted.language, common, person, plan };
+  useViewModel.setState({ view, failed: false, painted: false });
+  cancelRest?.();
+  cancelRest = afterPaint(showRest);
 }
 
 /** Keeps the view model current. Returns how to stop. */

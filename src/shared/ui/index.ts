@@ -30,6 +30,7 @@ export { Field, TextField } from './TextField';
 export {
   column,
   paddedColumn,
+  prepareStyles,
   radius,
   space,
   themedStyles,

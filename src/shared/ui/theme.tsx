@@ -73,13 +73,21 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
 export const useColors = (): Colors => use(ColorsContext);
 
+const builders: ((colors: Colors) => unknown)[] = [];
+
 /** Makes a hook for a style sheet that is built on first use, once per colour scheme. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T) {
   const sheets = new Map<Colors, T>();
-  return function useStyles(): T {
-    const colors = useColors();
+  function sheetFor(colors: Colors): T {
     const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
     sheets.set(colors, sheet);
     return sheet;
+  }
+  builders.push(sheetFor);
+  return function useStyles(): T {
+    return sheetFor(useColors());
   };
 }
+
+/** Builds the sheets of all loaded code ahead of a tap: a browser restyles the page for a new rule. */
+export const prepareStyles = (colors: Colors): void => builders.forEach((build) => build(colors));

@@ -1,0 +1,38 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { required } from '../../shared/content/lookup';
+import { lookAgain, useViewModel, type View } from './viewModel';
+
+type Source = Pick<typeof useViewModel, 'getState' | 'getInitialState' | 'subscribe'>;
+
+const SourceContext = createContext<Source>(useViewModel);
+
+function sourceFor(isInView: () => boolean): Source {
+  const { getState, getInitialState, subscribe } = useViewModel;
+  let shown = getState();
+  return {
+    getInitialState,
+    subscribe,
+    getState() {
+      const now = getState();
+      if (shown !== now && (now.painted || isInView())) shown = now;
+      return shown;
+    },
+  };
+}
+
+/**
+ * Stands around each screen. The one in view always has the current view model. A covered one gets
+ * it after the next paint, or as it is uncovered if that comes first, so no save waits for it.
+ */
+export function ScreenView({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const [source] = useState(() => sourceFor(navigation.isFocused));
+  const focused = useIsFocused();
+  useLayoutEffect(() => void (focused && lookAgain()), [focused]);
+  return <SourceContext value={source}>{children}</SourceContext>;
+}
+
+export const useView = <T,>(select: (view: View) => T): T =>
+  useStore(use(SourceContext), ({ view }) => select(required(view, 'language')));
