@@ -16,8 +16,8 @@ export type Words = {
 };
 
 /**
- * About someone with a name, a string gives way to its `_named` twin, if it has one. Most strings
- * have no blanks, and i18next's full look-up is the dearest part of drawing a label.
+ * About someone with a name, a string gives way to its `_named` twin, if it has one. Only a plural
+ * takes i18next's full look-up, which is the dearest part of drawing a label.
  */
 function quick(
   t: TFunction,
@@ -30,7 +30,10 @@ function quick(
   return ((key: string, values?: object) => {
     const named = name !== null && (local[`${key}_named`] ?? plain(`${key}_named`));
     if (named) return interpolate(named, { ...values, person: name }, language);
-    return local[key] ?? (values ? full(key, values) : (plain(key) ?? key));
+    if (local[key]) return local[key];
+    if (values && 'count' in values) return full(key, values);
+    const text = plain(key) ?? key;
+    return values ? interpolate(text, values, language) : text;
   }) as TFunction;
 }
 

@@ -17,8 +17,8 @@ export function pagesOf(sources: readonly Source[]): Source[] {
   const pages = new Map<string, Source>();
   for (const source of sources) {
     const page = pages.get(source.url) ?? source;
-    const isWeaker =
-      (strength(source) - strength(page) || source.checkedOn.localeCompare(page.checkedOn)) < 0;
+    const stronger = strength(source) - strength(page);
+    const isWeaker = stronger === 0 ? source.checkedOn < page.checkedOn : stronger < 0;
     const { checkedAgainst, checkedOn } = isWeaker ? source : page;
     pages.set(source.url, {
       ...page,
