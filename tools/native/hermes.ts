@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -44,33 +44,50 @@ export type Run = Phone & {
   nameless?: boolean;
 };
 
+const sourceOf = ({ bundle, script, platform, locale, stored }: Run) =>
+  `${hostWith(script, { platform, locale, stored })}\n${readFileSync(bundle, 'utf8')}`;
+
+const flagsOf = ({ nameless }: Run) => ['-w', ...(nameless ? ['-fstrip-function-names'] : [])];
+
+function execute(args: string[], platform: Phone['platform']): unknown {
+  const { stdout, stderr, error } = spawnSync(VM, ['-Xmicrotask-queue', ...args], {
+    encoding: 'utf8',
+    // With no zone named, each date reads the system's again, and is ten times slower.
+    env: { ...process.env, TZ: 'America/Toronto' },
+    timeout: TIME_LIMIT_MS,
+  });
+  if (error) throw error;
+  if (!stdout) throw new Error(`${platform}: Hermes stopped early.\n${stderr}`);
+  const { result, failures, missing, onScreen } = JSON.parse(stdout) as Outcome;
+  if (failures.length === 0) return result;
+  const lines = [
+    ...new Set(failures),
+    `Not in the host: ${missing.join(', ')}`,
+    'On screen:',
+    ...onScreen.map((text) => `  ${text}`),
+  ];
+  throw new Error(`${platform}: the run under Hermes failed.\n${lines.join('\n')}`);
+}
+
 /** Gives what the script returned. A failure is thrown, with the texts that were on screen. */
-export function runUnderHermes({ bundle, script, nameless, ...phone }: Run): unknown {
+export function runUnderHermes(run: Run): unknown {
   const folder = mkdtempSync(path.join(tmpdir(), 'hermes-'));
   try {
     const file = path.join(folder, 'run.js');
-    writeFileSync(file, `${hostWith(script, phone)}\n${readFileSync(bundle, 'utf8')}`);
+    writeFileSync(file, sourceOf(run));
     // As on a phone, all of it is compiled before any of it runs.
-    const flags = ['-w', '-eager', '-Xmicrotask-queue'];
-    if (nameless) flags.push('-fstrip-function-names');
-    const { stdout, stderr, error } = spawnSync(VM, [...flags, file], {
-      encoding: 'utf8',
-      // With no zone named, each date reads the system's again, and is ten times slower.
-      env: { ...process.env, TZ: 'America/Toronto' },
-      timeout: TIME_LIMIT_MS,
-    });
-    if (error) throw error;
-    if (!stdout) throw new Error(`${phone.platform}: Hermes stopped early.\n${stderr}`);
-    const { result, failures, missing, onScreen } = JSON.parse(stdout) as Outcome;
-    if (failures.length === 0) return result;
-    const lines = [
-      ...new Set(failures),
-      `Not in the host: ${missing.join(', ')}`,
-      'On screen:',
-      ...onScreen.map((text) => `  ${text}`),
-    ];
-    throw new Error(`${phone.platform}: the run under Hermes failed.\n${lines.join('\n')}`);
+    return execute([...flagsOf(run), '-eager', file], run.platform);
   } finally {
     rmSync(folder, { recursive: true });
   }
+}
+
+/**
+ * For timing. Compiles the run to `file`, optimised, with this VM's own compiler, and gives a
+ * function that runs that bytecode in a new process, as `runUnderHermes` would run its source.
+ */
+export function compileForHermes(run: Run, file: string): () => unknown {
+  writeFileSync(`${file}.js`, sourceOf(run));
+  execFileSync(VM, [...flagsOf(run), '-O', '-emit-binary', '-out', file, `${file}.js`]);
+  return () => execute(['-b', file], run.platform);
 }

@@ -17,17 +17,23 @@ function setting(file: string, pattern: RegExp): unknown {
   return JSON.parse(found);
 }
 
-/** The two commands of React Native's Gradle task, with the project's compiler flags. */
-function android(out: string): Release {
-  const bundle = path.join(out, 'index.android.js');
-  const bytecode = path.join(out, 'index.android.bundle');
-  const metro = '--platform android --dev false --minify false --reset-cache --entry-file index.js';
-  const flags = setting('android/app/build.gradle', /^ *hermesFlags = (.+)/m) as string[];
+/** The first command of React Native's Gradle task. Metro keeps its cache in `out`. */
+export function bundleForAndroid(entry: string, out: string, ...more: string[]): string {
+  const bundle = path.join(out, `${path.parse(entry).name}.android.js`);
+  const metro = 'bundle --platform android --dev false --minify false'.split(' ');
   run(
     'node_modules/.bin/react-native',
-    ['bundle', ...metro.split(' '), '--bundle-output', bundle],
+    [...metro, ...more, '--entry-file', entry, '--bundle-output', bundle],
     { TMPDIR: out },
   );
+  return bundle;
+}
+
+/** The two commands of React Native's Gradle task, with the project's compiler flags. */
+function android(out: string): Release {
+  const bundle = bundleForAndroid('index.js', out, '--reset-cache');
+  const bytecode = path.join(out, 'index.android.bundle');
+  const flags = setting('android/app/build.gradle', /^ *hermesFlags = (.+)/m) as string[];
   run(COMPILER, ['-w', '-emit-binary', '-out', bytecode, bundle, ...flags], {});
   return { bundle, bytecode };
 }

@@ -1,8 +1,8 @@
 import { now, runFor } from './clock';
 import { isIos } from './engine';
-import { emit, WINDOW } from './fabric';
+import { emit, rootViews, WINDOW, type View } from './fabric';
 import { failures, Unmet } from './failures';
-import { control, texts, type Role } from './screen';
+import { control, texts, textsIn, type Role } from './screen';
 
 /** What a script can do. It runs inside Hermes, so it has nothing of Node's. */
 
@@ -24,6 +24,24 @@ export async function until<T>(what: string, find: () => T): Promise<NonNullable
 /** Waits for a text that holds these words, and gives the whole of it. */
 export const shown = (words: string): Promise<string> =>
   until(`the text "${words}"`, () => texts().find((text) => text.includes(words)));
+
+/**
+ * Lets the app work, and gives the real time at the end of the first task after which all of these
+ * words showed. The trees are searched only afterwards, so that searching takes none of that time.
+ */
+export async function shownAt(...words: string[]): Promise<number> {
+  const trees: { root: View[]; at: number }[] = [];
+  await runFor(PAUSE_MS, () => {
+    const root = rootViews();
+    if (root !== trees.at(-1)?.root) trees.push({ root, at: Date.now() });
+  });
+  const first = trees.find(({ root }) => {
+    const inView = textsIn(root);
+    return words.every((part) => inView.some((text) => text.includes(part)));
+  });
+  if (!first) throw new Unmet(`Never shown together: "${words.join('", "')}".`);
+  return first.at;
+}
 
 async function reach(role: Role, name: string) {
   await runFor(PAUSE_MS);

@@ -17,8 +17,8 @@ function within(views: View[], found: View[] = []): View[] {
 }
 
 /** A dialog covers everything else. */
-function inView(): View[] {
-  const views = within(rootViews());
+function inView(root = rootViews()): View[] {
+  const views = within(root);
   const dialog = views.filter(({ type }) => /ModalHostView$/.test(type)).at(-1);
   return dialog ? within([dialog]) : views;
 }
@@ -28,7 +28,9 @@ const wordsOf = ({ type, props, children }: View): string =>
 
 const textsOf = (views: View[]) => views.filter(({ type }) => type === 'RCTText').map(wordsOf);
 
-export const texts = (): string[] => textsOf(inView());
+export const textsIn = (root: View[]): string[] => textsOf(inView(root));
+
+export const texts = (): string[] => textsIn(rootViews());
 
 const roleOf = ({ type, props }: View) =>
   /TextInput/.test(type) ? 'textbox' : (props.role ?? props.accessibilityRole);
