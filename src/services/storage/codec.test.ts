@@ -1,5 +1,6 @@
-import { putRecord, setSettings } from '../../shared/stored';
+import { newPerson, putRecord, setSettings } from '../../shared/stored';
 import { recordOf } from '../../shared/testing/people';
+import { decode, encode, NOTHING } from './codec';
 import { KEYS } from './keys';
 import { STORED_IN_FORMAT_2, STORED_IN_FORMAT_3 } from './testing/expected';
 import formatTwo from './testing/format-2.json';
@@ -117,4 +118,12 @@ describe.each([
     const app = await opened(memoryStorage({ ...values, [KEYS.counts]: '{"format":2,"da' }));
     expect([app.damaged(), app.state().counts.pending, app.person()]).toEqual([[], [], person]);
   });
+});
+
+test('one list that two people hold is stored under each, at every save', () => {
+  const records = [another];
+  const people = ['one', 'two'].map((id) => ({ ...newPerson(id), records }));
+  const contents = { ...NOTHING, people };
+  for (const text of [encode(contents), encode(contents)])
+    expect(decode({ [KEYS.data]: text })).toEqual(contents);
 });

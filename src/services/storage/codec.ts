@@ -12,7 +12,7 @@ import { NewerFormatError } from './failures';
 import { hasOldKeys, KEYS, LATE_COPY, type StoredValues } from './keys';
 import { openFormat1 } from './layouts/format1';
 import { openFormat2 } from './layouts/format2';
-import { entriesOf, openItems } from './layouts/items';
+import { itemLines, openItems } from './layouts/items';
 import { readLines, writeLines, type Opened } from './layouts/lines';
 
 export const NOTHING: Contents = { settings: DEFAULT_SETTINGS, people: [], quarantined: [] };
@@ -53,7 +53,7 @@ export function decode(values: StoredValues): Contents {
 /** Throws a ValiError for an item that could not be read back. */
 export function encode(contents: Contents): string {
   assertReadable(contents);
-  return writeLines(FORMAT, entriesOf(contents));
+  return writeLines(FORMAT, itemLines(contents));
 }
 
 export const encodeCounts = (counts: Counts): string =>

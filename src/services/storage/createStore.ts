@@ -54,11 +54,16 @@ export function createStore(device: Device) {
     return result;
   }
 
+  const textIn = (values: StoredValues) => (isCurrent(values) && values[KEYS.data]) || undefined;
+
+  /** Only a text that differs from the one shown is read again. */
+  const contentsOf = (values: StoredValues): Contents =>
+    shown && textIn(values) === shown ? store.getState() : decode(values);
+
   /** Publishes what the device holds. Parts that did not change stay the same objects. */
   function show(values: StoredValues) {
     const before = store.getState();
-    const text = (isCurrent(values) && values[KEYS.data]) || undefined;
-    const { settings, people, quarantined } = text && text === shown ? before : decode(values);
+    const { settings, people, quarantined } = contentsOf(values);
     const alike = (id: string) => before.people.find((person) => person.id === id);
     const now: StoreState = {
       settings,
@@ -68,7 +73,7 @@ export function createStore(device: Device) {
       phase: 'ready',
       failure: before.failure,
     };
-    shown = text;
+    shown = textIn(values);
     store.setState(withUnchangedFields(before, now), true);
   }
 
@@ -94,7 +99,7 @@ export function createStore(device: Device) {
     // Settings that cannot be read may hold an opt-out.
     const optedOut = await device
       .read()
-      .then((values) => !decode(values).settings.sendCounts)
+      .then((values) => !contentsOf(values).settings.sendCounts)
       .catch(() => true);
     const settings = { ...DEFAULT_SETTINGS, sendCounts: false };
     await device.erase(optedOut ? encode({ ...NOTHING, settings }) : undefined);

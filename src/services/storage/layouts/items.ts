@@ -1,6 +1,6 @@
 import { newPerson } from '../../../shared/stored';
 import type { Document } from '../../../shared/stored/formats/step';
-import { damageIn, type Entry, type Lines, type Opened } from './lines';
+import { damageIn, linesOf, type Entry, type Lines, type Opened } from './lines';
 
 /**
  * The layout from format 3 on. An entry is `[field, item]`, or `[person's id, field, item]`. A list
@@ -21,15 +21,27 @@ const NAMES = {
   ),
 };
 
-const fieldEntries = (fields: object, ...owner: string[]): Entry[] =>
-  Object.entries(fields).flatMap((field) =>
-    [field[1]].flat().map((item) => [...owner, nameOf(field), item]),
-  );
+/** A list is never changed in place, so a save writes out only the lists that it replaced. */
+const written = new WeakMap<unknown[], { under: string; lines: string }>();
 
-export const entriesOf = ({ people, ...fields }: { people: { id: string }[] }): Entry[] => [
-  ...fieldEntries(fields),
-  ...people.flatMap(({ id, ...own }) => fieldEntries(own, id)),
-];
+function fieldLines([field, value]: [string, unknown], owner: string[]): string {
+  const names = [...owner, nameOf([field, value])];
+  if (!Array.isArray(value)) return linesOf([[...names, value]]);
+  const under = JSON.stringify(names);
+  const before = written.get(value);
+  if (before?.under === under) return before.lines;
+  const lines = linesOf(value.map((item) => [...names, item]));
+  written.set(value, { under, lines });
+  return lines;
+}
+
+const ownLines = (fields: object, ...owner: string[]) =>
+  Object.entries(fields)
+    .map((field) => fieldLines(field, owner))
+    .join('');
+
+export const itemLines = ({ people, ...fields }: { people: { id: string }[] }): string =>
+  ownLines(fields) + people.map(({ id, ...own }) => ownLines(own, id)).join('');
 
 function put(owner: Document, name: string, item: unknown) {
   if (!name.endsWith(LIST)) owner[name] = item;

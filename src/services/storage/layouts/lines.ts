@@ -16,12 +16,11 @@ export type Opened = { document: Document; damaged: Damage[] };
 const FIRST_LINE = /^\{"format":\d+,"data":\[$/;
 const LAST_LINE = '["end"]]}';
 
-export const writeLines = (format: number, entries: Entry[]): string =>
-  [
-    `{"format":${format},"data":[`,
-    ...entries.map((entry) => `${JSON.stringify(entry)},`),
-    LAST_LINE,
-  ].join('\n');
+export const linesOf = (entries: Entry[]): string =>
+  entries.map((entry) => `${JSON.stringify(entry)},\n`).join('');
+
+export const writeLines = (format: number, lines: string): string =>
+  `{"format":${format},"data":[\n${lines}${LAST_LINE}`;
 
 const PARTS: [RegExp, Damage['part']][] = [
   [/^(profile|name)/, 'profile'],
