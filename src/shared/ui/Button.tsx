@@ -1,4 +1,5 @@
 import { Icon, type Glyph } from './Icon';
+import { memoControl } from './memoControl';
 import { oneLine } from './platform';
 import { Tappable } from './Tappable';
 import { InBar, Text } from './Text';
@@ -23,7 +24,7 @@ type Props = {
   role?: 'button' | 'link';
 };
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   number,
   about,
@@ -69,7 +70,7 @@ export function Button({
       ) : null}
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => {
   const box = {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Language } from '../i18n/languages';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
+import { memoControl } from './memoControl';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -15,7 +16,7 @@ type BoxProps = Omit<Option<never>, 'value'> & {
   onPress: () => void;
 };
 
-function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
+const Box = memoControl(function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
   const styles = useStyles();
   return (
     <Tappable
@@ -39,7 +40,7 @@ function Box({ role, checked, onPress, label, hint, language }: BoxProps) {
       </View>
     </Tappable>
   );
-}
+});
 
 export type GroupProps<T> = {
   label: string;

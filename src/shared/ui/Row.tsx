@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './Layout';
+import { memoControl } from './memoControl';
 import { oneLine, textWidth } from './platform';
 import { Tappable } from './Tappable';
 import { InBar, Text } from './Text';
@@ -28,7 +29,7 @@ type Props = Pick<PressableProps, 'aria-expanded' | 'role' | 'aria-checked'> & {
   small?: boolean;
 };
 
-export function Row({
+export const Row = memoControl(function Row({
   lead,
   title,
   detail,
@@ -78,7 +79,7 @@ export function Row({
       )}
     </Tappable>
   );
-}
+});
 
 type DisclosureProps = Pick<Props, 'lead' | 'title' | 'detail' | 'first' | 'small'> & {
   /** It opens to rows, which bring their own spacing. */

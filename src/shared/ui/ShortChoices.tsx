@@ -1,40 +1,63 @@
 import { View } from 'react-native';
 import type { Language } from '../i18n/languages';
 import type { GroupProps, Option } from './Choice';
+import { memoControl } from './memoControl';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles } from './theme';
 
-function ShortChoices<T>({ look, ...group }: GroupProps<T> & { look: 'chip' | 'segment' }) {
+type Look = 'chip' | 'segment';
+
+type ChoiceProps = Pick<Option<never>, 'label' | 'language'> & {
+  look: Look;
+  checked: boolean;
+  onPress: () => void;
+};
+
+const Choice = memoControl(function Choice({
+  look,
+  label,
+  language,
+  checked,
+  onPress,
+}: ChoiceProps) {
   const styles = useStyles();
   const chosenTone = look === 'chip' ? 'onAccent' : 'accent';
   return (
+    <Tappable
+      role="radio"
+      aria-checked={checked}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.choice,
+        styles[look],
+        checked && styles[`${look}Chosen`],
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text
+        preset={checked || look === 'chip' ? 'smallStrong' : 'small'}
+        tone={checked ? chosenTone : 'text'}
+        language={language}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+});
+
+function ShortChoices<T>({ look, ...group }: GroupProps<T> & { look: Look }) {
+  const styles = useStyles();
+  return (
     <View role="radiogroup" aria-label={group.label} style={[styles.group, styles[`${look}s`]]}>
-      {group.options.map(({ value, label, language }) => {
-        const checked = value === group.value;
-        return (
-          <Tappable
-            key={label}
-            role="radio"
-            aria-checked={checked}
-            onPress={() => group.onChange(value)}
-            style={({ pressed }) => [
-              styles.choice,
-              styles[look],
-              checked && styles[`${look}Chosen`],
-              pressed && styles.pressed,
-            ]}
-          >
-            <Text
-              preset={checked || look === 'chip' ? 'smallStrong' : 'small'}
-              tone={checked ? chosenTone : 'text'}
-              language={language}
-            >
-              {label}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {group.options.map(({ value, label, language }) => (
+        <Choice
+          key={label}
+          {...{ look, label, language }}
+          checked={value === group.value}
+          onPress={() => group.onChange(value)}
+        />
+      ))}
     </View>
   );
 }

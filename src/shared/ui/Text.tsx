@@ -1,4 +1,4 @@
-import { createContext, use, type Ref } from 'react';
+import { createContext, memo, use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import type { Language } from '../i18n/languages';
 import { spokenIn, textSize } from './platform';
@@ -52,7 +52,13 @@ export type Props = TextProps & {
   ref?: Ref<NativeText>;
 };
 
-export function Text({ preset = 'body', tone = 'text', language, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  preset = 'body',
+  tone = 'text',
+  language,
+  style,
+  ...rest
+}: Props) {
   const color = useColors()[tone];
   const mostScale = use(InBar) ? BAR_SCALE : undefined;
   return (
@@ -63,4 +69,4 @@ export function Text({ preset = 'body', tone = 'text', language, style, ...rest 
       style={[textStyle(preset, color, mostScale), style]}
     />
   );
-}
+});
