@@ -2,24 +2,17 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
+import { useMemo, useReducer, type ComponentType, type ReactNode } from 'react';
 import { MyChecksScreen } from './features/checks/list/MyChecksScreen';
 import { screenChanged } from './services/app/messages';
 import { onDemand } from './services/app/onDemand';
+import { useGetReady } from './services/app/useGetReady';
 import { linking } from './services/device/browserHistory';
 import { currentPerson, ScreenView } from './services/plan';
 import { MessageBar } from './services/ui/MessageBar';
 import { useWords } from './shared/i18n';
 import { QUESTIONS } from './shared/stored';
-import {
-  AboveTabs,
-  afterPaint,
-  Loading,
-  prepareStyles,
-  ScreenNotices,
-  TabBar,
-  useColors,
-} from './shared/ui';
+import { AboveTabs, Loading, ScreenNotices, TabBar, useColors } from './shared/ui';
 import type { ScreenProps, StackParams, TabParams } from './shared/ui/navigation';
 import { createStack, createTabs } from './shared/ui/navigators';
 
@@ -100,17 +93,13 @@ const notices = <MessageBar />;
 
 export function Navigation({ answered }: { answered: boolean }) {
   const { t } = useWords();
-  const colors = useColors();
-  const background = colors.page;
+  const background = useColors().page;
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
   const first = onboarding.useModule(!answered);
-  useEffect(
-    () => afterPaint(() => void preloadFeatures().then(() => prepareStyles(colors))),
-    [colors],
-  );
+  useGetReady(preloadFeatures);
   // A browser's history outlives the screens that finishing the questions or deleting everything
   // takes away. Stepping onto such an entry cannot be handled, so navigation starts afresh.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { inTime } from '../../services/app/inTime';
 import { loadGuidance } from '../../services/content';
+import { useOtherLanguage } from '../../services/content/useOtherLanguage';
 import { useGuidance, usePlan } from '../../services/plan';
 import type { Guidance } from '../../shared/content/guidance';
 import { wordsIn } from '../../shared/i18n/words';
@@ -18,6 +19,7 @@ function once<T>(make: () => T) {
  */
 export function useSummary(withNotes: boolean) {
   const own = useGuidance();
+  useOtherLanguage(own.id);
   const [chosen, setChosen] = useState<Guidance>();
   const [failed, setFailed] = useState(false);
   const wanted = useRef<Language>(undefined);

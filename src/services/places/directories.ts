@@ -10,7 +10,7 @@ const useLoaded = create<Record<string, Directory | 'failed' | undefined>>(() =>
 
 export const hasDirectory = (jurisdiction: string) => Object.hasOwn(loaders, jurisdiction);
 
-/** A directory is read here, on first use, and never at start-up. */
+/** A directory is read here, and never before the first paint. */
 export async function loadDirectory(jurisdiction: string): Promise<Directory | 'failed'> {
   const file = await loaders[jurisdiction]?.().catch(() => undefined);
   const kept = useLoaded.getState()[jurisdiction];

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { required } from '../../shared/content/lookup';
+import { useWords, WordsContext } from '../../shared/i18n';
 import { lookAgain, useViewModel, type View } from './viewModel';
 
 type Source = Pick<typeof useViewModel, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -31,7 +32,16 @@ export function ScreenView({ children }: { children: ReactNode }) {
   const [source] = useState(() => sourceFor(navigation.isFocused));
   const focused = useIsFocused();
   useLayoutEffect(() => void (focused && lookAgain()), [focused]);
-  return <SourceContext value={source}>{children}</SourceContext>;
+  // Its words change with its view, since they follow the language and the place.
+  const isCurrent = useStore(source, ({ view }) => view === useViewModel.getState().view);
+  const words = useWords();
+  const [shownWords, setShownWords] = useState(words);
+  if (isCurrent && shownWords !== words) setShownWords(words);
+  return (
+    <SourceContext value={source}>
+      <WordsContext value={shownWords}>{children}</WordsContext>
+    </SourceContext>
+  );
 }
 
 export const useView = <T,>(select: (view: View) => T): T =>

@@ -1,10 +1,12 @@
 import { useWords } from '../../shared/i18n';
 import { setSettings } from '../../shared/stored/changes';
 import { LANGUAGE_OPTIONS, Segments } from '../../shared/ui';
-import { save } from '../plan';
+import { useOtherLanguage } from '../content/useOtherLanguage';
+import { save, useView } from '../plan';
 
 export function LanguageSwitch() {
   const { t, language } = useWords();
+  useOtherLanguage(useView(({ person }) => person.profile?.jurisdiction));
   return (
     <Segments
       label={t('settings.language')}

@@ -8,7 +8,7 @@ import { wordsIn, type Words } from './words';
 
 export type { Words };
 
-const WordsContext = createContext<Words | undefined>(undefined);
+export const WordsContext = createContext<Words | undefined>(undefined);
 
 type Props = {
   language: Language;

@@ -23,12 +23,14 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Once for each language, since i18next copies the whole bundle as it adds it. */
 export function addStrings(language: Language, strings: Strings): void {
-  if (i18n.hasResourceBundle(language, 'translation')) return;
-  i18n.addResourceBundle(language, 'translation', strings);
+  i18n.addResourceBundle(language, 'translation', strings, false, false, { skipCopy: true });
 }
 
 /** Fills the `{{blanks}}` of a piece of content. */
 export const interpolate = (text: string, values: object, language: Language): string =>
   i18n.services.interpolator.interpolate(text, values, language, {});
+
+/** The end of the key of the form that this count takes, such as `_one`. */
+export const pluralSuffix = (count: number, language: Language): string =>
+  i18n.services.pluralResolver.getSuffix(language, count);

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Usage } from '../content/schemas/jurisdiction';
 import { formatDate, formatTime, formatWhen, type RoughDate } from '../dates';
 import type { Language } from './languages';
-import { i18n, interpolate } from './setup';
+import { i18n, interpolate, pluralSuffix } from './setup';
 
 export type Words = {
   language: Language;
@@ -16,8 +16,8 @@ export type Words = {
 };
 
 /**
- * About someone with a name, a string gives way to its `_named` twin, if it has one. Only a plural
- * takes i18next's full look-up, which is the dearest part of drawing a label.
+ * About someone with a name, a string gives way to its `_named` twin, if it has one. A string that
+ * is found directly skips i18next's full look-up, which is the dearest part of drawing a label.
  */
 function quick(
   t: TFunction,
@@ -25,14 +25,15 @@ function quick(
   local: Usage['strings'] = {},
   name: string | null,
 ) {
-  const full = t as (key: string, values: object) => string;
+  const full = t as (key: string, values?: object) => string;
   const plain = (key: string): string | undefined => i18n.getResource(language, 'translation', key);
   return ((key: string, values?: object) => {
     const named = name !== null && (local[`${key}_named`] ?? plain(`${key}_named`));
     if (named) return interpolate(named, { ...values, person: name }, language);
     if (local[key]) return local[key];
-    if (values && 'count' in values) return full(key, values);
-    const text = plain(key) ?? key;
+    const plural = values && 'count' in values ? pluralSuffix(Number(values.count), language) : '';
+    const text = plain(key + plural);
+    if (text === undefined) return full(key, values);
     return values ? interpolate(text, values, language) : text;
   }) as TFunction;
 }
