@@ -2,6 +2,7 @@ import { guidanceFor, JURISDICTIONS } from '../testing/guidance';
 import { attemptAt, everySituation, PLACES } from '../testing/situations';
 import { dialDigits } from '../wording/phone';
 import { callScript, journeyOf } from '.';
+import { directoryOf, otherTestsNamed } from './testing/testNames';
 
 const QUEBEC_WIDE = ['811', '1-877-644-4545', '1-866-527-7383'];
 const LUNG_OUTSIDE_TWO_REGIONS = '1-844-656-4312';
@@ -72,10 +73,9 @@ function foreignNumbers({ id }) {
   return new Set(lines.map(dialDigits).filter(({ length }) => length > 3));
 }
 
-function checkJourney(situation, demand) {
+function checkJourney({ situation, journey }, demand) {
   const { status, guidance, facts } = situation;
   const tried = [];
-  let journey = journeyOf(situation, tried);
   const { routes, main: first } = journey;
   demand(first === routes[0], 'the first route is not the first step');
   demand(
@@ -126,9 +126,10 @@ function checkRoute(route, { guidance, area, facts }, foreign, demand) {
   if (!guidance.country) demand(!route.link && !line, `${id} belongs to one country`);
 }
 
-function checkScript(situation, id, language, demand) {
+function checkScript({ situation, scriptOf }, id, demand) {
   const { facts } = situation;
-  const { parts, sentences, replies } = callScript(situation, id, language);
+  const { language } = situation.guidance;
+  const { parts, sentences, replies } = scriptOf(id);
   const said = [...sentences, ...replies.map(({ youSay }) => youSay)].join(' ');
   const all = [said, ...replies.map(({ theySay }) => theySay)].join(' ');
   const count = sentences.join(' ').match(/[.?](\s|$)/g)?.length - (parts.reason ? 1 : 0);
@@ -158,16 +159,15 @@ const shown = (value) =>
     ['when', 'destination', 'source'].includes(key) ? undefined : part,
   );
 
-function faultsOf(situation, foreign) {
+function faultsOf(visit, foreign) {
+  const { situation } = visit;
   const { guidance, facts } = situation;
   const found = [];
   const demand = (holds, fault) => holds || found.push(fault);
   const banned = guidance.id !== 'quebec' ? QUEBEC_WORDS : !facts.has811 && NOT_IN_THE_NORTH;
-  for (const route of checkJourney(situation, demand)) {
+  for (const route of checkJourney(visit, demand)) {
     checkRoute(route, situation, foreign, demand);
-    const script = route.takesScript
-      ? checkScript(situation, route.id, guidance.language, demand)
-      : '';
+    const script = route.takesScript ? checkScript(visit, route.id, demand) : '';
     const word = banned && banned.exec(shown(route) + script);
     demand(
       !word && (facts.has811 !== false || route.id !== 'gamf'),
@@ -177,24 +177,40 @@ function faultsOf(situation, foreign) {
   return found;
 }
 
-test.each(PLACES)(
-  'every check, situation, doctor and language in %s, area %s',
-  (jurisdiction, area) => {
-    const guidance = guidanceFor(jurisdiction);
+/** What someone first sees, worked out once for all that is asked of it. */
+function visitOf(situation) {
+  const scripts = {};
+  const scriptOf = (id) => (scripts[id] ??= callScript(situation, id, situation.guidance.language));
+  return { situation, journey: journeyOf(situation, []), scriptOf };
+}
+
+describe.each(PLACES)('every check, situation, doctor and language in %s, area %s', (id, area) => {
+  const guidance = guidanceFor(id);
+  const faults = {};
+  const otherTests = new Set();
+  const due = new Set();
+
+  beforeAll(() => {
     const foreign = foreignNumbers(guidance);
-    const faults = {};
-    const due = new Set();
-    for (const situation of everySituation(jurisdiction, area)) {
+    const directory = directoryOf(id);
+    for (const situation of everySituation(id, area)) {
       const { checkId, age, reason, relative, hasDoctor } = situation.facts;
       if (situation.status.state === 'due_now' && situation.status.rule) due.add(checkId);
-      for (const fault of faultsOf(situation, foreign)) {
+      const visit = visitOf(situation);
+      for (const fault of faultsOf(visit, foreign)) {
         faults[fault] ??=
           `${checkId} at ${age}, ${reason}, relative ${relative}, doctor ${hasDoctor}, ${situation.guidance.language}`;
       }
+      for (const fault of otherTestsNamed(visit, directory)) otherTests.add(fault);
     }
+  });
+
+  test('has routes and calls that fit', () => {
     expect(faults).toEqual({});
     // The walk must reach each recommended check as due, however few a jurisdiction has.
     const recommended = guidance.rules.filter((rule) => rule.recommendation === 'recommended');
     expect(recommended.filter(({ checkId }) => !due.has(checkId))).toEqual([]);
-  },
-);
+  });
+
+  test("names no other check's test", () => expect([...otherTests]).toEqual([]));
+});
