@@ -40,7 +40,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.js', '**/*.test.{ts,tsx}'],
+    files: ['*.js', 'tools/jest/*.js', '**/*.test.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

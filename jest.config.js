@@ -1,11 +1,20 @@
 process.env.TZ = 'America/Toronto';
 
+const ESBUILD = './tools/jest/esbuild.js';
+
+// Jest's sandbox makes every use of a global slow. These are handed to each module instead.
+const sandboxInjectedGlobals = 'Array JSON Map Math Number Object Reflect Set String'.split(' ');
+
 const phone = {
   preset: '@react-native/jest-preset',
   setupFiles: ['./jest.setup.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  sandboxInjectedGlobals,
+  // The preset adds Babel for the rest. These are plain JavaScript: only their imports must change.
+  transform: { '\\.mjs$|node_modules/@react-navigation/.+\\.js$': ESBUILD },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|lucide-react-native|intl-pluralrules))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|lucide-react-native))',
+    // Already CommonJS.
+    'node_modules/.+/(lib/commonjs|Renderer/implementations)/',
   ],
 };
 
@@ -15,7 +24,10 @@ module.exports = {
     {
       ...phone,
       displayName: 'app',
-      testMatch: ['<rootDir>/{src,app-tests}/**/*.test.{ts,tsx}', '!**/*.android.test.tsx'],
+      testMatch: [
+        '<rootDir>/{app-tests,src/features,src/services,src/shared/ui}/**/*.test.{ts,tsx}',
+        '!**/*.android.test.tsx',
+      ],
     },
     // The tests of the whole app run again, on the Android half of each library.
     {
@@ -24,11 +36,18 @@ module.exports = {
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       testMatch: ['<rootDir>/app-tests/*.test.tsx', '!**/*.ios.test.tsx'],
     },
+    // All that never imports React Native.
     {
       displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{tools,counts-server}/**/*.test.ts'],
+      sandboxInjectedGlobals,
+      transform: { '\\.(ts|tsx|mjs)$': ESBUILD },
+      testMatch: [
+        '<rootDir>/{src,tools,counts-server}/**/*.test.{ts,tsx}',
+        '!**/src/{features,services,shared/ui}/**',
+      ],
     },
   ],
+  testSequencer: './tools/jest/sequencer.js',
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

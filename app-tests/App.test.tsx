@@ -7,6 +7,7 @@ import {
   openCheck,
   press,
   pressTab,
+  spyOn,
   stored,
   title,
   type,
@@ -21,10 +22,8 @@ import { pickDay } from './support/datePicker';
 
 const netInfoSetUp = [...NetInfo.configure.mock.calls];
 
-afterEach(() => jest.spyOn(console, 'error').mockRestore());
-
 test('the main journey: answer, see the plan, call, share, record and delete', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await launch();
   await chooseLaval();
   await type('Age in years', '130');
@@ -71,11 +70,11 @@ test('the main journey: answer, see the plan, call, share, record and delete', a
 });
 
 test('a screen that cannot be drawn says so, and Try again opens the saved plan', async () => {
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const logged = spyOn(console, 'error').mockImplementation(() => undefined);
   const records = [recordOf('breast', 'mammogram', '2023')];
   await openCheck('Breast screening', LAVAL, { records });
   const fault = new Error('cannot be drawn');
-  const citation = jest.spyOn(require('../src/shared/wording/citation'), 'citationOf');
+  const citation = spyOn(require('../src/shared/wording/citation'), 'citationOf');
   citation.mockImplementation(() => {
     throw fault;
   });

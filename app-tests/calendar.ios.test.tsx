@@ -1,4 +1,4 @@
-import { press, restart } from './support/phone';
+import { press, restart, spyOn } from './support/phone';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import EventEditor from '../src/services/device/calendar/NativeEventEditor';
@@ -6,7 +6,7 @@ import { disk, eventAt, openBooking, openReminder, PLACE } from './support/calen
 import { native } from './support/native';
 
 const shareSheet = native.showShareActionSheetWithOptions;
-const runOn = (version) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+const runOn = (version) => spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
 describe.each(['17.0', '26.1'])('iOS %s', (version) => {
   beforeEach(() => runOn(version));

@@ -6,6 +6,7 @@ import {
   openCheck,
   press,
   pressTab,
+  spyOn,
   startBooking,
   title,
   type,
@@ -17,8 +18,7 @@ import { pickDay } from './support/datePicker';
 const buildPlan = jest.spyOn(require('../src/shared/screening/buildPlan'), 'buildPlan');
 
 /** From here on no frame comes, so nothing happens that waits for a paint. */
-const holdFrames = () => jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
-afterEach(() => jest.spyOn(global, 'requestAnimationFrame').mockRestore());
+const holdFrames = () => spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
 
 const reactIsIdle = () => new Promise((idle) => schedule(IDLE, idle));
 

@@ -29,7 +29,7 @@ describe('the dialler', () => {
     expect(control('How did it go?', 'heading')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Booked' })).toBeNull();
     await press('They are sending a letter');
-    expect(title()).toBe('Waiting for your letter');
+    expect(title()).toBe('Waiting for the letter');
     expect(screen.getByText(/^If it has not come by January\s27/)).toBeOnTheScreen();
     expect(screen.queryByText('How did it go?')).toBeNull();
     expect((await stored()).appointments).toEqual([]);

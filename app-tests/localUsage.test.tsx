@@ -11,7 +11,7 @@ test('in England, dates have the day first, the check is for the bowel, and the 
   expect(screen.getByText('Registered with a GP')).toBeOnTheScreen();
   await pressTab(/^My checks/);
   await press(/^Bowel screening/);
-  expect(screen.getByText(/From your test: .*, 1\sMarch 2023\./)).toBeOnTheScreen();
+  expect(screen.getByText(/From this test: .*, 1\sMarch 2023\./)).toBeOnTheScreen();
 });
 
 test('Sources for Manitoba lists BreastCheck once', async () => {

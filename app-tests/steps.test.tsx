@@ -101,7 +101,7 @@ describe('after a visit for a risk assessment', () => {
 
   test('what was said is saved, and no mammogram', async () => {
     await press(/^It was only a visit/);
-    await press('Routine screening is right for me', 'radio');
+    await press('Routine screening is right', 'radio');
     await press('Save');
     const profile = { assessed: { breast: 'routine' } };
     expect(await stored()).toMatchObject({ profile, records, appointments: [] });

@@ -1,4 +1,4 @@
-import { launch, LAVAL, press, wait } from './support/phone';
+import { launch, LAVAL, press, spyOn, wait } from './support/phone';
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { savePerson } from '../src/services/plan';
@@ -20,7 +20,7 @@ test('once there is no date ahead, there is nothing to add', async () => {
 });
 
 test('a phone shares the summary as text, in the chosen language, with notes only if chosen', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await launch(LAVAL, { records: [FIT] });
   await press('Summary');
   expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { FileSystem } from 'react-native-file-access';
 import { App } from '../../src/App';
 import { useMessage } from '../../src/services/app/messages';
 import { storage } from '../../src/services/storage';
@@ -34,8 +35,19 @@ beforeEach(async () => {
     return { remove: () => appStateListeners.delete(listener) };
   });
   native.open.mockImplementation(() => new Promise((close) => (native.closeDialog = close)));
+  FileSystem.filesystem.clear();
   await AsyncStorage.clear();
 });
+
+const spies = [];
+
+/** `jest.spyOn`, for one test only. `jest.restoreAllMocks` would also empty the preset's mocks. */
+export function spyOn(...what) {
+  spies.push(jest.spyOn(...what));
+  return spies.at(-1);
+}
+
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
 
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
