@@ -146,3 +146,20 @@ describe('headings fit their routes', () => {
     expect(screen.queryByText('If you have questions, ask')).toBeNull();
   });
 });
+
+test("a check's screen names its own route, when another check shares its number", async () => {
+  await openCheck('Colorectal screening', { jurisdiction: 'ca-nb', hasBreasts: 'yes' });
+  expect(control(/^NB Colon Cancer Screening Program/)).toHaveTextContent(/Breast/);
+  expect(screen.queryByRole('button', { name: /^Book your own mammogram/ })).toBeNull();
+});
+
+test.each([
+  ['08:00', 0],
+  ['15:00', 1],
+])('at 10:00, an appointment at %s today has %i calendar buttons', async (time, count) => {
+  const appointments = [{ ...appointmentOf('breast', '2027-01-06'), time }];
+  await openCheck('Breast screening', LAVAL, { ...WITH_LETTER, appointments });
+  await press(/January\s6/);
+  expect(title()).toBe('Your appointment');
+  expect(screen.queryAllByRole('button', { name: 'Add to calendar' })).toHaveLength(count);
+});

@@ -1,3 +1,3 @@
 export { eventOf, type CalendarEvent } from './event';
 export { icsOf } from './ics';
-export { clockAt, endOf, startOf, type When } from './times';
+export { alertFor, clockAt, endOf, startOf, type When } from './times';

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useEffect } from 'react';
-import { useToday } from '../../../services/device/clock';
+import { now, useToday } from '../../../services/device/clock';
 import { savePerson, useGuidance, usePerson } from '../../../services/plan';
+import { alertFor } from '../../../shared/calendar';
 import { useWords } from '../../../shared/i18n';
 import { putAppointment, removeAppointment, type Appointment } from '../../../shared/stored';
 import { Button, Card, Heading, Screen, space, Text, Wrap } from '../../../shared/ui';
@@ -51,7 +52,7 @@ export function AppointmentPage({ appointment }: { appointment: Appointment }) {
           {bookingInWords(appointment, words)}
         </Heading>
         {place && <Text>{place}</Text>}
-        {day >= today && (
+        {alertFor(appointment, Date.parse(now())) && (
           <Button
             kind={day > today ? 'primary' : 'secondary'}
             icon={CalendarPlus}

@@ -31,13 +31,12 @@ export function StepCard({ step, label, on, brief, kind = 'primary', children }:
   const params = { checkId: own.checkId, goal: own.goal };
   const named = step.errands.filter(({ checkId }) => checkId !== on);
   const names = checkNames(named, checks);
-  const [lead] = step.errands;
-  const { route } = lead;
+  const { route } = own;
   const chase = chaseLine(own, words);
   const lines = on
     ? brief
       ? [chase]
-      : [chase ?? own.route.why, names && t('step.alsoFor', { names })]
+      : [chase ?? route.why, names && t('step.alsoFor', { names })]
     : [chase ?? route.name, t('step.for', { names })];
   return (
     <Card kind={kind === 'primary' ? 'main' : undefined} gap="xs" style={{ paddingTop: space.m }}>
