@@ -1,4 +1,6 @@
 process.env.TZ = 'America/Toronto';
+// For the workers. With Node's small default, they spend much of their time collecting garbage.
+process.execArgv.push('--max-semi-space-size=64');
 
 const ESBUILD = './tools/jest/esbuild.js';
 

@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
-import ts from 'typescript';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 const [feature, other] = readdirSync('src/features');
 const otherFile = readdirSync(`src/features/${other}`).find((file) => file.endsWith('.tsx'));
@@ -55,6 +56,7 @@ test('lint refuses platform globals and imports against the layout, and nothing 
   expect(cases.map(([file, code], index) => [file, code, broken[index]])).toEqual(cases);
 });
 
+const TSC = 'node_modules/typescript-7/bin/tsc';
 const NOT_ON_A_PHONE = [
   ...['[1].toSorted', '[1].toReversed', '[1].toSpliced', '[1].with', 'new Uint8Array().toSorted'],
   ...['Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'Promise.withResolvers', 'Iterator.from'],
@@ -64,14 +66,15 @@ const ON_A_PHONE = ['[1].at', '[1].findLast', '[1].flatMap', "''.replaceAll", 'O
 
 // Among all the app's files, since one library's types could bring newer built-ins in.
 test('types refuse the built-ins that a phone may lack', () => {
-  const { config } = ts.readConfigFile('tsconfig.json', ts.sys.readFile);
-  const { options, fileNames } = ts.parseJsonConfigFileContent(config, ts.sys, process.cwd());
   const lines = [...NOT_ON_A_PHONE, ...ON_A_PHONE];
-  const host = ts.createCompilerHost(options);
-  host.readFile = (file) => (file === IN_SHARED ? lines.join(';\n') : ts.sys.readFile(file));
-  const program = ts.createProgram([...fileNames, IN_SHARED], options, host);
-  const refused = program
-    .getSemanticDiagnostics(program.getSourceFile(IN_SHARED))
-    .map(({ file, start }) => lines[file.getLineAndCharacterOfPosition(start).line]);
+  const folder = mkdtempSync(path.join(tmpdir(), 'types-'));
+  const config = { extends: path.resolve('tsconfig.json'), files: ['planted.ts'] };
+  writeFileSync(path.join(folder, 'tsconfig.json'), JSON.stringify(config));
+  writeFileSync(path.join(folder, 'planted.ts'), lines.join(';\n'));
+  const args = [TSC, '-p', folder, '--pretty', 'false', '--listFiles'];
+  const { stdout } = spawnSync(process.execPath, args, { encoding: 'utf8' });
+  rmSync(folder, { recursive: true });
+  const refused = [...stdout.matchAll(/planted\.ts\((\d+),/g)].map(([, line]) => lines[line - 1]);
+  expect(stdout).toContain('src/App.tsx');
   expect(refused).toEqual(NOT_ON_A_PHONE);
 });
