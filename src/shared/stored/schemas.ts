@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../i18n/languages';
 import type { Counts } from './counts';
+import defaults from './defaults.json';
 import { DaySchema, Id, OptionalText, RoughDateSchema, TimeSchema } from './fields';
 import type { Profile } from './profile';
 
@@ -144,24 +145,9 @@ export type PersonalData = { settings: Settings; people: Person[] };
 
 export type StoredData = PersonalData & { counts: Counts };
 
-export const DEFAULT_SETTINGS: Settings = {
-  language: null,
-  callLanguage: null,
-  sendCounts: true,
-  locationRefused: false,
-  keepAdviceClosed: false,
-  lastPerson: null,
-};
+export const DEFAULT_SETTINGS: Settings = defaults.settings;
 
-export const NO_CHOICES: Choices = {
-  exceptions: [],
-  skipped: [],
-  lastTests: {},
-  declined: {},
-  newGuidance: null,
-  interpreter: null,
-  seenOn: null,
-};
+export const NO_CHOICES: Choices = defaults.choices;
 
 export const newPerson = (id: string, name: string | null = null): Person => ({
   id,

@@ -1,25 +1,11 @@
-// Written apart from the app's codec, and with no imports, so that Jest, Playwright and Node load it.
+import defaults from '../../../shared/stored/defaults.json' with { type: 'json' };
+
+// Written apart from the app's codec, and with no TypeScript, so that Jest, Playwright and Node load it.
 
 export const DATA_KEY = 'checkup-guide/records';
 export const COUNTS_KEY = 'checkup-guide/counts';
 
-const SETTINGS = {
-  language: null,
-  callLanguage: null,
-  sendCounts: true,
-  locationRefused: false,
-  keepAdviceClosed: false,
-  lastPerson: null,
-};
-const CHOICES = {
-  exceptions: [],
-  skipped: [],
-  lastTests: {},
-  declined: {},
-  newGuidance: null,
-  interpreter: null,
-  seenOn: null,
-};
+const { settings: SETTINGS, choices: CHOICES } = defaults;
 const SEARCH = { tried: [], hasLetter: false, waits: [], searchedOn: null };
 const NOBODY = {
   name: null,
