@@ -88,6 +88,8 @@ for (const { how, from = { profile: SMOKER }, to, source, move } of MOVES) {
 
 test.describe('offline, before the service worker is ready', () => {
   test.beforeEach(async ({ page }) => {
+    // Settings reads the other language ahead.
+    await page.route(/[/.]fr-/, (route) => route.abort(), { times: 2 });
     await launch(page, { profile: SMOKER });
     await openTab(page, 'Settings');
     await expect(control(page, t('region.short'))).toBeVisible();

@@ -43,7 +43,7 @@ const SHOWS_ALL_OF = {
     await says(page, '60 ans', fr('chips.follow_up'));
     await checkSays(page, 'breast', ['10 février 2027'], fr);
     await checkSays(page, 'cervix', [fr('where.tryNext'), '(GAP)'], fr);
-    await checkSays(page, 'lung', ['Avec votre diagnostic'], fr);
+    await checkSays(page, 'lung', ['Avec ce diagnostic'], fr);
     await tap(page, fr('tabs.Settings'), 'tab');
     await says(page, 'Québec · Montréal', `Prostate ${fr('answers.unspecified')}`);
     await says(page, diagnosis('lung', 'fr'));

@@ -10,7 +10,7 @@ const useLoaded = create<Record<string, Directory | 'failed' | undefined>>(() =>
 
 export const hasDirectory = (jurisdiction: string) => Object.hasOwn(loaders, jurisdiction);
 
-/** A directory is read here, and never before the first paint. */
+/** A directory is read here, once a screen lists places or leads to a list. */
 export async function loadDirectory(jurisdiction: string): Promise<Directory | 'failed'> {
   const file = await loaders[jurisdiction]?.().catch(() => undefined);
   const kept = useLoaded.getState()[jurisdiction];
@@ -20,7 +20,7 @@ export async function loadDirectory(jurisdiction: string): Promise<Directory | '
   return loaded;
 }
 
-/** Starts loading on mount, so a button that leads to a list can call it to have the list ready. */
+/** Starts loading on mount. */
 export function useDirectory(jurisdiction: string): Directory | 'loading' | 'failed' {
   useEffect(() => void loadDirectory(jurisdiction), [jurisdiction]);
   return useLoaded((loaded) => loaded[jurisdiction]) ?? 'loading';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Printer from 'lucide-react-native/icons/printer';
+import { usePlacesAhead } from '../../../services/places/usePlacesAhead';
 import { useGuidance, usePlan } from '../../../services/plan';
 import { AppointmentRow, StepCard, WaitRow } from '../../../services/ui/steps';
 import type { Step } from '../../../shared/access';
@@ -44,6 +45,7 @@ export function OtherSteps({ besides }: { besides?: string }) {
 }
 
 function CallSheetButton() {
+  usePlacesAhead(useGuidance().id);
   const { t } = useWords();
   const { navigate } = useNavigation();
   return (

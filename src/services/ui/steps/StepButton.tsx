@@ -7,6 +7,8 @@ import { useWords } from '../../../shared/i18n';
 import { Button, type ButtonKind } from '../../../shared/ui';
 import type { StepParams } from '../../../shared/ui/navigation';
 import { onDemand } from '../../app/onDemand';
+import { usePlacesAhead } from '../../places/usePlacesAhead';
+import { useGuidance } from '../../plan';
 import { CallButton, LinkButton, MapSearchButton } from '../hand-off';
 
 // The search for a town stays out of start-up.
@@ -26,6 +28,11 @@ function ChooseArea({ kind }: { kind: ButtonKind }) {
       {picking && <HomeAreaPicker onClose={() => setPicking(false)} />}
     </>
   );
+}
+
+function ListButton(props: { kind: ButtonKind; label: string; onPress: () => void }) {
+  usePlacesAhead(useGuidance().id);
+  return <Button {...props} icon={MapPin} />;
 }
 
 type Props = {
@@ -50,7 +57,7 @@ export function StepButton({ route, params, kind = 'primary', onItsScreen }: Pro
   if (route.needsArea) return <ChooseArea kind={kind} />;
   if (lists) {
     const list = () => navigate('Places', { ...params, routeId: route.id });
-    return <Button kind={kind} icon={MapPin} label={lists.label} onPress={list} />;
+    return <ListButton kind={kind} label={lists.label} onPress={list} />;
   }
   if (line) {
     return (
