@@ -1,6 +1,6 @@
 import { plain, quiet, type Entry, type Line, type Section } from '../handout';
 import type { Rule } from '../content/schemas/rules';
-import { citationOf } from '../wording/citation';
+import { plainRule, referenceOf } from '../wording/citation';
 import type { SummaryContext } from './context';
 import type { Item } from './items';
 import { CAVEAT_MARK, caveatsOf } from './nextDate';
@@ -13,7 +13,7 @@ export function sourcesOf(items: Item[], { guidance, words }: SummaryContext): S
   const { t } = words;
   const cited = new Map(items.flatMap(rulesOf).map((rule) => [rule.sourceId, rule]));
   const sources = Array.from(cited.values(), (rule, index) => ({
-    ...citationOf(rule, guidance, words),
+    ...referenceOf(rule, guidance, words),
     number: index + 1,
   }));
 
@@ -21,7 +21,7 @@ export function sourcesOf(items: Item[], { guidance, words }: SummaryContext): S
     const number = [...cited.keys()].indexOf(rule.sourceId) + 1;
     // A rule that is only to discuss says for whom in its note.
     const note = rule.recommendation === 'discuss' && rule.note;
-    const parts = [citationOf(rule, guidance, words).plain, note, `[${number}]`];
+    const parts = [plainRule(rule, guidance, words), note, `[${number}]`];
     return plain(parts.filter(Boolean).join(' '));
   }
   const entryOf = (item: Item): Entry => ({

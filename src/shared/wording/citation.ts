@@ -35,14 +35,21 @@ export function sourceOf(rule: Rule, { sources, publishers }: Guidance) {
   return { source, publisher: byId(publishers, source.publisherId) };
 }
 
+export const plainRule = (rule: Rule, guidance: Guidance, words: Words): string =>
+  ruleInWords(rule, byId(guidance.checks, rule.checkId), words, guidance.rules);
+
 /** The three things that a rule shows, never blended: our words, the source's, and where from. */
-export function citationOf(rule: Rule, guidance: Guidance, words: Words) {
+export const citationOf = (rule: Rule, guidance: Guidance, words: Words) => ({
+  plain: plainRule(rule, guidance, words),
+  note: rule.note,
+  ...referenceOf(rule, guidance, words),
+});
+
+export function referenceOf(rule: Rule, guidance: Guidance, words: Words) {
   const { source, publisher } = sourceOf(rule, guidance);
   const quoted = (phrase: string) =>
     rule.quote?.language === 'fr' ? `«\u00a0${phrase}\u00a0»` : `“${phrase}”`;
   return {
-    plain: ruleInWords(rule, byId(guidance.checks, rule.checkId), words, guidance.rules),
-    note: rule.note,
     quotes: rule.quote?.value.map(quoted) ?? [],
     quoteLanguage: rule.quote?.language,
     publisher: publisher.name,

@@ -24,21 +24,22 @@ import { Listings, Ticks } from './Ticks';
 import { keyOf, spokenOf, useStep } from './useStep';
 import { WaitPage } from './WaitPage';
 
+const NOTHING_CHOSEN = { routeId: undefined, place: undefined, toggled: undefined };
+
 /** One step: the action, the words to say, what to have ready, and the outcomes. */
 export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>) {
   const { t } = useWords();
   const { name } = useCheck(params.checkId);
   const found = useStep(params);
   // Once there is an outcome, the screen follows its check to whatever comes next.
-  const moveOn = () => navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
+  const moveOn = () => navigation.setParams(NOTHING_CHOSEN);
   const { stage, appointment } = found?.errand ?? {};
   const [began] = useState(stage);
   // Someone who is already booked may have opened a route in order to book again.
   const [bookedAs] = useState(appointment?.id);
   const bookedNow = appointment?.id;
   useEffect(() => {
-    if (stage !== began || bookedNow !== bookedAs)
-      navigation.setParams({ routeId: undefined, place: undefined, toggled: [] });
+    if (stage !== began || bookedNow !== bookedAs) navigation.setParams(NOTHING_CHOSEN);
   }, [stage, began, bookedNow, bookedAs, navigation]);
 
   if (!found) {
