@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useCheck, useGuidance } from '../../../services/plan';
 import { CallButton } from '../../../services/ui/hand-off';
 import { Notes } from '../../../services/ui/Notes';
@@ -24,23 +25,24 @@ import { Listings, Ticks } from './Ticks';
 import { keyOf, spokenOf, useStep } from './useStep';
 import { WaitPage } from './WaitPage';
 
-const NOTHING_CHOSEN = { routeId: undefined, place: undefined, toggled: undefined };
-
 /** One step: the action, the words to say, what to have ready, and the outcomes. */
 export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>) {
   const { t } = useWords();
   const { name } = useCheck(params.checkId);
   const found = useStep(params);
   // Once there is an outcome, the screen follows its check to whatever comes next.
-  const moveOn = () => navigation.setParams(NOTHING_CHOSEN);
+  const moveOn = useLatestCallback(() => {
+    if (params.routeId ?? params.place ?? params.toggled)
+      navigation.setParams({ routeId: undefined, place: undefined, toggled: undefined });
+  });
   const { stage, appointment } = found?.errand ?? {};
   const [began] = useState(stage);
   // Someone who is already booked may have opened a route in order to book again.
   const [bookedAs] = useState(appointment?.id);
   const bookedNow = appointment?.id;
   useEffect(() => {
-    if (stage !== began || bookedNow !== bookedAs) navigation.setParams(NOTHING_CHOSEN);
-  }, [stage, began, bookedNow, bookedAs, navigation]);
+    if (stage !== began || bookedNow !== bookedAs) moveOn();
+  }, [stage, began, bookedNow, bookedAs, moveOn]);
 
   if (!found) {
     return (
