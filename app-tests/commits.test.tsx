@@ -55,6 +55,15 @@ test('start-up draws My checks from one plan', async () => {
   expect(buildPlan).toHaveBeenCalledTimes(1);
 });
 
+test('a form is drawn once as it opens', async () => {
+  await launch(LAVAL);
+  await pressTab('Settings');
+  const optionsOf = spyOn(require('../src/shared/wording/answers'), 'optionsOf');
+  await press(/^Cervix/);
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+  expect(optionsOf).toHaveBeenCalledTimes(1);
+});
+
 async function fillInARecord() {
   await openCheck('Breast screening');
   await press('I had this check');

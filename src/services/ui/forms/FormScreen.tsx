@@ -52,6 +52,13 @@ export function EditForm<T extends object>({ validate, onSave, children, ...prop
     finished.current = true;
     (props.onFinished ?? navigation.goBack)();
   }
+  // The same element each time, since `Form` draws itself again as it mounts.
+  const content = (
+    <Controlled onClose={close}>
+      {children}
+      <Guard finished={finished} />
+    </Controlled>
+  );
   return (
     <Form<T>
       initialValues={initialValues}
@@ -59,12 +66,7 @@ export function EditForm<T extends object>({ validate, onSave, children, ...prop
       onSubmit={async (values) => void (await onSave(values, { initial: initialValues, close }))}
       subscription={{}}
     >
-      {() => (
-        <Controlled onClose={close}>
-          {children}
-          <Guard finished={finished} />
-        </Controlled>
-      )}
+      {() => content}
     </Form>
   );
 }

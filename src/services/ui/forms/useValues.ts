@@ -1,8 +1,19 @@
-import { use } from 'react';
-import { useForm, useFormState } from 'react-final-form';
+import type { FormApi } from 'final-form';
+import { use, useCallback, useSyncExternalStore } from 'react';
+import { useForm } from 'react-final-form';
 import { Attempts } from '../../../shared/ui';
 
-const subscription = { values: true, errors: true, initialValues: true };
+/** The library's own `useFormState` draws its component a second time as it mounts. */
+function usePartOf<T extends object, Part extends 'values' | 'errors'>(
+  form: FormApi<T>,
+  part: Part,
+) {
+  const subscribe = useCallback(
+    (onChange: () => void) => form.subscribe(onChange, { [part]: true }),
+    [form, part],
+  );
+  return useSyncExternalStore(subscribe, () => form.getState()[part]);
+}
 
 /** The fields that differ from what the form opened with. */
 export const changedFields = <T extends object>(values: T, initial: Partial<T> | undefined) =>
@@ -16,11 +27,11 @@ export const changedFields = <T extends object>(values: T, initial: Partial<T> |
  */
 export function useValues<T extends object, Problem extends string = string>() {
   const form = useForm<T>();
-  const { values, errors, initialValues } = useFormState<T>({ subscription });
+  const values = usePartOf(form, 'values');
   return {
-    values: values as T,
-    problems: (errors ?? {}) as Partial<Record<keyof T, Problem>>,
-    changed: changedFields(values as T, initialValues).length > 0,
+    values,
+    problems: (usePartOf(form, 'errors') ?? {}) as Partial<Record<keyof T, Problem>>,
+    changed: changedFields(values, form.getState().initialValues).length > 0,
     /** Whether the person has tried to go on. Most problems wait until then. */
     attempted: use(Attempts) > 0,
     set: (edit: Partial<T>) =>
