@@ -25,7 +25,7 @@ function sourceFor(isInView: () => boolean): Source {
 
 /**
  * Stands around each screen. The one in view always has the current view model. A covered one gets
- * it after the next paint, or as it is uncovered if that comes first, so no save waits for it.
+ * it once it is painted, or as it is uncovered if that comes first, so no save waits for it.
  */
 export function ScreenView({ children }: { children: ReactNode }) {
   const navigation = useNavigation();

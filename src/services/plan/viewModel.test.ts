@@ -99,6 +99,20 @@ test('a save that comes before the paint does not lose the questions', async () 
   expect(keys()).toContain('bornIn/50');
 });
 
+test('the open questions do not wait for the covered screens', async () => {
+  await start(personOf(ANSWERS));
+  const stages = [];
+  const stop = useViewModel.subscribe(({ painted }) =>
+    stages.push({ asked: keys().includes('bornIn/50'), painted }),
+  );
+  await paint();
+  stop();
+  expect(stages).toEqual([
+    { asked: true, painted: false },
+    { asked: true, painted: true },
+  ]);
+});
+
 test('a question that was answered is gone before the paint', async () => {
   await open();
   await savePerson(editProfile({ bornIn: '1977-06' }, now()));

@@ -69,11 +69,18 @@ let newcomer: Person | undefined;
 
 let cancelRest: (() => void) | undefined;
 
-/** What follows the paint: the open questions, and the covered screens. */
+/** What follows the paint: the open questions, and once those are painted, the covered screens. */
 function showRest() {
   const { view } = useViewModel.getState();
-  const whole = view?.plan && !view.plan.details && { ...view, plan: withAllQuestions(view.plan) };
-  useViewModel.setState({ view: whole || view, painted: true });
+  if (view?.plan && !view.plan.details)
+    show({ view: { ...view, plan: withAllQuestions(view.plan) } });
+  else useViewModel.setState({ painted: true });
+}
+
+function show(state: { view: View; failed?: false }) {
+  useViewModel.setState({ ...state, painted: false });
+  cancelRest?.();
+  cancelRest = afterPaint(showRest);
 }
 
 /** Brings the view model into step with the stored data and the date. */
@@ -102,10 +109,7 @@ export function refreshView(): void {
       : undefined;
   if (!failed && last?.common === common && last.person === person && last.plan === plan) return;
 
-  const view = { language: wanted.language, common, person, plan };
-  useViewModel.setState({ view, failed: false, painted: false });
-  cancelRest?.();
-  cancelRest = afterPaint(showRest);
+  show({ view: { language: wanted.language, common, person, plan }, failed: false });
 }
 
 /** Keeps the view model current. Returns how to stop. */
