@@ -1,5 +1,6 @@
-import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import { memo } from 'react';
 import { useGuidance } from '../../services/plan';
 import { CallButton, LinkButton, MapButton } from '../../services/ui/hand-off';
 import { noteAbout } from '../../shared/access';
@@ -13,19 +14,26 @@ type Props = {
   place: Place & { distanceM?: number | null };
   directory: Directory;
   checkId: string;
+  goal: StepParams['goal'];
   /** A call to its number gave no luck. */
   saidNo: boolean;
   /** The route whose script fits a call to this place, if one does. */
   route: AccessRoute | undefined;
 };
 
-export function PlaceCard({ place, directory, checkId, route, saidNo }: Props) {
+export const PlaceCard = memo(function PlaceCard({
+  place,
+  directory,
+  checkId,
+  goal,
+  route,
+  saidNo,
+}: Props) {
   const { t, language } = useWords();
   const { navigate } = useNavigation<NavigationProp<StackParams>>();
   const { name, address, city, postalCode, phone, distanceM = null } = place;
   const afterDialling = place.afterDialling?.[language];
   const note = noteAbout(place, checkId, directory, useGuidance())?.[language];
-  const { goal } = useRoute().params as StepParams;
   const openStep = () =>
     navigate(
       'Step',
@@ -91,4 +99,4 @@ export function PlaceCard({ place, directory, checkId, route, saidNo }: Props) {
       </Wrap>
     </Card>
   );
-}
+});

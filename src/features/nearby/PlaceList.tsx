@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
 import { useCheckView } from '../../services/plan';
 import { routeToPlace } from '../../shared/access';
@@ -6,6 +7,7 @@ import { useWords } from '../../shared/i18n';
 import { MAX_QUERY_LENGTH, type Place } from '../../shared/places';
 import { Announced, TextField } from '../../shared/ui';
 import { IncrementalList } from '../../shared/ui/IncrementalList';
+import type { StepParams } from '../../shared/ui/navigation';
 import { searchOf } from '../../shared/wording/fold';
 import { PlaceCard } from './PlaceCard';
 
@@ -23,6 +25,7 @@ const keyOf = (place: Place | undefined) => `${place?.name} ${place?.address}`;
 
 export function PlaceList({ places, routes, directory, checkId }: Props) {
   const { t } = useWords();
+  const { goal } = useRoute().params as StepParams;
   const [typed, setTyped] = useState('');
   const isLong = places.length > LONGEST_UNFILTERED;
   const filter = useDeferredValue(isLong ? typed.trim() : '');
@@ -42,12 +45,12 @@ export function PlaceList({ places, routes, directory, checkId }: Props) {
         .map((place) => (
           <PlaceCard
             key={keyOf(place)}
-            {...{ place, directory, checkId }}
+            {...{ place, directory, checkId, goal }}
             saidNo={saidNo(place)}
             route={routeToPlace(routes, checkId, place.kind)}
           />
         )),
-    [search, filter, directory, checkId, routes, saidNo],
+    [search, filter, directory, checkId, goal, routes, saidNo],
   );
 
   return (
