@@ -20,15 +20,21 @@ import { DeleteAll } from './DeleteAll';
 import { People } from './People';
 import { YourAnswers, YourDetails } from './YourAnswers';
 
+/** With more people than this, nothing under their list is in view at first. */
+const PEOPLE_IN_VIEW = 10;
+
 export function SettingsScreen() {
-  const { t } = useWords();
+  const { t, language } = useWords();
+  const fewPeople = useStored(({ people }) => people.length <= PEOPLE_IN_VIEW);
   const { navigate } = useNavigation();
   return (
     <Screen root title={t('tabs.Settings')}>
       <LanguageSwitch />
       <People />
-      <YourAnswers />
-      <AfterFirstPaint>
+      <AfterFirstPaint unless={fewPeople}>
+        <YourAnswers />
+      </AfterFirstPaint>
+      <AfterFirstPaint key={language}>
         <YourDetails />
         <Section title={t('settings.data')}>
           <Card kind="list">

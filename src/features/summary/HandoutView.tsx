@@ -21,7 +21,7 @@ export const HandoutView = memo(function HandoutView({ handout }: { handout: Han
         <Text preset="small" tone="muted" language={language}>
           {subtitle}
         </Text>
-        <IncrementalList first={6} step={4}>
+        <IncrementalList key={language} first={6} step={4}>
           {pages
             .flat()
             .flatMap((section) => [<Title key="title">{section.title}</Title>, ...partsOf(section)])
