@@ -121,6 +121,16 @@ test('a thirteenth person is refused, and a removal can be undone', async ({ pag
   expect(await stored(page, 'people')).toMatchObject(people);
 });
 
+test('a diagnosis that nobody follows heads their row and their list', async ({ page }) => {
+  const profile = person({ age: 20, health: [], hadBefore: ['diabetes'] });
+  const records = [record('blood_pressure', 'bp', '2026-11')];
+  await launch(page, { people: [ME, { id: 'id20', name: 'Zoé', profile, records }] });
+  await tap(page, /^Showing: /);
+  await expect(control(page, 'Zoé', 'radio')).toContainText('A diagnosis to ask about');
+  await choose(page, 'Zoé');
+  await expect(control(page, 'A diagnosis to ask about', 'heading')).toBeVisible();
+});
+
 test('a seeded walk in two windows keeps each test under its own person', async ({
   page,
   context,

@@ -10,6 +10,8 @@ import { isAnswered, type Person } from '../../shared/stored';
 import { Button, Card, Dialog, Row, useAfterFirstPaint } from '../../shared/ui';
 import { nameOf } from '../../shared/wording/answers';
 
+const OPEN_KINDS = ['toDo', 'diagnosis', 'unknown'] as const;
+
 /** How things stand for someone, under their own guidance. */
 function PersonRow({
   person,
@@ -33,9 +35,7 @@ function PersonRow({
         : undefined,
     [painted, person, guidance, today],
   );
-  const standing =
-    overview &&
-    (overview.kind === 'toDo' ? 'toDo' : overview.kind === 'unknown' ? 'unknown' : 'nothing');
+  const standing = overview && (OPEN_KINDS.find((kind) => kind === overview.kind) ?? 'nothing');
   return (
     <Row
       first={first}

@@ -23,18 +23,31 @@ describe('a diagnosis whose check is left out', () => {
     ['that only a later release knows', {}, 'liver'],
   ])('%s is named, and is not being up to date', (_, answers, id) => {
     expect(overview(answers)).toMatchObject({ kind: 'upToDate' });
-    for (const assessed of [{}, { [id]: 'followed' }]) {
-      expect(overview({ ...answers, hadBefore: [id], assessed })).toMatchObject({
-        kind: 'nothingNow',
-        offPlan: [id],
-      });
-    }
+    const diagnosed = { ...answers, hadBefore: [id] };
+    expect(overview(diagnosed)).toMatchObject({ kind: 'diagnosis', offPlan: [id] });
+    expect(overview({ ...diagnosed, assessed: { [id]: 'followed' } })).toMatchObject({
+      kind: 'nothingNow',
+      offPlan: [id],
+    });
+  });
+
+  test('heads a list with no routine check on it', () => {
+    const young = { age: 20, hasCervix: 'no' };
+    expect(overview(young, []).kind).toBe('empty');
+    expect(overview({ ...young, hadBefore: ['diabetes'] }, []).kind).toBe('diagnosis');
+  });
+
+  test('heads a list whose checks are all booked', () => {
+    const profile = profileOf({ ...WOMAN, hadBefore: ['diabetes'] });
+    const checks = planOf(profile, []).statuses.map((status) => ({ status, stage: 'booked' }));
+    expect(overviewOf(checks, { ...profile, hadBefore: [] }).kind).toBe('underWay');
+    expect(overviewOf(checks, profile).kind).toBe('diagnosis');
   });
 
   test('is not answered by the return date of a routine test', () => {
     const [{ id }] = guidanceFor('quebec').checks.find((it) => it.id === 'diabetes').tests;
     const told = recordOf('diabetes', id, '2026-12', { returnOn: '2028-12' });
-    expect(overview({ hadBefore: ['diabetes'] }, [HPV, told]).kind).toBe('nothingNow');
+    expect(overview({ hadBefore: ['diabetes'] }, [HPV, told]).kind).toBe('diagnosis');
   });
 
   test('ends when a professional says that routine screening is right', () => {

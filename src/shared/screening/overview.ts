@@ -56,6 +56,7 @@ export function overviewOf(checks: readonly CheckProgress[], profile: Profile) {
 
   function kind() {
     if (counts.toDo > 0) return 'toDo';
+    if (offPlan.some((id) => profile.assessed[id] !== 'followed')) return 'diagnosis';
     if (checks.every(({ status: { need } }) => need === 'later' || need === 'none')) return 'empty';
     if (counts.booked + counts.waiting > 0) return 'underWay';
     if (!knowsTheirRisks(profile) || checks.some(({ status }) => needsAnswer(status)))

@@ -21,7 +21,6 @@ export function OffPlanDiagnoses() {
       >
         {check && !followed && (
           <Button
-            tight
             kind="link"
             label={t('verdict.tell')}
             onPress={() => navigate('Verdict', { checkId: id })}
