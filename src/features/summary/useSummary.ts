@@ -19,7 +19,6 @@ function once<T>(make: () => T) {
  */
 export function useSummary(withNotes: boolean) {
   const own = useGuidance();
-  useOtherLanguage(own.id);
   const [chosen, setChosen] = useState<Guidance>();
   const [failed, setFailed] = useState(false);
   const wanted = useRef<Language>(undefined);
@@ -41,5 +40,6 @@ export function useSummary(withNotes: boolean) {
     return once(() => summaryOf({ person, statuses, today, guidance, words }, { withNotes }));
   }, [person, statuses, today, withNotes, guidance]);
   const shown = useDeferredValue<typeof current | null>(current, null)?.();
+  useOtherLanguage(own.id, Boolean(shown));
   return { current, shown, language: guidance.language, chooseLanguage, failed };
 }
